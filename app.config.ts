@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const FONT_PATHS = ['400Regular', '600SemiBold', '700Bold'].map(
+  (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
+
+/** docs/privacy.md gives the purpose of each. */
+const PERMISSIONS = ['MANAGE_EXTERNAL_STORAGE', 'QUERY_ALL_PACKAGES'];
+
+/** Added by the Expo template or by a library, and not needed. */
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACTIVITY_RECOGNITION',
+  'INTERNET',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+function qualifyPermission(name: string): string {
+  return `android.permission.${name}`;
+}
+
+const config: ExpoConfig = {
+  name: 'Sparebyte',
+  slug: 'sparebyte',
+  version,
+  platforms: ['android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  android: {
+    package: 'com.sparebyte.app',
+    versionCode: 1,
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundImage: './assets/icon-background.png',
+    },
+    permissions: PERMISSIONS.map(qualifyPermission),
+    blockedPermissions: BLOCKED_PERMISSIONS.map(qualifyPermission),
+  },
+  plugins: [
+    ['expo-build-properties', { android: { minSdkVersion: 30 } }],
+    ['expo-font', { fonts: FONT_PATHS }],
+    ['expo-media-library', { isAccessMediaLocationEnabled: true }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#F5F7FA',
+        dark: { backgroundColor: '#171717' },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,93 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+
+/** A layer imports only from the layers after it. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['context'],
+  ['store'],
+  ['domain'],
+  ['ports', 'theme', 'utils', 'routes.ts'],
+].map((names) => names.map((name) => `./src/${name}`));
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run one way: see docs/architecture.md.',
+}));
+
+const toolZones = readdirSync(`${__dirname}/src/screens`).map((toolName) => ({
+  target: `./src/screens/${toolName}`,
+  from: './src/screens',
+  except: [`./${toolName}`],
+  message: 'A tool imports no other tool. Move shared logic to src/domain.',
+}));
+
+const boundaryZones = [
+  { target: [...LAYERS.flat(), './src/App.tsx'], from: ['./src/adapters', './modules'] },
+  { target: './src/adapters', from: LAYERS.slice(0, -1).flat() },
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './bench'] },
+];
+
+const DEVICE_LIBRARIES = [
+  'expo',
+  'expo-*',
+  '!expo-linear-gradient',
+  '!expo-status-bar',
+  '@react-native-async-storage/*',
+  'react-native-compressor',
+  'react-native-device-info',
+  'react-native-view-shot',
+];
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['android', 'dist', '**/.expo', 'test-results'] },
+  expoConfig,
+  prettierConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, ...toolZones, ...boundaryZones] },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/adapters/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'react-native', importNames: ['Alert', 'Platform'] }],
+          patterns: [{ group: DEVICE_LIBRARIES, message: 'Call the device through a port.' }],
+        },
+      ],
+    },
+  },
+]);

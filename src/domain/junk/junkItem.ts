@@ -1,0 +1,22 @@
+import type { StorageEntry } from '../../ports/fileSystem';
+
+export const JUNK_GROUPS = ['temp', 'emptyDir', 'thumb', 'apk', 'log'] as const;
+
+export type JunkGroup = (typeof JUNK_GROUPS)[number];
+
+export interface JunkClassification {
+  group: JunkGroup;
+  /** Whether the item starts out checked. */
+  selected: boolean;
+  /** Shown to the user. */
+  reason: string;
+}
+
+export interface JunkItem extends StorageEntry, JunkClassification {}
+
+export function createJunkItem(
+  { path, type, sizeBytes, modifiedMs }: StorageEntry,
+  { group, selected, reason }: JunkClassification,
+): JunkItem {
+  return { path, type, sizeBytes, modifiedMs, group, selected, reason };
+}

@@ -1,0 +1,56 @@
+import { createScopeResolver } from './directoryScope';
+import { findEmptyDirectories } from './emptyDirectories';
+import { findJunkFiles, type PackageSource } from './junkFiles';
+import type { JunkGroup, JunkItem } from './junkItem';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+import type { StorageIndexStore, WalkResult } from '../storage/storageIndexStore';
+import type { WalkProgress } from '../storage/walkStorage';
+
+export interface JunkScanProgress extends WalkProgress {
+  junkBytes: number;
+}
+
+export interface JunkScanResult extends WalkResult {
+  itemsByGroup: Record<JunkGroup, JunkItem[]>;
+}
+
+interface JunkScanOptions {
+  excludedPaths?: readonly string[];
+  signal?: AbortSignal;
+  onProgress?: (progress: JunkScanProgress) => void;
+}
+
+/**
+ * Rebuilds the storage index and collects junk as each directory is listed. A walk that is
+ * cancelled or reaches a limit resolves with the junk found so far.
+ */
+export async function scanJunk(
+  indexStore: StorageIndexStore,
+  packages: PackageSource,
+  { excludedPaths = [], signal, onProgress }: JunkScanOptions = {},
+): Promise<JunkScanResult> {
+  const getScope = createScopeResolver(excludedPaths);
+  const nowMs = Date.now();
+  const itemsByGroup: JunkScanResult['itemsByGroup'] = {
+    temp: [],
+    emptyDir: [],
+    thumb: [],
+    apk: [],
+    log: [],
+  };
+  let junkBytes = 0;
+
+  const { index, outcome } = await indexStore.buildIndex({
+    signal,
+    onProgress: (progress) => onProgress?.({ ...progress, junkBytes }),
+    async onDirectory(directory) {
+      const options = { packages, nowMs, signal, slicer: createTimeSlicer() };
+      for (const item of await findJunkFiles(directory, getScope(directory), options)) {
+        itemsByGroup[item.group].push(item);
+        junkBytes += item.sizeBytes;
+      }
+    },
+  });
+  itemsByGroup.emptyDir = await findEmptyDirectories(index, getScope);
+  return { index, outcome, itemsByGroup };
+}

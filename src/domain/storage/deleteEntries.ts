@@ -1,0 +1,114 @@
+import { checkEntry, type DeletionFailureReason, toFailureReason } from './deletionChecks';
+import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { throttleProgress } from '../../utils/throttleProgress';
+
+const DELETION_CONCURRENCY = 4;
+
+export interface DeletionFailure {
+  path: string;
+  reason: DeletionFailureReason;
+}
+
+export interface DeletionResult {
+  deletedPaths: string[];
+  failures: DeletionFailure[];
+  freedBytes: number;
+  /** Entries left untouched because the user cancelled or refused Android's consent dialog. */
+  cancelledCount: number;
+}
+
+export interface DeletionProgress {
+  processedCount: number;
+  freedBytes: number;
+}
+
+export interface DeletionOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: DeletionProgress) => void;
+  /** Deletes the files as one batch through Android's consent dialog. */
+  needsSystemConsent?: boolean;
+}
+
+/**
+ * The only function that removes the user's files. It deletes exactly `entries`, which the user has
+ * confirmed: a file only while its size and modification time are unchanged, and a directory only
+ * once it is empty. It never rejects.
+ */
+export async function deleteEntries(
+  fileSystem: FileSystemPort,
+  entries: readonly StorageEntry[],
+  { signal, onProgress, needsSystemConsent = false }: DeletionOptions = {},
+): Promise<DeletionResult> {
+  const reportProgress = throttleProgress(onProgress);
+  const poolOptions = { concurrency: DELETION_CONCURRENCY, signal };
+  const deletedPaths: string[] = [];
+  const failures: DeletionFailure[] = [];
+  let freedBytes = 0;
+
+  function recordOutcome(entry: StorageEntry, reason: DeletionFailureReason | null): void {
+    if (reason) {
+      failures.push({ path: entry.path, reason });
+    } else {
+      deletedPaths.push(entry.path);
+      freedBytes += entry.sizeBytes;
+    }
+    reportProgress({ processedCount: deletedPaths.length + failures.length, freedBytes });
+  }
+
+  async function deleteDirectly(entry: StorageEntry): Promise<void> {
+    const reason =
+      (await checkEntry(fileSystem, entry)) ??
+      (await fileSystem.deleteEntry(entry.path).then(() => null, toFailureReason));
+    recordOutcome(entry, reason);
+  }
+
+  /** Resolves to false if the user cancelled or refused. */
+  async function deleteWithConsent(files: StorageEntry[]): Promise<boolean> {
+    const batch: StorageEntry[] = [];
+    await forEachConcurrently(files, poolOptions, async (file) => {
+      const reason = await checkEntry(fileSystem, file);
+      if (reason) {
+        recordOutcome(file, reason);
+      } else {
+        batch.push(file);
+      }
+    });
+    if (signal?.aborted) {
+      return false;
+    }
+    // A failed request is not a refusal: the files that remain are reported as failures.
+    const paths = batch.map((file) => file.path);
+    const isAccepted = await fileSystem.deleteWithConsent(paths).catch(() => true);
+    await forEachConcurrently(batch, { concurrency: DELETION_CONCURRENCY }, async (file) => {
+      if ((await checkEntry(fileSystem, file)) === 'missing') {
+        recordOutcome(file, null);
+      } else if (isAccepted) {
+        recordOutcome(file, 'locked');
+      }
+    });
+    return isAccepted;
+  }
+
+  const files = entries.filter((entry) => entry.type !== 'directory');
+  let isRefused = false;
+  if (needsSystemConsent) {
+    isRefused = !(await deleteWithConsent(files));
+  } else {
+    await forEachConcurrently(files, poolOptions, deleteDirectly);
+  }
+
+  if (!isRefused) {
+    // A descendant has a longer path than its ancestor, so it is deleted first.
+    const directories = entries
+      .filter((entry) => entry.type === 'directory')
+      .sort((left, right) => right.path.length - left.path.length);
+    await forEachConcurrently(directories, { concurrency: 1, signal }, deleteDirectly);
+  }
+
+  // The scan is slow and cannot change the result, so it finishes in the background.
+  fileSystem.scanMedia(deletedPaths).catch(() => undefined);
+
+  const cancelledCount = entries.length - deletedPaths.length - failures.length;
+  return { deletedPaths, failures, freedBytes, cancelledCount };
+}

@@ -1,0 +1,129 @@
+import {
+  createIndexedDirectory,
+  type FileColumns,
+  type IndexedDirectory,
+  listSubtree,
+  type StorageIndex,
+} from './storageIndex';
+import type { DirectoryListing, StorageEntry } from '../../ports/fileSystem';
+import { type FileCategory, getFileCategory } from '../../utils/fileCategories';
+import { getBaseName, getRelativePath, groupNamesByParent, joinPath } from '../../utils/paths';
+
+/** Adds (`sign` 1) or subtracts (`sign` -1) the files of `directory` in every total. */
+function adjustTotals(index: StorageIndex, directory: IndexedDirectory, sign: 1 | -1): void {
+  const { fileSizes, fileCategories } = directory;
+  let changeBytes = 0;
+  for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
+    const signedBytes = sign * fileSizes[fileIndex];
+    const categoryTotals = index.totalsByCategory[fileCategories[fileIndex]];
+    categoryTotals.count += sign;
+    categoryTotals.sizeBytes += signedBytes;
+    changeBytes += signedBytes;
+  }
+  for (let node: IndexedDirectory | null = directory; node; node = node.parent) {
+    node.totalBytes += changeBytes;
+    node.totalFileCount += sign * fileSizes.length;
+  }
+}
+
+function setFiles(index: StorageIndex, directory: IndexedDirectory, files: FileColumns): void {
+  adjustTotals(index, directory, -1);
+  directory.fileNames = files.fileNames;
+  directory.fileSizes = files.fileSizes;
+  directory.fileModifiedTimes = files.fileModifiedTimes;
+  directory.fileCategories = files.fileCategories;
+  adjustTotals(index, directory, 1);
+}
+
+function filterFiles(files: FileColumns, shouldKeep: (name: string) => boolean): FileColumns {
+  const keepFlags = files.fileNames.map(shouldKeep);
+  const isKept = (_value: unknown, fileIndex: number) => keepFlags[fileIndex];
+  return {
+    fileNames: files.fileNames.filter(isKept),
+    fileSizes: files.fileSizes.filter(isKept),
+    fileModifiedTimes: files.fileModifiedTimes.filter(isKept),
+    fileCategories: files.fileCategories.filter(isKept),
+  };
+}
+
+function addSubdirectory(
+  index: StorageIndex,
+  parent: IndexedDirectory,
+  name: string,
+  modifiedMs: number,
+): IndexedDirectory {
+  const path = joinPath(parent.path, name);
+  const directory = createIndexedDirectory({ path, name, parent }, modifiedMs);
+  parent.subdirectories.push(directory);
+  index.directoriesByPath.set(path, directory);
+  return directory;
+}
+
+/** Records the content of a pending directory. Its subdirectories become pending. */
+export function addListing(
+  index: StorageIndex,
+  directory: IndexedDirectory,
+  listing: DirectoryListing,
+  fileCategories: FileCategory[],
+): void {
+  const { fileNames, fileSizes, fileModifiedTimes } = listing;
+  setFiles(index, directory, { fileNames, fileSizes, fileModifiedTimes, fileCategories });
+  listing.directoryNames.forEach((name, nameIndex) => {
+    addSubdirectory(index, directory, name, listing.directoryModifiedTimes[nameIndex]);
+  });
+  directory.skippedEntryCount = listing.skippedEntryCount;
+  directory.status = 'listed';
+}
+
+export function markUnreadable(directory: IndexedDirectory): void {
+  directory.status = 'unreadable';
+}
+
+/**
+ * Records a new file below the root, with any new ancestor directory. Does nothing below a
+ * directory that is not listed: its listing will include the file.
+ */
+export function addFile(index: StorageIndex, file: StorageEntry): void {
+  const ancestorNames = getRelativePath(index.root.path, file.path).split('/').slice(0, -1);
+  let directory = index.root;
+  for (const name of ancestorNames) {
+    if (directory.status !== 'listed') {
+      return;
+    }
+    const lowercaseName = name.toLowerCase();
+    let child = directory.subdirectories.find((node) => node.name.toLowerCase() === lowercaseName);
+    if (!child) {
+      child = addSubdirectory(index, directory, name, file.modifiedMs);
+      child.status = 'listed';
+    }
+    directory = child;
+  }
+  const fileName = getBaseName(file.path);
+  const files = filterFiles(directory, (name) => name !== fileName);
+  files.fileNames.push(fileName);
+  files.fileSizes.push(file.sizeBytes);
+  files.fileModifiedTimes.push(file.modifiedMs);
+  files.fileCategories.push(getFileCategory(fileName));
+  setFiles(index, directory, files);
+}
+
+function removeChildren(index: StorageIndex, parent: IndexedDirectory, names: Set<string>): void {
+  const removedDirectories = parent.subdirectories.filter(({ name }) => names.has(name));
+  for (const directory of removedDirectories.flatMap(listSubtree)) {
+    adjustTotals(index, directory, -1);
+    index.directoriesByPath.delete(directory.path);
+  }
+  parent.subdirectories = parent.subdirectories.filter(({ name }) => !names.has(name));
+  const remainingFiles = filterFiles(parent, (name) => !names.has(name));
+  setFiles(index, parent, remainingFiles);
+}
+
+/** Removes files, and directories with their content. Unknown paths are ignored. */
+export function removePaths(index: StorageIndex, paths: readonly string[]): void {
+  for (const [parentPath, names] of groupNamesByParent(paths)) {
+    const parent = index.directoriesByPath.get(parentPath);
+    if (parent) {
+      removeChildren(index, parent, names);
+    }
+  }
+}

@@ -1,0 +1,104 @@
+import type { StorageEntry } from '../../ports/fileSystem';
+import { type FileCategory, mapFileCategories } from '../../utils/fileCategories';
+import { joinPath } from '../../utils/paths';
+
+/** The files of one directory, as parallel arrays. */
+export interface FileColumns {
+  fileNames: string[];
+  fileSizes: number[];
+  fileModifiedTimes: number[];
+  fileCategories: FileCategory[];
+}
+
+export interface IndexedDirectory extends FileColumns {
+  path: string;
+  /** Empty for the root. */
+  name: string;
+  modifiedMs: number;
+  parent: IndexedDirectory | null;
+  subdirectories: IndexedDirectory[];
+  /** The content of a directory is known only when it is `listed`. */
+  status: 'pending' | 'listed' | 'unreadable';
+  skippedEntryCount: number;
+  /** Includes all descendants. */
+  totalBytes: number;
+  /** Includes all descendants. */
+  totalFileCount: number;
+}
+
+export interface Totals {
+  count: number;
+  sizeBytes: number;
+}
+
+/**
+ * The result of one walk. Only the functions in indexUpdates.ts modify it, and they do so in place:
+ * a component derives values from the whole index, because its parts keep their identity.
+ */
+export interface StorageIndex {
+  root: IndexedDirectory;
+  directoriesByPath: Map<string, IndexedDirectory>;
+  totalsByCategory: Record<FileCategory, Totals>;
+}
+
+export function createIndexedDirectory(
+  location: Pick<IndexedDirectory, 'path' | 'name' | 'parent'>,
+  modifiedMs: number,
+): IndexedDirectory {
+  return {
+    path: location.path,
+    name: location.name,
+    parent: location.parent,
+    modifiedMs,
+    subdirectories: [],
+    status: 'pending',
+    skippedEntryCount: 0,
+    totalBytes: 0,
+    totalFileCount: 0,
+    fileNames: [],
+    fileSizes: [],
+    fileModifiedTimes: [],
+    fileCategories: [],
+  };
+}
+
+export function createStorageIndex(rootPath: string): StorageIndex {
+  const root = createIndexedDirectory({ path: rootPath, name: '', parent: null }, 0);
+  return {
+    root,
+    directoriesByPath: new Map([[rootPath, root]]),
+    totalsByCategory: mapFileCategories(() => ({ count: 0, sizeBytes: 0 })),
+  };
+}
+
+export function getFileEntry(directory: IndexedDirectory, fileIndex: number): StorageEntry {
+  return {
+    path: joinPath(directory.path, directory.fileNames[fileIndex]),
+    type: 'file',
+    sizeBytes: directory.fileSizes[fileIndex],
+    modifiedMs: directory.fileModifiedTimes[fileIndex],
+  };
+}
+
+export function getDirectoryEntry({ path, modifiedMs }: IndexedDirectory): StorageEntry {
+  return { path, type: 'directory', sizeBytes: 0, modifiedMs };
+}
+
+/** Returns `directory` and all directories below it, parents first. */
+export function listSubtree(directory: IndexedDirectory): IndexedDirectory[] {
+  return [directory, ...directory.subdirectories.flatMap(listSubtree)];
+}
+
+export function countUnreadableDirectories(index: StorageIndex): number {
+  let unreadableCount = 0;
+  for (const directory of index.directoriesByPath.values()) {
+    if (directory.status === 'unreadable') {
+      unreadableCount += 1;
+    }
+  }
+  return unreadableCount;
+}
+
+export function sumSizes(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((totalBytes, item) => totalBytes + item.sizeBytes, 0);
+}

@@ -1,0 +1,69 @@
+import { getFileEntry, type StorageIndex } from './storageIndex';
+import type { DiskSpace, StorageEntry } from '../../ports/fileSystem';
+import {
+  type FileCategory,
+  mapFileCategories,
+  type StorageCategory,
+} from '../../utils/fileCategories';
+
+export const DEFAULT_LARGE_FILE_MB = 10;
+const LARGEST_FILE_COUNT = 50;
+
+export interface StorageSnapshot extends DiskSpace {
+  fileCounts: Record<FileCategory, number>;
+  /** In bytes. */
+  byCategory: Record<StorageCategory, number>;
+  largest: StorageEntry[];
+}
+
+export function getUsedBytes({ totalBytes, freeBytes }: DiskSpace): number {
+  return totalBytes - freeBytes;
+}
+
+export function getUsedFraction(diskSpace: DiskSpace): number {
+  return diskSpace.totalBytes > 0 ? getUsedBytes(diskSpace) / diskSpace.totalBytes : 0;
+}
+
+function keepLargest(files: StorageEntry[]): StorageEntry[] {
+  return files.sort((left, right) => right.sizeBytes - left.sizeBytes).slice(0, LARGEST_FILE_COUNT);
+}
+
+function findLargestFiles(index: StorageIndex, thresholdBytes: number): StorageEntry[] {
+  let candidates: StorageEntry[] = [];
+  let minimumBytes = thresholdBytes;
+  for (const directory of index.directoriesByPath.values()) {
+    if (directory.totalBytes < minimumBytes) {
+      continue;
+    }
+    const { fileSizes } = directory;
+    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
+      if (fileSizes[fileIndex] < minimumBytes) {
+        continue;
+      }
+      candidates.push(getFileEntry(directory, fileIndex));
+      if (candidates.length === 2 * LARGEST_FILE_COUNT) {
+        candidates = keepLargest(candidates);
+        minimumBytes = candidates[LARGEST_FILE_COUNT - 1].sizeBytes + 1;
+      }
+    }
+  }
+  return keepLargest(candidates);
+}
+
+export function createStorageSnapshot(
+  index: StorageIndex,
+  diskSpace: DiskSpace,
+  largeFileBytes: number,
+): StorageSnapshot {
+  const { totalsByCategory } = index;
+  return {
+    ...diskSpace,
+    fileCounts: mapFileCategories((category) => totalsByCategory[category].count),
+    byCategory: {
+      ...mapFileCategories((category) => totalsByCategory[category].sizeBytes),
+      // Sparse files can make the files' total exceed the used space.
+      system: Math.max(0, getUsedBytes(diskSpace) - index.root.totalBytes),
+    },
+    largest: findLargestFiles(index, largeFileBytes),
+  };
+}

@@ -1,0 +1,85 @@
+import { countUnreadableDirectories, createStorageIndex } from './storageIndex';
+import { LISTING_CONCURRENCY, MAX_DEPTH, MAX_ENTRY_COUNT, walkStorage } from './walkStorage';
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import {
+  createFileEntry,
+  createListing,
+  ROOT_PATH,
+  toAbsolutePath,
+} from '../../../test/fakes/fileTree';
+import { buildIndex } from '../../../test/support/buildIndex';
+
+function createWideTree(directoryCount, options) {
+  const files = Array.from({ length: directoryCount }, (_, index) =>
+    createFileEntry({ path: `top/${index}/a.txt` }),
+  );
+  return createFakeFileSystem(files, options);
+}
+
+describe('walkStorage', () => {
+  it('skips and counts an unreadable directory', async () => {
+    const fileSystem = createWideTree(3);
+    fileSystem.denyRead(toAbsolutePath('top/1'));
+
+    const index = await buildIndex(fileSystem);
+
+    expect(index.root.totalFileCount).toBe(2);
+    expect(countUnreadableDirectories(index)).toBe(1);
+  });
+
+  it('rejects when the root is unreadable', async () => {
+    const fileSystem = createFakeFileSystem([], { getAccess: () => 'none' });
+
+    await expect(buildIndex(fileSystem)).rejects.toThrow('Cannot list the root directory');
+  });
+
+  it('keeps LISTING_CONCURRENCY listings in flight', async () => {
+    const fileSystem = createWideTree(40);
+    let activeCount = 0;
+    let peakCount = 0;
+    function listDirectory(path) {
+      activeCount += 1;
+      peakCount = Math.max(peakCount, activeCount);
+      return fileSystem.listDirectory(path).finally(() => (activeCount -= 1));
+    }
+
+    await walkStorage({ listDirectory }, createStorageIndex(ROOT_PATH));
+
+    expect(peakCount).toBe(LISTING_CONCURRENCY);
+  });
+
+  it('reports a fraction that does not fall when many directories are discovered', async () => {
+    const fractions = [];
+
+    await walkStorage(createWideTree(20, { latencyMs: 110 }), createStorageIndex(ROOT_PATH), {
+      onProgress: ({ fraction }) => fractions.push(fraction),
+    });
+
+    expect(fractions.length).toBeGreaterThan(2);
+    expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
+  });
+
+  it.each([
+    [MAX_DEPTH, 'complete'],
+    [MAX_DEPTH + 1, 'depthLimit'],
+  ])('ends a tree of %i levels with the outcome %s', async (depth, expectedOutcome) => {
+    const fileSystem = createFakeFileSystem([createFileEntry({ path: `${'d/'.repeat(depth)}a` })]);
+
+    expect(await walkStorage(fileSystem, createStorageIndex(ROOT_PATH))).toBe(expectedOutcome);
+  });
+
+  it('stops an endless tree at the entry limit', async () => {
+    const file = { name: 'a', type: 'file', sizeBytes: 1, modifiedMs: 0 };
+    const listing = createListing([
+      ...Array(MAX_ENTRY_COUNT / 20).fill(file),
+      { ...file, type: 'directory' },
+    ]);
+
+    const outcome = await walkStorage(
+      { listDirectory: async () => listing },
+      createStorageIndex(ROOT_PATH),
+    );
+
+    expect(outcome).toBe('entryLimit');
+  });
+});

@@ -1,0 +1,109 @@
+import { addListing, markUnreadable } from './indexUpdates';
+import type { IndexedDirectory, StorageIndex } from './storageIndex';
+import type { FileSystemPort } from '../../ports/fileSystem';
+import { type FileCategory, getFileCategory } from '../../utils/fileCategories';
+import { throttleProgress } from '../../utils/throttleProgress';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+
+export const LISTING_CONCURRENCY = 8;
+export const MAX_ENTRY_COUNT = 2_000_000;
+export const MAX_DEPTH = 128;
+
+/** Every outcome other than `complete` leaves a partial index. */
+export type WalkOutcome = 'complete' | 'cancelled' | 'entryLimit' | 'depthLimit';
+
+export interface WalkProgress {
+  /** From 0 to 0.99. It never decreases. */
+  fraction: number;
+  currentPath: string;
+}
+
+export interface WalkOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: WalkProgress) => void;
+  /** Called once for each listed directory, before any of its subdirectories is listed. */
+  onDirectory?: (directory: IndexedDirectory) => Promise<void>;
+}
+
+async function categorizeFiles(fileNames: string[]): Promise<FileCategory[]> {
+  const fileCategories = new Array<FileCategory>(fileNames.length);
+  await createTimeSlicer().forEach(fileNames, (fileName, fileIndex) => {
+    fileCategories[fileIndex] = getFileCategory(fileName);
+  });
+  return fileCategories;
+}
+
+/**
+ * Fills the empty `index` breadth first. An unreadable directory is marked and skipped; the walk
+ * rejects if that directory is the root.
+ */
+export async function walkStorage(
+  fileSystem: Pick<FileSystemPort, 'listDirectory'>,
+  index: StorageIndex,
+  { signal, onProgress, onDirectory }: WalkOptions = {},
+): Promise<WalkOutcome> {
+  const reportProgress = throttleProgress(onProgress);
+  const queue = [{ directory: index.root, depth: 0 }];
+  const workers: Promise<void>[] = [];
+  let nextQueueIndex = 0;
+  let activeWorkerCount = 0;
+  let visitedCount = 0;
+  let fraction = 0;
+  let exceededLimit: WalkOutcome | null = null;
+
+  function hasWork(): boolean {
+    return nextQueueIndex < queue.length && !exceededLimit && !signal?.aborted;
+  }
+
+  async function visitDirectory(directory: IndexedDirectory, depth: number): Promise<void> {
+    const listing = await fileSystem.listDirectory(directory.path).catch(() => null);
+    if (!listing) {
+      markUnreadable(directory);
+      return;
+    }
+    const fileCategories = await categorizeFiles(listing.fileNames);
+    const wasRemovedMeanwhile = index.directoriesByPath.get(directory.path) !== directory;
+    if (wasRemovedMeanwhile) {
+      return;
+    }
+    addListing(index, directory, listing, fileCategories);
+    await onDirectory?.(directory);
+
+    for (const subdirectory of directory.subdirectories) {
+      queue.push({ directory: subdirectory, depth: depth + 1 });
+    }
+    const entryCount = index.root.totalFileCount + queue.length - 1;
+    if (entryCount > MAX_ENTRY_COUNT) {
+      exceededLimit = 'entryLimit';
+    } else if (depth === MAX_DEPTH && directory.subdirectories.length > 0) {
+      exceededLimit = 'depthLimit';
+    }
+  }
+
+  async function runWorker(): Promise<void> {
+    activeWorkerCount += 1;
+    while (hasWork()) {
+      const { directory, depth } = queue[nextQueueIndex];
+      nextQueueIndex += 1;
+      if (hasWork() && activeWorkerCount < LISTING_CONCURRENCY) {
+        workers.push(runWorker());
+      }
+      await visitDirectory(directory, depth);
+      visitedCount += 1;
+      fraction = Math.min(Math.max(fraction, visitedCount / queue.length), 0.99);
+      reportProgress({ fraction, currentPath: directory.path });
+    }
+    activeWorkerCount -= 1;
+  }
+
+  workers.push(runWorker());
+  // Unlike Promise.all, this loop also awaits the workers that start while it waits.
+  for (const worker of workers) {
+    await worker;
+  }
+
+  if (index.root.status === 'unreadable') {
+    throw new Error(`Cannot list the root directory ${index.root.path}`);
+  }
+  return exceededLimit ?? (signal?.aborted ? 'cancelled' : 'complete');
+}

@@ -1,0 +1,29 @@
+/** Stands for a value that the system does not supply. */
+export const UNAVAILABLE_TEXT = '—';
+
+const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
+const integerFormat = new Intl.NumberFormat('en-US');
+
+/** Formats in decimal units, with one fraction digit below 100: "5.2 MB", "119 GB". */
+export function formatBytes(sizeBytes: number): string {
+  let value = sizeBytes;
+  let unitIndex = 0;
+  while (Math.round(value) >= 1000 && unitIndex < SIZE_UNITS.length - 1) {
+    value /= 1000;
+    unitIndex += 1;
+  }
+  return `${Number(value.toFixed(value < 100 ? 1 : 0))} ${SIZE_UNITS[unitIndex]}`;
+}
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+/** "1 file", "1,200 files". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

@@ -1,0 +1,43 @@
+export function joinPath(directoryPath: string, name: string): string {
+  return directoryPath === '/' ? `/${name}` : `${directoryPath}/${name}`;
+}
+
+export function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getParentPath(path: string): string {
+  return path.slice(0, path.lastIndexOf('/')) || '/';
+}
+
+/** Lowercase and without the dot. Empty for "README" and ".nomedia". */
+export function getExtension(name: string): string {
+  const dotIndex = name.lastIndexOf('.');
+  return dotIndex > 0 ? name.slice(dotIndex + 1).toLowerCase() : '';
+}
+
+/** `path` must be `rootPath`, which gives an empty string, or a descendant of it. */
+export function getRelativePath(rootPath: string, path: string): string {
+  return path.slice(joinPath(rootPath, '').length);
+}
+
+/** Ignores letter case, as shared storage does. A path is not its own descendant. */
+export function isDescendantPath(ancestorPath: string, path: string): boolean {
+  return path.toLowerCase().startsWith(joinPath(ancestorPath, '').toLowerCase());
+}
+
+/** Names a directory for the user: "DCIM/Camera", or "Internal storage" for the root. */
+export function formatDirectoryPath(rootPath: string, directoryPath: string): string {
+  return getRelativePath(rootPath, directoryPath) || 'Internal storage';
+}
+
+/** Maps each parent path to the base names that `paths` has in it. */
+export function groupNamesByParent(paths: readonly string[]): Map<string, Set<string>> {
+  const namesByParentPath = new Map<string, Set<string>>();
+  for (const path of paths) {
+    const parentPath = getParentPath(path);
+    const names = namesByParentPath.get(parentPath) ?? new Set();
+    namesByParentPath.set(parentPath, names.add(getBaseName(path)));
+  }
+  return namesByParentPath;
+}

@@ -1,0 +1,4 @@
+export interface SortOrder<Key> {
+  key: Key;
+  direction: 'ascending' | 'descending';
+}

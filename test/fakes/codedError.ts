@@ -1,0 +1,3 @@
+export function createCodedError(code: string, path: string): Error {
+  return Object.assign(new Error(`${code} for path ${path}`), { code });
+}

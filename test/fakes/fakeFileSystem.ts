@@ -1,0 +1,157 @@
+import { createCodedError } from './codedError';
+import { delay } from './delay';
+import { createFakeMediaStore, isMediaFile } from './fakeMediaStore';
+import {
+  createFileTree,
+  createListing,
+  type FakeEntry,
+  type FileNode,
+  ROOT_PATH,
+} from './fileTree';
+import type { DiskSpace, FileSystemPort } from '../../src/ports/fileSystem';
+import type { StorageAccess } from '../../src/ports/permissions';
+import { getParentPath, isDescendantPath } from '../../src/utils/paths';
+import { GB } from '../../src/utils/units';
+
+interface FakeFileSystemOptions {
+  diskSpace?: DiskSpace;
+  /** The duration of each call. */
+  latencyMs?: number;
+  getAccess?: () => StorageAccess;
+}
+
+export type FakeFileSystem = ReturnType<typeof createFakeFileSystem>;
+
+export function createFakeFileSystem(
+  entries: FakeEntry[] = [],
+  {
+    diskSpace = { totalBytes: 128 * GB, freeBytes: 64 * GB },
+    latencyMs = 0,
+    getAccess = () => 'all',
+  }: FakeFileSystemOptions = {},
+) {
+  const tree = createFileTree();
+  const lockedPaths = new Set<string>();
+  const unreadablePaths = new Set<string>();
+  const listedPaths: string[] = [];
+  let { freeBytes } = diskSpace;
+
+  function attachEntry({ path, ...info }: FakeEntry): void {
+    tree.attachNode(path, { contentId: path, children: tree.findNode(path)?.children, ...info });
+  }
+
+  function isVisible(node: FileNode): boolean {
+    return getAccess() === 'all' || node.type === 'directory' || isMediaFile(node.name);
+  }
+
+  function getNode(path: string, deniedPaths: Set<string>): FileNode {
+    const node = tree.findNode(path);
+    if (getAccess() === 'none' || deniedPaths.has(path)) {
+      throw createCodedError('EACCES', path);
+    }
+    if (!node || !isVisible(node)) {
+      throw createCodedError('ENOENT', path);
+    }
+    return node;
+  }
+
+  function getWritableNode(path: string): FileNode {
+    if (getAccess() !== 'all') {
+      throw createCodedError('EACCES', path);
+    }
+    return getNode(path, lockedPaths);
+  }
+
+  function removeEntry(path: string): void {
+    freeBytes += tree.findNode(path)?.sizeBytes ?? 0;
+    tree.detachNode(path);
+  }
+
+  const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore(async (path) => {
+    if (!lockedPaths.has(path)) {
+      removeEntry(path);
+    }
+  });
+
+  const port: FileSystemPort = {
+    ...mediaStoreFunctions,
+    rootPath: ROOT_PATH,
+    getDiskSpace: async () => ({ totalBytes: diskSpace.totalBytes, freeBytes }),
+    async listDirectory(path) {
+      listedPaths.push(path);
+      await delay(latencyMs);
+      const node = getNode(path, unreadablePaths);
+      if (node.type !== 'directory') {
+        throw createCodedError('EIO', path);
+      }
+      return createListing([...(node.children?.values() ?? [])].filter(isVisible));
+    },
+    async getEntryInfo(path) {
+      await delay(latencyMs);
+      const node = tree.findNode(path);
+      return node && isVisible(node)
+        ? { type: node.type, sizeBytes: node.sizeBytes, modifiedMs: node.modifiedMs }
+        : null;
+    },
+    async deleteEntry(path) {
+      await delay(latencyMs);
+      if (getWritableNode(path).children?.size) {
+        throw createCodedError('ENOTEMPTY', path);
+      }
+      removeEntry(path);
+    },
+    async moveEntry(sourcePath, targetPath) {
+      await delay(latencyMs);
+      const source = getWritableNode(sourcePath);
+      const target = tree.findNode(targetPath);
+      if (target === source) {
+        return;
+      }
+      if (target) {
+        throw createCodedError('EEXIST', targetPath);
+      }
+      const targetParent = getWritableNode(getParentPath(targetPath));
+      if (targetParent.type !== 'directory' || isDescendantPath(sourcePath, targetPath)) {
+        throw createCodedError('EIO', targetPath);
+      }
+      tree.detachNode(sourcePath);
+      tree.attachNode(targetPath, source);
+    },
+    async setModifiedTime(path, modifiedMs) {
+      await delay(latencyMs);
+      getNode(path, lockedPaths).modifiedMs = modifiedMs;
+    },
+    async hashFileRange(path, offsetBytes, lengthBytes) {
+      await delay(latencyMs);
+      const node = getNode(path, unreadablePaths);
+      if (offsetBytes + lengthBytes > node.sizeBytes) {
+        throw createCodedError('EIO', path);
+      }
+      return `${node.contentId}:${offsetBytes}:${lengthBytes}`;
+    },
+  };
+
+  entries.forEach(attachEntry);
+
+  return {
+    ...port,
+    mediaStore,
+    listedPaths,
+    hasEntry: (path: string) => tree.findNode(path) !== undefined,
+    /** Creates or replaces an entry, as another app would. */
+    writeEntry(entry: FakeEntry): void {
+      freeBytes += (tree.findNode(entry.path)?.sizeBytes ?? 0) - entry.sizeBytes;
+      attachEntry(entry);
+    },
+    /** Removes an entry, as another app would. */
+    removeEntry,
+    /** Makes every write to `path` fail. */
+    lockFile(path: string): void {
+      lockedPaths.add(path);
+    },
+    /** Makes listing or hashing `path` fail. */
+    denyRead(path: string): void {
+      unreadablePaths.add(path);
+    },
+  };
+}

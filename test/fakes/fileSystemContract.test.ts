@@ -1,0 +1,99 @@
+import { symlinkSync } from 'node:fs';
+
+import { createFakeFileSystem } from './fakeFileSystem';
+import { createDirectoryEntry, createFileEntry } from './fileTree';
+import { createNodeFileSystem } from './nodeFileSystem';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
+
+const FILE_NAME = 'clip #1 100% [旅行😀].tmp';
+
+function createFakeImplementation() {
+  return createFakeFileSystem([
+    createFileEntry({ path: `a/${FILE_NAME}`, sizeBytes: 3 }),
+    createFileEntry({ path: 'b.txt', sizeBytes: 3 }),
+    createFileEntry({ path: 'link', type: 'other', sizeBytes: 0 }),
+    createDirectoryEntry({ path: 'empty' }),
+  ]);
+}
+
+function createNodeImplementation() {
+  const rootPath = createTemporaryDirectory({
+    [`a/${FILE_NAME}`]: 'abc',
+    'b.txt': 'xyz',
+    'empty/': null,
+  });
+  symlinkSync(`${rootPath}/a`, `${rootPath}/link`);
+  return createNodeFileSystem(rootPath);
+}
+
+describe.each([
+  ['in memory', createFakeImplementation],
+  ['on node:fs', createNodeImplementation],
+])('FileSystemPort %s', (_name, createImplementation) => {
+  let fileSystem;
+  let root;
+
+  beforeEach(() => {
+    fileSystem = createImplementation();
+    root = fileSystem.rootPath;
+  });
+
+  it('lists the names and sizes of files', async () => {
+    expect(await fileSystem.listDirectory(`${root}/a`)).toMatchObject({
+      fileNames: [FILE_NAME],
+      fileSizes: [3],
+    });
+  });
+
+  it('counts a symbolic link as skipped', async () => {
+    const listing = await fileSystem.listDirectory(root);
+
+    expect(listing).toMatchObject({ directoryNames: ['a', 'empty'], skippedEntryCount: 1 });
+  });
+
+  it('rejects a listing of a missing directory', async () => {
+    await expect(fileSystem.listDirectory(`${root}/missing`)).rejects.toMatchObject({
+      code: 'ENOENT',
+    });
+  });
+
+  it('has no entry info for a deleted file', async () => {
+    await fileSystem.deleteEntry(`${root}/b.txt`);
+
+    expect(await fileSystem.getEntryInfo(`${root}/b.txt`)).toBeNull();
+  });
+
+  it('refuses to delete a directory with entries', async () => {
+    await expect(fileSystem.deleteEntry(`${root}/a`)).rejects.toMatchObject({ code: 'ENOTEMPTY' });
+  });
+
+  it('moves a directory with its content', async () => {
+    await fileSystem.moveEntry(`${root}/a`, `${root}/empty/c`);
+
+    expect((await fileSystem.listDirectory(`${root}/empty/c`)).fileNames).toEqual([FILE_NAME]);
+  });
+
+  it('refuses to move onto an existing entry', async () => {
+    await expect(fileSystem.moveEntry(`${root}/a`, `${root}/empty`)).rejects.toMatchObject({
+      code: 'EEXIST',
+    });
+  });
+
+  it('sets the modification time', async () => {
+    await fileSystem.setModifiedTime(`${root}/b.txt`, 1_559_347_200_123);
+
+    expect((await fileSystem.getEntryInfo(`${root}/b.txt`)).modifiedMs).toBe(1_559_347_200_123);
+  });
+
+  it('gives different content different hashes', async () => {
+    const firstHash = await fileSystem.hashFileRange(`${root}/b.txt`, 0, 3);
+
+    expect(await fileSystem.hashFileRange(`${root}/a/${FILE_NAME}`, 0, 3)).not.toBe(firstHash);
+  });
+
+  it('rejects a hash range that passes the end of the file', async () => {
+    await expect(fileSystem.hashFileRange(`${root}/b.txt`, 1, 3)).rejects.toMatchObject({
+      code: 'EIO',
+    });
+  });
+});

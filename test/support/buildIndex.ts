@@ -1,0 +1,6 @@
+import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
+
+export async function buildIndex(fileSystem) {
+  const { index } = await createStorageIndexStore(fileSystem).buildIndex();
+  return index;
+}

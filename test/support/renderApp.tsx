@@ -1,0 +1,36 @@
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { createFakeServices } from '../fakes/createFakeServices';
+
+/** Renders the whole app on fake services, and resolves once Home is on screen. */
+export async function renderApp(serviceOverrides = {}) {
+  const services = { ...createFakeServices(), ...serviceOverrides };
+  render(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Sparebyte' });
+  return services;
+}
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressCheckbox(name) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+/** Presses the tile on Home whose title is `title`. */
+export async function openTool(title) {
+  await pressButton(new RegExp(`^${title},`));
+}
+
+/** Returns one field of a slice as redux-persist has stored it. */
+export function readStoredField(keyValueStorage, sliceName, fieldName) {
+  return JSON.parse(JSON.parse(keyValueStorage.rows.get(`persist:${sliceName}`))[fieldName]);
+}
+
+/** Presses an item of an open `OptionsMenu`, which ignores touches until it has a layout. */
+export async function pressMenuItem(name) {
+  const menuItem = await screen.findByRole('menuitem', { name });
+  await act(async () => fireEvent.press(menuItem));
+}

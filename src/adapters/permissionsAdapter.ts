@@ -1,0 +1,48 @@
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { getBundleId } from 'react-native-device-info';
+
+import { filesModule } from '../../modules/sparebyte/src/FilesModule';
+import type { PermissionsPort } from '../ports/permissions';
+
+/** Any one of these makes some media readable. */
+function getMediaPermissions(): Permission[] {
+  const apiLevel = Number(Platform.Version);
+  if (apiLevel < 33) {
+    return ['android.permission.READ_EXTERNAL_STORAGE'];
+  }
+  const permissions: Permission[] = [
+    'android.permission.READ_MEDIA_IMAGES',
+    'android.permission.READ_MEDIA_VIDEO',
+    'android.permission.READ_MEDIA_AUDIO',
+  ];
+  return apiLevel < 34
+    ? permissions
+    : [...permissions, 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED'];
+}
+
+async function openOwnSettingsPage(action: ActivityAction): Promise<void> {
+  await startActivityAsync(action, { data: `package:${getBundleId()}` });
+}
+
+export function createPermissionsAdapter(): PermissionsPort {
+  return {
+    async getStorageAccess() {
+      if (filesModule.hasAllFilesAccess()) {
+        return 'all';
+      }
+      const grants = await Promise.all(
+        getMediaPermissions().map((permission) => PermissionsAndroid.check(permission)),
+      );
+      return grants.includes(true) ? 'media' : 'none';
+    },
+    requestAllFilesAccess: () =>
+      openOwnSettingsPage(ActivityAction.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION),
+    async requestMediaAccess() {
+      const results = await PermissionsAndroid.requestMultiple(getMediaPermissions());
+      if (Object.values(results).every((result) => result === 'never_ask_again')) {
+        await openOwnSettingsPage(ActivityAction.APPLICATION_DETAILS_SETTINGS);
+      }
+    },
+  };
+}

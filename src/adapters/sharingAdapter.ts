@@ -1,0 +1,40 @@
+import { setStringAsync } from 'expo-clipboard';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { sharingModule } from '../../modules/sparebyte/src/SharingModule';
+import type { SharingPort } from '../ports/sharing';
+import { toFileUri } from '../utils/fileUri';
+import { getBaseName, getExtension } from '../utils/paths';
+
+function getMimeType(path: string): string {
+  return sharingModule.getMimeType(getExtension(getBaseName(path))) ?? 'application/octet-stream';
+}
+
+/** Returns the narrowest MIME type that covers all `paths`. */
+function getCommonMimeType(paths: string[]): string {
+  const mimeTypes = [...new Set(paths.map(getMimeType))];
+  const topLevelTypes = [...new Set(mimeTypes.map((mimeType) => mimeType.split('/')[0]))];
+  if (mimeTypes.length === 1) {
+    return mimeTypes[0];
+  }
+  return topLevelTypes.length === 1 ? `${topLevelTypes[0]}/*` : '*/*';
+}
+
+export function createSharingAdapter(): SharingPort {
+  return {
+    openFile: (path) => sharingModule.openFile(path, getMimeType(path)),
+    shareFiles(paths) {
+      const mimeType = getCommonMimeType(paths);
+      return paths.length === 1
+        ? shareAsync(toFileUri(paths[0]), { mimeType })
+        : sharingModule.shareFiles(paths, mimeType);
+    },
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+// jest-expo has no mock of this library's native module.
+module.exports = { ActivityAction: {} };

@@ -1,0 +1,2 @@
+// The real module extends native classes when it is imported.
+module.exports = {};

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { MessageSnackbar } from './components/MessageSnackbar';
+import { AppThemeProvider } from './context/AppThemeProvider';
+import { ServicesProvider } from './context/ServicesContext';
+import { IndexStoreProvider } from './context/StorageIndexContext';
+import { useForegroundEffect } from './context/useForegroundEffect';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './ports/services';
+import { createAppStore } from './store/createAppStore';
+import { useAppDispatch } from './store/hooks';
+import { refreshDiskSpace, refreshStorageAccess } from './store/storageStatusSlice';
+
+export function App({ services }: { services: Services }) {
+  const [{ store, persistor, indexStore }] = useState(() => createAppStore(services));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider value={services}>
+          <IndexStoreProvider value={indexStore}>
+            <StoreProvider store={store}>
+              <PersistGate persistor={persistor}>
+                <AppContent />
+              </PersistGate>
+            </StoreProvider>
+          </IndexStoreProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Mounts once the stored records have loaded. */
+function AppContent() {
+  const dispatch = useAppDispatch();
+  useForegroundEffect(() => {
+    dispatch(refreshStorageAccess());
+    dispatch(refreshDiskSpace());
+  });
+
+  return (
+    <AppThemeProvider>
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+      <MessageSnackbar />
+    </AppThemeProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { AppText } from './AppText';
+import { PillButton, type PillButtonProps } from './PillButton';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  message?: string;
+  actions?: PillButtonProps[];
+  /** Called by the Cancel button and, if `isDismissable`, by the back button and the backdrop. */
+  onCancel: () => void;
+  isDismissable?: boolean;
+}
+
+/** A modal dialog with a Cancel button. It is open for as long as it is mounted. */
+export function AppDialog({
+  title,
+  message,
+  actions = [],
+  onCancel,
+  isDismissable = true,
+  children,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="height" style={styles.fill}>
+        <Dialog
+          visible
+          dismissable={isDismissable}
+          dismissableBackButton={isDismissable}
+          onDismiss={onCancel}
+          style={styles.dialog}
+        >
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message ? <AppText color="secondaryText">{message}</AppText> : null}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <PillButton label="Cancel" variant="text" onPress={onCancel} />
+            {actions.map((action) => (
+              <PillButton key={action.label} {...action} />
+            ))}
+          </View>
+        </Dialog>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const createStyles = ({ radii, spacing }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    dialog: { maxHeight: '90%', borderRadius: radii.xl },
+    content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      gap: spacing.xs,
+      padding: spacing.lg,
+    },
+  });

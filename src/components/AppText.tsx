@@ -1,0 +1,20 @@
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import type { ColorName, Theme } from '../theme/themes';
+
+interface Props extends TextProps {
+  variant?: keyof Theme['typography'];
+  color?: ColorName;
+  align?: 'auto' | 'center' | 'right';
+}
+
+export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
+  const { typography, colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type ButtonAction, PillButton } from './PillButton';
+import { type AccentName, createTint, type Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+interface Props {
+  icon?: IconName;
+  accent?: AccentName;
+  title?: string;
+  message: string;
+  action?: ButtonAction;
+}
+
+export function Banner({
+  icon = 'information-outline',
+  accent = 'blue',
+  title,
+  message,
+  action,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const color = useTheme().accents[accent];
+  return (
+    <View style={[styles.banner, { backgroundColor: createTint(color) }]}>
+      <View style={styles.content}>
+        <Icon name={icon} color={color} />
+        <View style={styles.text}>
+          {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
+          <AppText variant="detail" color="secondaryText">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {action && <PillButton {...action} variant="text" />}
+    </View>
+  );
+}
+
+const createStyles = ({ radii, spacing }: Theme) =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      padding: spacing.xxs,
+      borderRadius: radii.lg,
+    },
+    content: {
+      flexGrow: 1,
+      flexBasis: 200,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.xs,
+      paddingLeft: spacing.sm,
+      paddingRight: spacing.xxs,
+    },
+    text: { flex: 1 },
+  });

@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { type ButtonAction, PillButton } from './PillButton';
+import type { AccentName, Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+interface Props extends PropsWithChildren {
+  icon: IconName;
+  accent?: AccentName;
+  title: string;
+  description: string;
+  action?: ButtonAction;
+}
+
+/** An empty, error, explainer or result state. Put it in `ScrollContent` or `VirtualList`. */
+export function EmptyState({ icon, accent = 'blue', title, description, action, children }: Props) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} accent={accent} shape="circle" />
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="secondaryText" align="center">
+        {description}
+      </AppText>
+      {action && <PillButton {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    container: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.lg,
+    },
+  });

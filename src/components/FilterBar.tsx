@@ -1,0 +1,69 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+import { formatInteger } from '../utils/formatNumber';
+
+export interface FilterOption<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface Props<Value> {
+  /** Names the group for TalkBack. */
+  label: string;
+  options: readonly FilterOption<Value>[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+/** A row of pills of which one is chosen. It scrolls sideways when the pills do not fit. */
+export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Props<Value>) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.options}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === selectedValue;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(option.value)}
+              style={styles.touchArea}
+            >
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
+                  {option.label}
+                  {option.count !== undefined && ` · ${formatInteger(option.count)}`}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
+  StyleSheet.create({
+    options: { gap: spacing.xs },
+    touchArea: { minHeight: minTouchSize, justifyContent: 'center' },
+    pill: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.xl,
+      backgroundColor: colors.raisedSurface,
+    },
+    selectedPill: { backgroundColor: colors.primary },
+  });

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+export interface IconButtonProps {
+  icon: IconName;
+  /** Read by TalkBack. */
+  label: string;
+  onPress: () => void;
+  /** `filled` suits headers, and `plain` suits rows. */
+  variant?: 'filled' | 'plain';
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'filled',
+  disabled,
+}: IconButtonProps) {
+  const styles = useThemedStyles(createStyles);
+  const { colors } = useTheme();
+  const isFilled = variant === 'filled';
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, isFilled && styles.filled]}
+    >
+      <Icon name={icon} color={isFilled ? colors.primary : colors.secondaryText} />
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors, radii, minTouchSize }: Theme) =>
+  StyleSheet.create({
+    button: {
+      width: minTouchSize,
+      height: minTouchSize,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.md,
+    },
+    filled: { backgroundColor: colors.raisedSurface },
+  });

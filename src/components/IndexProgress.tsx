@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { PartialResultsBanner } from './PartialResultsBanner';
+import { ProgressBar } from './ProgressBar';
+import type { StorageIndexState } from '../domain/storage/storageIndexStore';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+import { formatCount } from '../utils/formatNumber';
+
+/** Shows that the index is still filling or ended up partial, and nothing once it is complete. */
+export function IndexProgress({ indexState }: { indexState: StorageIndexState }) {
+  const styles = useThemedStyles(createStyles);
+  if (indexState.status === 'ready') {
+    return <PartialResultsBanner outcome={indexState.outcome} />;
+  }
+  if (indexState.status !== 'scanning') {
+    return null;
+  }
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label="Scanning" fraction={indexState.progress.fraction} />
+      <AppText variant="caption" color="secondaryText" align="center">
+        Scanning… {formatCount(indexState.index.root.totalFileCount, 'file')} so far
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    progress: { gap: spacing.xs },
+  });

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Menu } from 'react-native-paper';
+
+import type { IconName } from './Icon';
+import { IconButton, type IconButtonProps } from './IconButton';
+import type { ButtonAction } from './PillButton';
+
+export interface MenuOption extends ButtonAction {
+  icon: IconName;
+}
+
+interface Props extends Omit<IconButtonProps, 'onPress'> {
+  options: MenuOption[];
+}
+
+/** An icon button that opens a menu. */
+export function OptionsMenu({ options, ...buttonProps }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const button = <IconButton {...buttonProps} onPress={() => setIsOpen(true)} />;
+  if (!isOpen) {
+    return button;
+  }
+  return (
+    <Menu visible anchor={button} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
+      {options.map(({ label, icon, onPress }) => (
+        <Menu.Item
+          key={label}
+          title={label}
+          leadingIcon={icon}
+          onPress={() => {
+            setIsOpen(false);
+            onPress();
+          }}
+        />
+      ))}
+    </Menu>
+  );
+}

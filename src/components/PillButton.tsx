@@ -1,0 +1,58 @@
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface PillButtonProps extends ButtonAction {
+  /** Follows the label in a lighter weight, for example a count. */
+  detail?: string;
+  variant?: 'primary' | 'danger' | 'secondary' | 'text';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PillButton({
+  label,
+  detail,
+  onPress,
+  variant = 'primary',
+  disabled,
+  style,
+}: PillButtonProps) {
+  const styles = useThemedStyles(createStyles);
+  const textColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, styles[variant], style]}
+    >
+      <AppText variant="bodyStrong" color={textColor} align="center">
+        {label}
+        {detail ? <AppText color={textColor}> · {detail}</AppText> : null}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
+  StyleSheet.create({
+    button: {
+      minHeight: 52,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.xl,
+    },
+    primary: { backgroundColor: colors.primary },
+    danger: { backgroundColor: colors.danger },
+    secondary: { backgroundColor: colors.raisedSurface },
+    text: { minHeight: minTouchSize, paddingHorizontal: spacing.sm },
+  });

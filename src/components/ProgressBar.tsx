@@ -1,0 +1,30 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+
+import { StorageGradient } from './StorageGradient';
+import { formatPercent } from '../utils/formatNumber';
+
+interface Props {
+  /** From 0 to 1. */
+  fraction: number;
+  /** Read by TalkBack. */
+  label: string;
+  height?: number;
+}
+
+export function ProgressBar({ fraction, label, height = 8 }: Props) {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  const shape = { height, rx: height / 2 };
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuetext={formatPercent(fraction)}>
+      <Svg width="100%" height={height}>
+        <StorageGradient id={gradientId} />
+        <Rect {...shape} width="100%" fill={colors.text} fillOpacity={0.09} />
+        <Rect {...shape} width={`${fraction * 100}%`} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

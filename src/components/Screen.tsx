@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  headerActions?: ReactNode;
+  /** Fixed at the bottom, below the scrolling content. */
+  footer?: ReactNode;
+  /** Replaces the back button's default action. */
+  onBack?: () => void;
+}
+
+/** The frame of every screen. On a tab it has no back button, and the tab bar takes the inset. */
+export function Screen({ title, subtitle, headerActions, footer, onBack, children }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const isTab = navigation.getState()?.type === 'tab';
+
+  return (
+    <SafeAreaView style={styles.fill} edges={isTab ? ['top', 'left', 'right'] : undefined}>
+      <KeyboardAvoidingView style={styles.fill} behavior="padding">
+        <View style={styles.header}>
+          {!isTab && (
+            <IconButton icon="chevron-left" label="Back" onPress={onBack ?? navigation.goBack} />
+          )}
+          <View style={styles.fill}>
+            <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {headerActions}
+        </View>
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+    },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  });

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+interface Props {
+  isAllSelected: boolean;
+  onPress: () => void;
+}
+
+export function SelectAllPill({ isAllSelected, onPress }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label="Select all"
+      aria-checked={isAllSelected}
+      onPress={onPress}
+      style={styles.pill}
+    >
+      <Icon
+        name={isAllSelected ? 'check-circle' : 'circle-outline'}
+        color={colors.primary}
+        size={20}
+      />
+      <AppText variant="label" color="primary">
+        All
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
+  StyleSheet.create({
+    pill: {
+      minHeight: minTouchSize,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xxs,
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.xl,
+      backgroundColor: colors.raisedSurface,
+    },
+  });

@@ -1,0 +1,21 @@
+import { useServices } from './ServicesContext';
+import { useAppDispatch } from '../store/hooks';
+import { showMessage } from '../store/messageSlice';
+
+/** Returns a function that opens a file in the system viewer, or tells the user why it cannot. */
+export function useOpenFile(): (path: string) => Promise<void> {
+  const { fileSystem, sharing } = useServices();
+  const dispatch = useAppDispatch();
+
+  return async (path) => {
+    try {
+      if (!(await fileSystem.getEntryInfo(path))) {
+        dispatch(showMessage('This file is no longer there.'));
+      } else if (!(await sharing.openFile(path))) {
+        dispatch(showMessage('No app on this phone can open this type of file.'));
+      }
+    } catch {
+      dispatch(showMessage("Couldn't open this file."));
+    }
+  };
+}

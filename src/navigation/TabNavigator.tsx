@@ -1,0 +1,43 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+
+import { Icon, type IconName } from '../components/Icon';
+import type { TabRoutes } from '../routes';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function createTabOptions(icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, color }) => <Icon name={focused ? focusedIcon : icon} color={color} />,
+  };
+}
+
+export function TabNavigator() {
+  const { colors, typography, spacing, minTouchSize } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const height = minTouchSize + typography.caption.lineHeight * fontScale + insets.bottom;
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
+        tabBarStyle: { height, paddingTop: spacing.xxs },
+      }}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('home-variant-outline', 'home-variant')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DiskSpaceCard } from './DiskSpaceCard';
+import { ToolGrid } from './ToolGrid';
+import { Banner } from '../../components/Banner';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { getUsedFraction } from '../../domain/storage/storageSnapshot';
+import { useAppSelector } from '../../store/hooks';
+import { formatBytes } from '../../utils/formatNumber';
+
+const LOW_STORAGE_FRACTION = 0.9;
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+
+  return (
+    <Screen title="Sparebyte">
+      <ScrollContent>
+        <DiskSpaceCard diskSpace={diskSpace} />
+        {diskSpace && getUsedFraction(diskSpace) > LOW_STORAGE_FRACTION && (
+          <Banner
+            icon="alert-outline"
+            accent="orange"
+            title="Low storage"
+            message={`Only ${formatBytes(diskSpace.freeBytes)} left`}
+            action={{ label: 'Find junk', onPress: () => navigation.navigate('JunkScan') }}
+          />
+        )}
+        <ToolGrid />
+      </ScrollContent>
+    </Screen>
+  );
+}

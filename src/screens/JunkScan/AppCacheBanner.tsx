@@ -1,0 +1,22 @@
+import { Banner } from '../../components/Banner';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { showMessage } from '../../store/messageSlice';
+
+export function AppCacheBanner() {
+  const { installedApps } = useServices();
+  const dispatch = useAppDispatch();
+
+  function requestCacheClear(): void {
+    installedApps.requestCacheClear().catch(() => {
+      dispatch(showMessage("Android didn't open that dialog. Use each app's App info page."));
+    });
+  }
+
+  return (
+    <Banner
+      message="Other apps' private caches are out of reach, but Android can clear some for you."
+      action={{ label: 'Clear app caches', onPress: requestCacheClear }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { EntryRow } from '../../components/EntryRow';
+import { OptionsMenu } from '../../components/OptionsMenu';
+import { useServices } from '../../context/ServicesContext';
+import type { JunkItem } from '../../domain/junk/junkItem';
+import { formatDirectoryPath, getBaseName, getParentPath } from '../../utils/paths';
+
+interface Props {
+  item: JunkItem;
+  isSelected: boolean;
+  onToggle: (item: JunkItem) => void;
+  onExclude: (item: JunkItem) => void;
+}
+
+export const JunkItemRow = memo(function JunkItemRow({
+  item,
+  isSelected,
+  onToggle,
+  onExclude,
+}: Props) {
+  const { rootPath } = useServices().fileSystem;
+  return (
+    <EntryRow
+      entry={item}
+      detail={formatDirectoryPath(rootPath, getParentPath(item.path))}
+      isSelected={isSelected}
+      onPress={() => onToggle(item)}
+      trailing={
+        <OptionsMenu
+          icon="dots-vertical"
+          variant="plain"
+          label={`Options for ${getBaseName(item.path)}`}
+          options={[
+            { label: 'Never show this', icon: 'eye-off-outline', onPress: () => onExclude(item) },
+          ]}
+        />
+      }
+    >
+      <AppText variant="caption" color="secondaryText">
+        {item.reason}
+      </AppText>
+    </EntryRow>
+  );
+});

@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { JunkReview } from './JunkReview';
+import { RunningScan } from './RunningScan';
+import { ScanIntroduction } from './ScanIntroduction';
+import { useJunkScan } from './useJunkScan';
+import { CleanupResult } from '../../components/CleanupResult';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { StorageUnreadable } from '../../components/StorageUnreadable';
+
+export function JunkScanScreen() {
+  return (
+    <StorageAccessGate
+      title="Junk scan"
+      requiredAccess="all"
+      purpose="find junk, which is stored outside your photos and videos"
+    >
+      <JunkScanContent />
+    </StorageAccessGate>
+  );
+}
+
+function JunkScanContent() {
+  const navigation = useNavigation();
+  const { state, startScan, cancelScan, showDeletionResult } = useJunkScan();
+
+  switch (state.status) {
+    case 'idle':
+      return <ScanIntroduction onStart={startScan} />;
+    case 'scanning':
+      return <RunningScan progress={state.progress} onCancel={cancelScan} />;
+    case 'reviewing':
+      return (
+        <JunkReview
+          scanResult={state.scanResult}
+          onRescan={startScan}
+          onCleaned={showDeletionResult}
+        />
+      );
+    case 'cleaned':
+      return (
+        <CleanupResult
+          title="Junk scan"
+          result={state.deletionResult}
+          onDone={() => navigation.dispatch(StackActions.popToTop())}
+        />
+      );
+    case 'failed':
+      return (
+        <Screen title="Junk scan">
+          <ScrollContent>
+            <StorageUnreadable onRetry={startScan} />
+          </ScrollContent>
+        </Screen>
+      );
+  }
+}

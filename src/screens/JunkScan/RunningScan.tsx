@@ -1,0 +1,45 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { PillButton } from '../../components/PillButton';
+import { RingChart } from '../../components/RingChart';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useServices } from '../../context/ServicesContext';
+import { useScreenAwake } from '../../context/useScreenAwake';
+import type { JunkScanProgress } from '../../domain/junk/scanJunk';
+import { formatBytes, formatPercent } from '../../utils/formatNumber';
+import { formatDirectoryPath } from '../../utils/paths';
+
+interface Props {
+  progress: JunkScanProgress;
+  onCancel: () => void;
+}
+
+/** Cancel is not in the footer, where the second tap of a double tap on Start would hit it. */
+export function RunningScan({ progress: { fraction, currentPath, junkBytes }, onCancel }: Props) {
+  const { rootPath } = useServices().fileSystem;
+  useScreenAwake();
+
+  return (
+    <Screen title="Junk scan">
+      <ScrollContent>
+        <Card>
+          <RingChart segments={[{ fraction }]} value={formatPercent(fraction)} caption="scanned" />
+          <AppText variant="heading" align="center">
+            {formatBytes(junkBytes)} of junk found
+          </AppText>
+          <AppText
+            variant="detail"
+            color="secondaryText"
+            align="center"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {formatDirectoryPath(rootPath, currentPath)}
+          </AppText>
+          <PillButton label="Cancel" variant="secondary" onPress={onCancel} />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { GROUP_APPEARANCE } from './groupAppearance';
+import { getCheckedState, type ReviewSection } from './reviewSections';
+import { AppText } from '../../components/AppText';
+import { CheckboxMark } from '../../components/CheckboxMark';
+import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { RowSurface } from '../../components/RowSurface';
+import { Touchable } from '../../components/Touchable';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
+
+interface Props {
+  section: ReviewSection;
+  onToggle: () => void;
+  onToggleExpansion: () => void;
+}
+
+export function SectionRow({ section, onToggle, onToggleExpansion }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { colors } = useTheme();
+  const { items, sizeBytes, selectedTotals, isExpanded } = section;
+  const { title, icon, accent } = GROUP_APPEARANCE[section.group];
+  const checked = getCheckedState(section);
+  const isEmpty = items.length === 0;
+
+  return (
+    <RowSurface>
+      <Touchable
+        aria-expanded={isExpanded}
+        disabled={isEmpty}
+        onPress={onToggleExpansion}
+        style={styles.summary}
+      >
+        <IconBadge icon={icon} accent={accent} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            <AppText variant="label" color="warning">
+              {formatBytes(sizeBytes)}
+            </AppText>
+            {' · '}
+            {formatCount(items.length, 'item')}
+          </AppText>
+          {checked === 'mixed' && (
+            <AppText variant="caption" color="secondaryText">
+              {formatInteger(selectedTotals.count)} selected ·{' '}
+              {formatBytes(selectedTotals.sizeBytes)}
+            </AppText>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.secondaryText} />
+      </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-label={title}
+        aria-checked={checked}
+        disabled={isEmpty}
+        onPress={onToggle}
+        style={styles.checkbox}
+      >
+        <CheckboxMark checked={checked} />
+      </Touchable>
+    </RowSurface>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    summary: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.sm,
+      paddingLeft: spacing.sm,
+    },
+    text: { flex: 1 },
+    checkbox: { padding: spacing.xs },
+  });

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useIndexStore } from '../../context/StorageIndexContext';
+import { type JunkScanProgress, type JunkScanResult, scanJunk } from '../../domain/junk/scanJunk';
+import type { DeletionResult } from '../../domain/storage/deleteEntries';
+import { useAppSelector } from '../../store/hooks';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
+
+type JunkScanState =
+  | { status: 'idle' }
+  | { status: 'scanning'; progress: JunkScanProgress }
+  | { status: 'reviewing'; scanResult: JunkScanResult }
+  | { status: 'cleaned'; deletionResult: DeletionResult }
+  | { status: 'failed' };
+
+export function useJunkScan() {
+  const { fileSystem, installedApps } = useServices();
+  const indexStore = useIndexStore();
+  const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
+  const { runTask, abortTask } = useExclusiveTask();
+  const [state, setState] = useState<JunkScanState>({ status: 'idle' });
+
+  function showProgress(progress: JunkScanProgress): void {
+    setState({ status: 'scanning', progress });
+  }
+
+  function startScan(): void {
+    runTask(async (signal) => {
+      showProgress({ fraction: 0, currentPath: fileSystem.rootPath, junkBytes: 0 });
+      try {
+        const options = { excludedPaths, signal, onProgress: showProgress };
+        const scanResult = await scanJunk(indexStore, installedApps, options);
+        setState({ status: 'reviewing', scanResult });
+      } catch {
+        setState({ status: 'failed' });
+      }
+    });
+  }
+
+  function showDeletionResult(deletionResult: DeletionResult): void {
+    setState({ status: 'cleaned', deletionResult });
+  }
+
+  return { state, startScan, cancelScan: abortTask, showDeletionResult };
+}

@@ -1,0 +1,56 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
+import { ListRow } from '../../components/ListRow';
+import { RingChart } from '../../components/RingChart';
+import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
+import { useAppSelector } from '../../store/hooks';
+import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';
+import { formatBytes, formatCount } from '../../utils/formatNumber';
+
+interface Props {
+  snapshot: StorageSnapshot;
+  isComplete: boolean;
+}
+
+function describeSystemCategory(isMediaOnly: boolean, isComplete: boolean): string {
+  if (isMediaOnly) {
+    return "Includes files Sparebyte can't see";
+  }
+  return isComplete ? 'Android, apps and their data' : 'Includes files not scanned yet';
+}
+
+export function CategoryCard({ snapshot, isComplete }: Props) {
+  const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
+  const { byCategory, totalBytes, freeBytes } = snapshot;
+  const chartBytes = Object.values(byCategory).reduce(
+    (sum, sizeBytes) => sum + sizeBytes,
+    freeBytes,
+  );
+
+  return (
+    <Card>
+      <RingChart
+        value={formatBytes(getUsedBytes(snapshot))}
+        caption={`of ${formatBytes(totalBytes)} used`}
+        segments={STORAGE_CATEGORIES.map((category) => ({
+          fraction: byCategory[category] / chartBytes,
+          accent: CATEGORY_APPEARANCE[category].accent,
+        }))}
+      />
+      {FILE_CATEGORIES.map((category) => (
+        <ListRow
+          key={category}
+          {...CATEGORY_APPEARANCE[category]}
+          description={formatCount(snapshot.fileCounts[category], 'file')}
+          trailing={<AppText variant="label">{formatBytes(byCategory[category])}</AppText>}
+        />
+      ))}
+      <ListRow
+        {...CATEGORY_APPEARANCE.system}
+        description={describeSystemCategory(isMediaOnly, isComplete)}
+        trailing={<AppText variant="label">{formatBytes(byCategory.system)}</AppText>}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import { createFakePermissions } from '../../../test/fakes/fakePermissions';
+import { createFileEntry, ROOT_PATH } from '../../../test/fakes/fileTree';
+import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
+import { MB } from '../../utils/units';
+
+const video = createFileEntry({ path: 'DCIM/holiday.mp4', sizeBytes: 80 * MB });
+const offlineMap = createFileEntry({ path: 'Maps/region.map', sizeBytes: 20 * MB });
+
+async function openStorage(access) {
+  const permissions = createFakePermissions(access);
+  const fileSystem = createFakeFileSystem([video, offlineMap], {
+    getAccess: () => permissions.access,
+  });
+  const services = await renderApp({ fileSystem, permissions });
+  await openTool('Storage');
+  return services;
+}
+
+describe('Storage', () => {
+  it('says in Media only that System/apps includes unseen files', async () => {
+    await openStorage('none');
+
+    await pressButton('Allow media only');
+
+    expect(await screen.findByText("Includes files Sparebyte can't see")).toBeOnTheScreen();
+  });
+
+  it('walks again when all-files access is granted', async () => {
+    await openStorage('media');
+    await screen.findByText('holiday.mp4');
+
+    await pressButton('Grant');
+
+    expect(await screen.findByText('region.map')).toBeOnTheScreen();
+  });
+
+  it('finds a new file on Rescan', async () => {
+    const { fileSystem } = await openStorage('all');
+    await screen.findByText('holiday.mp4');
+    fileSystem.writeEntry(createFileEntry({ path: 'new.zip', sizeBytes: 30 * MB }));
+
+    await pressButton('Rescan');
+
+    expect(await screen.findByText('new.zip')).toBeOnTheScreen();
+  });
+
+  it('says when no app can open a large file', async () => {
+    await openStorage('all');
+
+    await pressButton(/^region.map/);
+
+    expect(await screen.findByText(/No app on this phone can open/)).toBeOnTheScreen();
+  });
+
+  it('shows an error when the storage cannot be listed', async () => {
+    const { fileSystem } = await renderApp();
+    fileSystem.denyRead(ROOT_PATH);
+
+    await openTool('Storage');
+
+    expect(await screen.findByText("Couldn't read your storage")).toBeOnTheScreen();
+  });
+});

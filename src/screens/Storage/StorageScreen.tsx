@@ -1,0 +1,65 @@
+import { StorageOverview } from './StorageOverview';
+import { IconButton } from '../../components/IconButton';
+import { LoadingState } from '../../components/LoadingState';
+import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { StorageUnreadable } from '../../components/StorageUnreadable';
+import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshDiskSpace } from '../../store/storageStatusSlice';
+
+export function StorageScreen() {
+  return (
+    <StorageAccessGate
+      title="Storage"
+      requiredAccess="media"
+      purpose="show what fills your storage"
+    >
+      <StorageContent />
+    </StorageAccessGate>
+  );
+}
+
+function StorageContent() {
+  const dispatch = useAppDispatch();
+  const indexStore = useIndexStore();
+  const indexState = useStorageIndex();
+  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+
+  function rescanStorage(): void {
+    dispatch(refreshDiskSpace());
+    indexStore.startScan();
+  }
+
+  function renderBody() {
+    if (indexState.status === 'absent') {
+      return <LoadingState label="Reading your storage…" />;
+    }
+    if (indexState.status === 'failed' || !diskSpace) {
+      return <StorageUnreadable onRetry={rescanStorage} />;
+    }
+    return <StorageOverview indexState={indexState} diskSpace={diskSpace} />;
+  }
+
+  return (
+    <Screen
+      title="Storage"
+      subtitle="Internal storage"
+      headerActions={
+        <IconButton
+          icon="refresh"
+          label="Rescan"
+          disabled={indexState.status === 'scanning'}
+          onPress={rescanStorage}
+        />
+      }
+    >
+      <ScrollContent>
+        <MediaOnlyBanner />
+        {renderBody()}
+      </ScrollContent>
+    </Screen>
+  );
+}

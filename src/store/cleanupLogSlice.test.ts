@@ -1,0 +1,23 @@
+import { addCleanupLog, cleanupLogSlice } from './cleanupLogSlice';
+
+describe('cleanup log', () => {
+  it('keeps the latest 100 entries, newest first', () => {
+    const actions = Array.from({ length: 101 }, (_, freedBytes) =>
+      addCleanupLog({ deletedPaths: [], failures: [], freedBytes }),
+    );
+
+    const { entries } = actions.reduce(cleanupLogSlice.reducer, undefined);
+
+    expect(entries.map((entry) => entry.freedBytes)).toEqual(
+      Array.from({ length: 100 }, (_, index) => 100 - index),
+    );
+  });
+
+  it('stores the count of all failures and the first 20 paths', () => {
+    const failures = Array(5000).fill({ path: '/a', reason: 'locked' });
+
+    const { payload } = addCleanupLog({ deletedPaths: [], failures, freedBytes: 0 });
+
+    expect(payload).toMatchObject({ failedCount: 5000, failedPaths: Array(20).fill('/a') });
+  });
+});

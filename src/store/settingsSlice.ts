@@ -1,0 +1,50 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AppThunk } from './createAppStore';
+import { showMessage } from './messageSlice';
+import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
+
+export interface Settings {
+  theme: 'system' | 'light' | 'dark';
+  /** An integer from 10 to 500. */
+  largeFileMb: number;
+  keepOriginalDefault: boolean;
+  speakerMaxVolumeConsent: boolean;
+  /** Absolute paths that are never offered for deletion, with everything below them. */
+  excludedPaths: string[];
+}
+
+const initialState: Settings = {
+  theme: 'system',
+  largeFileMb: DEFAULT_LARGE_FILE_MB,
+  keepOriginalDefault: true,
+  speakerMaxVolumeConsent: false,
+  excludedPaths: [],
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    updateSettings(state, action: PayloadAction<Partial<Omit<Settings, 'excludedPaths'>>>) {
+      Object.assign(state, action.payload);
+    },
+    addExcludedPath(state, action: PayloadAction<string>) {
+      if (!state.excludedPaths.includes(action.payload)) {
+        state.excludedPaths.push(action.payload);
+      }
+    },
+    removeExcludedPath(state, action: PayloadAction<string>) {
+      state.excludedPaths = state.excludedPaths.filter((path) => path !== action.payload);
+    },
+  },
+});
+
+export const { updateSettings, removeExcludedPath } = settingsSlice.actions;
+
+export function excludePath(path: string): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(settingsSlice.actions.addExcludedPath(path));
+    dispatch(showMessage("It won't be shown again. You can change this in Settings."));
+  };
+}

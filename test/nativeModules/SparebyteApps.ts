@@ -1,0 +1,1 @@
+export default { getApkIdentity: async () => null };

@@ -1,0 +1,27 @@
+import { createAppsFixture } from './fixture/apps';
+import { DrawnPhoto } from './fixture/DrawnPhoto';
+import { createStorageFixture } from './fixture/storage';
+import type { Scenario } from './scenario';
+import type { Services } from '../src/ports/services';
+import { createFakeServices } from '../test/fakes/createFakeServices';
+
+export function createDevServices(scenario: Scenario): Services {
+  const fakeServices = createFakeServices();
+  const { fileSystem, permissions } = createStorageFixture(scenario);
+  document.addEventListener('visibilitychange', () => {
+    fakeServices.lifecycle.setForeground(!document.hidden);
+  });
+
+  return {
+    ...fakeServices,
+    ...createAppsFixture(scenario),
+    fileSystem,
+    permissions,
+    mediaPreview: { MediaImage: DrawnPhoto },
+    keyValueStorage: {
+      getItem: async (key) => localStorage.getItem(`${scenario}/${key}`),
+      setItem: async (key, value) => localStorage.setItem(`${scenario}/${key}`, value),
+      removeItem: async (key) => localStorage.removeItem(`${scenario}/${key}`),
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { loadPackageSource } from './packagesFile';
+import { createScanReport } from './scanReport';
+import { scanJunk } from '../../src/domain/junk/scanJunk';
+import { describeWalkOutcome } from '../../src/domain/storage/describeWalkOutcome';
+import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
+import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
+import { formatCount } from '../../src/utils/formatNumber';
+import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
+
+const USAGE = 'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>]';
+
+/** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
+function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', argument);
+}
+
+async function runScanCommand(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { packages: { type: 'string' } },
+  });
+  if (positionals.length !== 1 || positionals[0] === '') {
+    throw new Error(USAGE);
+  }
+  const rootPath = resolveArgumentPath(positionals[0]);
+  if (!statSync(rootPath, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`root_directory must be an existing directory, got ${rootPath}`);
+  }
+
+  const startedAt = new Date().toISOString();
+  const fileSystem = createNodeFileSystem(rootPath);
+  const packagesPath = values.packages && resolveArgumentPath(values.packages);
+  const packages = await loadPackageSource(rootPath, packagesPath);
+  const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
+  const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
+  console.log(JSON.stringify(report, null, 2));
+
+  const unreadableCount = countUnreadableDirectories(scan.index);
+  if (unreadableCount > 0) {
+    console.error(
+      `Skipped ${formatCount(unreadableCount, 'unreadable directory', 'unreadable directories')}.`,
+    );
+  }
+  if (scan.outcome !== 'complete') {
+    console.error(describeWalkOutcome(scan.outcome));
+  }
+}
+
+runScanCommand().catch((error: Error) => {
+  console.error(error.message.replace(/\s*\n\s*/g, ' '));
+  process.exitCode = 1;
+});

@@ -1,0 +1,59 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
+
+function runScan(...commandArguments) {
+  return spawnSync(
+    process.execPath,
+    ['--import', 'tsx', `${__dirname}/index.ts`, ...commandArguments],
+    { encoding: 'utf8' },
+  );
+}
+
+describe('scan command', () => {
+  it('prints the junk and the snapshot, and deletes nothing', () => {
+    const rootPath = createTemporaryDirectory({
+      'App/cache/a #1.tmp': 'abc',
+      'DCIM/b.jpg': 'abcde',
+    });
+
+    const { scanResult, snapshot } = JSON.parse(runScan(`${rootPath}/`).stdout);
+
+    const expectedItem = { path: `${rootPath}/App/cache/a #1.tmp`, group: 'temp', selected: true };
+    expect(scanResult).toMatchObject({ state: 'done', totalBytes: 3, items: [expectedItem] });
+    expect(snapshot.byCategory).toMatchObject({ images: 5, other: 3 });
+    expect(existsSync(expectedItem.path)).toBe(true);
+  });
+
+  it('compares APK versions from a packages file with a byte order mark', () => {
+    const packages = {
+      installed: { 'com.example.a': 10 },
+      apkFiles: { 'Download/a.apk': { packageName: 'com.example.a', versionCode: 9 } },
+    };
+    const rootPath = createTemporaryDirectory({
+      'Download/a.apk': 'apk',
+      'packages.json': `\uFEFF${JSON.stringify(packages)}`,
+    });
+
+    const { stdout } = runScan(rootPath, '--packages', `${rootPath}/packages.json`);
+
+    expect(JSON.parse(stdout).scanResult.items).toMatchObject([{ group: 'apk' }]);
+  });
+
+  it('names the invalid field of a packages file', () => {
+    const rootPath = createTemporaryDirectory({ 'packages.json': '{"installed":{"a":"9"}}' });
+
+    const result = runScan(rootPath, '--packages', `${rootPath}/packages.json`);
+
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('installed.a') });
+  });
+
+  it('exits with one line for a missing root', () => {
+    expect(runScan('/missing/root')).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: 'root_directory must be an existing directory, got /missing/root\n',
+    });
+  });
+});

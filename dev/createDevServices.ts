@@ -1,5 +1,8 @@
 import { createAppsFixture } from './fixture/apps';
 import { DrawnPhoto } from './fixture/DrawnPhoto';
+import { createHardwareFixture } from './fixture/hardware';
+import { createMediaFixture } from './fixture/media';
+import { createNotificationsFixture } from './fixture/notifications';
 import { createStorageFixture } from './fixture/storage';
 import type { Scenario } from './scenario';
 import type { Services } from '../src/ports/services';
@@ -15,6 +18,9 @@ export function createDevServices(scenario: Scenario): Services {
   return {
     ...fakeServices,
     ...createAppsFixture(scenario),
+    ...createMediaFixture(fileSystem),
+    ...createHardwareFixture(scenario),
+    ...createNotificationsFixture(scenario),
     fileSystem,
     permissions,
     mediaPreview: { MediaImage: DrawnPhoto },

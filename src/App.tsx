@@ -10,6 +10,8 @@ import { AppThemeProvider } from './context/AppThemeProvider';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoreProvider } from './context/StorageIndexContext';
 import { useForegroundEffect } from './context/useForegroundEffect';
+import { useNotificationSync } from './context/useNotificationSync';
+import { useTemporaryFileCleanup } from './context/useTemporaryFileCleanup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
@@ -38,6 +40,8 @@ export function App({ services }: { services: Services }) {
 /** Mounts once the stored records have loaded. */
 function AppContent() {
   const dispatch = useAppDispatch();
+  useNotificationSync();
+  useTemporaryFileCleanup();
   useForegroundEffect(() => {
     dispatch(refreshStorageAccess());
     dispatch(refreshDiskSpace());

@@ -1,14 +1,34 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FileCategory } from './utils/fileCategories';
+
 export type TabRoutes = {
   Home: undefined;
+  Reports: undefined;
+  Settings: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Storage: undefined;
   JunkScan: undefined;
+  /** Opens the root, the files of `category`, or the directory that holds `revealedPath`. */
+  Files: { category?: FileCategory; revealedPath?: string } | undefined;
+  AllFilesAccess: undefined;
+  /** Without `paths`, the user picks the media. */
+  Compressor: { paths: string[] } | undefined;
+  Apps: { filter: 'unused' } | undefined;
+  AppDetail: { packageName: string };
+  DeviceInfo: undefined;
+  PhoneTests: undefined;
+  TestRunner: { testIds: string[] };
+  ReportDetail: { sessionId: string };
+  Speaker: undefined;
+  Notifications: undefined;
+  ExcludedPaths: undefined;
+  CleanupHistory: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

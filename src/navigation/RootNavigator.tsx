@@ -4,7 +4,21 @@ import { useTheme } from 'styled-components/native';
 
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from '../routes';
+import { AppDetailScreen } from '../screens/Apps/AppDetailScreen';
+import { AppsScreen } from '../screens/Apps/AppsScreen';
+import { CompressorScreen } from '../screens/Compressor/CompressorScreen';
+import { DeviceInfoScreen } from '../screens/DeviceInfo/DeviceInfoScreen';
+import { AllFilesAccessScreen } from '../screens/Files/AllFilesAccessScreen';
+import { FilesScreen } from '../screens/Files/FilesScreen';
 import { JunkScanScreen } from '../screens/JunkScan/JunkScanScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { PhoneTestsScreen } from '../screens/PhoneTests/PhoneTestsScreen';
+import { TestRunnerScreen } from '../screens/PhoneTests/TestRunnerScreen';
+import { ReportDetailScreen } from '../screens/Reports/ReportDetailScreen';
+import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { CleanupHistoryScreen } from '../screens/Settings/CleanupHistoryScreen';
+import { ExcludedPathsScreen } from '../screens/Settings/ExcludedPathsScreen';
+import { SpeakerScreen } from '../screens/Speaker/SpeakerScreen';
 import { StorageScreen } from '../screens/Storage/StorageScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
 
@@ -18,6 +32,20 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="JunkScan" component={JunkScanScreen} />
+        <Stack.Screen name="Files" component={FilesScreen} />
+        <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
+        <Stack.Screen name="Compressor" component={CompressorScreen} />
+        <Stack.Screen name="Apps" component={AppsScreen} />
+        <Stack.Screen name="AppDetail" component={AppDetailScreen} />
+        <Stack.Screen name="DeviceInfo" component={DeviceInfoScreen} />
+        <Stack.Screen name="PhoneTests" component={PhoneTestsScreen} />
+        <Stack.Screen name="TestRunner" component={TestRunnerScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="Speaker" component={SpeakerScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="ExcludedPaths" component={ExcludedPathsScreen} />
+        <Stack.Screen name="CleanupHistory" component={CleanupHistoryScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -9,6 +9,8 @@ import { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../components/Icon';
 import type { TabRoutes } from '../routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { ReportsScreen } from '../screens/Reports/ReportsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -37,6 +39,16 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions('home-variant-outline', 'home-variant')}
+      />
+      <Tab.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={createTabOptions('clipboard-text-outline', 'clipboard-text')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('cog-outline', 'cog')}
       />
     </Tab.Navigator>
   );

@@ -12,6 +12,7 @@ import { messageSlice, showMessage } from './messageSlice';
 import { type PersistenceOptions, persistSlice } from './persistence/persistSlice';
 import { settingsSlice } from './settingsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
+import { testSessionsSlice } from './testSessionsSlice';
 import {
   createStorageIndexStore,
   type StorageIndexStore,
@@ -31,6 +32,7 @@ function createRootReducer(persistenceOptions: PersistenceOptions) {
   return combineReducers({
     settings: persistSlice(settingsSlice, persistenceOptions),
     cleanupLog: persistSlice(cleanupLogSlice, persistenceOptions),
+    testSessions: persistSlice(testSessionsSlice, persistenceOptions),
     storageStatus: storageStatusSlice.reducer,
     message: messageSlice.reducer,
   });

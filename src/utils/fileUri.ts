@@ -2,3 +2,8 @@
 export function toFileUri(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
+
+/** The inverse of `toFileUri`, for the encoded `file://` URIs that libraries return. */
+export function toFilePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.slice('file://'.length));
+}

@@ -1,20 +1,42 @@
+import { createFakeCamera } from './fakeCamera';
+import { createFakeDeviceInfo } from './fakeDeviceInfo';
 import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakeHardware } from './fakeHardware';
 import { createFakeInstalledApps } from './fakeInstalledApps';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLifecycle } from './fakeLifecycle';
+import { createFakeMediaCodec } from './fakeMediaCodec';
+import { createFakeMediaFiles } from './fakeMediaFiles';
+import { createFakeMediaLibrary } from './fakeMediaLibrary';
+import { createFakeMicrophone } from './fakeMicrophone';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
+import { createFakeSensors } from './fakeSensors';
 import { createFakeSharing } from './fakeSharing';
+import { createFakeSpeaker } from './fakeSpeaker';
+import { createFakeViewCapture } from './fakeViewCapture';
 import type { Services } from '../../src/ports/services';
 
 /** A working phone with every permission granted and nothing stored on it. */
 export function createFakeServices() {
   return {
+    camera: createFakeCamera(),
+    deviceInfo: createFakeDeviceInfo(),
     fileSystem: createFakeFileSystem(),
+    hardware: createFakeHardware(),
     installedApps: createFakeInstalledApps(),
     keyValueStorage: createFakeKeyValueStorage(),
     lifecycle: createFakeLifecycle(),
+    mediaCodec: createFakeMediaCodec(),
+    mediaFiles: createFakeMediaFiles(),
+    mediaLibrary: createFakeMediaLibrary(),
     mediaPreview: { MediaImage: () => null },
+    microphone: createFakeMicrophone(),
+    notifications: createFakeNotifications(),
     permissions: createFakePermissions(),
+    sensors: createFakeSensors(),
     sharing: createFakeSharing(),
+    speaker: createFakeSpeaker(),
+    viewCapture: createFakeViewCapture(),
   } satisfies Services;
 }

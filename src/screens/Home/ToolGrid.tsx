@@ -24,7 +24,11 @@ export function ToolGrid() {
         <Card key={route} style={[styles.tile, isSingleColumn && styles.fullWidth]}>
           <Touchable
             aria-label={`${title}, ${detail}`}
-            onPress={() => navigation.navigate(route)}
+            onPress={() =>
+              route === 'Reports'
+                ? navigation.navigate('Tabs', { screen: route })
+                : navigation.navigate(route)
+            }
             style={styles.content}
           >
             <IconBadge icon={icon} accent={accent} />

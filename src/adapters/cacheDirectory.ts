@@ -1,0 +1,8 @@
+import { Directory, Paths } from 'expo-file-system';
+
+/** Returns the directory for the app's own temporary files. It is emptied at each launch. */
+export function getTemporaryDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'temporary');
+  directory.create({ idempotent: true });
+  return directory;
+}

@@ -1,0 +1,5 @@
+import type { CameraPort } from '../ports/camera';
+
+export function createCameraAdapter(): CameraPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceInfoPort } from '../ports/deviceInfo';
+
+export function createDeviceInfoAdapter(): DeviceInfoPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HardwarePort } from '../ports/hardware';
+
+export function createHardwareAdapter(): HardwarePort {
+  return {};
+}

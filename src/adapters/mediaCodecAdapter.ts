@@ -1,0 +1,5 @@
+import type { MediaCodecPort } from '../ports/mediaCodec';
+
+export function createMediaCodecAdapter(): MediaCodecPort {
+  return {};
+}

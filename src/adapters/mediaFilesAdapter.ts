@@ -1,0 +1,5 @@
+import type { MediaFilesPort } from '../ports/mediaFiles';
+
+export function createMediaFilesAdapter(): MediaFilesPort {
+  return {};
+}

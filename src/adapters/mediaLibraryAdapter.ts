@@ -1,0 +1,5 @@
+import type { MediaLibraryPort } from '../ports/mediaLibrary';
+
+export function createMediaLibraryAdapter(): MediaLibraryPort {
+  return {};
+}

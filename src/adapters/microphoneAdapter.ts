@@ -1,0 +1,5 @@
+import type { MicrophonePort } from '../ports/microphone';
+
+export function createMicrophoneAdapter(): MicrophonePort {
+  return {};
+}

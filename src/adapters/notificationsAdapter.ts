@@ -1,0 +1,5 @@
+import type { NotificationPort } from '../ports/notifications';
+
+export function createNotificationsAdapter(): NotificationPort {
+  return {};
+}

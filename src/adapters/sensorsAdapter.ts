@@ -1,0 +1,5 @@
+import type { SensorPort } from '../ports/sensors';
+
+export function createSensorsAdapter(): SensorPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeakerPort } from '../ports/speaker';
+
+export function createSpeakerAdapter(): SpeakerPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ViewCapturePort } from '../ports/viewCapture';
+
+export function createViewCaptureAdapter(): ViewCapturePort {
+  return {};
+}

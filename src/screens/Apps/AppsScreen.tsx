@@ -1,0 +1,3 @@
+export function AppsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompressorScreen() {
+  return null;
+}

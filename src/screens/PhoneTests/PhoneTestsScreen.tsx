@@ -1,0 +1,3 @@
+export function PhoneTestsScreen() {
+  return null;
+}

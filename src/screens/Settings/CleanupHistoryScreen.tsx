@@ -1,0 +1,3 @@
+export function CleanupHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CameraPort } from '../../src/ports/camera';
+
+export function createFakeCamera(): CameraPort {
+  return {};
+}

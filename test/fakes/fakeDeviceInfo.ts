@@ -1,0 +1,5 @@
+import type { DeviceInfoPort } from '../../src/ports/deviceInfo';
+
+export function createFakeDeviceInfo(): DeviceInfoPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HardwarePort } from '../../src/ports/hardware';
+
+export function createFakeHardware(): HardwarePort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaCodecPort } from '../../src/ports/mediaCodec';
+
+export function createFakeMediaCodec(): MediaCodecPort {
+  return {};
+}

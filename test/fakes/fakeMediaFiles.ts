@@ -1,0 +1,5 @@
+import type { MediaFilesPort } from '../../src/ports/mediaFiles';
+
+export function createFakeMediaFiles(): MediaFilesPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaLibraryPort } from '../../src/ports/mediaLibrary';
+
+export function createFakeMediaLibrary(): MediaLibraryPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MicrophonePort } from '../../src/ports/microphone';
+
+export function createFakeMicrophone(): MicrophonePort {
+  return {};
+}

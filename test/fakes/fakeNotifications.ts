@@ -1,0 +1,5 @@
+import type { NotificationPort } from '../../src/ports/notifications';
+
+export function createFakeNotifications(): NotificationPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SensorPort } from '../../src/ports/sensors';
+
+export function createFakeSensors(): SensorPort {
+  return {};
+}

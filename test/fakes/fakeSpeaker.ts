@@ -1,0 +1,5 @@
+import type { SpeakerPort } from '../../src/ports/speaker';
+
+export function createFakeSpeaker(): SpeakerPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ViewCapturePort } from '../../src/ports/viewCapture';
+
+export function createFakeViewCapture(): ViewCapturePort {
+  return {};
+}

@@ -1,0 +1,2 @@
+// The real module creates its native object when it is imported.
+module.exports = {};

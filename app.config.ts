@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
@@ -6,8 +8,18 @@ const FONT_PATHS = ['400Regular', '600SemiBold', '700Bold'].map(
   (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
 );
 
-/** docs/privacy.md gives the purpose of each. */
-const PERMISSIONS = ['MANAGE_EXTERNAL_STORAGE', 'QUERY_ALL_PACKAGES'];
+/** The plugins below add more. docs/privacy.md lists them all, with their purposes. */
+const PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_WIFI_STATE',
+  'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
+  'MANAGE_EXTERNAL_STORAGE',
+  'PACKAGE_USAGE_STATS',
+  'QUERY_ALL_PACKAGES',
+  'REQUEST_DELETE_PACKAGES',
+];
 
 /** Added by the Expo template or by a library, and not needed. */
 const BLOCKED_PERMISSIONS = [
@@ -44,7 +56,19 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_PERMISSIONS.map(qualifyPermission),
   },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 30 } }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: 30,
+          enableMinifyInReleaseBuilds: true,
+          extraProguardRules: readFileSync(`${__dirname}/plugins/proguard-rules.pro`, 'utf8'),
+        },
+      },
+    ],
+    // The option takes effect only because package.json has expo-camera built from source.
+    ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-font', { fonts: FONT_PATHS }],
     ['expo-media-library', { isAccessMediaLocationEnabled: true }],
     [
@@ -56,6 +80,11 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#171717' },
       },
     ],
+    './plugins/withDebugInternet.ts',
+    './plugins/withOptionalHardware.ts',
+    './plugins/withoutBackup.ts',
+    './plugins/withoutPlayServices.ts',
+    './plugins/withR8Optimization.ts',
   ],
   experiments: { reactCompiler: true },
 };

@@ -13,6 +13,7 @@ interface Props extends PropsWithChildren {
   actions?: PillButtonProps[];
   /** Called by the Cancel button and, if `isDismissable`, by the back button and the backdrop. */
   onCancel: () => void;
+  cancelLabel?: string;
   isDismissable?: boolean;
 }
 
@@ -22,6 +23,7 @@ export function AppDialog({
   message,
   actions = [],
   onCancel,
+  cancelLabel = 'Cancel',
   isDismissable = true,
   children,
 }: Props) {
@@ -44,7 +46,7 @@ export function AppDialog({
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            <PillButton label="Cancel" variant="text" onPress={onCancel} />
+            <PillButton label={cancelLabel} variant="text" onPress={onCancel} />
             {actions.map((action) => (
               <PillButton key={action.label} {...action} />
             ))}

@@ -1,0 +1,158 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { XML } from 'expo/config-plugins';
+
+import { PROJECT_ROOT, runAutolinking, runExpo } from './expoCli';
+
+const INTERNET = 'android.permission.INTERNET';
+
+let projectCopy;
+let mainManifest;
+let libraryManifests;
+
+async function readManifest(manifestPath) {
+  return (await XML.readXMLAsync({ path: manifestPath })).manifest;
+}
+
+function getGeneratedPath(relativePath) {
+  return path.join(projectCopy, 'android', relativePath);
+}
+
+function readGeneratedFile(relativePath) {
+  return fs.readFileSync(getGeneratedPath(relativePath), 'utf8');
+}
+
+/** Some libraries keep a second manifest, such as AndroidManifestNew.xml, for newer Gradle. */
+function findLibraryManifestPaths() {
+  const expoProjects = runAutolinking('resolve').modules.flatMap((module) => module.projects);
+  const reactNativeProjects = Object.values(runAutolinking('react-native-config').dependencies).map(
+    (dependency) => dependency.platforms.android,
+  );
+  return [...expoProjects, ...reactNativeProjects].flatMap(({ sourceDir }) =>
+    fs
+      .readdirSync(`${sourceDir}/src/main`)
+      .filter((name) => name.startsWith('AndroidManifest'))
+      .map((name) => `${sourceDir}/src/main/${name}`),
+  );
+}
+
+function getReleasePermissions() {
+  const removedNames = mainManifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] === 'remove')
+    .map(({ $ }) => $['android:name']);
+  const declaredNames = [mainManifest, ...libraryManifests]
+    .flatMap((manifest) => manifest['uses-permission'] ?? [])
+    .map(({ $ }) => $['android:name']);
+  return new Set(declaredNames.filter((name) => !removedNames.includes(name)));
+}
+
+// Prebuild runs in a copy, so that a contributor's own android/ stays as it is.
+beforeAll(async () => {
+  projectCopy = fs.mkdtempSync(path.join(os.tmpdir(), 'sparebyte-prebuild-'));
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+    fs.cpSync(path.join(PROJECT_ROOT, name), path.join(projectCopy, name), { recursive: true });
+  }
+  fs.symlinkSync(`${PROJECT_ROOT}/node_modules`, `${projectCopy}/node_modules`, 'junction');
+  runExpo('prebuild', projectCopy, '--platform', 'android', '--no-install');
+
+  mainManifest = await readManifest(getGeneratedPath('app/src/main/AndroidManifest.xml'));
+  libraryManifests = await Promise.all(findLibraryManifestPaths().map(readManifest));
+});
+
+afterAll(() => fs.rmSync(projectCopy, { recursive: true }));
+
+describe('release configuration', () => {
+  it('holds exactly the permissions that docs/privacy.md lists', () => {
+    const documentText = fs.readFileSync(`${PROJECT_ROOT}/docs/privacy.md`, 'utf8');
+    const firstColumn = documentText.match(/^\| `[^|]+/gm).join();
+    const expectedNames = firstColumn.match(/[A-Z_]+/g).map((name) => `android.permission.${name}`);
+
+    expect(getReleasePermissions()).toEqual(new Set(expectedNames));
+  });
+
+  it('has no INTERNET permission', () => {
+    expect(getReleasePermissions()).not.toContain(INTERNET);
+  });
+
+  it('gives INTERNET back to debug builds', async () => {
+    const manifest = await readManifest(getGeneratedPath('app/src/debug/AndroidManifest.xml'));
+
+    expect(manifest['uses-permission']).toEqual([
+      { $: { 'android:name': INTERNET, 'tools:node': 'replace' } },
+    ]);
+  });
+
+  it('exports no unprotected component but the launcher activity', () => {
+    const exportedNames = [mainManifest, ...libraryManifests]
+      .flatMap((manifest) => manifest.application ?? [])
+      .flatMap(({ activity, service, receiver, provider }) => [
+        activity,
+        service,
+        receiver,
+        provider,
+      ])
+      .flatMap((components) => components ?? [])
+      .filter(({ $ }) => $['android:exported'] === 'true' && !$['android:permission'])
+      .map(({ $ }) => $['android:name']);
+
+    expect(exportedNames).toEqual(['.MainActivity']);
+  });
+
+  it('turns backup off', () => {
+    expect(mainManifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+  });
+
+  it.each(['cloud-backup', 'device-transfer'])('excludes all app data from %s', async (section) => {
+    const document = await XML.readXMLAsync({
+      path: getGeneratedPath('app/src/main/res/xml/data_extraction_rules.xml'),
+    });
+
+    const [{ exclude }] = document['data-extraction-rules'][section];
+    expect(exclude.map(({ $ }) => $.domain)).toEqual([
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+      'external',
+    ]);
+  });
+
+  it('builds expo-camera from source without ML Kit', () => {
+    expect(runAutolinking('resolve').configuration.buildFromSource).toContain('expo-camera');
+    expect(readGeneratedFile('gradle.properties')).toContain(
+      'expo.camera.barcode-scanner-enabled=false',
+    );
+  });
+
+  it('removes the request to download an ML Kit module', () => {
+    expect(mainManifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    });
+  });
+
+  it('excludes the install referrer', () => {
+    expect(readGeneratedFile('app/build.gradle')).toContain(
+      "exclude group: 'com.android.installreferrer'",
+    );
+  });
+
+  it('runs R8 with optimization', () => {
+    expect(readGeneratedFile('gradle.properties')).toContain(
+      'android.enableMinifyInReleaseBuilds=true',
+    );
+    expect(readGeneratedFile('app/build.gradle')).toContain('proguard-android-optimize.txt');
+  });
+
+  it('strips every logging method of android.util.Log', () => {
+    const [, ruleBody] = readGeneratedFile('app/proguard-rules.pro').match(
+      /-assumenosideeffects class android\.util\.Log \{([^}]*)\}/,
+    );
+
+    expect(ruleBody.match(/\w+(?=\()/g)).toEqual(['v', 'd', 'i', 'w', 'e', 'wtf', 'println']);
+  });
+});

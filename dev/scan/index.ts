@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { loadPackageSource } from './packagesFile';
-import { createScanReport } from './scanReport';
+import { createDuplicatesReport, createScanReport } from './scanReport';
 import { scanJunk } from '../../src/domain/junk/scanJunk';
 import { describeWalkOutcome } from '../../src/domain/storage/describeWalkOutcome';
 import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
@@ -11,7 +11,8 @@ import { createStorageIndexStore } from '../../src/domain/storage/storageIndexSt
 import { formatCount } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
-const USAGE = 'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>]';
+const USAGE =
+  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates]';
 
 /** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
@@ -21,7 +22,7 @@ function resolveArgumentPath(argument: string): string {
 async function runScanCommand(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { packages: { type: 'string' } },
+    options: { packages: { type: 'string' }, duplicates: { type: 'boolean' } },
   });
   if (positionals.length !== 1 || positionals[0] === '') {
     throw new Error(USAGE);
@@ -37,7 +38,8 @@ async function runScanCommand(): Promise<void> {
   const packages = await loadPackageSource(rootPath, packagesPath);
   const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
   const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
-  console.log(JSON.stringify(report, null, 2));
+  const duplicates = values.duplicates ? await createDuplicatesReport(fileSystem, scan) : {};
+  console.log(JSON.stringify({ ...report, ...duplicates }, null, 2));
 
   const unreadableCount = countUnreadableDirectories(scan.index);
   if (unreadableCount > 0) {

@@ -41,6 +41,18 @@ describe('scan command', () => {
     expect(JSON.parse(stdout).scanResult.items).toMatchObject([{ group: 'apk' }]);
   });
 
+  it('adds duplicate groups with the copy to keep first', () => {
+    const content = Buffer.alloc(100_000, 'photo');
+    const rootPath = createTemporaryDirectory({
+      'Album/a.jpg': content,
+      'DCIM/Camera/a.jpg': content,
+    });
+
+    const { duplicateGroups } = JSON.parse(runScan(rootPath, '--duplicates').stdout);
+
+    expect(duplicateGroups).toEqual([[`${rootPath}/DCIM/Camera/a.jpg`, `${rootPath}/Album/a.jpg`]]);
+  });
+
   it('names the invalid field of a packages file', () => {
     const rootPath = createTemporaryDirectory({ 'packages.json': '{"installed":{"a":"9"}}' });
 

@@ -4,6 +4,8 @@ const ITEMS_PER_CLOCK_READ = 500;
 export interface TimeSlicer {
   /** Like `Array.forEach`, but yields to the event loop whenever the current slice has expired. */
   forEach<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void>;
+  /** For a loop whose steps are promises that may resolve without leaving the current task. */
+  yieldIfExpired(): Promise<void>;
 }
 
 /**
@@ -22,6 +24,11 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   }
 
   return {
+    async yieldIfExpired() {
+      if (Date.now() >= deadlineMs) {
+        await startNextSlice();
+      }
+    },
     async forEach(items, visit) {
       for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_CLOCK_READ) {
         if (Date.now() >= deadlineMs) {

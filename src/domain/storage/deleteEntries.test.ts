@@ -120,6 +120,40 @@ describe('deleteEntries', () => {
   });
 });
 
+describe.each([false, true])(
+  'deleteEntries with a kept copy, needsSystemConsent %s',
+  (needsSystemConsent) => {
+    const options = { needsSystemConsent, keptCopies: new Map([[firstFile.path, secondFile]]) };
+    const expectedFailures = [{ path: firstFile.path, reason: 'lastCopy' }];
+
+    it('deletes a file whose kept copy is intact', async () => {
+      const result = await deleteEntries(fileSystem, [firstFile], options);
+
+      expect(result.deletedPaths).toEqual([firstFile.path]);
+    });
+
+    it('keeps a file whose kept copy is gone', async () => {
+      fileSystem.removeEntry(secondFile.path);
+
+      expect((await deleteEntries(fileSystem, [firstFile], options)).failures).toEqual(
+        expectedFailures,
+      );
+    });
+
+    it('keeps a file whose kept copy has changed', async () => {
+      fileSystem.writeEntry({ ...secondFile, modifiedMs: secondFile.modifiedMs + 1 });
+
+      expect((await deleteEntries(fileSystem, [firstFile], options)).failures).toEqual(
+        expectedFailures,
+      );
+    });
+
+    it('keeps a file whose kept copy is being deleted too', async () => {
+      expect((await deleteEntries(fileSystem, files, options)).failures).toEqual(expectedFailures);
+    });
+  },
+);
+
 describe('deleteEntries with system consent', () => {
   const options = { needsSystemConsent: true };
 

@@ -28,6 +28,11 @@ export interface DeletionOptions {
   onProgress?: (progress: DeletionProgress) => void;
   /** Deletes the files as one batch through Android's consent dialog. */
   needsSystemConsent?: boolean;
+  /**
+   * Maps a path to the copy that takes its role. The path is deleted only if, immediately before,
+   * that copy is unchanged and is not itself among the entries.
+   */
+  keptCopies?: ReadonlyMap<string, StorageEntry>;
 }
 
 /**
@@ -38,10 +43,11 @@ export interface DeletionOptions {
 export async function deleteEntries(
   fileSystem: FileSystemPort,
   entries: readonly StorageEntry[],
-  { signal, onProgress, needsSystemConsent = false }: DeletionOptions = {},
+  { signal, onProgress, needsSystemConsent = false, keptCopies }: DeletionOptions = {},
 ): Promise<DeletionResult> {
   const reportProgress = throttleProgress(onProgress);
   const poolOptions = { concurrency: DELETION_CONCURRENCY, signal };
+  const confirmedPaths = new Set(keptCopies ? entries.map((entry) => entry.path) : []);
   const deletedPaths: string[] = [];
   const failures: DeletionFailure[] = [];
   let freedBytes = 0;
@@ -56,9 +62,20 @@ export async function deleteEntries(
     reportProgress({ processedCount: deletedPaths.length + failures.length, freedBytes });
   }
 
+  async function checkEntryAndKeptCopy(entry: StorageEntry): Promise<DeletionFailureReason | null> {
+    const keptCopy = keptCopies?.get(entry.path);
+    if (
+      keptCopy &&
+      (confirmedPaths.has(keptCopy.path) || (await checkEntry(fileSystem, keptCopy)))
+    ) {
+      return 'lastCopy';
+    }
+    return checkEntry(fileSystem, entry);
+  }
+
   async function deleteDirectly(entry: StorageEntry): Promise<void> {
     const reason =
-      (await checkEntry(fileSystem, entry)) ??
+      (await checkEntryAndKeptCopy(entry)) ??
       (await fileSystem.deleteEntry(entry.path).then(() => null, toFailureReason));
     recordOutcome(entry, reason);
   }
@@ -67,7 +84,7 @@ export async function deleteEntries(
   async function deleteWithConsent(files: StorageEntry[]): Promise<boolean> {
     const batch: StorageEntry[] = [];
     await forEachConcurrently(files, poolOptions, async (file) => {
-      const reason = await checkEntry(fileSystem, file);
+      const reason = await checkEntryAndKeptCopy(file);
       if (reason) {
         recordOutcome(file, reason);
       } else {

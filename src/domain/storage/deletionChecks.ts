@@ -3,7 +3,8 @@ import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { getErrorCode } from '../../utils/errors';
 import { getRelativePath, isDescendantPath } from '../../utils/paths';
 
-export type DeletionFailureReason = 'missing' | 'changed' | 'notEmpty' | 'locked' | 'reserved';
+export type DeletionFailureReason =
+  'missing' | 'changed' | 'notEmpty' | 'locked' | 'reserved' | 'lastCopy';
 
 export const DELETION_FAILURE_LABELS: Record<DeletionFailureReason, string> = {
   missing: 'It was already gone',
@@ -11,6 +12,7 @@ export const DELETION_FAILURE_LABELS: Record<DeletionFailureReason, string> = {
   notEmpty: 'The folder is not empty, so it was kept',
   locked: 'It is in use or Android does not allow deleting it',
   reserved: 'Android needs this folder',
+  lastCopy: 'The copy to keep is gone or has changed, so this one was kept',
 };
 
 /** An empty, `.` or `..` segment would let a path name something other than what it spells. */

@@ -102,3 +102,8 @@ export function countUnreadableDirectories(index: StorageIndex): number {
 export function sumSizes(items: readonly { sizeBytes: number }[]): number {
   return items.reduce((totalBytes, item) => totalBytes + item.sizeBytes, 0);
 }
+
+/** A cache key for anything read from the content of `file`. It changes when the file does. */
+export function getVersionKey(file: StorageEntry): string {
+  return `${file.sizeBytes}:${file.modifiedMs}:${file.path}`;
+}

@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  FreeSpace: undefined;
   Storage: undefined;
   JunkScan: undefined;
   /** Opens the root, the files of `category`, or the directory that holds `revealedPath`. */

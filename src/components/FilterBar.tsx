@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -23,9 +24,17 @@ interface Props<Value> {
 /** A row of pills of which one is chosen. It scrolls sideways when the pills do not fit. */
 export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Props<Value>) {
   const styles = useThemedStyles(createStyles);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToPill({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Half a pill's width before it stays visible, which shows that the row scrolls.
+    scrollViewRef.current?.scrollTo({ x: layout.x - layout.width / 2, animated: false });
+  }
+
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -39,6 +48,7 @@ export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Pr
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(option.value)}
+              onLayout={isSelected ? scrollToPill : undefined}
               style={styles.touchArea}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -2,7 +2,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import type { Theme } from '../theme/themes';
+import { createTint, type Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ButtonAction {
@@ -53,6 +53,6 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
     },
     primary: { backgroundColor: colors.primary },
     danger: { backgroundColor: colors.danger },
-    secondary: { backgroundColor: colors.raisedSurface },
+    secondary: { backgroundColor: createTint(colors.primary) },
     text: { minHeight: minTouchSize, paddingHorizontal: spacing.sm },
   });

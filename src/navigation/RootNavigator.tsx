@@ -10,6 +10,7 @@ import { CompressorScreen } from '../screens/Compressor/CompressorScreen';
 import { DeviceInfoScreen } from '../screens/DeviceInfo/DeviceInfoScreen';
 import { AllFilesAccessScreen } from '../screens/Files/AllFilesAccessScreen';
 import { FilesScreen } from '../screens/Files/FilesScreen';
+import { FreeSpaceScreen } from '../screens/FreeSpace/FreeSpaceScreen';
 import { JunkScanScreen } from '../screens/JunkScan/JunkScanScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PhoneTestsScreen } from '../screens/PhoneTests/PhoneTestsScreen';
@@ -30,6 +31,7 @@ export function RootNavigator() {
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="JunkScan" component={JunkScanScreen} />
         <Stack.Screen name="Files" component={FilesScreen} />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DiskSpaceCard } from './DiskSpaceCard';
 import { ToolGrid } from './ToolGrid';
 import { Banner } from '../../components/Banner';
+import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getUsedFraction } from '../../domain/storage/storageSnapshot';
@@ -28,6 +29,7 @@ export function HomeScreen() {
             action={{ label: 'Find junk', onPress: () => navigation.navigate('JunkScan') }}
           />
         )}
+        <FreeSpaceCard />
         <ToolGrid />
       </ScrollContent>
     </Screen>

@@ -1,6 +1,6 @@
 import type { Appearance } from '../../components/categoryAppearance';
 import { useAppSelector } from '../../store/hooks';
-import { formatBytes } from '../../utils/formatNumber';
+import { formatBytes, formatCount } from '../../utils/formatNumber';
 
 interface ToolTile extends Appearance {
   route:
@@ -20,6 +20,7 @@ interface ToolTile extends Appearance {
 export function useToolTiles(): ToolTile[] {
   const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
   const lastCleanup = useAppSelector((state) => state.cleanupLog.entries.at(0));
+  const reportCount = useAppSelector((state) => state.testSessions.sessions.length);
 
   return [
     {
@@ -76,7 +77,7 @@ export function useToolTiles(): ToolTile[] {
       title: 'Test report',
       icon: 'clipboard-text-outline',
       accent: 'blue',
-      detail: 'No reports yet',
+      detail: reportCount > 0 ? formatCount(reportCount, 'report') : 'No reports yet',
     },
     {
       route: 'Speaker',

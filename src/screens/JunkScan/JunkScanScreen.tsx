@@ -5,6 +5,7 @@ import { RunningScan } from './RunningScan';
 import { ScanIntroduction } from './ScanIntroduction';
 import { useJunkScan } from './useJunkScan';
 import { CleanupResult } from '../../components/CleanupResult';
+import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
@@ -45,7 +46,9 @@ function JunkScanContent() {
           title="Junk scan"
           result={state.deletionResult}
           onDone={() => navigation.dispatch(StackActions.popToTop())}
-        />
+        >
+          <FreeSpaceCard />
+        </CleanupResult>
       );
     case 'failed':
       return (

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { DuplicateSearch } from './useDuplicateSearch';
+import { AppText } from '../../components/AppText';
+import { PillButton } from '../../components/PillButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+/** Sits below the list, so the suggestions do not move when it disappears. */
+export function DuplicateSearchStatus({ search }: { search: DuplicateSearch }) {
+  const styles = useThemedStyles(createStyles);
+  if (search.status === 'waiting' || search.status === 'finished') {
+    return null;
+  }
+  const isRunning = search.status === 'running';
+  return (
+    <View style={styles.bar}>
+      <View style={styles.progress}>
+        <AppText variant="detail" color="secondaryText">
+          {isRunning ? 'Looking for duplicates…' : 'Stopped looking for duplicates'}
+        </AppText>
+        {isRunning && <ProgressBar label="Looking for duplicates" fraction={search.fraction} />}
+      </View>
+      <PillButton
+        label={isRunning ? 'Cancel' : 'Resume'}
+        variant="text"
+        onPress={() => search.setIsCancelled(isRunning)}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
+    },
+    progress: { flex: 1, gap: spacing.xxs },
+  });

@@ -1,0 +1,139 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import {
+  createFakeApp,
+  createFakeInstalledApps,
+  getTimeDaysAgo,
+} from '../../../test/fakes/fakeInstalledApps';
+import { createFileEntry } from '../../../test/fakes/fileTree';
+import { pressButton, pressCheckbox, renderApp } from '../../../test/support/renderApp';
+import { MB } from '../../utils/units';
+
+const original = createFileEntry({
+  path: 'DCIM/Camera/original.jpg',
+  sizeBytes: 4 * MB,
+  contentId: 'a',
+});
+const copy = createFileEntry({ path: 'Pictures/copy.jpg', sizeBytes: 4 * MB, contentId: 'a' });
+const oldArchive = createFileEntry({ path: 'Download/a.zip', sizeBytes: 600 * MB, ageDays: 400 });
+const oldDocument = createFileEntry({ path: 'Download/b.pdf', sizeBytes: MB, ageDays: 100 });
+
+async function openFreeSpace(entries, serviceOverrides) {
+  const services = await renderApp({
+    fileSystem: createFakeFileSystem(entries),
+    ...serviceOverrides,
+  });
+  await pressButton(/^Free up space/);
+  return services;
+}
+
+async function choosePill(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function deleteOneFile() {
+  await pressButton(/^Delete 1 file/);
+  await pressButton('Delete');
+  await screen.findByRole('button', { name: 'Done' });
+}
+
+describe('Free up space', () => {
+  it('says when there is nothing to suggest', async () => {
+    await openFreeSpace([original]);
+
+    expect(await screen.findByText('Nothing to suggest')).toBeOnTheScreen();
+  });
+
+  it('preselects no personal file', async () => {
+    await openFreeSpace([oldArchive]);
+
+    await pressButton(/^Old downloads/);
+
+    expect(await screen.findByRole('button', { name: /^Delete 0 files/ })).toBeDisabled();
+  });
+
+  it('deletes only the files that the filter shows', async () => {
+    const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
+    await pressButton(/^Old downloads/);
+
+    await choosePill('Over 1 year');
+    await pressCheckbox('Select all');
+    await deleteOneFile();
+
+    expect(fileSystem.hasEntry(oldArchive.path)).toBe(false);
+    expect(fileSystem.hasEntry(oldDocument.path)).toBe(true);
+  });
+
+  it('keeps the copy that the user chose', async () => {
+    const { fileSystem } = await openFreeSpace([original, copy]);
+    await pressButton(/^Duplicates/);
+
+    await pressButton('Preview copy.jpg');
+    await pressButton('Keep this copy instead');
+    await pressButton('Select all extra copies');
+    await deleteOneFile();
+
+    expect(fileSystem.hasEntry(copy.path)).toBe(true);
+    expect(fileSystem.hasEntry(original.path)).toBe(false);
+  });
+
+  it('keeps an extra copy whose kept copy has vanished', async () => {
+    const { fileSystem } = await openFreeSpace([original, copy]);
+    await pressButton(/^Duplicates/);
+    await pressButton('Select all extra copies');
+
+    fileSystem.removeEntry(original.path);
+    await deleteOneFile();
+
+    expect(fileSystem.hasEntry(copy.path)).toBe(true);
+  });
+
+  it('shows the progress toward a target without a new walk', async () => {
+    const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
+    await choosePill('1 GB');
+
+    await pressButton(/^Old downloads/);
+    await pressCheckbox(/^a.zip/);
+    await deleteOneFile();
+    await pressButton('Done');
+
+    expect(await screen.findByText(/^600 MB freed, 400 MB to go/)).toBeOnTheScreen();
+    expect(fileSystem.listedPaths).toHaveLength(2);
+  });
+
+  it('drops an excluded file from the suggestions', async () => {
+    await openFreeSpace([oldArchive]);
+    await pressButton(/^Old downloads/);
+
+    await pressButton('Preview a.zip');
+    await pressButton('Never show this');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Nothing to suggest')).toBeOnTheScreen();
+  });
+
+  it('reads no further file after the duplicate search is cancelled', async () => {
+    const fileSystem = createFakeFileSystem(
+      [original, copy].map((file) => ({ ...file, sizeBytes: 5 * MB })),
+    );
+    fileSystem.hashFileRange = jest.fn(() => new Promise(() => undefined));
+    await openFreeSpace([], { fileSystem });
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    expect(fileSystem.hashFileRange).toHaveBeenCalledTimes(1);
+  });
+
+  it('suggests unused apps with their size', async () => {
+    const apps = [
+      createFakeApp('Chess', { lastUsedAtMs: getTimeDaysAgo(100) }),
+      createFakeApp('Mail'),
+    ];
+
+    await openFreeSpace([], { installedApps: createFakeInstalledApps({ apps }) });
+
+    expect(await screen.findByRole('button', { name: /^Unused apps.*10 MB/ })).toBeOnTheScreen();
+  });
+});

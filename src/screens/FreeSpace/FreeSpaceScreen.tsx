@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+
+import { ReviewScreen } from './review/ReviewScreen';
+import type { Suggestion } from './suggestions/suggestion';
+import { SuggestionsScreen } from './SuggestionsScreen';
+import { StorageAccessGate } from '../../components/StorageAccessGate';
+
+const Stack = createNativeStackNavigator<{ Suggestions: undefined; Review: undefined }>();
+
+export function FreeSpaceScreen() {
+  // A suggestion can hold 100,000 files, which is too much for a route parameter.
+  const [reviewedSuggestion, setReviewedSuggestion] = useState<Suggestion | null>(null);
+
+  return (
+    <StorageAccessGate
+      title="Free up space"
+      requiredAccess="all"
+      purpose="find duplicates, old downloads and chat media"
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Suggestions">
+          {({ navigation }) => (
+            <SuggestionsScreen
+              onReview={(suggestion) => {
+                setReviewedSuggestion(suggestion);
+                navigation.navigate('Review');
+              }}
+            />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="Review">
+          {() => reviewedSuggestion && <ReviewScreen suggestion={reviewedSuggestion} />}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </StorageAccessGate>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DuplicateSearchStatus } from './DuplicateSearchStatus';
+import { SuggestionList } from './SuggestionList';
+import { rankSuggestions, type Suggestion } from './suggestions/suggestion';
+import { TargetCard } from './TargetCard';
+import { useFileSuggestions } from './useFileSuggestions';
+import { useSpaceTarget } from './useSpaceTarget';
+import { useUnusedApps } from './useUnusedApps';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { IndexProgress } from '../../components/IndexProgress';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StorageUnreadable } from '../../components/StorageUnreadable';
+import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
+import { sumSizes } from '../../domain/storage/storageIndex';
+import { formatBytes } from '../../utils/formatNumber';
+
+export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggestion) => void }) {
+  const navigation = useNavigation();
+  const indexStore = useIndexStore();
+  const indexState = useStorageIndex();
+  const index = indexState.status === 'ready' ? indexState.index : null;
+  const { fileSuggestions, duplicateSearch } = useFileSuggestions(index);
+  const unusedApps = useUnusedApps();
+  const target = useSpaceTarget();
+  const suggestions =
+    fileSuggestions && rankSuggestions([...fileSuggestions, unusedApps.suggestion]);
+
+  function openUnusedApps(): void {
+    navigation.navigate('Apps', { filter: 'unused' });
+  }
+
+  function renderSuggestions() {
+    if (indexState.status === 'failed') {
+      return <StorageUnreadable onRetry={indexStore.startScan} />;
+    }
+    if (!suggestions || (suggestions.length === 0 && duplicateSearch.status === 'running')) {
+      return <LoadingState label="Looking for space to free…" />;
+    }
+    if (suggestions.length === 0) {
+      return (
+        <EmptyState
+          icon="check-circle-outline"
+          accent="green"
+          title="Nothing to suggest"
+          description="No junk, duplicates, chat media or old files turned up."
+        />
+      );
+    }
+    return (
+      <>
+        <TargetCard target={target} availableBytes={sumSizes(suggestions)} />
+        <SuggestionList
+          suggestions={suggestions}
+          target={target}
+          onOpen={(suggestion) => (suggestion.apps ? openUnusedApps() : onReview(suggestion))}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Free up space"
+      subtitle={suggestions?.length ? `Up to ${formatBytes(sumSizes(suggestions))}` : undefined}
+      headerActions={
+        <IconButton
+          icon="refresh"
+          label="Rescan"
+          disabled={indexState.status === 'scanning'}
+          onPress={indexStore.startScan}
+        />
+      }
+    >
+      <ScrollContent>
+        <IndexProgress indexState={indexState} />
+        {renderSuggestions()}
+        {(unusedApps.status === 'usageAccessMissing' || unusedApps.status === 'failed') && (
+          <Banner
+            message="Unused apps are not included, because Sparebyte can't read app usage yet."
+            action={{ label: 'Open Apps', onPress: openUnusedApps }}
+          />
+        )}
+      </ScrollContent>
+      <DuplicateSearchStatus search={duplicateSearch} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Dispatch } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isKeptCopy } from './reviewList';
+import type { ReviewAction } from './reviewState';
+import { AppDialog } from '../../../components/AppDialog';
+import { AppText } from '../../../components/AppText';
+import { PillButton } from '../../../components/PillButton';
+import { useServices } from '../../../context/ServicesContext';
+import { useOpenFile } from '../../../context/useOpenFile';
+import { useAppDispatch } from '../../../store/hooks';
+import { excludePath } from '../../../store/settingsSlice';
+import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
+import { formatDate } from '../../../utils/formatDate';
+import { formatBytes } from '../../../utils/formatNumber';
+import {
+  formatDirectoryPath,
+  getBaseName,
+  getParentPath,
+  getRelativePath,
+} from '../../../utils/paths';
+import type { SuggestedFile } from '../suggestions/suggestion';
+
+interface Props {
+  file: SuggestedFile;
+  dispatch: Dispatch<ReviewAction>;
+  onClose: () => void;
+}
+
+export function FilePreviewDialog({ file, dispatch, onClose }: Props) {
+  const {
+    fileSystem: { rootPath },
+    mediaPreview,
+  } = useServices();
+  const dispatchToStore = useAppDispatch();
+  const openFile = useOpenFile();
+  const name = getBaseName(file.path);
+
+  function keepThisCopy(): void {
+    dispatch({ type: 'keepCopy', file });
+    onClose();
+  }
+
+  function excludeFile(): void {
+    dispatch({ type: 'removeFile', file });
+    dispatchToStore(excludePath(file.path));
+    onClose();
+  }
+
+  return (
+    <AppDialog
+      title={name}
+      cancelLabel="Close"
+      onCancel={onClose}
+      actions={[{ label: 'Open', onPress: () => openFile(file.path) }]}
+    >
+      {isVisualCategory(getFileCategory(name)) && (
+        <View style={styles.picture}>
+          <mediaPreview.MediaImage path={file.path} contentFit="contain" />
+        </View>
+      )}
+      <AppText variant="detail" color="secondaryText">
+        {formatBytes(file.sizeBytes)} · {formatDate(file.modifiedMs)} ·{' '}
+        {formatDirectoryPath(rootPath, getParentPath(file.path))}
+      </AppText>
+      {file.keptCopy && !isKeptCopy(file) && (
+        <>
+          <AppText variant="detail" color="secondaryText">
+            Same as {getRelativePath(rootPath, file.keptCopy.path)}
+          </AppText>
+          <PillButton label="Keep this copy instead" variant="secondary" onPress={keepThisCopy} />
+        </>
+      )}
+      <PillButton label="Never show this" variant="secondary" onPress={excludeFile} />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 4 / 3 },
+});

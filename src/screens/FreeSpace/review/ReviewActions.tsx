@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Dispatch, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createDeletionRequest, type DeletionRequest, type ReviewAction } from './reviewState';
+import { DeletionDialog } from '../../../components/DeletionDialog';
+import { PillButton } from '../../../components/PillButton';
+import { SelectAllPill } from '../../../components/SelectAllPill';
+import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
+import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import {
+  getSelectedEntries,
+  getSelectionTotals,
+  type Selection,
+} from '../../../domain/storage/selection';
+import type { Theme } from '../../../theme/themes';
+import { useThemedStyles } from '../../../theme/useThemedStyles';
+import { formatBytes, formatCount } from '../../../utils/formatNumber';
+import type { SuggestedFile, SuggestionKind } from '../suggestions/suggestion';
+
+interface Props {
+  kind: SuggestionKind;
+  selection: Selection;
+  selectableFiles: SuggestedFile[];
+  /** True while `selectableFiles` does not yet reflect the last action. */
+  isListStale: boolean;
+  dispatch: Dispatch<ReviewAction>;
+  onDeleted: (result: DeletionResult) => void;
+}
+
+export function ReviewActions({
+  kind,
+  selection,
+  selectableFiles,
+  isListStale,
+  dispatch,
+  onDeleted,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const [request, setRequest] = useState<DeletionRequest | null>(null);
+  const { count, sizeBytes } = getSelectionTotals(selection, selectableFiles);
+  const isAllSelected = count > 0 && count === selectableFiles.length;
+  const isDisabled = count === 0 || isListStale;
+
+  function openCompressor(): void {
+    const paths = getSelectedEntries(selection, selectableFiles).map((file) => file.path);
+    // Leaves the review first, because its files are out of date after a Replace.
+    navigation.goBack();
+    navigation.navigate('Compressor', { paths });
+  }
+
+  if (kind === 'duplicates' && count === 0) {
+    return (
+      <PillButton
+        label="Select all extra copies"
+        disabled={selectableFiles.length === 0}
+        onPress={() => dispatch({ type: 'selectAll' })}
+      />
+    );
+  }
+
+  const isOverLimit = count > MAX_COMPRESSION_ITEM_COUNT;
+  return (
+    <View style={styles.actions}>
+      <SelectAllPill
+        isAllSelected={isAllSelected}
+        onPress={() => dispatch({ type: isAllSelected ? 'clearSelection' : 'selectAll' })}
+      />
+      {kind === 'compressibleVideos' ? (
+        <PillButton
+          label={
+            isOverLimit
+              ? `Choose up to ${MAX_COMPRESSION_ITEM_COUNT}`
+              : `Compress ${formatCount(count, 'video')}`
+          }
+          disabled={isDisabled || isOverLimit}
+          onPress={openCompressor}
+          style={styles.mainAction}
+        />
+      ) : (
+        <PillButton
+          label={`Delete ${formatCount(count, 'file')}`}
+          detail={formatBytes(sizeBytes)}
+          variant="danger"
+          disabled={isDisabled}
+          onPress={() => setRequest(createDeletionRequest(selection, selectableFiles))}
+          style={styles.mainAction}
+        />
+      )}
+      {request && (
+        <DeletionDialog
+          entries={request.entries}
+          note={request.keptCopies && 'One copy of each file stays.'}
+          options={{ keptCopies: request.keptCopies }}
+          onCancel={() => setRequest(null)}
+          onFinished={onDeleted}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    actions: { flexDirection: 'row', gap: spacing.xs },
+    mainAction: { flex: 1, paddingHorizontal: spacing.xs },
+  });

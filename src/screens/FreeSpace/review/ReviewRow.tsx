@@ -1,0 +1,52 @@
+import { memo } from 'react';
+
+import { isKeptCopy } from './reviewList';
+import { AppText } from '../../../components/AppText';
+import { EntryRow } from '../../../components/EntryRow';
+import { IconButton } from '../../../components/IconButton';
+import { useServices } from '../../../context/ServicesContext';
+import { formatDate } from '../../../utils/formatDate';
+import { formatDirectoryPath, getBaseName, getParentPath } from '../../../utils/paths';
+import type { SuggestedFile } from '../suggestions/suggestion';
+
+export interface ReviewItemProps {
+  file: SuggestedFile;
+  /** Undefined for a kept copy, which cannot be selected. */
+  isSelected: boolean | undefined;
+  onPress: (file: SuggestedFile) => void;
+  onPreview: (file: SuggestedFile) => void;
+}
+
+export const ReviewRow = memo(function ReviewRow({
+  file,
+  isSelected,
+  onPress,
+  onPreview,
+}: ReviewItemProps) {
+  const { rootPath } = useServices().fileSystem;
+  return (
+    <EntryRow
+      entry={file}
+      detail={formatDate(file.modifiedMs)}
+      isSelected={isSelected}
+      onPress={() => onPress(file)}
+      trailing={
+        <IconButton
+          icon="eye-outline"
+          variant="plain"
+          label={`Preview ${getBaseName(file.path)}`}
+          onPress={() => onPreview(file)}
+        />
+      }
+    >
+      <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="head">
+        {formatDirectoryPath(rootPath, getParentPath(file.path))}
+      </AppText>
+      {isKeptCopy(file) && (
+        <AppText variant="label" color="success">
+          This copy stays
+        </AppText>
+      )}
+    </EntryRow>
+  );
+});

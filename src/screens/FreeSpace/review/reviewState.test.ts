@@ -1,0 +1,87 @@
+import * as fc from 'fast-check';
+
+import { createReviewList } from './reviewList';
+import { createDeletionRequest, createReviewState, reduceReview } from './reviewState';
+import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
+import { createFileEntry } from '../../../../test/fakes/fileTree';
+import { deleteEntries } from '../../../domain/storage/deleteEntries';
+
+function createGroup(contentId, copyCount) {
+  return Array.from({ length: copyCount }, (_, copyIndex) =>
+    createFileEntry({ path: `${copyIndex}/${contentId}`, ageDays: copyIndex * 100, contentId }),
+  );
+}
+
+const GROUPS = [createGroup('a.jpg', 2), createGroup('b.jpg', 3), createGroup('c.pdf', 4)];
+const INITIAL_STATE = createReviewState({
+  kind: 'duplicates',
+  files: GROUPS.flatMap((group) => group.map((file) => ({ ...file, keptCopy: group[0] }))),
+});
+
+async function deleteSelection(fileSystem, { files, filter, selection }) {
+  const { selectableFiles } = await createReviewList(files, filter);
+  const { entries, keptCopies } = createDeletionRequest(selection, selectableFiles);
+  await deleteEntries(fileSystem, entries, { keptCopies });
+}
+
+function countCopies(fileSystem, group) {
+  return group.filter((file) => fileSystem.hasEntry(file.path)).length;
+}
+
+describe('duplicates review', () => {
+  it('leaves exactly one copy of each file after Select all', async () => {
+    const fileSystem = createFakeFileSystem(GROUPS.flat());
+
+    await deleteSelection(fileSystem, reduceReview(INITIAL_STATE, { type: 'selectAll' }));
+
+    expect(GROUPS.map((group) => countCopies(fileSystem, group))).toEqual([1, 1, 1]);
+  });
+
+  it('never removes every copy, whatever the user and other apps do', async () => {
+    const step = fc.record({
+      type: fc.constantFrom(
+        'toggleFile',
+        'keepCopy',
+        'removeFile',
+        'selectAll',
+        'clearSelection',
+        'setFilter',
+        'delete',
+        'deleteInOtherApp',
+      ),
+      fileIndex: fc.nat(),
+      filter: fc.record({
+        category: fc.constantFrom(null, 'images'),
+        minAgeDays: fc.constantFrom(null, 30, 180),
+      }),
+    });
+
+    const property = fc.asyncProperty(
+      fc.array(step, { minLength: 10, maxLength: 30 }),
+      async (steps) => {
+        const fileSystem = createFakeFileSystem(GROUPS.flat());
+        let state = INITIAL_STATE;
+
+        for (const { type, fileIndex, filter } of steps) {
+          const file = state.files[fileIndex % state.files.length];
+          if (!file || type === 'delete') {
+            await deleteSelection(fileSystem, state);
+          } else if (type !== 'deleteInOtherApp') {
+            state = reduceReview(state, { type, file, filter });
+          } else if (
+            countCopies(
+              fileSystem,
+              GROUPS.find(([copy]) => copy.contentId === file.contentId),
+            ) > 1
+          ) {
+            fileSystem.removeEntry(file.path);
+          }
+        }
+
+        expect(GROUPS.map((group) => countCopies(fileSystem, group))).not.toContain(0);
+      },
+    );
+
+    await fc.assert(property, { seed: 3, numRuns: 500 });
+  });
+});

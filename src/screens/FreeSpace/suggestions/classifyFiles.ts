@@ -1,0 +1,83 @@
+import { getChatTopics } from './chatMedia';
+import type { SuggestionTopic } from './suggestion';
+import {
+  LARGE_FILES_TOPIC,
+  OLD_DOWNLOADS_TOPIC,
+  OLD_SCREENSHOTS_TOPIC,
+  TRASH_TOPIC,
+  UNFINISHED_DOWNLOADS_TOPIC,
+} from './topics';
+import { type DirectoryScope, isExcludedName } from '../../../domain/junk/directoryScope';
+import { isAbandonedDownload } from '../../../domain/junk/fileRules';
+import {
+  isSuggestableName,
+  listSuggestableDirectories,
+} from '../../../domain/junk/suggestableFiles';
+import { getFileEntry, type StorageIndex } from '../../../domain/storage/storageIndex';
+import type { StorageEntry } from '../../../ports/fileSystem';
+import type { FileCategory } from '../../../utils/fileCategories';
+import { appendToGroup } from '../../../utils/grouping';
+import { createTimeSlicer } from '../../../utils/timeSlicer';
+import { DAY_MS } from '../../../utils/units';
+
+export const OLD_FILE_AGE_MS = 90 * DAY_MS;
+
+const SCREENSHOT_PATH_PATTERN = /^((pictures|dcim)\/)?screenshots(\/|$)/;
+const DOWNLOAD_PATH_PATTERN = /^downloads?(\/|$)/;
+const TRASHED_NAME_PATTERN = /^\.trashed-/i;
+
+export interface ClassificationOptions {
+  excludedPaths: readonly string[];
+  /** True for a file that already belongs to a suggestion. */
+  isClaimed: (path: string) => boolean;
+  largeFileBytes: number;
+  signal?: AbortSignal;
+}
+
+/** Returns the rules for the files of one directory. The first rule that matches decides. */
+function createClassifier(scope: DirectoryScope, largeFileBytes: number) {
+  const chatTopics = getChatTopics(scope.relativePath);
+  const isInScreenshots = SCREENSHOT_PATH_PATTERN.test(scope.relativePath);
+  const isInDownloads = DOWNLOAD_PATH_PATTERN.test(scope.relativePath);
+
+  return (name: string, category: FileCategory, sizeBytes: number, ageMs: number) => {
+    if (!isSuggestableName(scope, name)) {
+      return TRASHED_NAME_PATTERN.test(name) && !isExcludedName(scope, name) ? TRASH_TOPIC : null;
+    }
+    if (category === 'other' && isAbandonedDownload(name, ageMs)) {
+      return UNFINISHED_DOWNLOADS_TOPIC;
+    }
+    if (isInScreenshots && category === 'images' && ageMs >= OLD_FILE_AGE_MS) {
+      return OLD_SCREENSHOTS_TOPIC;
+    }
+    if (isInDownloads && ageMs >= OLD_FILE_AGE_MS) {
+      return OLD_DOWNLOADS_TOPIC;
+    }
+    return chatTopics[category] ?? (sizeBytes >= largeFileBytes ? LARGE_FILES_TOPIC : null);
+  };
+}
+
+/** Assigns each file to at most one topic. `LARGE_FILES_TOPIC` gets large files of any age. */
+export async function classifyFiles(
+  index: StorageIndex,
+  { excludedPaths, isClaimed, largeFileBytes, signal }: ClassificationOptions,
+): Promise<Map<SuggestionTopic, StorageEntry[]>> {
+  const slicer = createTimeSlicer(signal);
+  const nowMs = Date.now();
+  const filesByTopic = new Map<SuggestionTopic, StorageEntry[]>();
+  const directories = await listSuggestableDirectories(index, excludedPaths, slicer);
+
+  for (const { directory, scope } of directories) {
+    const classifyFile = createClassifier(scope, largeFileBytes);
+    const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
+    await slicer.forEach(fileNames, (name, fileIndex) => {
+      const ageMs = nowMs - fileModifiedTimes[fileIndex];
+      const topic = classifyFile(name, fileCategories[fileIndex], fileSizes[fileIndex], ageMs);
+      const file = topic && getFileEntry(directory, fileIndex);
+      if (file && !isClaimed(file.path)) {
+        appendToGroup(filesByTopic, topic, file);
+      }
+    });
+  }
+  return filesByTopic;
+}

@@ -1,0 +1,131 @@
+import { findFileSuggestions } from './findFileSuggestions';
+import { countSuggestionsToReach, rankSuggestions } from './suggestion';
+import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
+import { createFakeInstalledApps } from '../../../../test/fakes/fakeInstalledApps';
+import { createFileEntry, toAbsolutePath } from '../../../../test/fakes/fileTree';
+import { buildIndex } from '../../../../test/support/buildIndex';
+import { findDuplicates } from '../../../domain/duplicates/findDuplicates';
+import { findCheckedJunk } from '../../../domain/junk/checkedJunk';
+import { MB } from '../../../utils/units';
+
+const WHATSAPP = 'Android/media/com.whatsapp/WhatsApp';
+const BUSINESS = 'Android/media/com.whatsapp.w4b/WhatsApp Business';
+
+const mediaCodec = {
+  probeVideo: async (path) => ({
+    width: 1920,
+    height: 1080,
+    durationMs: path.endsWith('hour.mp4') ? 3_600_000 : 60_000,
+  }),
+};
+
+async function findSuggestions(entries, excludedPaths = []) {
+  const fileSystem = createFakeFileSystem(entries);
+  const index = await buildIndex(fileSystem);
+  const junk = await findCheckedJunk(index, createFakeInstalledApps(), { excludedPaths });
+  const { groups } = await findDuplicates(fileSystem, index, {
+    junkPaths: junk.paths,
+    excludedPaths,
+  });
+  const options = {
+    junk,
+    duplicateGroups: groups,
+    excludedPaths,
+    largeFileBytes: 10 * MB,
+    mediaCodec,
+    savingsCache: new Map(),
+  };
+  return rankSuggestions(await findFileSuggestions(index, options));
+}
+
+// In the expected rank order. Columns: path, size in MB, age in days, expected suggestion.
+const SUGGESTED_FILES = [
+  ['App/cache/a.tmp', 50, 200, 'Junk'],
+  ['DCIM/Camera/.trashed-1-a.mp4', 200, 1, 'Trash'],
+  ['Download/film.crdownload', 50, 100, 'Unfinished downloads'],
+  ['DCIM/SCREENSHOTS/a.png', 1, 91, 'Old screenshots'],
+  ['Download/manual.pdf', 50, 91, 'Old downloads'],
+  [`${WHATSAPP}/Media/WhatsApp Video/Sent/a.mp4`, 200, 1, 'WhatsApp videos sent'],
+  [
+    `${BUSINESS}/Media/WhatsApp Business Documents/Sent/a.pdf`,
+    1,
+    1,
+    'WhatsApp Business files sent',
+  ],
+  [`${WHATSAPP}/accounts/1001/Media/WhatsApp Images/a.jpg`, 3, 1, 'WhatsApp photos received'],
+  ['WhatsApp/Media/WhatsApp Voice Notes/202601/a.opus', 2, 1, 'WhatsApp audio received'],
+  ['Pictures/Telegram/a.jpg', 1, 1, 'Telegram photos'],
+  ['DCIM/Camera/minute.mp4', 200, 200, 'Videos to compress'],
+  ['Movies/hour.mp4', 200, 91, 'Large old files'],
+];
+
+function createCaseEntry([path, sizeMb, ageDays]) {
+  return createFileEntry({ path, sizeBytes: sizeMb * MB, ageDays });
+}
+
+describe('findFileSuggestions', () => {
+  it('puts each file in one suggestion, from the safest to the most personal', async () => {
+    const suggestions = await findSuggestions(SUGGESTED_FILES.map(createCaseEntry));
+
+    expect(suggestions.map(({ title, files }) => [title, files.map((file) => file.path)])).toEqual(
+      SUGGESTED_FILES.map(([path, , , title]) => [title, [toAbsolutePath(path)]]),
+    );
+  });
+
+  it('suggests no excluded path', async () => {
+    const entries = SUGGESTED_FILES.map(createCaseEntry);
+
+    expect(
+      await findSuggestions(
+        entries,
+        entries.map((entry) => entry.path),
+      ),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['Download/film.crdownload', 50, 6],
+    ['Download/manual.pdf', 50, 89],
+    ['Pictures/Screenshots/a.png', 1, 89],
+    ['Music/song.mp3', 9, 900],
+    [`${WHATSAPP}/Databases/msgstore.db.crypt15`, 500, 900],
+    [`${WHATSAPP}/Backups/stickers.zip`, 500, 900],
+    [`${WHATSAPP}/Media/.Statuses/a.mp4`, 500, 900],
+    ['Download/signal-2025-01-01.backup', 500, 900],
+    ['Download/passwords.kdbx', 1, 900],
+    ['PhotoVault/.trashed-1-a.mp4', 500, 900],
+    ['DCIM/.pending-1-a.mp4', 500, 900],
+  ])('does not suggest %s of %i MB, %i days old', async (path, sizeMb, ageDays) => {
+    expect(await findSuggestions([createCaseEntry([path, sizeMb, ageDays])])).toEqual([]);
+  });
+
+  it('counts only extra copies, and puts the kept copy in no other suggestion', async () => {
+    const copies = ['Download/a.zip', 'Download/b.zip'].map((path) =>
+      createFileEntry({ path, sizeBytes: 50 * MB, ageDays: 200, contentId: 'a' }),
+    );
+
+    expect(await findSuggestions(copies)).toMatchObject([
+      { title: 'Duplicates', itemCount: 1, sizeBytes: 50 * MB },
+    ]);
+  });
+
+  it('counts the estimated saving of a video, not its size', async () => {
+    const [{ sizeBytes }] = await findSuggestions([createCaseEntry(['DCIM/minute.mp4', 200, 1])]);
+
+    expect(sizeBytes).toBeGreaterThan(170 * MB);
+    expect(sizeBytes).toBeLessThan(190 * MB);
+  });
+});
+
+describe('countSuggestionsToReach', () => {
+  it.each([
+    [0, 0],
+    [3, 1],
+    [4, 2],
+    [99, 3],
+  ])('takes for %i bytes the first %i suggestions', (targetBytes, expectedCount) => {
+    const suggestions = [{ sizeBytes: 3 }, { sizeBytes: 2 }, { sizeBytes: 9 }];
+
+    expect(countSuggestionsToReach(suggestions, targetBytes)).toBe(expectedCount);
+  });
+});

@@ -1,0 +1,60 @@
+import { useCallback, useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { type DuplicateGroup, findDuplicates } from '../../domain/duplicates/findDuplicates';
+import type { CheckedJunk } from '../../domain/junk/checkedJunk';
+import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { useAppSelector } from '../../store/hooks';
+import { useAsyncResult } from '../../utils/useAsyncResult';
+
+const NO_GROUPS: DuplicateGroup[] = [];
+
+/** Outlives the screen, so that a second visit reads no file again. */
+const hashCache = new Map<string, string>();
+
+export interface DuplicateSearch {
+  status: 'waiting' | 'running' | 'cancelled' | 'finished';
+  fraction: number;
+  groups: DuplicateGroup[];
+  setIsCancelled: (isCancelled: boolean) => void;
+}
+
+/** Starts once `junk` is known. After a cancel, the groups that were already proven remain. */
+export function useDuplicateSearch(
+  index: StorageIndex | null,
+  junk: CheckedJunk | null,
+): DuplicateSearch {
+  const { fileSystem } = useServices();
+  const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
+  const [isCancelled, setIsCancelled] = useState(false);
+  const [fraction, setFraction] = useState(0);
+
+  const loadDuplicates = useCallback(
+    async (signal: AbortSignal) =>
+      index &&
+      junk &&
+      findDuplicates(fileSystem, index, {
+        junkPaths: junk.paths,
+        excludedPaths,
+        hashCache,
+        isCacheOnly: isCancelled,
+        signal,
+        onProgress: setFraction,
+      }),
+    [excludedPaths, fileSystem, index, isCancelled, junk],
+  );
+  const result = useAsyncResult(loadDuplicates);
+
+  function getStatus(): DuplicateSearch['status'] {
+    if (!junk) {
+      return 'waiting';
+    }
+    if (isCancelled) {
+      return 'cancelled';
+    }
+    return result.status === 'loading' ? 'running' : 'finished';
+  }
+
+  const groups = (result.status === 'loaded' && result.value?.groups) || NO_GROUPS;
+  return { status: getStatus(), fraction, groups, setIsCancelled };
+}

@@ -79,32 +79,47 @@ export function markUnreadable(directory: IndexedDirectory): void {
   directory.status = 'unreadable';
 }
 
+/** Returns the parent of `entry`, with any new ancestor added. Null unless all are listed. */
+function ensureParent(index: StorageIndex, entry: StorageEntry): IndexedDirectory | null {
+  const ancestorNames = getRelativePath(index.root.path, entry.path).split('/').slice(0, -1);
+  let directory = index.root;
+  for (const name of ancestorNames) {
+    if (directory.status !== 'listed') {
+      return null;
+    }
+    const lowercaseName = name.toLowerCase();
+    let child = directory.subdirectories.find((node) => node.name.toLowerCase() === lowercaseName);
+    if (!child) {
+      child = addSubdirectory(index, directory, name, entry.modifiedMs);
+      child.status = 'listed';
+    }
+    directory = child;
+  }
+  return directory.status === 'listed' ? directory : null;
+}
+
+function addChildFiles(index: StorageIndex, parent: IndexedDirectory, files: StorageEntry[]): void {
+  const addedNames = new Set(files.map((file) => getBaseName(file.path)));
+  const columns = filterFiles(parent, (name) => !addedNames.has(name));
+  for (const file of files) {
+    const fileName = getBaseName(file.path);
+    columns.fileNames.push(fileName);
+    columns.fileSizes.push(file.sizeBytes);
+    columns.fileModifiedTimes.push(file.modifiedMs);
+    columns.fileCategories.push(getFileCategory(fileName));
+  }
+  setFiles(index, parent, columns);
+}
+
 /**
  * Records a new file below the root, with any new ancestor directory. Does nothing below a
  * directory that is not listed: its listing will include the file.
  */
 export function addFile(index: StorageIndex, file: StorageEntry): void {
-  const ancestorNames = getRelativePath(index.root.path, file.path).split('/').slice(0, -1);
-  let directory = index.root;
-  for (const name of ancestorNames) {
-    if (directory.status !== 'listed') {
-      return;
-    }
-    const lowercaseName = name.toLowerCase();
-    let child = directory.subdirectories.find((node) => node.name.toLowerCase() === lowercaseName);
-    if (!child) {
-      child = addSubdirectory(index, directory, name, file.modifiedMs);
-      child.status = 'listed';
-    }
-    directory = child;
+  const parent = ensureParent(index, file);
+  if (parent) {
+    addChildFiles(index, parent, [file]);
   }
-  const fileName = getBaseName(file.path);
-  const files = filterFiles(directory, (name) => name !== fileName);
-  files.fileNames.push(fileName);
-  files.fileSizes.push(file.sizeBytes);
-  files.fileModifiedTimes.push(file.modifiedMs);
-  files.fileCategories.push(getFileCategory(fileName));
-  setFiles(index, directory, files);
 }
 
 function removeChildren(index: StorageIndex, parent: IndexedDirectory, names: Set<string>): void {
@@ -126,4 +141,47 @@ export function removePaths(index: StorageIndex, paths: readonly string[]): void
       removeChildren(index, parent, names);
     }
   }
+}
+
+function copySubtree(
+  index: StorageIndex,
+  source: IndexedDirectory,
+  targetParent: IndexedDirectory,
+  targetName: string,
+): void {
+  const target = addSubdirectory(index, targetParent, targetName, source.modifiedMs);
+  target.status = source.status;
+  target.skippedEntryCount = source.skippedEntryCount;
+  setFiles(index, target, source);
+  source.subdirectories.forEach((child) => copySubtree(index, child, target, child.name));
+}
+
+/** A finished move or rename. */
+export interface EntryMove {
+  sourcePath: string;
+  target: StorageEntry;
+}
+
+/** Records `moves`, whose targets must all be in one directory. */
+export function applyMoves(index: StorageIndex, moves: readonly EntryMove[]): void {
+  if (moves.length === 0) {
+    return;
+  }
+  const targets = moves.map((move) => move.target);
+  const sourcePaths = moves.map((move) => move.sourcePath);
+  const sourceDirectories = sourcePaths.map((path) => index.directoriesByPath.get(path));
+  // The index has an entry at a target path if another app removed that entry after the walk.
+  removePaths(index, sourcePaths.concat(targets.map((target) => target.path)));
+
+  const targetParent = ensureParent(index, targets[0]);
+  if (!targetParent) {
+    return;
+  }
+  const targetFiles = targets.filter((target) => target.type === 'file');
+  addChildFiles(index, targetParent, targetFiles);
+  sourceDirectories.forEach((source, moveIndex) => {
+    if (source) {
+      copySubtree(index, source, targetParent, getBaseName(targets[moveIndex].path));
+    }
+  });
 }

@@ -1,3 +1,24 @@
-export function AllFilesAccessScreen() {
-  return null;
+import { useEffect } from 'react';
+
+import { AccessNeeded } from '../../components/AccessNeeded';
+import type { ScreenProps } from '../../routes';
+import { useAppSelector } from '../../store/hooks';
+
+/** The gate for a single action. It returns to the previous screen once access is granted. */
+export function AllFilesAccessScreen({ navigation }: ScreenProps<'AllFilesAccess'>) {
+  const isGranted = useAppSelector((state) => state.storageStatus.access === 'all');
+
+  useEffect(() => {
+    if (isGranted) {
+      navigation.goBack();
+    }
+  }, [isGranted, navigation]);
+
+  return (
+    <AccessNeeded
+      title="All-files access"
+      requiredAccess="all"
+      purpose="rename or move items, and to delete folders"
+    />
+  );
 }

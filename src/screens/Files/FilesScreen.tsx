@@ -1,3 +1,18 @@
-export function FilesScreen() {
-  return null;
+import { useState } from 'react';
+
+import { FileBrowser } from './FileBrowser';
+import { createInitialView } from './listing/browserView';
+import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../routes';
+
+export function FilesScreen({ route }: ScreenProps<'Files'>) {
+  const { rootPath } = useServices().fileSystem;
+  // Held above the gate, so that a change of access keeps the user's directory.
+  const [view, setView] = useState(() => createInitialView(rootPath, route.params));
+  return (
+    <StorageAccessGate title="Files" requiredAccess="media" purpose="show and manage your files">
+      <FileBrowser view={view} onViewChange={setView} />
+    </StorageAccessGate>
+  );
 }

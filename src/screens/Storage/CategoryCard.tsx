@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
@@ -21,6 +23,7 @@ function describeSystemCategory(isMediaOnly: boolean, isComplete: boolean): stri
 }
 
 export function CategoryCard({ snapshot, isComplete }: Props) {
+  const navigation = useNavigation();
   const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
   const { byCategory, totalBytes, freeBytes } = snapshot;
   const chartBytes = Object.values(byCategory).reduce(
@@ -44,6 +47,7 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
           {...CATEGORY_APPEARANCE[category]}
           description={formatCount(snapshot.fileCounts[category], 'file')}
           trailing={<AppText variant="label">{formatBytes(byCategory[category])}</AppText>}
+          onPress={() => navigation.navigate('Files', { category })}
         />
       ))}
       <ListRow

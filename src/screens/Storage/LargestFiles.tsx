@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/EntryRow';
+import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenFile } from '../../context/useOpenFile';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatBytes } from '../../utils/formatNumber';
-import { formatDirectoryPath, getParentPath } from '../../utils/paths';
+import { formatDirectoryPath, getBaseName, getParentPath } from '../../utils/paths';
 
 interface Props {
   files: StorageEntry[];
@@ -15,6 +17,7 @@ interface Props {
 }
 
 export function LargestFiles({ files, thresholdBytes, isScanning }: Props) {
+  const navigation = useNavigation();
   const { rootPath } = useServices().fileSystem;
   const openFile = useOpenFile();
   const threshold = formatBytes(thresholdBytes);
@@ -37,6 +40,14 @@ export function LargestFiles({ files, thresholdBytes, isScanning }: Props) {
             entry={file}
             detail={formatDirectoryPath(rootPath, getParentPath(file.path))}
             onPress={() => openFile(file.path)}
+            trailing={
+              <IconButton
+                icon="folder-search-outline"
+                variant="plain"
+                label={`Show ${getBaseName(file.path)} in Files`}
+                onPress={() => navigation.navigate('Files', { revealedPath: file.path })}
+              />
+            }
           />
         ))}
       </View>

@@ -55,6 +55,23 @@ describe('Storage', () => {
     expect(await screen.findByText(/No app on this phone can open/)).toBeOnTheScreen();
   });
 
+  it('opens Files filtered to a category', async () => {
+    await openStorage('all');
+
+    await pressButton('Videos');
+
+    expect(await screen.findByText('80 MB · 1 file')).toBeOnTheScreen();
+    expect(screen.queryByText('region.map')).not.toBeOnTheScreen();
+  });
+
+  it('shows a large file selected in its directory', async () => {
+    await openStorage('all');
+
+    await pressButton('Show region.map in Files');
+
+    expect(await screen.findByRole('checkbox', { name: 'region.map' })).toBeChecked();
+  });
+
   it('shows an error when the storage cannot be listed', async () => {
     const { fileSystem } = await renderApp();
     fileSystem.denyRead(ROOT_PATH);

@@ -1,0 +1,79 @@
+import { Fragment, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import {
+  formatDirectoryPath,
+  getBaseName,
+  getParentPath,
+  isDescendantPath,
+} from '../../utils/paths';
+
+interface Props {
+  directoryPath: string;
+  onSelect: (path: string) => void;
+}
+
+/** Returns the paths from `rootPath` down to `path`, both included. */
+function listPathChain(rootPath: string, path: string): string[] {
+  return isDescendantPath(rootPath, path)
+    ? [...listPathChain(rootPath, getParentPath(path)), path]
+    : [rootPath];
+}
+
+export function Breadcrumbs({ directoryPath, onSelect }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { colors } = useTheme();
+  const { rootPath } = useServices().fileSystem;
+  const scrollViewRef = useRef<ScrollView>(null);
+  return (
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      >
+        {listPathChain(rootPath, directoryPath).map((path) => {
+          const name = getBaseName(formatDirectoryPath(rootPath, path));
+          return (
+            <Fragment key={path}>
+              {path !== rootPath && (
+                <Icon name="chevron-right" color={colors.secondaryText} size={18} />
+              )}
+              <Touchable
+                aria-label={`Go to ${name}`}
+                onPress={() => onSelect(path)}
+                style={styles.segment}
+              >
+                <AppText variant="label" color={path === directoryPath ? 'text' : 'primary'}>
+                  {name}
+                </AppText>
+              </Touchable>
+            </Fragment>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing, minTouchSize }: Theme) =>
+  StyleSheet.create({
+    content: { alignItems: 'center' },
+    segment: {
+      minWidth: minTouchSize,
+      minHeight: minTouchSize,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xxs,
+    },
+  });

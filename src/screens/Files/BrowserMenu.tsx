@@ -1,0 +1,26 @@
+import type { BrowserView } from './listing/browserView';
+import { OptionsMenu } from '../../components/OptionsMenu';
+
+interface Props {
+  view: BrowserView;
+  onViewChange: (view: BrowserView) => void;
+  onRescan: () => void;
+}
+
+export function BrowserMenu({ view, onViewChange, onRescan }: Props) {
+  const { showsHidden } = view;
+  return (
+    <OptionsMenu
+      icon="dots-vertical"
+      label="More options"
+      options={[
+        {
+          label: showsHidden ? 'Hide hidden files' : 'Show hidden files',
+          icon: showsHidden ? 'eye-off-outline' : 'eye-outline',
+          onPress: () => onViewChange({ ...view, showsHidden: !showsHidden }),
+        },
+        { label: 'Rescan', icon: 'refresh', onPress: onRescan },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Breadcrumbs } from './Breadcrumbs';
+import {
+  type BrowserView,
+  DATE_ORDER,
+  enterDirectory,
+  NAME_ORDER,
+  SIZE_ORDER,
+} from './listing/browserView';
+import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
+import { FilterBar } from '../../components/FilterBar';
+import { SearchField } from '../../components/SearchField';
+import { SortMenu } from '../../components/SortMenu';
+import { useServices } from '../../context/ServicesContext';
+import type { StorageIndex } from '../../domain/storage/storageIndex';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { FILE_CATEGORIES } from '../../utils/fileCategories';
+
+const SORT_OPTIONS = [
+  { ...NAME_ORDER, label: 'Name' },
+  { ...SIZE_ORDER, label: 'Size' },
+  { ...DATE_ORDER, label: 'Date' },
+];
+
+interface Props {
+  view: BrowserView;
+  index: StorageIndex | null;
+  /** The toolbar keeps its space, so that rows do not move when a selection starts. */
+  disabled: boolean;
+  onViewChange: (view: BrowserView) => void;
+}
+
+export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { rootPath } = useServices().fileSystem;
+  return (
+    <View aria-hidden={disabled} style={[styles.toolbar, disabled && styles.disabled]}>
+      <View style={styles.row}>
+        <View style={styles.search}>
+          <SearchField
+            label={view.directoryPath === rootPath ? 'Search by name' : 'Search this folder'}
+            value={view.query}
+            onChangeText={(query) => onViewChange({ ...view, query })}
+          />
+        </View>
+        <SortMenu
+          options={SORT_OPTIONS}
+          order={view.order}
+          onChange={(order) => onViewChange({ ...view, order })}
+        />
+      </View>
+      {view.category ? (
+        <FilterBar
+          label="Category"
+          options={FILE_CATEGORIES.map((category) => ({
+            value: category,
+            label: CATEGORY_APPEARANCE[category].title,
+            count: index?.totalsByCategory[category].count,
+          }))}
+          selectedValue={view.category}
+          onSelect={(category) => onViewChange({ ...view, category })}
+        />
+      ) : (
+        <Breadcrumbs
+          directoryPath={view.directoryPath}
+          onSelect={(path) => onViewChange(enterDirectory(view, path))}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing, disabledOpacity }: Theme) =>
+  StyleSheet.create({
+    toolbar: { paddingHorizontal: spacing.lg },
+    disabled: { opacity: disabledOpacity, pointerEvents: 'none' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    search: { flex: 1 },
+  });

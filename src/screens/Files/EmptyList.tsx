@@ -1,0 +1,46 @@
+import { isFilteredView, isSearchView } from './listing/browserView';
+import type { EntryList } from './listing/entryList';
+import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+
+export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: boolean }) {
+  const { view, hiddenCount } = list;
+  if (isScanning && isFilteredView(view)) {
+    return <LoadingState label="Files appear here as the scan finds them." />;
+  }
+  if (hiddenCount > 0) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="Only hidden items"
+        description="Files and folders are hidden when their name starts with a dot."
+      />
+    );
+  }
+  if (isSearchView(view)) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No matches"
+        description="Check the spelling, or try part of the name."
+      />
+    );
+  }
+  if (view.category) {
+    return (
+      <EmptyState
+        {...CATEGORY_APPEARANCE[view.category]}
+        title="No files of this type"
+        description="Choose another type above."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="folder-open-outline"
+      title="This folder is empty"
+      description="Files you save or move here will show up in this list."
+    />
+  );
+}

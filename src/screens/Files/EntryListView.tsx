@@ -1,0 +1,100 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+
+import { BrowserRow } from './BrowserRow';
+import { EmptyList } from './EmptyList';
+import { isFilteredView } from './listing/browserView';
+import type { EntryList } from './listing/entryList';
+import { Banner } from '../../components/Banner';
+import { IndexProgress } from '../../components/IndexProgress';
+import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
+import { PillButton } from '../../components/PillButton';
+import { VirtualList } from '../../components/VirtualList';
+import { useStorageIndex } from '../../context/StorageIndexContext';
+import { isSelected, type Selection } from '../../domain/storage/selection';
+import type { StorageEntry } from '../../ports/fileSystem';
+import { formatCount, formatInteger } from '../../utils/formatNumber';
+
+interface Props {
+  list: EntryList;
+  /** Null outside multi-select. */
+  selection: Selection | null;
+  /** Returns the path of the row that the list starts at. */
+  getInitialTopPath: () => string | undefined;
+  onTopPathChange: (path: string) => void;
+  onOpen: (entry: StorageEntry) => void;
+  onToggle: (entry: StorageEntry) => void;
+  onShowHidden: () => void;
+}
+
+export function EntryListView({
+  list,
+  selection,
+  getInitialTopPath,
+  onTopPathChange,
+  onOpen,
+  onToggle,
+  onShowHidden,
+}: Props) {
+  const { view, entries, matchCount, hiddenCount } = list;
+  const indexState = useStorageIndex();
+  const index = 'index' in indexState ? indexState.index : null;
+  const isScanning = indexState.status === 'scanning';
+  const listRef = useRef<FlashListRef<StorageEntry>>(null);
+  const [initialTopIndex] = useState(() => {
+    const topPath = getInitialTopPath();
+    return topPath ? entries.findIndex((entry) => entry.path === topPath) : 0;
+  });
+
+  function reportTopPath(): void {
+    const topEntry = entries[listRef.current?.getFirstVisibleIndex() ?? 0];
+    if (topEntry) {
+      onTopPathChange(topEntry.path);
+    }
+  }
+
+  const header = (
+    <>
+      <MediaOnlyBanner />
+      {/* A directory is complete without the index, and its rows must not move when a walk ends. */}
+      {(isFilteredView(view) || !isScanning) && <IndexProgress indexState={indexState} />}
+      {matchCount > entries.length && (
+        <Banner
+          message={`Showing the first ${formatInteger(entries.length)}. Type more of the name to narrow the search.`}
+        />
+      )}
+    </>
+  );
+  const footer = hiddenCount > 0 && !selection && (
+    <PillButton
+      label={`Show ${formatCount(hiddenCount, 'hidden item')}`}
+      variant="text"
+      onPress={onShowHidden}
+    />
+  );
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={entries}
+      renderItem={({ item }) => (
+        <BrowserRow
+          entry={item}
+          view={view}
+          index={item.type === 'directory' ? index : null}
+          isSelected={selection ? isSelected(selection, item) : undefined}
+          onOpen={onOpen}
+          onToggle={onToggle}
+        />
+      )}
+      keyExtractor={(entry) => entry.path}
+      getItemType={(entry) => entry.type}
+      initialScrollIndex={initialTopIndex > 0 ? initialTopIndex : undefined}
+      onScroll={reportTopPath}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyList list={list} isScanning={isScanning} />}
+      ListFooterComponent={footer || null}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { ActionDialog } from './actions/ActionDialog';
+import { MoveFlow } from './actions/MoveFlow';
+import { SelectionActions } from './actions/SelectionActions';
+import { useEntryActions } from './actions/useEntryActions';
+import { BrowserMenu } from './BrowserMenu';
+import { describeList, describeSelection } from './browserTitles';
+import { BrowserToolbar } from './BrowserToolbar';
+import { DirectoryUnreadable } from './DirectoryUnreadable';
+import { EntryListView } from './EntryListView';
+import {
+  type BrowserView,
+  enterDirectory,
+  getBackView,
+  getScrollKey,
+  isFilteredView,
+  isSearchView,
+} from './listing/browserView';
+import { getOutermostEntries, isAllSelected } from './listing/listSelection';
+import { canRepresentView, useEntryList } from './listing/useEntryList';
+import { useListSelection } from './listing/useListSelection';
+import { useThrottledIndex } from './listing/useThrottledIndex';
+import { useBackAction } from './useBackAction';
+import { CleanupResult } from '../../components/CleanupResult';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { SelectAllPill } from '../../components/SelectAllPill';
+import { useServices } from '../../context/ServicesContext';
+import { useIndexStore } from '../../context/StorageIndexContext';
+import { useOpenFile } from '../../context/useOpenFile';
+import type { StorageEntry } from '../../ports/fileSystem';
+
+interface Props {
+  view: BrowserView;
+  onViewChange: (view: BrowserView) => void;
+}
+
+export function FileBrowser({ view, onViewChange }: Props) {
+  const { rootPath } = useServices().fileSystem;
+  const openFile = useOpenFile();
+  const indexStore = useIndexStore();
+  const indexState = useThrottledIndex();
+  const index = 'index' in indexState ? indexState.index : null;
+  const { latestList, hasListingFailed, reloadListing } = useEntryList(view, index);
+  const { listSelection, toggleEntry, toggleAll, clearSelection } = useListSelection(latestList);
+  const actionEntries = useMemo(() => getOutermostEntries(listSelection), [listSelection]);
+  const actions = useEntryActions(actionEntries, () => {
+    clearSelection();
+    reloadListing();
+  });
+  const [topPathByScrollKey] = useState(() => new Map<string, string>());
+
+  const isSelecting = actionEntries.length > 0;
+  const backView = getBackView(view, rootPath);
+  const hasFailed = isFilteredView(view) ? indexState.status === 'failed' : hasListingFailed;
+  const list =
+    listSelection.list && canRepresentView(listSelection.list, view) ? listSelection.list : null;
+
+  // MoveFlow handles the back button itself.
+  const { status: actionStatus } = actions.state;
+  const hasBackStep = actionStatus !== 'idle' || isSelecting || backView !== null;
+  useBackAction(hasBackStep && actionStatus !== 'moving', () => {
+    if (actionStatus !== 'idle') {
+      actions.cancelAction();
+    } else if (isSelecting) {
+      clearSelection();
+    } else if (backView) {
+      onViewChange(backView);
+    }
+  });
+
+  const openEntry = useCallback(
+    ({ type, path }: StorageEntry) =>
+      type === 'directory' ? onViewChange(enterDirectory(view, path)) : openFile(path),
+    [view, onViewChange, openFile],
+  );
+
+  function changeView(nextView: BrowserView): void {
+    clearSelection();
+    onViewChange(nextView);
+  }
+
+  function rescanStorage(): void {
+    reloadListing();
+    indexStore.startScan();
+  }
+
+  function renderBody() {
+    if (hasFailed) {
+      return <DirectoryUnreadable onRetry={rescanStorage} />;
+    }
+    if (!list) {
+      return <LoadingState label={isSearchView(view) ? 'Searching…' : 'Loading files…'} />;
+    }
+    const scrollKey = getScrollKey(list.view);
+    return (
+      <EntryListView
+        key={scrollKey}
+        list={list}
+        selection={isSelecting ? listSelection.selection : null}
+        getInitialTopPath={() => topPathByScrollKey.get(scrollKey) ?? view.revealedPath}
+        onTopPathChange={(path) => topPathByScrollKey.set(scrollKey, path)}
+        onOpen={openEntry}
+        onToggle={toggleEntry}
+        onShowHidden={() => changeView({ ...view, showsHidden: true })}
+      />
+    );
+  }
+
+  if (actions.state.status === 'moving') {
+    return (
+      <MoveFlow
+        entries={actionEntries}
+        showsHidden={view.showsHidden}
+        onCancel={actions.cancelAction}
+        onFinished={actions.finishAction}
+      />
+    );
+  }
+  if (actions.state.status === 'reportingDeletion') {
+    return (
+      <CleanupResult title="Files" result={actions.state.result} onDone={actions.cancelAction} />
+    );
+  }
+  return (
+    <Screen
+      {...(isSelecting
+        ? describeSelection(actionEntries, index)
+        : describeList(view, list, index, rootPath))}
+      headerActions={
+        isSelecting ? (
+          <SelectAllPill isAllSelected={isAllSelected(listSelection)} onPress={toggleAll} />
+        ) : (
+          <BrowserMenu view={view} onViewChange={changeView} onRescan={rescanStorage} />
+        )
+      }
+      footer={
+        isSelecting && <SelectionActions entries={actionEntries} onAction={actions.startAction} />
+      }
+    >
+      <BrowserToolbar view={view} index={index} disabled={isSelecting} onViewChange={changeView} />
+      {renderBody()}
+      <ActionDialog actions={actions} entries={actionEntries} />
+    </Screen>
+  );
+}

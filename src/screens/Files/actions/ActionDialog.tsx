@@ -1,0 +1,39 @@
+import { describeDeletionPlan } from './actionMessages';
+import { RenameDialog } from './RenameDialog';
+import type { EntryActions } from './useEntryActions';
+import { AppDialog } from '../../../components/AppDialog';
+import { DeletionDialog } from '../../../components/DeletionDialog';
+import { LoadingState } from '../../../components/LoadingState';
+import type { StorageEntry } from '../../../ports/fileSystem';
+
+/** The dialog of the action in progress, if it has one. */
+export function ActionDialog({
+  actions,
+  entries,
+}: {
+  actions: EntryActions;
+  entries: StorageEntry[];
+}) {
+  const { state, cancelAction, finishAction, finishDeletion } = actions;
+  switch (state.status) {
+    case 'renaming':
+      return <RenameDialog entry={entries[0]} onCancel={cancelAction} onFinished={finishAction} />;
+    case 'planningDeletion':
+      return (
+        <AppDialog title="Counting files…" onCancel={cancelAction}>
+          <LoadingState label="Nothing is deleted until you confirm." />
+        </AppDialog>
+      );
+    case 'deleting':
+      return (
+        <DeletionDialog
+          entries={state.plan.entries}
+          note={describeDeletionPlan(entries, state.plan)}
+          onCancel={cancelAction}
+          onFinished={finishDeletion}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,123 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeEntries } from './actionMessages';
+import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { EntryRow } from '../../../components/EntryRow';
+import { IconButton } from '../../../components/IconButton';
+import { LoadingState } from '../../../components/LoadingState';
+import { PillButton } from '../../../components/PillButton';
+import { Screen } from '../../../components/Screen';
+import { VirtualList } from '../../../components/VirtualList';
+import { useServices } from '../../../context/ServicesContext';
+import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
+import type { Theme } from '../../../theme/themes';
+import { useThemedStyles } from '../../../theme/useThemedStyles';
+import { formatDate } from '../../../utils/formatDate';
+import { getParentPath } from '../../../utils/paths';
+import { useAsyncResult } from '../../../utils/useAsyncResult';
+import { Breadcrumbs } from '../Breadcrumbs';
+import { DirectoryUnreadable } from '../DirectoryUnreadable';
+import { NAME_ORDER } from '../listing/browserView';
+import { listDirectoryEntries } from '../listing/entryList';
+import { useDirectoryListing } from '../listing/useDirectoryListing';
+import { isMoveIntoItself } from '../operations/moveEntries';
+import { MOVE_FAILURE_LABELS } from '../operations/moveFailures';
+import { useBackAction } from '../useBackAction';
+
+interface Props {
+  entries: StorageEntry[];
+  showsHidden: boolean;
+  onChoose: (directoryPath: string, listing: DirectoryListing) => void;
+  onCancel: () => void;
+}
+
+function describeInvalidDestination(entries: StorageEntry[], directoryPath: string): string | null {
+  if (entries.some((entry) => isMoveIntoItself(entry, directoryPath))) {
+    return MOVE_FAILURE_LABELS.ownDescendant;
+  }
+  const isSourceDirectory = entries.every((entry) => getParentPath(entry.path) === directoryPath);
+  return isSourceDirectory ? 'Already in this folder. Choose another one.' : null;
+}
+
+export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { rootPath } = useServices().fileSystem;
+  const [directoryPath, setDirectoryPath] = useState(rootPath);
+  const { listing, hasFailed, reloadListing } = useDirectoryListing(directoryPath);
+  const { value: list } = useAsyncResult(
+    useCallback(async () => {
+      const view = { directoryPath, query: '', order: NAME_ORDER, showsHidden };
+      return listing && listDirectoryEntries(view, { ...listing, fileNames: [] }, null);
+    }, [directoryPath, listing, showsHidden]),
+  );
+  const invalidMessage = describeInvalidDestination(entries, directoryPath);
+
+  useBackAction(true, () =>
+    directoryPath === rootPath ? onCancel() : setDirectoryPath(getParentPath(directoryPath)),
+  );
+
+  function renderBody() {
+    if (hasFailed) {
+      return <DirectoryUnreadable onRetry={reloadListing} />;
+    }
+    if (list?.view.directoryPath !== directoryPath) {
+      return <LoadingState label="Loading folders…" />;
+    }
+    return (
+      <VirtualList
+        data={list.entries}
+        keyExtractor={(entry) => entry.path}
+        renderItem={({ item }) => (
+          <EntryRow
+            entry={item}
+            detail={formatDate(item.modifiedMs)}
+            onPress={() => setDirectoryPath(item.path)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="folder-open-outline"
+            title="No folders inside"
+            description="Choose this folder, or go back to pick another."
+          />
+        }
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      {invalidMessage ? (
+        <AppText variant="detail" color="secondaryText" align="center" aria-live="polite">
+          {invalidMessage}
+        </AppText>
+      ) : null}
+      <PillButton
+        label="Move here"
+        disabled={!listing || invalidMessage !== null}
+        onPress={() => listing && onChoose(directoryPath, listing)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Move to…"
+      subtitle={describeEntries(entries)}
+      headerActions={<IconButton icon="close" label="Cancel move" onPress={onCancel} />}
+      footer={footer}
+    >
+      <View style={styles.breadcrumbs}>
+        <Breadcrumbs directoryPath={directoryPath} onSelect={setDirectoryPath} />
+      </View>
+      {renderBody()}
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    breadcrumbs: { paddingHorizontal: spacing.lg },
+  });

@@ -1,0 +1,33 @@
+import { describeMove } from './actionMessages';
+import { EmptyState } from '../../../components/EmptyState';
+import { FailureRow } from '../../../components/FailureRow';
+import { PillButton } from '../../../components/PillButton';
+import { Screen } from '../../../components/Screen';
+import { VirtualList } from '../../../components/VirtualList';
+import { formatCount } from '../../../utils/formatNumber';
+import type { MoveResult } from '../operations/moveEntries';
+import { MOVE_FAILURE_LABELS } from '../operations/moveFailures';
+import { useBackAction } from '../useBackAction';
+
+export function MoveFailureReport({ result, onDone }: { result: MoveResult; onDone: () => void }) {
+  useBackAction(true, onDone);
+  return (
+    <Screen title="Move" footer={<PillButton label="Done" onPress={onDone} />}>
+      <VirtualList
+        data={result.failures}
+        keyExtractor={(failure) => failure.path}
+        renderItem={({ item }) => (
+          <FailureRow path={item.path} message={MOVE_FAILURE_LABELS[item.reason]} />
+        )}
+        ListHeaderComponent={
+          <EmptyState
+            icon="alert-outline"
+            accent="orange"
+            title={`${formatCount(result.failures.length, 'item')} could not be moved`}
+            description={`${describeMove(result)} Everything listed below was left as it was.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}

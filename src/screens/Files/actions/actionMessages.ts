@@ -1,0 +1,51 @@
+import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import type { StorageEntry } from '../../../ports/fileSystem';
+import { formatBytes, formatCount } from '../../../utils/formatNumber';
+import { getBaseName } from '../../../utils/paths';
+import type { MoveResult } from '../operations/moveEntries';
+import type { DeletionPlan } from '../operations/planDeletion';
+
+function joinSentences(...sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** The quoted name of a single entry, or a count. */
+export function describeEntries(entries: readonly StorageEntry[]): string {
+  return entries.length === 1
+    ? `“${getBaseName(entries[0].path)}”`
+    : formatCount(entries.length, 'item');
+}
+
+export function describeDeletionPlan(
+  selectedEntries: StorageEntry[],
+  { unreadableCount }: DeletionPlan,
+): string {
+  return joinSentences(
+    `You selected ${describeEntries(selectedEntries)}.`,
+    selectedEntries.some((entry) => entry.type === 'directory') &&
+      'A folder is deleted with everything in it, hidden files too.',
+    unreadableCount > 0 && `${formatCount(unreadableCount, 'folder')} can't be read and will stay.`,
+  );
+}
+
+export function describeDeletion({
+  deletedPaths,
+  freedBytes,
+  cancelledCount,
+}: DeletionResult): string {
+  if (deletedPaths.length === 0) {
+    return 'Nothing was deleted.';
+  }
+  return joinSentences(
+    `Deleted ${formatCount(deletedPaths.length, 'item')} and freed ${formatBytes(freedBytes)}.`,
+    cancelledCount > 0 && `${formatCount(cancelledCount, 'item')} stayed untouched.`,
+  );
+}
+
+export function describeMove({ moves, skippedCount, cancelledCount }: MoveResult): string {
+  return joinSentences(
+    moves.length > 0 ? `Moved ${formatCount(moves.length, 'item')}.` : 'Nothing was moved.',
+    skippedCount > 0 && `Skipped ${formatCount(skippedCount, 'item')}.`,
+    cancelledCount > 0 && `${formatCount(cancelledCount, 'item')} stayed untouched.`,
+  );
+}

@@ -1,0 +1,59 @@
+import { isReservedPath } from '../../../domain/storage/deletionChecks';
+import type { StorageEntry } from '../../../ports/fileSystem';
+import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
+import { getBaseName } from '../../../utils/paths';
+
+/** The URIs of one share must fit in a Binder transaction, whose buffer is 1 MB. */
+const MAX_SHARE_COUNT = 100;
+const MAX_COMPRESS_COUNT = 20;
+
+export type EntryAction = 'share' | 'move' | 'rename' | 'compress' | 'delete';
+
+function isFile(entry: StorageEntry): boolean {
+  return entry.type === 'file';
+}
+
+function isPhotoOrVideo(entry: StorageEntry): boolean {
+  return isFile(entry) && isVisualCategory(getFileCategory(getBaseName(entry.path)));
+}
+
+/** Tells the user why `action` does not apply to this number or type of `entries`, or returns null. */
+export function describeUnavailability(
+  action: EntryAction,
+  entries: StorageEntry[],
+): string | null {
+  switch (action) {
+    case 'share':
+      if (entries.length > MAX_SHARE_COUNT) {
+        return `You can share up to ${MAX_SHARE_COUNT} files at a time.`;
+      }
+      return entries.every(isFile) ? null : "Folders can't be shared. Select only files.";
+    case 'compress':
+      if (entries.length > MAX_COMPRESS_COUNT) {
+        return `You can compress up to ${MAX_COMPRESS_COUNT} photos or videos at a time.`;
+      }
+      return entries.every(isPhotoOrVideo) ? null : 'Only photos and videos can be compressed.';
+    case 'rename':
+      return entries.length === 1 ? null : 'Select just one item to rename it.';
+    default:
+      return null;
+  }
+}
+
+/** Tells the user which of `entries` must not be changed, or returns null. */
+export function describeReservedEntry(rootPath: string, entries: StorageEntry[]): string | null {
+  const reservedEntry = entries.find(
+    (entry) => !isFile(entry) && isReservedPath(rootPath, entry.path),
+  );
+  return reservedEntry
+    ? `Android needs the ${getBaseName(reservedEntry.path)} folder. Open it to manage what's inside.`
+    : null;
+}
+
+/** With media access, Android offers only the deletion of files, through its consent dialog. */
+export function needsAllFilesAccess(
+  action: 'move' | 'rename' | 'delete',
+  entries: StorageEntry[],
+): boolean {
+  return action !== 'delete' || !entries.every(isFile);
+}

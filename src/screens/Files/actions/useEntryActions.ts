@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { describeDeletion } from './actionMessages';
+import {
+  describeReservedEntry,
+  describeUnavailability,
+  type EntryAction,
+  needsAllFilesAccess,
+} from './actionRules';
+import { useServices } from '../../../context/ServicesContext';
+import { useIndexStore } from '../../../context/StorageIndexContext';
+import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import { removePaths } from '../../../domain/storage/indexUpdates';
+import type { StorageEntry } from '../../../ports/fileSystem';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { showMessage } from '../../../store/messageSlice';
+import { useExclusiveTask } from '../../../utils/useExclusiveTask';
+import { type DeletionPlan, planDeletion } from '../operations/planDeletion';
+
+type ActionState =
+  | { status: 'idle' | 'renaming' | 'moving' | 'planningDeletion' }
+  | { status: 'deleting'; plan: DeletionPlan }
+  | { status: 'reportingDeletion'; result: DeletionResult };
+
+export type EntryActions = ReturnType<typeof useEntryActions>;
+
+/** Runs the actions on the selected `entries`. `onChanged` follows one that can have changed them. */
+export function useEntryActions(entries: StorageEntry[], onChanged: () => void) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { fileSystem, sharing } = useServices();
+  const indexStore = useIndexStore();
+  const hasAllFilesAccess = useAppSelector((state) => state.storageStatus.access === 'all');
+  const { runTask, abortTask } = useExclusiveTask();
+  const [state, setState] = useState<ActionState>({ status: 'idle' });
+
+  function cancelAction(): void {
+    abortTask();
+    setState({ status: 'idle' });
+  }
+
+  function finishAction(message?: string): void {
+    setState({ status: 'idle' });
+    onChanged();
+    if (message) {
+      dispatch(showMessage(message));
+    }
+  }
+
+  function finishDeletion(result: DeletionResult): void {
+    if (result.failures.length > 0) {
+      setState({ status: 'reportingDeletion', result });
+      onChanged();
+    } else {
+      finishAction(describeDeletion(result));
+    }
+  }
+
+  async function shareFiles(): Promise<void> {
+    await sharing
+      .shareFiles(entries.map((entry) => entry.path))
+      .catch(() => dispatch(showMessage("Couldn't share. Check that the files are still there.")));
+  }
+
+  async function prepareDeletion(signal: AbortSignal): Promise<void> {
+    setState({ status: 'planningDeletion' });
+    const plan = await planDeletion(fileSystem, entries, signal);
+    if (signal.aborted) {
+      return;
+    }
+    if (plan.missingPaths.length > 0) {
+      indexStore.updateIndex((index) => removePaths(index, plan.missingPaths));
+    }
+    if (plan.entries.length > 0) {
+      setState({ status: 'deleting', plan });
+    } else if (plan.unreadableCount > 0) {
+      finishAction("Android doesn't let Sparebyte read or delete what you selected.");
+    } else {
+      finishAction('What you selected is no longer there.');
+    }
+  }
+
+  function startChange(action: 'move' | 'rename' | 'delete'): void {
+    const reservedMessage = describeReservedEntry(fileSystem.rootPath, entries);
+    if (reservedMessage) {
+      dispatch(showMessage(reservedMessage));
+    } else if (!hasAllFilesAccess && needsAllFilesAccess(action, entries)) {
+      navigation.navigate('AllFilesAccess');
+    } else if (action === 'delete') {
+      runTask(prepareDeletion);
+    } else {
+      setState({ status: action === 'move' ? 'moving' : 'renaming' });
+    }
+  }
+
+  function startAction(action: EntryAction): void {
+    const unavailableMessage = describeUnavailability(action, entries);
+    if (unavailableMessage) {
+      dispatch(showMessage(unavailableMessage));
+    } else if (action === 'share') {
+      runTask(shareFiles);
+    } else if (action === 'compress') {
+      navigation.navigate('Compressor', { paths: entries.map((entry) => entry.path) });
+      finishAction();
+    } else {
+      startChange(action);
+    }
+  }
+
+  return { state, startAction, cancelAction, finishAction, finishDeletion };
+}

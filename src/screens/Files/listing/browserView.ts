@@ -1,0 +1,69 @@
+import type { StackRoutes } from '../../../routes';
+import type { FileCategory } from '../../../utils/fileCategories';
+import { getBaseName, getParentPath } from '../../../utils/paths';
+import type { SortOrder } from '../../../utils/sortOrder';
+
+export type SortKey = 'name' | 'size' | 'date';
+
+export const NAME_ORDER: SortOrder<SortKey> = { key: 'name', direction: 'ascending' };
+export const SIZE_ORDER: SortOrder<SortKey> = { key: 'size', direction: 'descending' };
+export const DATE_ORDER: SortOrder<SortKey> = { key: 'date', direction: 'descending' };
+
+/** What the browser lists. `category` and `query` filter everything below `directoryPath`. */
+export interface BrowserView {
+  directoryPath: string;
+  category?: FileCategory;
+  query: string;
+  order: SortOrder<SortKey>;
+  showsHidden: boolean;
+  /** The file that another tool asked to show. Opening a directory clears it. */
+  revealedPath?: string;
+}
+
+export function isHiddenName(name: string): boolean {
+  return name[0] === '.';
+}
+
+export function isSearchView(view: BrowserView): boolean {
+  return view.query.trim() !== '';
+}
+
+/** A filtered view reads the index; any other reads the listing of its directory. */
+export function isFilteredView(view: BrowserView): boolean {
+  return view.category !== undefined || isSearchView(view);
+}
+
+export function createInitialView(
+  rootPath: string,
+  { category, revealedPath }: StackRoutes['Files'] = {},
+): BrowserView {
+  const rootView = { directoryPath: rootPath, query: '', order: NAME_ORDER, showsHidden: false };
+  if (revealedPath) {
+    const directoryPath = getParentPath(revealedPath);
+    const showsHidden = isHiddenName(getBaseName(revealedPath));
+    return { ...rootView, directoryPath, order: SIZE_ORDER, showsHidden, revealedPath };
+  }
+  // The storage overview counts hidden files in a category, and the totals must agree.
+  return category ? { ...rootView, category, order: SIZE_ORDER, showsHidden: true } : rootView;
+}
+
+export function enterDirectory(
+  { order, showsHidden }: BrowserView,
+  directoryPath: string,
+): BrowserView {
+  return { directoryPath, query: '', order, showsHidden };
+}
+
+/** The view that the back button leads to, or null if it leaves the screen. */
+export function getBackView(view: BrowserView, rootPath: string): BrowserView | null {
+  if (view.query !== '') {
+    return { ...view, query: '' };
+  }
+  const isStartView = view.directoryPath === rootPath || view.revealedPath !== undefined;
+  return isStartView ? null : enterDirectory(view, getParentPath(view.directoryPath));
+}
+
+/** Views with the same key share a scroll position. */
+export function getScrollKey({ directoryPath, category, query, order }: BrowserView): string {
+  return JSON.stringify([directoryPath, category, query, order.key, order.direction]);
+}

@@ -1,0 +1,29 @@
+import type {
+  StorageIndexState,
+  StorageIndexStore,
+} from '../../../domain/storage/storageIndexStore';
+import type { Unsubscribe } from '../../../ports/lifecycle';
+
+export const SCAN_REFRESH_INTERVAL_MS = 2000;
+
+/**
+ * Reports the current state and each later one, but the progress of a walk only once per
+ * `SCAN_REFRESH_INTERVAL_MS`, so that a search has time to finish between two reports.
+ */
+export function subscribeToIndex(
+  indexStore: Pick<StorageIndexStore, 'getState' | 'subscribe'>,
+  listener: (state: StorageIndexState) => void,
+): Unsubscribe {
+  let lastReportMs = -Infinity;
+
+  function reportState(): void {
+    const state = indexStore.getState();
+    if (state.status !== 'scanning' || Date.now() - lastReportMs >= SCAN_REFRESH_INTERVAL_MS) {
+      lastReportMs = Date.now();
+      listener(state);
+    }
+  }
+
+  reportState();
+  return indexStore.subscribe(reportState);
+}

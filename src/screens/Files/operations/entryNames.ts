@@ -1,0 +1,59 @@
+import type { StorageEntry } from '../../../ports/fileSystem';
+
+const MAX_NAME_BYTES = 255;
+const FORBIDDEN_CHARACTER_PATTERN = /["*/:<>?\\|]/;
+const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
+
+function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Tells the user why shared storage would reject `name`. Returns null for a valid name. */
+export function validateName(name: string): string | null {
+  if (name === '') {
+    return 'Enter a name.';
+  }
+  if (name === '.' || name === '..') {
+    return "A name can't be just one or two dots.";
+  }
+  const forbiddenCharacter = FORBIDDEN_CHARACTER_PATTERN.exec(name)?.[0];
+  if (forbiddenCharacter) {
+    return `A name can't contain “${forbiddenCharacter}”.`;
+  }
+  if (CONTROL_CHARACTER_PATTERN.test(name)) {
+    return "A name can't contain a line break, a tab or another invisible character.";
+  }
+  const byteCount = countUtf8Bytes(name);
+  return byteCount > MAX_NAME_BYTES
+    ? `This name is too long: it takes ${byteCount} bytes, and Android allows ${MAX_NAME_BYTES}.`
+    : null;
+}
+
+/** Returns `name` without its extension. A directory has no extension. */
+export function getStem(name: string, type: StorageEntry['type']): string {
+  const dotIndex = name.lastIndexOf('.');
+  return type === 'file' && dotIndex > 0 ? name.slice(0, dotIndex) : name;
+}
+
+function truncateToBytes(text: string, maxBytes: number): string {
+  const codePoints = Array.from(text);
+  while (codePoints.length > 0 && countUtf8Bytes(codePoints.join('')) > maxBytes) {
+    codePoints.pop();
+  }
+  return codePoints.join('');
+}
+
+/** Turns "a.jpg" into "a (2).jpg", and shortens the stem as far as `MAX_NAME_BYTES` requires. */
+export function createNumberedName(
+  name: string,
+  type: StorageEntry['type'],
+  sequenceNumber: number,
+): string {
+  const stem = getStem(name, type);
+  const suffix = ` (${sequenceNumber})${name.slice(stem.length)}`;
+  const shortenedStem = truncateToBytes(stem, MAX_NAME_BYTES - countUtf8Bytes(suffix));
+  // An extension that leaves no room for a stem is shortened as part of the name.
+  return shortenedStem === ''
+    ? createNumberedName(name, 'other', sequenceNumber)
+    : shortenedStem + suffix;
+}

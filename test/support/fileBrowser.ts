@@ -1,0 +1,48 @@
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+import { openTool, pressButton, pressCheckbox, renderApp } from './renderApp';
+import { createFakeFileSystem } from '../fakes/fakeFileSystem';
+import { createFakePermissions } from '../fakes/fakePermissions';
+
+/** Opens Files on a fake file system. The index is complete, because Storage has built it. */
+export async function openFiles(entries, access = 'all') {
+  const permissions = createFakePermissions(access);
+  const fileSystem = createFakeFileSystem(entries, { getAccess: () => permissions.access });
+  const services = await renderApp({ fileSystem, permissions });
+  await openTool('Storage');
+  await screen.findByText(/^SD cards and USB drives are not scanned/);
+  await pressButton('Back');
+  await openTool('Files');
+  await screen.findByText(/ · [\d,]+ items?$/);
+  return services;
+}
+
+/** Enters multi-select with a long press on the first name, then checks the others. */
+export async function selectEntries(firstName, ...otherNames) {
+  fireEvent(await screen.findByRole('button', { name: firstName }), 'longPress');
+  for (const name of otherNames) {
+    await pressCheckbox(name);
+  }
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function pressHardwareBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+/** Resolves once the row of the entry `name` shows `text`. */
+export async function findRowText(name, text) {
+  return within(await screen.findByRole('button', { name })).findByText(text);
+}
+
+/** Deletes the selection. The dialog's button is the last one with the text "Delete". */
+export async function deleteSelection() {
+  await pressButton('Delete selected');
+  await screen.findByRole('heading', { name: /^Delete .+\?$/ });
+  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+}

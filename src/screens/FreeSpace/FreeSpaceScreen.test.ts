@@ -134,6 +134,6 @@ describe('Free up space', () => {
 
     await openFreeSpace([], { installedApps: createFakeInstalledApps({ apps }) });
 
-    expect(await screen.findByRole('button', { name: /^Unused apps.*10 MB/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Unused apps/ })).toHaveTextContent(/10 MB/);
   });
 });

@@ -1,5 +1,5 @@
 import type { ViewCapturePort } from '../../src/ports/viewCapture';
 
 export function createFakeViewCapture(): ViewCapturePort {
-  return {};
+  return { captureView: async (_viewRef, fileName) => `/cache/temporary/${fileName}` };
 }

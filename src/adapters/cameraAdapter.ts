@@ -1,5 +1,0 @@
-import type { CameraPort } from '../ports/camera';
-
-export function createCameraAdapter(): CameraPort {
-  return {};
-}

@@ -8,6 +8,7 @@ const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: 'int16' };
 export function createMicrophoneAdapter(): MicrophonePort {
   return {
     record({ onChunk, onError }) {
+      // eslint-disable-next-line import/namespace -- AudioModule is an object, not a namespace
       const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
       const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) =>
         onChunk({ samples: new Int16Array(data), sampleRateHz: sampleRate }),

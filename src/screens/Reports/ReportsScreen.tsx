@@ -1,3 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SessionRow } from './SessionRow';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { VirtualList } from '../../components/VirtualList';
+import { useAppSelector } from '../../store/hooks';
+import { MAX_SESSION_COUNT } from '../../store/testSessionsSlice';
+
 export function ReportsScreen() {
-  return null;
+  const navigation = useNavigation();
+  const sessions = useAppSelector((state) => state.testSessions.sessions);
+
+  return (
+    <Screen title="Test reports">
+      {sessions.length === 0 ? (
+        <ScrollContent>
+          <EmptyState
+            icon="clipboard-text-outline"
+            title="Run a test to see results"
+            description="Each check of your phone is kept here, ready to share."
+            action={{ label: 'Open phone tests', onPress: () => navigation.navigate('PhoneTests') }}
+          />
+        </ScrollContent>
+      ) : (
+        <VirtualList
+          data={sessions}
+          keyExtractor={(session) => session.id}
+          renderItem={({ item: session }) => (
+            <SessionRow
+              session={session}
+              onPress={() => navigation.navigate('ReportDetail', { sessionId: session.id })}
+            />
+          )}
+          ListFooterComponent={
+            <AppText variant="caption" color="secondaryText" align="center">
+              The latest {MAX_SESSION_COUNT} reports are kept on this phone.
+            </AppText>
+          }
+        />
+      )}
+    </Screen>
+  );
 }

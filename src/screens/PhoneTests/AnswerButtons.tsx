@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { AttemptState } from './useTestAttempt';
+import { AppText } from '../../components/AppText';
+import { PillButton, type PillButtonProps } from '../../components/PillButton';
+import type { TestStatus } from '../../domain/phoneTests/testSession';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+interface Props {
+  attemptStatus: AttemptState['status'];
+  /** The result that is already recorded without an answer, if any. */
+  automaticStatus: TestStatus | undefined;
+  isLastStep: boolean;
+  onStart: () => void;
+  onAnswer: (status: TestStatus) => void;
+}
+
+/** Pass and Fail are never in the bottom row, where a double tap on Start would hit them. */
+export function AnswerButtons({
+  attemptStatus,
+  automaticStatus,
+  isLastStep,
+  onStart,
+  onAnswer,
+}: Props) {
+  const pass: PillButtonProps = { label: 'Pass', onPress: () => onAnswer('pass') };
+  const fail: PillButtonProps = {
+    label: 'Fail',
+    variant: 'danger',
+    onPress: () => onAnswer('fail'),
+  };
+  const skip: PillButtonProps = {
+    label: 'Skip',
+    variant: 'secondary',
+    onPress: () => onAnswer('skipped'),
+  };
+  const retry: PillButtonProps = { label: 'Retry', variant: 'secondary', onPress: onStart };
+
+  if (automaticStatus) {
+    const next = { label: isLastStep ? 'Done' : 'Next', onPress: () => onAnswer(automaticStatus) };
+    return <ButtonRow buttons={attemptStatus === 'denied' ? [retry, next] : [next]} />;
+  }
+  switch (attemptStatus) {
+    case 'idle':
+      return <ButtonRow buttons={[skip, { label: 'Start', onPress: onStart }]} />;
+    case 'completed':
+      return (
+        <>
+          <AppText variant="bodyStrong" align="center">
+            Did it work?
+          </AppText>
+          <ButtonRow buttons={[fail, pass]} />
+          <ButtonRow buttons={[skip, retry]} />
+        </>
+      );
+    case 'inconclusive':
+      return (
+        <>
+          <ButtonRow buttons={[{ ...fail, variant: 'secondary' }]} />
+          <ButtonRow buttons={[skip, { ...retry, variant: 'primary' }]} />
+        </>
+      );
+    default:
+      return <ButtonRow buttons={[skip, { ...retry, label: 'Testing…', disabled: true }]} />;
+  }
+}
+
+function ButtonRow({ buttons }: { buttons: PillButtonProps[] }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      {buttons.map((button) => (
+        <PillButton key={button.label} {...button} style={styles.button} />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.xs },
+    button: { flex: 1, paddingHorizontal: spacing.xxs },
+  });

@@ -1,0 +1,30 @@
+import { useTheme } from 'styled-components/native';
+
+import { TEST_DEFINITIONS } from './testDefinitions';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { STATUS_APPEARANCE } from '../../components/TestStatus';
+import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
+import type { TestStatus } from '../../domain/phoneTests/testSession';
+
+interface Props {
+  testId: TestId;
+  status: TestStatus | undefined;
+  onPress: () => void;
+}
+
+export function ChecklistRow({ testId, status, onPress }: Props) {
+  const { colors } = useTheme();
+  const { icon, accent, summary } = TEST_DEFINITIONS[testId];
+  const appearance = status && STATUS_APPEARANCE[status];
+  return (
+    <ListRow
+      icon={icon}
+      accent={status === 'unsupported' ? 'gray' : accent}
+      title={TEST_TITLES[testId]}
+      description={appearance?.label ?? summary}
+      trailing={appearance && <Icon name={appearance.icon} color={colors[appearance.color]} />}
+      onPress={onPress}
+    />
+  );
+}

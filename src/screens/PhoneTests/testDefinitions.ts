@@ -1,0 +1,182 @@
+import type { ComponentType } from 'react';
+
+import { AccelerometerTest } from './hardwareTests/AccelerometerTest';
+import { BatteryTest } from './hardwareTests/BatteryTest';
+import { BluetoothTest } from './hardwareTests/BluetoothTest';
+import { ButtonsTest } from './hardwareTests/ButtonsTest';
+import { BackCameraTest, FlashlightTest, FrontCameraTest } from './hardwareTests/CameraTests';
+import { ChargingTest } from './hardwareTests/ChargingTest';
+import { DisplayTest } from './hardwareTests/DisplayTest';
+import { EarpieceTest } from './hardwareTests/EarpieceTest';
+import { GpsTest } from './hardwareTests/GpsTest';
+import { MicrophoneTest } from './hardwareTests/MicrophoneTest';
+import { MultiTouchTest } from './hardwareTests/MultiTouchTest';
+import { ProximityTest } from './hardwareTests/ProximityTest';
+import { SpeakerTest } from './hardwareTests/SpeakerTest';
+import { VibrationTest } from './hardwareTests/VibrationTest';
+import { WifiTest } from './hardwareTests/WifiTest';
+import type { TestProps } from './testProcedure';
+import type { IconName } from '../../components/Icon';
+import type { TestId } from '../../domain/phoneTests/testCatalog';
+import type { HardwareFeature, HardwarePermission } from '../../ports/hardware';
+import type { AccentName } from '../../theme/themes';
+
+interface TestDefinition {
+  /** Exercises the hardware from the moment it mounts, and releases it when it unmounts. */
+  Component: ComponentType<TestProps>;
+  icon: IconName;
+  accent: AccentName;
+  summary: string;
+  instructions: string;
+  /** Omitted for hardware that every phone has. */
+  feature?: HardwareFeature;
+  permission?: HardwarePermission;
+}
+
+export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
+  display: {
+    Component: DisplayTest,
+    icon: 'palette-outline',
+    accent: 'purple',
+    summary: 'Look for dead pixels',
+    instructions:
+      'Five colors fill the screen in turn. Look for dots, lines and patches, and tap for the next color.',
+  },
+  multiTouch: {
+    Component: MultiTouchTest,
+    icon: 'gesture-two-double-tap',
+    accent: 'purple',
+    summary: 'Use several fingers',
+    instructions:
+      'Put several fingers on the screen and move them into every corner. A circle should follow each one.',
+    feature: 'multiTouch',
+  },
+  speaker: {
+    Component: SpeakerTest,
+    icon: 'volume-high',
+    accent: 'pink',
+    summary: 'Listen for three notes',
+    instructions:
+      'Three rising notes play through the speaker. They should be clear, without crackling.',
+    feature: 'speaker',
+  },
+  earpiece: {
+    Component: EarpieceTest,
+    icon: 'phone-in-talk-outline',
+    accent: 'pink',
+    summary: 'Listen as on a call',
+    instructions: 'Hold the phone to your ear. Three rising notes play twice at your call volume.',
+    feature: 'earpiece',
+  },
+  microphone: {
+    Component: MicrophoneTest,
+    icon: 'microphone-outline',
+    accent: 'pink',
+    summary: 'Record and play back',
+    instructions:
+      'Speak for four seconds, then listen to yourself. The recording is deleted right after it plays.',
+    feature: 'microphone',
+    permission: 'microphone',
+  },
+  vibration: {
+    Component: VibrationTest,
+    icon: 'vibrate',
+    accent: 'orange',
+    summary: 'Feel three pulses',
+    instructions: 'Hold the phone in your hand. It should vibrate three times.',
+    feature: 'vibrator',
+  },
+  flashlight: {
+    Component: FlashlightTest,
+    icon: 'flashlight',
+    accent: 'amber',
+    summary: 'Check the light',
+    instructions:
+      'The light on the back should turn on. It is part of the camera, so it needs that permission.',
+    feature: 'flash',
+    permission: 'camera',
+  },
+  frontCamera: {
+    Component: FrontCameraTest,
+    icon: 'camera-account',
+    accent: 'amber',
+    summary: 'Check the picture',
+    instructions: 'The live picture should be sharp and clear. Nothing is saved.',
+    feature: 'frontCamera',
+    permission: 'camera',
+  },
+  backCamera: {
+    Component: BackCameraTest,
+    icon: 'camera-outline',
+    accent: 'amber',
+    summary: 'Check the focus',
+    instructions: 'Aim at something near, then far. Both should be sharp. Nothing is saved.',
+    feature: 'backCamera',
+    permission: 'camera',
+  },
+  proximity: {
+    Component: ProximityTest,
+    icon: 'hand-back-right-outline',
+    accent: 'teal',
+    summary: 'Cover the sensor',
+    instructions: 'Cover the top of the screen with your hand, then take your hand away.',
+    feature: 'proximity',
+  },
+  accelerometer: {
+    Component: AccelerometerTest,
+    icon: 'axis-arrow',
+    accent: 'teal',
+    summary: 'Tilt the phone',
+    instructions: 'Tilt the phone gently. The test passes as soon as the sensor follows gravity.',
+    feature: 'accelerometer',
+  },
+  buttons: {
+    Component: ButtonsTest,
+    icon: 'plus-minus-variant',
+    accent: 'orange',
+    summary: 'Press both volume keys',
+    instructions: "Press volume up, then volume down. Your volume won't change.",
+  },
+  battery: {
+    Component: BatteryTest,
+    icon: 'battery-heart-outline',
+    accent: 'green',
+    summary: 'Check its health',
+    instructions: 'The health should be good, and the temperature below 45 °C.',
+  },
+  wifi: {
+    Component: WifiTest,
+    icon: 'wifi',
+    accent: 'blue',
+    summary: 'Check the signal',
+    instructions:
+      'Turn Wi-Fi on and join a network. Near the router, expect -30 to -60 dBm. Nothing is sent.',
+    feature: 'wifi',
+  },
+  bluetooth: {
+    Component: BluetoothTest,
+    icon: 'bluetooth',
+    accent: 'blue',
+    summary: 'Check that it turns on',
+    instructions: 'Turn Bluetooth on. For a full check, also connect an accessory.',
+    feature: 'bluetooth',
+    permission: 'bluetooth',
+  },
+  gps: {
+    Component: GpsTest,
+    icon: 'crosshairs-gps',
+    accent: 'blue',
+    summary: 'Find satellites',
+    instructions:
+      'Go outside or to a window. It can take up to 90 seconds. Your position is never shown or saved.',
+    feature: 'gps',
+    permission: 'location',
+  },
+  charging: {
+    Component: ChargingTest,
+    icon: 'power-plug-outline',
+    accent: 'green',
+    summary: 'Plug in a charger',
+    instructions: 'Connect a charger that you know works. The phone should start to charge.',
+  },
+};

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { AppDialog } from '../../components/AppDialog';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateSettings } from '../../store/settingsSlice';
+
+export function MaxVolumeSwitch() {
+  const dispatch = useAppDispatch();
+  const hasConsent = useAppSelector((state) => state.settings.speakerMaxVolumeConsent);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function saveConsent(speakerMaxVolumeConsent: boolean): void {
+    setIsConfirming(false);
+    dispatch(updateSettings({ speakerMaxVolumeConsent }));
+  }
+
+  return (
+    <>
+      <SwitchRow
+        title="Maximum volume"
+        description="Loud: keep the phone away from ears."
+        value={hasConsent}
+        onValueChange={(isOn) => (isOn ? setIsConfirming(true) : saveConsent(false))}
+      />
+      {isConfirming && (
+        <AppDialog
+          title="Use maximum volume?"
+          message="It works best, but it can harm hearing up close. Keep the phone away from people's and pets' ears. Your volume goes back when the sound stops."
+          actions={[{ label: 'Allow', onPress: () => saveConsent(true) }]}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -27,6 +27,7 @@ const EXTERNAL_OUTPUT_TYPES = Object.values({
   BLE_SPEAKER: 27,
   BLE_BROADCAST: 30,
   DOCK_ANALOG: 31,
+  BLE_HEARING_AID: 33,
 });
 
 function playMediaFile(fileUri: string, listener: PlaybackListener): Unsubscribe {

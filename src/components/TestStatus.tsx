@@ -43,7 +43,9 @@ export function TestStatusCounts({ session }: { session: TestSession }) {
   const statistics = TEST_STATUSES.map((status) => {
     const { label, color } = STATUS_APPEARANCE[status];
     const count = countResults(session, status);
-    return { label, value: String(count), color: count > 0 ? color : undefined };
+    // The full label of the fourth card would wrap the row at 360 dp.
+    const shortLabel = status === 'unsupported' ? 'N/A' : label;
+    return { label: shortLabel, value: String(count), color: count > 0 ? color : undefined };
   });
   return <StatCards statistics={statistics} />;
 }

@@ -5,7 +5,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsSlice';
 
-export function MaxVolumeSwitch() {
+export function MaxVolumeSwitch({ onChange }: { onChange: () => void }) {
   const dispatch = useAppDispatch();
   const hasConsent = useAppSelector((state) => state.settings.speakerMaxVolumeConsent);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -13,13 +13,14 @@ export function MaxVolumeSwitch() {
   function saveConsent(speakerMaxVolumeConsent: boolean): void {
     setIsConfirming(false);
     dispatch(updateSettings({ speakerMaxVolumeConsent }));
+    onChange();
   }
 
   return (
     <>
       <SwitchRow
         title="Maximum volume"
-        description="Loud: keep the phone away from ears."
+        description="Very loud. Keep it away from your ears."
         value={hasConsent}
         onValueChange={(isOn) => (isOn ? setIsConfirming(true) : saveConsent(false))}
       />

@@ -47,9 +47,9 @@ export function SpeakerScreen() {
           value={`${Math.ceil(remainingSeconds)} s`}
           caption={isPlaying ? 'left' : 'ready'}
         />
-        {!isPlaying && (
-          <Card>
-            <MaxVolumeSwitch />
+        <Card>
+          <MaxVolumeSwitch onChange={stopPlayback} />
+          {!isPlaying && (
             <View>
               <FilterBar
                 label="Pattern"
@@ -73,8 +73,8 @@ export function SpeakerScreen() {
                 onSelect={setDurationSeconds}
               />
             </View>
-          </Card>
-        )}
+          )}
+        </Card>
         <Banner
           icon="water-outline"
           message="Point the speaker down, away from your ears. Sound can't dry the inside of a wet phone."

@@ -48,7 +48,7 @@ export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
         <SortMenu
           options={SORT_OPTIONS}
           order={view.order}
-          onChange={(order) => onViewChange({ ...view, order })}
+          onChange={(order) => onViewChange({ ...view, order, revealedPath: undefined })}
         />
       </View>
       {view.category ? (

@@ -23,7 +23,7 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
       <EmptyState
         icon="magnify"
         title="No matches"
-        description="Check the spelling, or try part of the name."
+        description="Try part of the name. If the file is new, choose Rescan in the menu."
       />
     );
   }

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { BrowserRow } from './BrowserRow';
 import { EmptyList } from './EmptyList';
@@ -46,8 +47,16 @@ export function EntryListView({
     return topPath ? entries.findIndex((entry) => entry.path === topPath) : 0;
   });
 
-  function reportTopPath(): void {
-    const topEntry = entries[listRef.current?.getFirstVisibleIndex() ?? 0];
+  /** Reports the row whose top edge is nearest to the top of the viewport. */
+  function reportTopPath({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const flashList = listRef.current;
+    const rowIndex = flashList?.getFirstVisibleIndex() ?? 0;
+    const rowLayout = flashList?.getLayout(rowIndex);
+    if (!flashList || !rowLayout) {
+      return;
+    }
+    const rowCenterY = flashList.getFirstItemOffset() + rowLayout.y + rowLayout.height / 2;
+    const topEntry = entries[nativeEvent.contentOffset.y > rowCenterY ? rowIndex + 1 : rowIndex];
     if (topEntry) {
       onTopPathChange(topEntry.path);
     }

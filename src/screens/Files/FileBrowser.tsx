@@ -45,10 +45,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
   const { latestList, hasListingFailed, reloadListing } = useEntryList(view, index);
   const { listSelection, toggleEntry, toggleAll, clearSelection } = useListSelection(latestList);
   const actionEntries = useMemo(() => getOutermostEntries(listSelection), [listSelection]);
-  const actions = useEntryActions(actionEntries, () => {
-    clearSelection();
-    reloadListing();
-  });
+  const actions = useEntryActions(actionEntries, { clearSelection, reloadListing });
   const [topPathByScrollKey] = useState(() => new Map<string, string>());
 
   const isSelecting = actionEntries.length > 0;
@@ -77,6 +74,9 @@ export function FileBrowser({ view, onViewChange }: Props) {
   );
 
   function changeView(nextView: BrowserView): void {
+    if (nextView.order !== view.order) {
+      topPathByScrollKey.clear();
+    }
     clearSelection();
     onViewChange(nextView);
   }
@@ -126,8 +126,8 @@ export function FileBrowser({ view, onViewChange }: Props) {
   return (
     <Screen
       {...(isSelecting
-        ? describeSelection(actionEntries, index)
-        : describeList(view, list, index, rootPath))}
+        ? describeSelection(listSelection, index)
+        : describeList(view, list, indexState, rootPath))}
       headerActions={
         isSelecting ? (
           <SelectAllPill isAllSelected={isAllSelected(listSelection)} onPress={toggleAll} />

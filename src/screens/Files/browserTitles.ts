@@ -1,9 +1,10 @@
 import { type BrowserView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
+import { getOutermostEntries, type ListSelection } from './listing/listSelection';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
-import type { StorageEntry } from '../../ports/fileSystem';
+import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 
@@ -22,7 +23,7 @@ function getViewTitle({ category, directoryPath }: BrowserView, rootPath: string
 export function describeList(
   view: BrowserView,
   list: EntryList | null,
-  index: StorageIndex | null,
+  indexState: StorageIndexState,
   rootPath: string,
 ): Titles {
   const title = getViewTitle(view, rootPath);
@@ -33,12 +34,19 @@ export function describeList(
     return { title, subtitle: formatCount(list.matchCount, 'match', 'matches') };
   }
   const count = formatCount(list.entries.length, view.category ? 'file' : 'item');
-  return { title, subtitle: `${formatBytes(sumEntryBytes(list.entries, index))} · ${count}` };
+  if (indexState.status !== 'ready') {
+    return { title, subtitle: indexState.status === 'scanning' ? `${count} · Scanning…` : count };
+  }
+  const totalBytes = sumEntryBytes(list.entries, indexState.index);
+  return { title, subtitle: `${formatBytes(totalBytes)} · ${count}` };
 }
 
-export function describeSelection(entries: StorageEntry[], index: StorageIndex | null): Titles {
+export function describeSelection(
+  listSelection: ListSelection,
+  index: StorageIndex | null,
+): Titles {
   return {
-    title: `${formatInteger(entries.length)} selected`,
-    subtitle: formatBytes(sumEntryBytes(entries, index)),
+    title: `${formatInteger(listSelection.selectedEntries.length)} selected`,
+    subtitle: formatBytes(sumEntryBytes(getOutermostEntries(listSelection), index)),
   };
 }

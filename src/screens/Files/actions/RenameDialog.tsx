@@ -71,7 +71,7 @@ export function RenameDialog({ entry, onCancel, onFinished }: Props) {
         errorMessage={errorMessage}
         onChangeText={changeText}
         onSubmitEditing={submitName}
-        // Selects the stem once, so that typing keeps the extension, then releases the cursor.
+        // Selects the stem on focus, so that typing keeps the extension, then releases the cursor.
         selection={selection}
         onFocus={() => setSelection({ start: 0, end: getStem(text, entry.type).length })}
         onSelectionChange={() => setSelection(undefined)}

@@ -1,3 +1,4 @@
+import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
 import { isReservedPath } from '../../../domain/storage/deletionChecks';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
@@ -5,7 +6,6 @@ import { getBaseName } from '../../../utils/paths';
 
 /** The URIs of one share must fit in a Binder transaction, whose buffer is 1 MB. */
 const MAX_SHARE_COUNT = 100;
-const MAX_COMPRESS_COUNT = 20;
 
 export type EntryAction = 'share' | 'move' | 'rename' | 'compress' | 'delete';
 
@@ -29,8 +29,8 @@ export function describeUnavailability(
       }
       return entries.every(isFile) ? null : "Folders can't be shared. Select only files.";
     case 'compress':
-      if (entries.length > MAX_COMPRESS_COUNT) {
-        return `You can compress up to ${MAX_COMPRESS_COUNT} photos or videos at a time.`;
+      if (entries.length > MAX_COMPRESSION_ITEM_COUNT) {
+        return `You can compress up to ${MAX_COMPRESSION_ITEM_COUNT} photos or videos at a time.`;
       }
       return entries.every(isPhotoOrVideo) ? null : 'Only photos and videos can be compressed.';
     case 'rename':

@@ -25,8 +25,16 @@ type ActionState =
 
 export type EntryActions = ReturnType<typeof useEntryActions>;
 
-/** Runs the actions on the selected `entries`. `onChanged` follows one that can have changed them. */
-export function useEntryActions(entries: StorageEntry[], onChanged: () => void) {
+interface BrowserCallbacks {
+  clearSelection: () => void;
+  reloadListing: () => void;
+}
+
+/** Runs the actions on the selected `entries`. */
+export function useEntryActions(
+  entries: StorageEntry[],
+  { clearSelection, reloadListing }: BrowserCallbacks,
+) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { fileSystem, sharing } = useServices();
@@ -42,7 +50,8 @@ export function useEntryActions(entries: StorageEntry[], onChanged: () => void) 
 
   function finishAction(message?: string): void {
     setState({ status: 'idle' });
-    onChanged();
+    clearSelection();
+    reloadListing();
     if (message) {
       dispatch(showMessage(message));
     }
@@ -51,7 +60,8 @@ export function useEntryActions(entries: StorageEntry[], onChanged: () => void) 
   function finishDeletion(result: DeletionResult): void {
     if (result.failures.length > 0) {
       setState({ status: 'reportingDeletion', result });
-      onChanged();
+      clearSelection();
+      reloadListing();
     } else {
       finishAction(describeDeletion(result));
     }
@@ -102,7 +112,7 @@ export function useEntryActions(entries: StorageEntry[], onChanged: () => void) 
       runTask(shareFiles);
     } else if (action === 'compress') {
       navigation.navigate('Compressor', { paths: entries.map((entry) => entry.path) });
-      finishAction();
+      clearSelection();
     } else {
       startChange(action);
     }

@@ -16,7 +16,7 @@ export interface BrowserView {
   query: string;
   order: SortOrder<SortKey>;
   showsHidden: boolean;
-  /** The file that another tool asked to show. Opening a directory clears it. */
+  /** The file that another tool asked to show. Sorting or opening a directory clears it. */
   revealedPath?: string;
 }
 

@@ -26,10 +26,10 @@ async function listRoot(files, viewOverrides = {}) {
 }
 
 async function filterIndex(files, viewOverrides) {
-  return listFilteredEntries(
-    { ...rootView, ...viewOverrides },
-    await buildIndex(createFakeFileSystem(files)),
-  );
+  const view = { ...rootView, ...viewOverrides };
+  const fileSystem = createFakeFileSystem(files);
+  const listing = await fileSystem.listDirectory(view.directoryPath);
+  return listFilteredEntries(view, listing, await buildIndex(fileSystem));
 }
 
 describe('listDirectoryEntries', () => {
@@ -92,6 +92,17 @@ describe('listFilteredEntries', () => {
     });
 
     expect(getNames(list)).toEqual(['x1']);
+  });
+
+  it('finds a file that the open directory gained after the walk', async () => {
+    const fileSystem = createFakeFileSystem();
+    const index = await buildIndex(fileSystem);
+    fileSystem.writeEntry(createFileEntry({ path: 'new.pdf' }));
+    const listing = await fileSystem.listDirectory(ROOT_PATH);
+
+    const list = await listFilteredEntries({ ...rootView, query: 'new' }, listing, index);
+
+    expect(getNames(list)).toEqual(['new.pdf']);
   });
 
   it('combines a category with a query', async () => {

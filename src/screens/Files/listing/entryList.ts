@@ -4,10 +4,10 @@ import { forEachListedEntry } from './forEachListedEntry';
 import {
   getDirectoryEntry,
   getFileEntry,
-  type IndexedDirectory,
   type StorageIndex,
 } from '../../../domain/storage/storageIndex';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
+import { joinPath } from '../../../utils/paths';
 import { normalizeSearchText } from '../../../utils/searchText';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 
@@ -55,9 +55,13 @@ export async function listDirectoryEntries(
   return buildList();
 }
 
-/** Finds the entries below `view.directoryPath` that match its category and query. */
+/**
+ * Finds the entries below `view.directoryPath` that match its category and query. `listing`, if it
+ * has loaded, replaces the index at the top level, so a search finds each row that the user saw.
+ */
 export async function listFilteredEntries(
   view: BrowserView,
+  listing: DirectoryListing | null,
   index: StorageIndex,
   signal?: AbortSignal,
 ): Promise<EntryList> {
@@ -70,7 +74,11 @@ export async function listFilteredEntries(
     return query === '' || normalizeSearchText(name).includes(query);
   }
 
-  async function visitDirectory(directory: IndexedDirectory, isHidden: boolean): Promise<void> {
+  async function visitDirectory(path: string, isHidden: boolean): Promise<void> {
+    const directory = index.directoriesByPath.get(path);
+    if (!directory) {
+      return;
+    }
     await slicer.forEach(directory.fileNames, (name, fileIndex) => {
       if ((!category || directory.fileCategories[fileIndex] === category) && matchesQuery(name)) {
         addEntry(getFileEntry(directory, fileIndex), name, isHidden);
@@ -80,13 +88,21 @@ export async function listFilteredEntries(
       if (!category && matchesQuery(subdirectory.name)) {
         addEntry(getDirectoryEntry(subdirectory), subdirectory.name, isHidden);
       }
-      await visitDirectory(subdirectory, isHidden || isHiddenName(subdirectory.name));
+      await visitDirectory(subdirectory.path, isHidden || isHiddenName(subdirectory.name));
     }
   }
 
-  const startDirectory = index.directoriesByPath.get(view.directoryPath);
-  if (startDirectory) {
-    await visitDirectory(startDirectory, false);
+  if (!listing || category) {
+    await visitDirectory(view.directoryPath, false);
+    return buildList();
+  }
+  await forEachListedEntry(view.directoryPath, listing, slicer, (entry, name) => {
+    if (matchesQuery(name)) {
+      addEntry(entry, name);
+    }
+  });
+  for (const name of listing.directoryNames) {
+    await visitDirectory(joinPath(view.directoryPath, name), isHiddenName(name));
   }
   return buildList();
 }

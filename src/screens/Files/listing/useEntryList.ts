@@ -38,14 +38,13 @@ export function useEntryList(view: BrowserView, index: StorageIndex | null) {
   );
 
   // A source that the view does not use is null, so that its changes do not rebuild the list.
-  const isFiltered = isFilteredView(view);
-  const sourceListing = isFiltered ? null : listing;
-  const sourceIndex = isFiltered || view.order.key === 'size' ? index : null;
+  const sourceListing = view.category ? null : listing;
+  const sourceIndex = isFilteredView(view) || view.order.key === 'size' ? index : null;
   const { value } = useAsyncResult(
     useCallback(
       async (signal: AbortSignal) =>
         isFilteredView(view)
-          ? sourceIndex && listFilteredEntries(view, sourceIndex, signal)
+          ? sourceIndex && listFilteredEntries(view, sourceListing, sourceIndex, signal)
           : sourceListing && listDirectoryEntries(view, sourceListing, sourceIndex, signal),
       [view, sourceListing, sourceIndex],
     ),

@@ -79,6 +79,7 @@ export async function listFilteredEntries(
     if (!directory) {
       return;
     }
+    await slicer.yieldIfExpired();
     await slicer.forEach(directory.fileNames, (name, fileIndex) => {
       if ((!category || directory.fileCategories[fileIndex] === category) && matchesQuery(name)) {
         addEntry(getFileEntry(directory, fileIndex), name, isHidden);

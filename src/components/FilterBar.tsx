@@ -19,10 +19,18 @@ interface Props<Value> {
   options: readonly FilterOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
+  /** Continues on further lines instead of scrolling, so that every pill is visible. */
+  isWrapping?: boolean;
 }
 
 /** A row of pills of which one is chosen. It scrolls sideways when the pills do not fit. */
-export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Props<Value>) {
+export function FilterBar<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+  isWrapping,
+}: Props<Value>) {
   const styles = useThemedStyles(createStyles);
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -31,36 +39,42 @@ export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Pr
     scrollViewRef.current?.scrollTo({ x: layout.x - layout.width / 2, animated: false });
   }
 
+  const pills = options.map((option) => {
+    const isSelected = option.value === selectedValue;
+    return (
+      <Touchable
+        key={option.label}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect(option.value)}
+        onLayout={isSelected ? scrollToPill : undefined}
+        style={styles.touchArea}
+      >
+        <View style={[styles.pill, isSelected && styles.selectedPill]}>
+          <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
+            {option.label}
+            {option.count !== undefined && ` · ${formatInteger(option.count)}`}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  });
+
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === selectedValue;
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(option.value)}
-              onLayout={isSelected ? scrollToPill : undefined}
-              style={styles.touchArea}
-            >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
-                  {option.label}
-                  {option.count !== undefined && ` · ${formatInteger(option.count)}`}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      {isWrapping ? (
+        <View style={styles.wrappingOptions}>{pills}</View>
+      ) : (
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.options}
+        >
+          {pills}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -68,6 +82,7 @@ export function FilterBar<Value>({ label, options, selectedValue, onSelect }: Pr
 const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
     options: { gap: spacing.xs },
+    wrappingOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
     touchArea: { minHeight: minTouchSize, justifyContent: 'center' },
     pill: {
       paddingHorizontal: spacing.md,

@@ -1,5 +1,35 @@
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { getBundleId } from 'react-native-device-info';
+
+import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
 import type { NotificationPort } from '../ports/notifications';
 
 export function createNotificationsAdapter(): NotificationPort {
-  return {};
+  return {
+    async getListenerState() {
+      if (!notificationsModule.hasAccess()) {
+        return { status: 'noAccess' };
+      }
+      const notifications = await notificationsModule.listNotifications();
+      return notifications ? { status: 'connected', notifications } : { status: 'disconnected' };
+    },
+    addChangeListener(listener) {
+      const subscription = notificationsModule.addListener('onChange', listener);
+      return () => subscription.remove();
+    },
+    requestRebind: async () => notificationsModule.requestRebind(),
+    async openAccessSettings() {
+      await startActivityAsync(ActivityAction.NOTIFICATION_LISTENER_SETTINGS);
+    },
+    async openAppInfo() {
+      await startActivityAsync(ActivityAction.APPLICATION_DETAILS_SETTINGS, {
+        data: `package:${getBundleId()}`,
+      });
+    },
+    dismissNotifications: (keys) => notificationsModule.dismissNotifications(keys),
+    setMutedPackages: (packageNames) => notificationsModule.setMutedPackages(packageNames),
+    readEvents: (maxCount) => notificationsModule.readEvents(maxCount),
+    removeEvents: (ids) => notificationsModule.removeEvents(ids),
+    clearEvents: () => notificationsModule.clearEvents(),
+  };
 }

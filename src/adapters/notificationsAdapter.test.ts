@@ -1,0 +1,59 @@
+import { startActivityAsync } from 'expo-intent-launcher';
+
+import { createNotificationsAdapter } from './notificationsAdapter';
+import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
+
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: {
+    APPLICATION_DETAILS_SETTINGS: 'appInfo',
+    NOTIFICATION_LISTENER_SETTINGS: 'notificationAccess',
+  },
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
+jest.mock('../../modules/sparebyte/src/NotificationsModule', () => ({
+  notificationsModule: {
+    hasAccess: jest.fn(),
+    listNotifications: jest.fn(),
+    addListener: jest.fn(),
+  },
+}));
+
+const adapter = createNotificationsAdapter();
+
+describe('notificationsAdapter', () => {
+  it.each([
+    [false, null, { status: 'noAccess' }],
+    [true, null, { status: 'disconnected' }],
+    [true, [], { status: 'connected', notifications: [] }],
+  ])('maps access %s and list %j to %j', async (hasAccess, notifications, expectedState) => {
+    notificationsModule.hasAccess.mockReturnValue(hasAccess);
+    notificationsModule.listNotifications.mockResolvedValue(notifications);
+
+    expect(await adapter.getListenerState()).toEqual(expectedState);
+  });
+
+  it('removes the native subscription on unsubscribe', () => {
+    const remove = jest.fn();
+    notificationsModule.addListener.mockReturnValue({ remove });
+    const unsubscribe = adapter.addChangeListener(jest.fn());
+
+    unsubscribe();
+
+    expect(remove).toHaveBeenCalled();
+  });
+
+  it('opens the notification access page', async () => {
+    await adapter.openAccessSettings();
+
+    expect(startActivityAsync).toHaveBeenLastCalledWith('notificationAccess');
+  });
+
+  it('opens the App info page of this app', async () => {
+    await adapter.openAppInfo();
+
+    expect(startActivityAsync).toHaveBeenLastCalledWith('appInfo', {
+      data: 'package:com.sparebyte.app',
+    });
+  });
+});

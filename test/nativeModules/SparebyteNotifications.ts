@@ -1,0 +1,1 @@
+export default { setMutedPackages: async () => undefined, readEvents: async () => [] };

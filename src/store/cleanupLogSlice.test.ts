@@ -13,6 +13,14 @@ describe('cleanup log', () => {
     );
   });
 
+  it('includes evicted entries in totalFreedBytes', () => {
+    const action = addCleanupLog({ deletedPaths: [], failures: [], freedBytes: 2 });
+
+    const state = Array(150).fill(action).reduce(cleanupLogSlice.reducer, undefined);
+
+    expect(state.totalFreedBytes).toBe(300);
+  });
+
   it('stores the count of all failures and the first 20 paths', () => {
     const failures = Array(5000).fill({ path: '/a', reason: 'locked' });
 

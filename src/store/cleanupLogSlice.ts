@@ -16,7 +16,14 @@ export interface CleanupLog {
   failedPaths: string[];
 }
 
-const initialState: { entries: CleanupLog[] } = { entries: [] };
+interface CleanupLogState {
+  /** Newest first. */
+  entries: CleanupLog[];
+  /** Includes the cleanups that no longer fit in `entries`. */
+  totalFreedBytes: number;
+}
+
+const initialState: CleanupLogState = { entries: [], totalFreedBytes: 0 };
 
 export const cleanupLogSlice = createSlice({
   name: 'cleanupLog',
@@ -35,9 +42,11 @@ export const cleanupLogSlice = createSlice({
       }),
       reducer(state, action: PayloadAction<CleanupLog>) {
         state.entries = [action.payload, ...state.entries].slice(0, MAX_LOG_COUNT);
+        state.totalFreedBytes += action.payload.freedBytes;
       },
     },
+    clearCleanupLog: () => initialState,
   },
 });
 
-export const { addCleanupLog } = cleanupLogSlice.actions;
+export const { addCleanupLog, clearCleanupLog } = cleanupLogSlice.actions;

@@ -8,8 +8,12 @@ import {
 import { persistStore } from 'redux-persist';
 
 import { cleanupLogSlice } from './cleanupLogSlice';
-import { messageSlice, showMessage } from './messageSlice';
-import { type PersistenceOptions, persistSlice } from './persistence/persistSlice';
+import { messageSlice } from './messageSlice';
+import { mutedAppsSlice } from './mutedAppsSlice';
+import { notificationHistorySlice } from './notificationHistorySlice';
+import { createHistoryPages, type HistoryPages } from './persistence/historyPages';
+import { persistenceFaultsSlice, reportFault } from './persistence/persistenceFaultsSlice';
+import { createSlicePersistence, type SlicePersistence } from './persistence/slicePersistence';
 import { settingsSlice } from './settingsSlice';
 import { storageStatusSlice } from './storageStatusSlice';
 import { testSessionsSlice } from './testSessionsSlice';
@@ -18,21 +22,30 @@ import {
   type StorageIndexStore,
 } from '../domain/storage/storageIndexStore';
 import type { Services } from '../ports/services';
+import { createSerialQueue, type SerialQueue } from '../utils/serialQueue';
 
 interface ThunkDependencies {
   services: Services;
   indexStore: StorageIndexStore;
+  historyPages: HistoryPages;
+  /** Serializes the thunks that use `historyPages`. */
+  historyTasks: SerialQueue;
+  /** Serializes the thunks that read and then write the muted apps. */
+  muteTasks: SerialQueue;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 
-function createRootReducer(persistenceOptions: PersistenceOptions) {
+function createRootReducer({ persistSlice }: SlicePersistence) {
   return combineReducers({
-    settings: persistSlice(settingsSlice, persistenceOptions),
-    cleanupLog: persistSlice(cleanupLogSlice, persistenceOptions),
-    testSessions: persistSlice(testSessionsSlice, persistenceOptions),
+    settings: persistSlice(settingsSlice),
+    cleanupLog: persistSlice(cleanupLogSlice),
+    testSessions: persistSlice(testSessionsSlice),
+    mutedApps: persistSlice(mutedAppsSlice),
+    notificationHistory: notificationHistorySlice.reducer,
+    persistenceFaults: persistenceFaultsSlice.reducer,
     storageStatus: storageStatusSlice.reducer,
     message: messageSlice.reducer,
   });
@@ -40,23 +53,33 @@ function createRootReducer(persistenceOptions: PersistenceOptions) {
 
 export function createAppStore(services: Services) {
   const indexStore = createStorageIndexStore(services.fileSystem);
-
-  function showWriteFailure(): void {
-    store.dispatch(showMessage("Couldn't save your latest settings or history on this phone."));
-  }
+  const dependencies: ThunkDependencies = {
+    services,
+    indexStore,
+    historyPages: createHistoryPages(services.keyValueStorage),
+    historyTasks: createSerialQueue(),
+    muteTasks: createSerialQueue(),
+  };
+  const persistence = createSlicePersistence(services.keyValueStorage, (name, fault): void => {
+    store.dispatch(reportFault(name, fault));
+  });
 
   const store = configureStore({
-    reducer: createRootReducer({
-      storage: services.keyValueStorage,
-      onWriteFailure: showWriteFailure,
-    }),
+    reducer: createRootReducer(persistence),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { services, indexStore } },
+        thunk: { extraArgument: dependencies },
         // Both checks traverse the whole state on each action, and redux-persist fails the first.
         serializableCheck: false,
         immutableCheck: false,
       }),
   });
-  return { store, indexStore, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+
+  services.lifecycle.addForegroundListener(() => {
+    // redux-persist writes on a timer, and Android pauses timers in the background.
+    persistor.flush();
+    persistence.retryFailedWrites();
+  });
+  return { store, indexStore, persistor };
 }

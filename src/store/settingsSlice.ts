@@ -4,9 +4,12 @@ import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
 
+export const MIN_LARGE_FILE_MB = 10;
+export const MAX_LARGE_FILE_MB = 500;
+
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
-  /** An integer from 10 to 500. */
+  /** An integer from `MIN_LARGE_FILE_MB` to `MAX_LARGE_FILE_MB`. */
   largeFileMb: number;
   keepOriginalDefault: boolean;
   speakerMaxVolumeConsent: boolean;

@@ -19,6 +19,10 @@ export async function pressCheckbox(name) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
+export async function pressRadio(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 /** Presses the tile on Home whose title is `title`. */
 export async function openTool(title) {
   await pressButton(new RegExp(`^${title},`));

@@ -1,0 +1,181 @@
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { delay } from '../../../test/fakes/delay';
+import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
+import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
+import version1Rows from '../../../test/fixtures/storedFormatV1.json';
+import { launchStore } from '../../../test/support/launchStore';
+import { createAppStore } from '../createAppStore';
+import { excludePath, updateSettings } from '../settingsSlice';
+
+const SETTINGS_KEY = 'persist:settings';
+const STORED_SETTINGS = version1Rows[SETTINGS_KEY];
+const selectLightTheme = updateSettings({ theme: 'light' });
+
+let keyValueStorage;
+
+beforeEach(() => {
+  keyValueStorage = createFakeKeyValueStorage(version1Rows);
+});
+
+function updateStoredField(key, fieldName, update) {
+  const row = JSON.parse(keyValueStorage.rows.get(key));
+  row[fieldName] = JSON.stringify(update(JSON.parse(row[fieldName])));
+  keyValueStorage.rows.set(key, JSON.stringify(row));
+}
+
+describe('a slow read', () => {
+  function createStoreWithSlowSettings() {
+    const getItem = async (key) => {
+      await delay(key === SETTINGS_KEY ? 60_000 : 0);
+      return keyValueStorage.getItem(key);
+    };
+    const services = { ...createFakeServices(), keyValueStorage: { ...keyValueStorage, getItem } };
+    return createAppStore(services).store;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('loads the stored value in the end', async () => {
+    const store = createStoreWithSlowSettings();
+
+    await jest.advanceTimersByTimeAsync(61_000);
+
+    expect(store.getState().settings.theme).toBe('dark');
+    expect(keyValueStorage.rows.get(SETTINGS_KEY)).toBe(STORED_SETTINGS);
+  });
+
+  it('does not delay the other slices', async () => {
+    const store = createStoreWithSlowSettings();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(store.getState().testSessions.sessions).toHaveLength(1);
+  });
+});
+
+describe('a failed read', () => {
+  beforeEach(() => keyValueStorage.unreadableKeys.add(SETTINGS_KEY));
+
+  it('leaves the row unchanged after an update', async () => {
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(selectLightTheme);
+
+    expect(keyValueStorage.rows.get(SETTINGS_KEY)).toBe(STORED_SETTINGS);
+  });
+
+  it('does not affect the other slices', async () => {
+    const { getState } = await launchStore({ keyValueStorage });
+
+    expect(getState().testSessions.sessions).toHaveLength(1);
+  });
+
+  it('is shown to the user', async () => {
+    const { getState } = await launchStore({ keyValueStorage });
+
+    expect(getState().message.text).toMatch(/^Couldn't load your settings/);
+  });
+
+  it("of the muted apps leaves the listener service's list unchanged", async () => {
+    keyValueStorage.unreadableKeys.add('persist:mutedApps');
+    const notifications = createFakeNotifications();
+    notifications.mutedPackageNames = ['com.example.game'];
+
+    await launchStore({ keyValueStorage, notifications });
+
+    expect(notifications.mutedPackageNames).toEqual(['com.example.game']);
+  });
+});
+
+describe('a corrupt row', () => {
+  it.each(['', 'null', '[]', '{"theme":"dark"}', STORED_SETTINGS.slice(0, 40)])(
+    'with the text %j is copied to its backup key',
+    async (text) => {
+      keyValueStorage.rows.set(SETTINGS_KEY, text);
+
+      await launchStore({ keyValueStorage });
+
+      expect(keyValueStorage.rows.get(`corrupt:${SETTINGS_KEY}`)).toBe(text);
+    },
+  );
+
+  it('is writable after the backup', async () => {
+    keyValueStorage.rows.set(SETTINGS_KEY, '{');
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(selectLightTheme);
+
+    const { getState } = await launchStore({ keyValueStorage });
+    expect(getState().settings.theme).toBe('light');
+  });
+
+  it('is not overwritten if the backup failed', async () => {
+    keyValueStorage.rows.set(SETTINGS_KEY, '{');
+    keyValueStorage.isDiskFull = true;
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+    keyValueStorage.isDiskFull = false;
+
+    await dispatchAndFlush(selectLightTheme);
+
+    expect(keyValueStorage.rows.get(SETTINGS_KEY)).toBe('{');
+  });
+
+  it('resets only its invalid field', async () => {
+    updateStoredField(SETTINGS_KEY, 'largeFileMb', () => 501);
+
+    const { getState } = await launchStore({ keyValueStorage });
+
+    expect(getState().settings).toMatchObject({ largeFileMb: 10, theme: 'dark' });
+  });
+
+  it('loses only its invalid array element', async () => {
+    updateStoredField('persist:testSessions', 'sessions', (sessions) => [{ id: 7 }, ...sessions]);
+
+    const { getState } = await launchStore({ keyValueStorage });
+
+    expect(getState().testSessions.sessions).toMatchObject([{ id: 'session-1' }]);
+  });
+});
+
+describe('a row of a newer format version', () => {
+  it('is never overwritten', async () => {
+    updateStoredField(SETTINGS_KEY, '_persist', () => ({ version: 2 }));
+    const expectedText = keyValueStorage.rows.get(SETTINGS_KEY);
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(selectLightTheme);
+
+    expect(keyValueStorage.rows.get(SETTINGS_KEY)).toBe(expectedText);
+  });
+});
+
+describe('a write', () => {
+  it('is skipped at launch if nothing has changed', async () => {
+    const setItem = jest.spyOn(keyValueStorage, 'setItem');
+
+    await launchStore({ keyValueStorage });
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('that failed is retried when the app leaves the foreground', async () => {
+    const { services, dispatchAndFlush } = await launchStore({ keyValueStorage });
+    keyValueStorage.isDiskFull = true;
+    await dispatchAndFlush(selectLightTheme);
+    keyValueStorage.isDiskFull = false;
+
+    services.lifecycle.setForeground(false);
+
+    const { getState } = await launchStore({ keyValueStorage });
+    expect(getState().settings.theme).toBe('light');
+  });
+
+  it('above the row limit is refused, so that the row stays readable', async () => {
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(excludePath('x'.repeat(2_368_916)));
+
+    expect(keyValueStorage.rows.get(SETTINGS_KEY)).toBe(STORED_SETTINGS);
+  });
+});

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import type { RowFormat } from './storedRow';
+import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
+import type { TestSession } from '../../domain/phoneTests/testSession';
+import type { CleanupLog } from '../cleanupLogSlice';
+import type { MutedApp } from '../mutedAppsSlice';
+import { MAX_LARGE_FILE_MB, MIN_LARGE_FILE_MB, type Settings } from '../settingsSlice';
+
+const timeSchema = z.iso.datetime({ offset: true, local: true });
+const versionedSchema = z.looseObject({ version: z.int().positive() });
+
+const settingsSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']),
+  largeFileMb: z.int().min(MIN_LARGE_FILE_MB).max(MAX_LARGE_FILE_MB),
+  keepOriginalDefault: z.boolean(),
+  speakerMaxVolumeConsent: z.boolean(),
+  excludedPaths: z.array(z.string()),
+}) satisfies z.ZodType<Settings>;
+
+const cleanupLogSchema = z.object({
+  id: z.string(),
+  at: timeSchema,
+  itemCount: z.number(),
+  freedBytes: z.number(),
+  failedCount: z.number(),
+  failedPaths: z.array(z.string()),
+}) satisfies z.ZodType<CleanupLog>;
+
+const testSessionSchema = z.object({
+  id: z.string(),
+  startedAt: timeSchema,
+  finishedAt: timeSchema.nullable(),
+  results: z.array(
+    z.object({
+      testId: z.string(),
+      status: z.enum(['pass', 'fail', 'skipped', 'unsupported']),
+      measured: z.string().nullable(),
+      note: z.string(),
+      at: timeSchema,
+    }),
+  ),
+}) satisfies z.ZodType<TestSession>;
+
+const mutedAppSchema = z.object({
+  packageName: z.string(),
+  appLabel: z.string(),
+  mutedAt: timeSchema,
+}) satisfies z.ZodType<MutedApp>;
+
+const notificationRecordSchema = z.object({
+  id: z.int().nonnegative(),
+  key: z.string(),
+  packageName: z.string(),
+  appLabel: z.string(),
+  title: z.string(),
+  text: z.string(),
+  postedAt: timeSchema,
+  state: z.enum(['active', 'dismissed', 'removed']),
+  kind: z.enum(['message', 'status', 'summary']),
+  groupKey: z.string(),
+  whenMs: z.number(),
+  updatedMs: z.number(),
+}) satisfies z.ZodType<NotificationRecord>;
+
+/** redux-persist stores a JSON object in which each value is JSON text itself. */
+function decodeSlice(text: string) {
+  const entries = Object.entries<string>(JSON.parse(text));
+  const { _persist, ...fields } = Object.fromEntries(
+    entries.map(([name, valueText]) => [name, JSON.parse(valueText)]),
+  );
+  return { version: versionedSchema.parse(_persist).version, fields };
+}
+
+function decodeHistoryPage(text: string) {
+  const { version, ...fields } = versionedSchema.parse(JSON.parse(text));
+  return { version, fields };
+}
+
+/** docs/stored-data.md describes these formats and how to change one. */
+export const STORED_FORMATS = {
+  settings: { decode: decodeSlice, fieldSchemas: settingsSchema.shape, migrations: [] },
+  cleanupLog: {
+    decode: decodeSlice,
+    fieldSchemas: { entries: z.array(cleanupLogSchema), totalFreedBytes: z.number() },
+    migrations: [],
+  },
+  testSessions: {
+    decode: decodeSlice,
+    fieldSchemas: { sessions: z.array(testSessionSchema) },
+    migrations: [],
+  },
+  mutedApps: {
+    decode: decodeSlice,
+    fieldSchemas: { apps: z.array(mutedAppSchema) },
+    migrations: [],
+  },
+  notificationHistory: {
+    decode: decodeHistoryPage,
+    fieldSchemas: { records: z.array(notificationRecordSchema) },
+    migrations: [],
+  },
+} satisfies Record<string, RowFormat>;
+
+export type CollectionName = keyof typeof STORED_FORMATS;
+
+export const COLLECTION_NAMES = Object.keys(STORED_FORMATS) as CollectionName[];

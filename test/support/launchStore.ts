@@ -1,0 +1,24 @@
+import { createAppStore } from '../../src/store/createAppStore';
+import { syncMutedApps } from '../../src/store/mutedAppsSlice';
+import { syncNotificationHistory } from '../../src/store/notificationHistorySlice';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { delay } from '../fakes/delay';
+
+/** Runs the app's launch sequence without rendering. A second call with the same services is a restart. */
+export async function launchStore(serviceOverrides = {}) {
+  const services = { ...createFakeServices(), ...serviceOverrides };
+  const { store, persistor } = createAppStore(services);
+
+  /** Resolves once the writes that `action` causes have settled. */
+  async function dispatchAndFlush(action) {
+    await store.dispatch(action);
+    await persistor.flush();
+  }
+
+  while (!persistor.getState().bootstrapped) {
+    await delay(0);
+  }
+  await dispatchAndFlush(syncMutedApps());
+  await dispatchAndFlush(syncNotificationHistory());
+  return { services, getState: store.getState, dispatchAndFlush };
+}

@@ -1,3 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AccessExplainer } from './AccessExplainer';
+import { groupByApp } from './appGroups';
+import { CurrentList } from './CurrentList';
+import { HistoryList } from './HistoryList';
+import { ListenerDisconnected } from './ListenerDisconnected';
+import { MutedAppList } from './MutedAppList';
+import { useListenerState } from './useListenerState';
+import { FilterBar, type FilterOption } from '../../components/FilterBar';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../store/hooks';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+type TabName = 'current' | 'history' | 'muted';
+
 export function NotificationsScreen() {
-  return null;
+  const styles = useThemedStyles(createStyles);
+  const listenerState = useListenerState();
+  const mutedApps = useAppSelector((state) => state.mutedApps.apps);
+  const [tabName, setTabName] = useState<TabName>('current');
+
+  if (listenerState === null) {
+    return (
+      <Screen title="Notifications">
+        <LoadingState label="Checking access…" />
+      </Screen>
+    );
+  }
+  if (listenerState.status === 'noAccess') {
+    return <AccessExplainer />;
+  }
+
+  const isConnected = listenerState.status === 'connected';
+  const activeNotifications = isConnected ? listenerState.notifications : [];
+  const groups = groupByApp(activeNotifications, mutedApps);
+  const currentCount = groups.reduce((count, group) => count + group.notifications.length, 0);
+  const tabs: FilterOption<TabName>[] = [
+    { value: 'current', label: 'Current', count: currentCount || undefined },
+    { value: 'history', label: 'History' },
+    { value: 'muted', label: 'Muted', count: mutedApps.length || undefined },
+  ];
+
+  return (
+    <Screen
+      title="Notifications"
+      subtitle={isConnected ? undefined : 'Muting and history are paused'}
+    >
+      <View style={styles.tabs}>
+        <FilterBar label="Show" options={tabs} selectedValue={tabName} onSelect={setTabName} />
+      </View>
+      {tabName === 'current' && isConnected && (
+        <CurrentList groups={groups} activeNotifications={activeNotifications} />
+      )}
+      {tabName === 'current' && !isConnected && <ListenerDisconnected />}
+      {tabName === 'history' && <HistoryList />}
+      {tabName === 'muted' && <MutedAppList mutedApps={mutedApps} />}
+    </Screen>
+  );
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    tabs: { paddingHorizontal: spacing.lg },
+  });

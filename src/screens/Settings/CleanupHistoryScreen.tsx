@@ -1,3 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { CleanupLogRow } from './CleanupLogRow';
+import { EmptyState } from '../../components/EmptyState';
+import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner';
+import { Screen } from '../../components/Screen';
+import { StatCards } from '../../components/StatCards';
+import { VirtualList } from '../../components/VirtualList';
+import { useAppSelector } from '../../store/hooks';
+import { formatBytes } from '../../utils/formatNumber';
+
 export function CleanupHistoryScreen() {
-  return null;
+  const navigation = useNavigation();
+  const { entries, totalFreedBytes } = useAppSelector((state) => state.cleanupLog);
+
+  const header = (
+    <>
+      <PersistenceFaultBanner collectionName="cleanupLog" />
+      {entries.length > 0 && (
+        <StatCards
+          statistics={[
+            { label: 'Total space freed', value: formatBytes(totalFreedBytes), color: 'success' },
+          ]}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Cleanup history">
+      <VirtualList
+        data={entries}
+        keyExtractor={(log) => log.id}
+        renderItem={({ item }) => <CleanupLogRow log={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="broom"
+            accent="green"
+            title="No cleanups yet"
+            description="Each cleanup is listed here with the space it freed."
+            action={{ label: 'Find junk', onPress: () => navigation.navigate('JunkScan') }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,15 @@
+import { Banner } from './Banner';
+import { useAppSelector } from '../store/hooks';
+import { describeFault } from '../store/persistence/persistenceFaultsSlice';
+import type { CollectionName } from '../store/persistence/storedFormats';
+
+/** Renders nothing unless the latest read or write of the collection failed. */
+export function PersistenceFaultBanner({ collectionName }: { collectionName: CollectionName }) {
+  const fault = useAppSelector((state) => state.persistenceFaults[collectionName]);
+  if (fault === null) {
+    return null;
+  }
+  return (
+    <Banner icon="alert-outline" accent="orange" message={describeFault(collectionName, fault)} />
+  );
+}

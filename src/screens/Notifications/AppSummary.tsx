@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import type { AppIdentity } from '../../store/mutedAppsSlice';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+/** An app's icon, name and one detail line. It takes the free width of a horizontal parent. */
+export function AppSummary({ app, detail }: { app: AppIdentity; detail: string }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View accessible style={styles.summary}>
+      <AppIcon packageName={app.packageName} label={app.appLabel} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {app.appLabel}
+        </AppText>
+        <AppText variant="detail" color="secondaryText">
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    summary: {
+      flex: 1,
+      minWidth: 160,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    text: { flex: 1 },
+  });

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { AppGroupHeader } from './AppGroupHeader';
+import { type AppGroup, getKeysToDismiss } from './appGroups';
+import { CurrentRow } from './CurrentRow';
+import { MuteDialog } from './MuteDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { VirtualList } from '../../components/VirtualList';
+import { useServices } from '../../context/ServicesContext';
+import type { PostedNotification } from '../../ports/notifications';
+import { useAppDispatch } from '../../store/hooks';
+import { showMessage } from '../../store/messageSlice';
+
+interface Props {
+  groups: AppGroup[];
+  /** Includes the summaries that `groups` omits. */
+  activeNotifications: PostedNotification[];
+}
+
+type Row = AppGroup | PostedNotification;
+
+export function CurrentList({ groups, activeNotifications }: Props) {
+  const { notifications } = useServices();
+  const dispatch = useAppDispatch();
+  const [groupToMute, setGroupToMute] = useState<AppGroup | null>(null);
+
+  async function dismissNotifications(targets: PostedNotification[]): Promise<boolean> {
+    try {
+      await notifications.dismissNotifications(getKeysToDismiss(targets, activeNotifications));
+      return true;
+    } catch {
+      dispatch(showMessage("Couldn't dismiss. Try again in a moment."));
+      return false;
+    }
+  }
+
+  function renderRow({ item: row }: { item: Row }) {
+    return 'key' in row ? (
+      <CurrentRow notification={row} onDismiss={() => dismissNotifications([row])} />
+    ) : (
+      <AppGroupHeader
+        group={row}
+        onClear={() => dismissNotifications(row.notifications)}
+        onMute={() => setGroupToMute(row)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={groups.flatMap<Row>((group) => [group, ...group.notifications])}
+        renderItem={renderRow}
+        keyExtractor={(row) => ('key' in row ? row.key : row.packageName)}
+        getItemType={(row) => ('key' in row ? 'notification' : 'app')}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell-check-outline"
+            accent="green"
+            title="All clear"
+            description="New notifications appear here as they arrive."
+          />
+        }
+      />
+      {groupToMute && <MuteDialog app={groupToMute} onClose={() => setGroupToMute(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+interface Props {
+  title: string;
+  text: string;
+  caption: string;
+}
+
+/** The text of a notification row. A press shows it in full. */
+export function NotificationContent({ title, text, caption }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [title, text]);
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.content}
+    >
+      {title ? (
+        <AppText variant="bodyStrong" numberOfLines={isExpanded ? undefined : 1}>
+          {title}
+        </AppText>
+      ) : null}
+      {text || !title ? (
+        <AppText variant="detail" numberOfLines={isExpanded ? undefined : 2}>
+          {text || 'This notification has no text.'}
+        </AppText>
+      ) : null}
+      <AppText variant="caption" color="secondaryText">
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    content: { flex: 1, gap: 2, padding: spacing.sm, paddingRight: spacing.xxs },
+  });

@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { RowSurface } from '../../components/RowSurface';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+/** A `ListRow` for a `VirtualList`. `children` are further lines below it. */
+export function RecordRow({ children, ...rowProps }: PropsWithChildren<ListRowProps>) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <RowSurface>
+      <View style={styles.content}>
+        <ListRow {...rowProps} />
+        {children}
+      </View>
+    </RowSurface>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    content: { flex: 1, gap: spacing.xs, padding: spacing.sm },
+  });

@@ -14,9 +14,6 @@ import {
 import { type BatteryExtras, deviceModule } from '../../modules/sparebyte/src/DeviceModule';
 import type { BatteryHealth, ChargingState, DeviceInfoPort } from '../ports/deviceInfo';
 
-/** What Android and react-native-device-info return in place of a value that they do not have. */
-const SENTINEL_VALUES: unknown[] = ['unknown', '', -1];
-
 /** Keyed by `BatteryManager.BATTERY_HEALTH_*`. */
 const HEALTH_BY_CODE = new Map<number | null, BatteryHealth>([
   [2, 'good'],
@@ -42,11 +39,16 @@ const ABSENT_EXTRAS: BatteryExtras = {
   temperature: null,
 };
 
+/** Android and react-native-device-info return these in place of a value that they do not have. */
+function isSentinel(value: unknown): boolean {
+  return typeof value === 'number' ? value < 0 : value === 'unknown' || value === '';
+}
+
 /** Resolves to null if `getValue` fails or returns a sentinel. */
 async function readField<Value>(getValue: () => Value | Promise<Value>): Promise<Value | null> {
   try {
     const value = await getValue();
-    return SENTINEL_VALUES.includes(value) ? null : value;
+    return isSentinel(value) ? null : value;
   } catch {
     return null;
   }

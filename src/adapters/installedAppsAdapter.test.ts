@@ -1,14 +1,134 @@
-import { startActivityAsync } from 'expo-intent-launcher';
+import { openApplication, startActivityAsync } from 'expo-intent-launcher';
 
 import { createInstalledAppsAdapter } from './installedAppsAdapter';
+import { appsModule } from '../../modules/sparebyte/src/AppsModule';
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('../../modules/sparebyte/src/AppsModule', () => ({ appsModule: {} }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: {
+    APPLICATION_DETAILS_SETTINGS: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+    USAGE_ACCESS_SETTINGS: 'android.settings.USAGE_ACCESS_SETTINGS',
+  },
+  ResultCode: { Success: -1, Canceled: 0 },
+  openApplication: jest.fn(),
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
+jest.mock('../../modules/sparebyte/src/AppsModule', () => ({
+  appsModule: { getIconUri: jest.fn(), listUsageRecords: jest.fn() },
+}));
 
-describe('installedAppsAdapter', () => {
+const PACKAGE_NAME = 'com.example.chess';
+
+beforeEach(() => jest.resetAllMocks());
+
+describe('installedAppsAdapter intents', () => {
   it("starts Android's clear-cache dialog", async () => {
     await createInstalledAppsAdapter().requestCacheClear();
 
     expect(startActivityAsync).toHaveBeenCalledWith('android.os.storage.action.CLEAR_APP_CACHE');
   });
+
+  it("opens Sparebyte's own usage access page", async () => {
+    startActivityAsync.mockResolvedValue({ resultCode: 0 });
+
+    await createInstalledAppsAdapter().requestUsageAccess();
+
+    expect(startActivityAsync.mock.calls).toEqual([
+      ['android.settings.USAGE_ACCESS_SETTINGS', { data: 'package:com.sparebyte.app' }],
+    ]);
+  });
+
+  it('opens the usage access list on a phone without a page per app', async () => {
+    startActivityAsync.mockRejectedValueOnce(new Error('No activity'));
+
+    await createInstalledAppsAdapter().requestUsageAccess();
+
+    expect(startActivityAsync).toHaveBeenLastCalledWith('android.settings.USAGE_ACCESS_SETTINGS');
+  });
+
+  it('opens the App info page of the package', async () => {
+    await createInstalledAppsAdapter().openAppInfo(PACKAGE_NAME);
+
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.APPLICATION_DETAILS_SETTINGS',
+      { data: 'package:com.example.chess' },
+    );
+  });
+
+  it('rejects when openApplication throws synchronously', async () => {
+    openApplication.mockImplementation(() => {
+      throw new Error('Package not found');
+    });
+
+    await expect(createInstalledAppsAdapter().openApp(PACKAGE_NAME)).rejects.toThrow('not found');
+  });
+
+  it('asks the uninstall dialog to return its result', async () => {
+    startActivityAsync.mockResolvedValue({ resultCode: 0 });
+
+    await createInstalledAppsAdapter().requestUninstall(PACKAGE_NAME);
+
+    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.UNINSTALL_PACKAGE', {
+      data: 'package:com.example.chess',
+      extra: { 'android.intent.extra.RETURN_RESULT': true },
+    });
+  });
+
+  it.each([
+    [-1, 'uninstalled'],
+    [0, 'cancelled'],
+    [1, 'failed'],
+  ])('maps the uninstall result code %d to %s', async (resultCode, expectedOutcome) => {
+    startActivityAsync.mockResolvedValue({ resultCode });
+
+    expect(await createInstalledAppsAdapter().requestUninstall(PACKAGE_NAME)).toBe(expectedOutcome);
+  });
+});
+
+describe('installedAppsAdapter.getIconUri', () => {
+  it('renders the icon of a package once', async () => {
+    appsModule.getIconUri.mockResolvedValue('data:icon');
+    const adapter = createInstalledAppsAdapter();
+    await adapter.getIconUri(PACKAGE_NAME);
+
+    expect(await adapter.getIconUri(PACKAGE_NAME)).toBe('data:icon');
+    expect(appsModule.getIconUri).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('installedAppsAdapter.getLastUseTimes', () => {
+  async function getLastUseTime(...records) {
+    const defaults = {
+      packageName: PACKAGE_NAME,
+      intervalStartMs: 1000,
+      activityUsedAtMs: 0,
+      foregroundServiceUsedAtMs: 0,
+    };
+    appsModule.listUsageRecords.mockResolvedValue(
+      records.map((record) => ({ ...defaults, ...record })),
+    );
+    return (await createInstalledAppsAdapter().getLastUseTimes()).get(PACKAGE_NAME);
+  }
+
+  it('returns the latest use of all intervals', async () => {
+    const lastUseTime = await getLastUseTime(
+      { intervalStartMs: 5000, activityUsedAtMs: 6000 },
+      { activityUsedAtMs: 2000 },
+    );
+
+    expect(lastUseTime).toBe(6000);
+  });
+
+  it('counts a foreground service as use', async () => {
+    expect(await getLastUseTime({ activityUsedAtMs: 2000, foregroundServiceUsedAtMs: 3000 })).toBe(
+      3000,
+    );
+  });
+
+  it.each([0, 7])(
+    'omits a package whose time %d precedes its interval',
+    async (activityUsedAtMs) => {
+      expect(await getLastUseTime({ activityUsedAtMs })).toBeUndefined();
+    },
+  );
 });

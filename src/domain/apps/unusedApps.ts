@@ -14,7 +14,7 @@ export function isUnusedApp({ installedAtMs, lastUsedAtMs }: UserApp): boolean {
   return lastUsedAtMs !== null && lastUsedAtMs <= cutoffMs && installedAtMs <= cutoffMs;
 }
 
-/** Measures only the unused apps. Rejects if the apps cannot be listed. */
+/** Rejects if the apps cannot be listed. The result is partial if `signal` is aborted. */
 export async function findUnusedApps(
   installedApps: InstalledAppsPort,
   signal?: AbortSignal,

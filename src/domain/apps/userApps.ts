@@ -25,7 +25,7 @@ export async function loadUserApp(
   return app && { ...app, lastUsedAtMs: lastUseTimes.get(packageName) ?? null };
 }
 
-/** Lists the apps that the user installed, in no particular order. */
+/** Lists the apps that the user installed, unordered. The list is partial if `signal` is aborted. */
 export async function listUserApps(
   installedApps: InstalledAppsPort,
   signal?: AbortSignal,

@@ -1,3 +1,54 @@
+import { useEffect } from 'react';
+
+import { buildDeviceSections, formatSectionsAsText } from './deviceSections';
+import { SectionCard } from './SectionCard';
+import { useDeviceReadings } from './useDeviceReadings';
+import { LoadingState } from '../../components/LoadingState';
+import { PillButton } from '../../components/PillButton';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useServices } from '../../context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { showMessage } from '../../store/messageSlice';
+import { refreshDiskSpace } from '../../store/storageStatusSlice';
+
 export function DeviceInfoScreen() {
-  return null;
+  const { sharing } = useServices();
+  const dispatch = useAppDispatch();
+  const readings = useDeviceReadings();
+  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+
+  useEffect(() => {
+    dispatch(refreshDiskSpace());
+  }, [dispatch]);
+
+  if (!readings) {
+    return (
+      <Screen title="Device info">
+        <LoadingState label="Reading your phone's details…" />
+      </Screen>
+    );
+  }
+
+  const sections = buildDeviceSections(readings, diskSpace);
+
+  function copySections(): void {
+    sharing.copyText(formatSectionsAsText(sections)).then(
+      () => dispatch(showMessage('Device info copied.')),
+      () => dispatch(showMessage("Couldn't copy. Try again.")),
+    );
+  }
+
+  return (
+    <Screen
+      title="Device info"
+      footer={<PillButton label="Copy" detail="all sections" onPress={copySections} />}
+    >
+      <ScrollContent>
+        {sections.map((section) => (
+          <SectionCard key={section.title} section={section} />
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { DeviceSection } from './deviceSections';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FieldRow } from '../../components/FieldRow';
+import { IconBadge } from '../../components/IconBadge';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+
+const SECTION_BADGES = {
+  Device: { icon: 'cellphone', accent: 'teal' },
+  System: { icon: 'android', accent: 'green' },
+  Display: { icon: 'cellphone-screenshot', accent: 'purple' },
+  Memory: { icon: 'memory', accent: 'orange' },
+  Storage: { icon: 'chart-donut', accent: 'blue' },
+  Battery: { icon: 'battery-70', accent: 'green' },
+  CPU: { icon: 'chip', accent: 'pink' },
+  Sensors: { icon: 'access-point', accent: 'amber' },
+} as const;
+
+export function SectionCard({ section: { title, fields } }: { section: DeviceSection }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <IconBadge {...SECTION_BADGES[title]} />
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+      </View>
+      {fields.map((field, fieldIndex) => (
+        // Two sensors can have the same name.
+        <FieldRow key={fieldIndex} {...field} />
+      ))}
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { updateHistory } from './updateHistory';
 import { createNotification } from '../../../test/fakes/fakeNotifications';

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -25,6 +25,11 @@ export function CurrentRow({ notification, onDismiss }: Props) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { key, appLabel, title, text, postedMs, isClearable } = notification;
 
+  // A recycled row or a new post under the same key must not inherit the offset of a swipe.
+  useEffect(() => {
+    swipeableRef.current?.reset();
+  }, [key, postedMs]);
+
   if (!isClearable) {
     return (
       <RowSurface>
@@ -40,9 +45,7 @@ export function CurrentRow({ notification, onDismiss }: Props) {
   }
 
   return (
-    // The key keeps a recycled row from inheriting the offset of a dismissed one.
     <Swipeable
-      key={`${key}/${postedMs}`}
       ref={swipeableRef}
       leftThreshold={SWIPE_THRESHOLD_DP}
       rightThreshold={SWIPE_THRESHOLD_DP}

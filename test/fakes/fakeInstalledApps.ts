@@ -5,6 +5,7 @@ import type {
   InstalledAppsPort,
   InstalledPackage,
 } from '../../src/ports/installedApps';
+import { normalizeSearchText } from '../../src/utils/searchText';
 import { DAY_MS, MB } from '../../src/utils/units';
 
 /** A null field is one that the system cannot supply. */
@@ -35,7 +36,7 @@ export function getTimeDaysAgo(dayCount: number): number {
 /** Returns a 10 MB user app that was installed a year ago and used yesterday. */
 export function createFakeApp(label: string, overrides: Partial<FakeApp> = {}): FakeApp {
   return {
-    packageName: `com.example.${label.toLowerCase().replaceAll(' ', '')}`,
+    packageName: `com.example.${normalizeSearchText(label).replace(/\W/g, '')}`,
     label,
     versionName: '1.0',
     installedAtMs: getTimeDaysAgo(365),

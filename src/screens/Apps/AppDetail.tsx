@@ -64,6 +64,9 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
         ) : (
           <UsageAccessBanner onReturn={onReload} />
         )}
+        <AppText variant="detail" color="secondaryText" align="center">
+          Uninstalling also deletes the data and any photos that the app keeps in its own folders.
+        </AppText>
         <Card>
           <ListRow
             icon="cog-outline"
@@ -78,9 +81,6 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
             onPress={sharePackageName}
           />
         </Card>
-        <AppText variant="detail" color="secondaryText" align="center">
-          Uninstalling also deletes the data and any photos that the app keeps in its own folders.
-        </AppText>
       </ScrollContent>
     </Screen>
   );

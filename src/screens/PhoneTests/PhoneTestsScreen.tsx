@@ -38,14 +38,11 @@ export function PhoneTestsScreen({ navigation }: ScreenProps<'PhoneTests'>) {
   }
 
   const footer = session ? (
-    <>
-      <PillButton label="Run all" detail="new report" variant="text" onPress={startNewSession} />
-      <PillButton
-        label="Resume"
-        detail={`${remainingTestIds.length} left`}
-        onPress={() => runTests(remainingTestIds)}
-      />
-    </>
+    <PillButton
+      label="Resume"
+      detail={`${remainingTestIds.length} left`}
+      onPress={() => runTests(remainingTestIds)}
+    />
   ) : (
     <PillButton label="Run all" onPress={startNewSession} />
   );
@@ -66,7 +63,18 @@ export function PhoneTestsScreen({ navigation }: ScreenProps<'PhoneTests'>) {
       footer={footer}
     >
       <ScrollContent>
-        {session && <TestStatusCounts session={session} />}
+        {session && (
+          <>
+            <TestStatusCounts session={session} />
+            {/* Not in the footer, where a double tap on an answer would close the session. */}
+            <PillButton
+              label="Run all"
+              detail="new report"
+              variant="secondary"
+              onPress={startNewSession}
+            />
+          </>
+        )}
         <Card>
           {TEST_IDS.map((testId) => (
             <ChecklistRow

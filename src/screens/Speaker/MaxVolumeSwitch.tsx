@@ -20,7 +20,7 @@ export function MaxVolumeSwitch({ onChange }: { onChange: () => void }) {
     <>
       <SwitchRow
         title="Maximum volume"
-        description="Very loud. Keep it away from your ears."
+        description="Loud: keep it away from ears."
         value={hasConsent}
         onValueChange={(isOn) => (isOn ? setIsConfirming(true) : saveConsent(false))}
       />

@@ -5,6 +5,7 @@ import { MaxVolumeSwitch } from './MaxVolumeSwitch';
 import { PlaybackBanner } from './PlaybackBanner';
 import { getSoundPattern, PATTERN_OPTIONS, type PatternId } from './speakerPatterns';
 import { usePatternPlayback } from './usePatternPlayback';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FilterBar } from '../../components/FilterBar';
@@ -50,13 +51,17 @@ export function SpeakerScreen() {
         <Card>
           <MaxVolumeSwitch onChange={stopPlayback} />
           {!isPlaying && (
-            <View>
-              <FilterBar
-                label="Pattern"
-                options={PATTERN_OPTIONS}
-                selectedValue={patternId}
-                onSelect={setPatternId}
-              />
+            <>
+              <View>
+                <AppText variant="bodyStrong">Pattern</AppText>
+                <FilterBar
+                  label="Pattern"
+                  isWrapping
+                  options={PATTERN_OPTIONS}
+                  selectedValue={patternId}
+                  onSelect={setPatternId}
+                />
+              </View>
               {patternId === 'custom' && (
                 <SliderField
                   title="Frequency"
@@ -66,13 +71,16 @@ export function SpeakerScreen() {
                   onValueChange={setCustomFrequencyHz}
                 />
               )}
-              <FilterBar
-                label="Duration"
-                options={DURATION_OPTIONS}
-                selectedValue={durationSeconds}
-                onSelect={setDurationSeconds}
-              />
-            </View>
+              <View>
+                <AppText variant="bodyStrong">Duration</AppText>
+                <FilterBar
+                  label="Duration"
+                  options={DURATION_OPTIONS}
+                  selectedValue={durationSeconds}
+                  onSelect={setDurationSeconds}
+                />
+              </View>
+            </>
           )}
         </Card>
         <Banner

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, within } from '@testing-library/reac
 import { DeviceEventEmitter } from 'react-native';
 
 import { openTool, pressButton, pressCheckbox, renderApp } from './renderApp';
+import { delay } from '../fakes/delay';
 import { createFakeFileSystem } from '../fakes/fakeFileSystem';
 import { createFakePermissions } from '../fakes/fakePermissions';
 
@@ -38,6 +39,11 @@ export async function pressHardwareBack() {
 /** Resolves once the row of the entry `name` shows `text`. */
 export async function findRowText(name, text) {
   return within(await screen.findByRole('button', { name })).findByText(text);
+}
+
+/** Awaits the listing that follows an action, for a test in which it changes nothing on screen. */
+export async function waitForReload() {
+  await act(() => delay(0));
 }
 
 /** Deletes the selection. The dialog's button is the last one with the text "Delete". */

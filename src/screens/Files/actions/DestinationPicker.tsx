@@ -33,7 +33,13 @@ interface Props {
   onCancel: () => void;
 }
 
-function describeInvalidDestination(entries: StorageEntry[], directoryPath: string): string | null {
+function describeInvalidDestination(
+  entries: StorageEntry[],
+  directoryPath: string | null,
+): string | null {
+  if (directoryPath === null) {
+    return 'Choose a folder, or tap Internal storage.';
+  }
   if (entries.some((entry) => isMoveIntoItself(entry, directoryPath))) {
     return MOVE_FAILURE_LABELS.ownDescendant;
   }
@@ -44,7 +50,9 @@ function describeInvalidDestination(entries: StorageEntry[], directoryPath: stri
 export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: Props) {
   const styles = useThemedStyles(createStyles);
   const { rootPath } = useServices().fileSystem;
-  const [directoryPath, setDirectoryPath] = useState(rootPath);
+  // "Move here" appears where Move was, so with a default a double tap would start the move.
+  const [chosenPath, setChosenPath] = useState<string | null>(null);
+  const directoryPath = chosenPath ?? rootPath;
   const { listing, hasFailed, reloadListing } = useDirectoryListing(directoryPath);
   const { value: list } = useAsyncResult(
     useCallback(async () => {
@@ -52,10 +60,10 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
       return listing && listDirectoryEntries(view, { ...listing, fileNames: [] }, null);
     }, [directoryPath, listing, showsHidden]),
   );
-  const invalidMessage = describeInvalidDestination(entries, directoryPath);
+  const invalidMessage = describeInvalidDestination(entries, chosenPath);
 
   useBackAction(true, () =>
-    directoryPath === rootPath ? onCancel() : setDirectoryPath(getParentPath(directoryPath)),
+    directoryPath === rootPath ? onCancel() : setChosenPath(getParentPath(directoryPath)),
   );
 
   function renderBody() {
@@ -73,7 +81,7 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
           <EntryRow
             entry={item}
             detail={formatDate(item.modifiedMs)}
-            onPress={() => setDirectoryPath(item.path)}
+            onPress={() => setChosenPath(item.path)}
           />
         )}
         ListEmptyComponent={
@@ -110,7 +118,7 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
       footer={footer}
     >
       <View style={styles.breadcrumbs}>
-        <Breadcrumbs directoryPath={directoryPath} onSelect={setDirectoryPath} />
+        <Breadcrumbs directoryPath={directoryPath} onSelect={setChosenPath} />
       </View>
       {renderBody()}
     </Screen>

@@ -6,6 +6,7 @@ import {
   enterText,
   openFiles,
   selectEntries,
+  waitForReload,
 } from '../../../../test/support/fileBrowser';
 import { pressButton } from '../../../../test/support/renderApp';
 import { GB, KB, MB } from '../../../utils/units';
@@ -77,6 +78,7 @@ describe('Delete', () => {
 
     expect(await screen.findByText('1 item could not be deleted.')).toBeOnTheScreen();
     expect(await screen.findByText('a.jpg')).toBeOnTheScreen();
+    await waitForReload();
   });
 
   it('drops a search result that another app has removed', async () => {
@@ -88,6 +90,7 @@ describe('Delete', () => {
     await pressButton('Delete selected');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
+    await waitForReload();
   });
 
   it('refuses a standard directory before any confirmation', async () => {
@@ -118,6 +121,7 @@ describe('Delete in Media only', () => {
     await deleteByName('a.jpg');
 
     await screen.findByText('Nothing was deleted.');
+    await waitForReload();
     expect(fileSystem.hasEntry(photo.path)).toBe(true);
   });
 });

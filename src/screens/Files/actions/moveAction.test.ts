@@ -81,6 +81,19 @@ describe('Move', () => {
     expect(fileSystem.hasEntry(toAbsolutePath('Album/b (1).mp4'))).toBe(true);
   });
 
+  it('accepts the root only once the user has chosen it', async () => {
+    await openFiles([albumVideo]);
+    await pressButton('Album');
+    await selectEntries('b.mp4');
+    await pressButton('Move selected');
+    await screen.findByText('Album');
+    expect(screen.getByRole('button', { name: 'Move here' })).toBeDisabled();
+
+    await pressButton('Go to Internal storage');
+
+    expect(screen.getByRole('button', { name: 'Move here' })).toBeEnabled();
+  });
+
   it('refuses a directory as its own destination', async () => {
     await openFiles([albumVideo]);
 

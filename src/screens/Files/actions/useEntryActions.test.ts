@@ -7,6 +7,7 @@ import {
   openFiles,
   pressHardwareBack,
   selectEntries,
+  waitForReload,
 } from '../../../../test/support/fileBrowser';
 import { pressButton } from '../../../../test/support/renderApp';
 
@@ -53,6 +54,7 @@ describe('Rename', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('beach.jpg')).toBeOnTheScreen();
+    await waitForReload();
   });
 
   it('keeps the typed name beside the cause of a failure', async () => {

@@ -29,5 +29,5 @@ export function FieldRow({ label, value }: Props) {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-    value: { flexGrow: 1, flexShrink: 1 },
+    value: { flexGrow: 1, maxWidth: '100%' },
   });

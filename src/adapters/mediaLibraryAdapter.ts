@@ -1,5 +1,64 @@
+import { Directory } from 'expo-file-system';
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
+import { Album, type Asset, requestPermissionsAsync } from 'expo-media-library';
+import { PermissionsAndroid } from 'react-native';
+
+import { getCachedFile, getChildFile, getJobDirectory } from './mediaCache';
 import type { MediaLibraryPort } from '../ports/mediaLibrary';
+import { toFilePath } from '../utils/fileUri';
+import { getBaseName } from '../utils/paths';
+
+const ALBUM_NAME = 'Compressed';
+const LOCATION_PERMISSION = 'android.permission.ACCESS_MEDIA_LOCATION';
+
+/** Gives the copy its display name, in a directory of its own because names can repeat. */
+async function renamePickedCopy({ uri, fileName }: ImagePickerAsset): Promise<string> {
+  const copy = getCachedFile(toFilePath(uri));
+  const directory = new Directory(`${uri}.picked`);
+  directory.create();
+  const namedCopy = getChildFile(directory, getBaseName(fileName ?? '') || copy.name);
+  await copy.move(namedCopy);
+  return toFilePath(namedCopy.uri);
+}
+
+/** Android finds no extension, and so no MIME type, in a URI that holds one of these characters. */
+function encodeUriMarks(uri: string): string {
+  return uri.replace(/[!'*~]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
+}
+
+function getRowId(asset: Asset): number {
+  return Number(getBaseName(asset.id));
+}
 
 export function createMediaLibraryAdapter(): MediaLibraryPort {
-  return {};
+  return {
+    async pickMedia(maxItemCount) {
+      const { assets } = await launchImageLibraryAsync({
+        mediaTypes: ['images', 'videos'],
+        allowsMultipleSelection: true,
+        selectionLimit: maxItemCount,
+        // Any lower quality makes the picker re-encode the image.
+        quality: 1,
+      });
+      return Promise.all((assets ?? []).map(renamePickedCopy));
+    },
+    async requestLocationAccess() {
+      if (await PermissionsAndroid.check(LOCATION_PERMISSION)) {
+        return true;
+      }
+      // It has no prompt of its own, so the library requests it with the photo and video permissions.
+      await requestPermissionsAsync(false, ['photo', 'video']);
+      return PermissionsAndroid.check(LOCATION_PERMISSION);
+    },
+    async saveToAlbum(temporaryPath, fileName) {
+      const namedFile = getChildFile(getJobDirectory(), fileName);
+      await getCachedFile(temporaryPath).move(namedFile);
+      // Creating the asset in the album needs no consent dialog, while moving it there does.
+      const album = await Album.create(ALBUM_NAME, [encodeUriMarks(namedFile.uri)]);
+      // The call does not return the new asset, but MediaStore's row IDs only grow.
+      const assets = await album.getAssets();
+      const [newestAsset] = assets.sort((left, right) => getRowId(right) - getRowId(left));
+      return toFilePath(await newestAsset.getUri());
+    },
+  };
 }

@@ -1,5 +1,11 @@
+import { createCodedError } from './codedError';
 import type { MediaLibraryPort } from '../../src/ports/mediaLibrary';
 
+/** The user cancels the picker. See also nodeMedia.ts. */
 export function createFakeMediaLibrary(): MediaLibraryPort {
-  return {};
+  return {
+    pickMedia: async () => [],
+    requestLocationAccess: async () => true,
+    saveToAlbum: (temporaryPath) => Promise.reject(createCodedError('ENOENT', temporaryPath)),
+  };
 }

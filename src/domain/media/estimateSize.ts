@@ -1,8 +1,20 @@
-import { getVideoBitrate, type PresetName } from './presets';
+import type { ImageFile, MediaFile } from './inspectMedia';
+import {
+  fitDimensions,
+  getVideoBitrate,
+  MIN_SOURCE_BYTES,
+  type PresetName,
+  PRESETS,
+} from './presets';
 import type { VideoProperties } from '../../ports/mediaCodec';
 
 /** The audio track is copied unchanged; this is its assumed rate in bits per second. */
 const AUDIO_BITRATE = 192_000;
+
+// Fitted to photographs: see docs/compression.md.
+const PIXEL_RATIO_EXPONENT = 0.9;
+const QUANTIZER_EXPONENT = 0.5;
+const IMAGE_SIZE_FACTORS: Record<PresetName, number> = { low: 0.242, medium: 0.154, high: 0.114 };
 
 /** Returns at most `sizeBytes`, because an output that is not smaller is discarded. */
 export function estimateVideoBytes(
@@ -11,4 +23,24 @@ export function estimateVideoBytes(
 ): number {
   const bytesPerSecond = (getVideoBitrate(video, presetName) + AUDIO_BITRATE) / 8;
   return Math.min(video.sizeBytes, Math.round((bytesPerSecond * video.durationMs) / 1000));
+}
+
+function estimateImageBytes(image: ImageFile, presetName: PresetName): number {
+  const output = fitDimensions(image, PRESETS[presetName].imageLongEdge);
+  const pixelRatio = (output.width * output.height) / (image.width * image.height);
+  const sizeRatio =
+    IMAGE_SIZE_FACTORS[presetName] *
+    pixelRatio ** PIXEL_RATIO_EXPONENT *
+    image.quantizerStep ** QUANTIZER_EXPONENT;
+  return sizeRatio < 1 ? Math.round(image.entry.sizeBytes * sizeRatio) : image.entry.sizeBytes;
+}
+
+export function estimateOutputBytes(source: MediaFile, presetName: PresetName): number {
+  const { sizeBytes } = source.entry;
+  if (sizeBytes < MIN_SOURCE_BYTES) {
+    return sizeBytes;
+  }
+  return source.kind === 'image'
+    ? estimateImageBytes(source, presetName)
+    : estimateVideoBytes({ ...source, sizeBytes }, presetName);
 }

@@ -1,6 +1,9 @@
 import type { Dimensions } from '../../ports/mediaCodec';
+import { KB } from '../../utils/units';
 
 export const MAX_COMPRESSION_ITEM_COUNT = 20;
+/** A smaller source counts as already optimized, and is not encoded. */
+export const MIN_SOURCE_BYTES = 10 * KB;
 
 /** From the lightest compression to the strongest. */
 export const PRESET_NAMES = ['low', 'medium', 'high'] as const;

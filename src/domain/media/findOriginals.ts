@@ -1,0 +1,51 @@
+import type { MediaFile } from './inspectMedia';
+import type { FileSystemPort } from '../../ports/fileSystem';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
+
+async function listPathsOfSize(index: StorageIndex, sizeBytes: number): Promise<string[]> {
+  const paths: string[] = [];
+  await createTimeSlicer().forEach([...index.directoriesByPath.values()], (directory) => {
+    let fileIndex = directory.fileSizes.indexOf(sizeBytes);
+    while (fileIndex >= 0) {
+      paths.push(getFileEntry(directory, fileIndex).path);
+      fileIndex = directory.fileSizes.indexOf(sizeBytes, fileIndex + 1);
+    }
+  });
+  return paths;
+}
+
+async function hasSameMediaData(
+  fileSystem: FileSystemPort,
+  pickedCopy: MediaFile,
+  candidatePath: string,
+): Promise<boolean> {
+  for (const { offsetBytes, lengthBytes } of pickedCopy.dataRanges) {
+    const [expectedHash, candidateHash] = await Promise.all([
+      fileSystem.hashFileRange(pickedCopy.entry.path, offsetBytes, lengthBytes),
+      fileSystem.hashFileRange(candidatePath, offsetBytes, lengthBytes).catch(() => null),
+    ]);
+    if (candidateHash !== expectedHash) {
+      return false;
+    }
+  }
+  return pickedCopy.dataRanges.some(({ lengthBytes }) => lengthBytes > 0);
+}
+
+/**
+ * Returns the paths of the files that have the size and the media data of `pickedCopy`. Metadata
+ * is not compared, because the picker zeroes the location, and names are never compared.
+ */
+export async function findOriginals(
+  fileSystem: FileSystemPort,
+  index: StorageIndex,
+  pickedCopy: MediaFile,
+): Promise<string[]> {
+  const originalPaths: string[] = [];
+  for (const path of await listPathsOfSize(index, pickedCopy.entry.sizeBytes)) {
+    if (await hasSameMediaData(fileSystem, pickedCopy, path)) {
+      originalPaths.push(path);
+    }
+  }
+  return originalPaths;
+}

@@ -1,0 +1,133 @@
+import {
+  type Block,
+  type ByteRange,
+  concatBytes,
+  createView,
+  findBlockContent,
+  getBlockContent,
+  readLatin1,
+  readMetadataText,
+} from './bytes';
+import { type ImageContainer, MODERN_CODEC_QUANTIZER_STEP } from './imageContainer';
+import { createFieldReader, FULL_BOX_PREFIX_BYTES, listBoxes, listChildBoxes } from './isoBoxes';
+import type { Dimensions } from '../../../ports/mediaCodec';
+import { MediaError } from '../mediaError';
+
+const METADATA_ITEM_TYPES = ['Exif', 'mime'];
+const IMAGE_BOX_TYPES = ['ftyp', 'meta', 'mdat', 'free'];
+const ALPHA_URN_PATTERN = /auxid:1|auxiliary:alpha/;
+const IDAT_CONSTRUCTION_METHOD = 1;
+
+/** Unlike `Array.from`, it allocates nothing for the `itemCount` that a corrupt file claims. */
+function readList<Item>(itemCount: number, readItem: () => Item): Item[] {
+  const items: Item[] = [];
+  while (items.length < itemCount) {
+    items.push(readItem());
+  }
+  return items;
+}
+
+/** Reads `iinf`, which gives the type of each item ID. */
+function readItemTypes(metaBoxes: Block[]): Map<number, string> {
+  const iinf = getBlockContent(metaBoxes, 'iinf');
+  const entries = listBoxes(iinf.subarray(FULL_BOX_PREFIX_BYTES + (iinf[0] === 0 ? 2 : 4)));
+  return new Map(
+    entries.map(({ content }) => {
+      const idBytes = content[0] < 3 ? 2 : 4;
+      const itemType = readLatin1(content, FULL_BOX_PREFIX_BYTES + idBytes + 2, 4);
+      return [createFieldReader(content)(idBytes), itemType];
+    }),
+  );
+}
+
+/** Reads `iloc`, which gives the ranges of `fileBytes` that hold each item. */
+function listItems(fileBytes: Uint8Array, metaBoxes: Block[]) {
+  const itemTypes = readItemTypes(metaBoxes);
+  const iloc = getBlockContent(metaBoxes, 'iloc');
+  const version = iloc[0];
+  const readField = createFieldReader(iloc);
+  const fieldSizes = readField(2);
+  const [offsetSize, lengthSize, baseOffsetSize, indexSize] = [12, 8, 4, 0].map(
+    (shift) => (fieldSizes >>> shift) & 0xf,
+  );
+  const idBytes = version < 2 ? 2 : 4;
+
+  return readList(readField(idBytes), () => {
+    const type = itemTypes.get(readField(idBytes)) ?? '';
+    const isInIdat = readField(version > 0 ? 2 : 0) === IDAT_CONSTRUCTION_METHOD;
+    const origin = isInIdat ? getBlockContent(metaBoxes, 'idat') : fileBytes;
+    readField(2); // data_reference_index
+    const baseOffset = origin.byteOffset - fileBytes.byteOffset + readField(baseOffsetSize);
+    const ranges = readList(readField(2), (): ByteRange => {
+      readField(version > 0 ? indexSize : 0); // extent_index
+      return {
+        offsetBytes: baseOffset + readField(offsetSize),
+        lengthBytes: readField(lengthSize),
+      };
+    });
+    return { type, ranges };
+  });
+}
+
+/** Reads `ipma`, which assigns the property boxes of `ipco` to the items. */
+function listPrimaryProperties(metaBoxes: Block[]): Block[] {
+  const pitm = getBlockContent(metaBoxes, 'pitm');
+  const primaryId = createFieldReader(pitm)(pitm[0] === 0 ? 2 : 4);
+  const iprpBoxes = listChildBoxes(metaBoxes, 'iprp');
+  const ipma = getBlockContent(iprpBoxes, 'ipma');
+  const hasWideIndexes = (ipma[3] & 1) === 1;
+  const readField = createFieldReader(ipma);
+
+  const associations = readList(readField(4), () => ({
+    itemId: readField(ipma[0] === 0 ? 2 : 4),
+    oneBasedIndexes: readList(readField(1), () =>
+      hasWideIndexes ? readField(2) & 0x7fff : readField(1) & 0x7f,
+    ),
+  }));
+  const primary = associations.find(({ itemId }) => itemId === primaryId);
+  const properties = listChildBoxes(iprpBoxes, 'ipco');
+  return properties.filter((_, index) => primary?.oneBasedIndexes.includes(index + 1));
+}
+
+/** HEIF rotates through its `irot` property, and ignores the EXIF orientation. */
+function readUprightDimensions(properties: Block[]): Dimensions {
+  const readField = createFieldReader(getBlockContent(properties, 'ispe'));
+  const [width, height] = [readField(4), readField(4)];
+  const quarterTurnCount = findBlockContent(properties, 'irot')?.[0] ?? 0;
+  return quarterTurnCount % 2 === 1 ? { width: height, height: width } : { width, height };
+}
+
+/** Parses HEIC and AVIF files, which share one container. */
+export function parseHeif(bytes: Uint8Array): ImageContainer {
+  const boxes = listBoxes(bytes);
+  if (findBlockContent(boxes, 'moov')) {
+    throw new MediaError('animated');
+  }
+  const metaBoxes = listBoxes(getBlockContent(boxes, 'meta').subarray(FULL_BOX_PREFIX_BYTES));
+  const items = listItems(bytes, metaBoxes);
+  const dataItems = items.filter(({ type }) => !METADATA_ITEM_TYPES.includes(type));
+  const dataRanges = dataItems.flatMap(({ ranges }) => ranges);
+  if (dataRanges.some((range) => range.offsetBytes + range.lengthBytes > bytes.length)) {
+    throw new Error('The HEIF file ends before its image data does');
+  }
+
+  const readRange = ({ offsetBytes, lengthBytes }: ByteRange) =>
+    bytes.subarray(offsetBytes, offsetBytes + lengthBytes);
+  const metadataItems = items
+    .filter((item) => !dataItems.includes(item))
+    .map(({ type, ranges }) => ({ type, content: concatBytes(...ranges.map(readRange)) }));
+  const exifItem = findBlockContent(metadataItems, 'Exif');
+  const trailerBoxes = boxes.filter(({ type }) => !IMAGE_BOX_TYPES.includes(type));
+  const metadataText = readMetadataText([...metaBoxes, ...metadataItems, ...trailerBoxes]);
+
+  return {
+    ...readUprightDimensions(listPrimaryProperties(metaBoxes)),
+    hasAlpha: ALPHA_URN_PATTERN.test(metadataText),
+    // The item starts with the distance to its TIFF structure.
+    exif: exifItem?.subarray(4 + createView(exifItem).getUint32(0)),
+    metadataText,
+    dataRanges,
+    trailerBytes: trailerBoxes.reduce((sum, { content }) => sum + content.length, 0),
+    quantizerStep: MODERN_CODEC_QUANTIZER_STEP,
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  type Block,
+  concatBytes,
+  createView,
+  encodeLatin1,
+  findBlockContent,
+  getBlockContent,
+  readLatin1,
+  readMetadataText,
+} from './bytes';
+import { orientDimensions } from './exif';
+import type { ImageContainer } from './imageContainer';
+
+const MARKER_PREFIX = 0xff;
+const END_OF_IMAGE = 0xd9;
+const START_OF_SCAN = 0xda;
+const APP1 = 0xe1;
+const SEGMENT_TYPES: Record<number, string | undefined> = {
+  0xc0: 'frame',
+  0xc1: 'frame',
+  0xc2: 'frame',
+  0xdb: 'quantizer',
+  [APP1]: 'metadata',
+  0xe2: 'metadata',
+};
+const EXIF_HEADER = 'Exif\0\0';
+const MAX_SEGMENT_BYTES = 0xffff;
+const COEFFICIENT_COUNT = 64;
+
+/** Lists the segments that precede the first scan. */
+function listSegments(bytes: Uint8Array): { segments: Block[]; scanOffset: number } {
+  const view = createView(bytes);
+  const segments: Block[] = [];
+  let offset = 2;
+  while (view.getUint8(offset) !== MARKER_PREFIX || bytes[offset + 1] !== START_OF_SCAN) {
+    const marker = bytes[offset + 1];
+    if (bytes[offset] !== MARKER_PREFIX || marker === MARKER_PREFIX) {
+      // Decoders skip padding between segments.
+      offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
+      continue;
+    }
+    const endOffset = offset + 2 + view.getUint16(offset + 2);
+    const content = bytes.subarray(offset + 4, endOffset);
+    const isExif = marker === APP1 && readLatin1(content, 0, 4) === 'Exif';
+    segments.push({ type: isExif ? 'exif' : (SEGMENT_TYPES[marker] ?? 'other'), content });
+    offset = endOffset;
+  }
+  return { segments, scanOffset: offset };
+}
+
+/** Throws for a truncated file, whose missing rows Android would decode as blank. */
+function findImageEnd(bytes: Uint8Array, scanOffset: number): number {
+  let offset = scanOffset;
+  while (bytes[offset + 1] !== END_OF_IMAGE) {
+    offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
+    if (offset < 0) {
+      throw new Error('The JPEG file has no end-of-image marker');
+    }
+  }
+  return offset + 2;
+}
+
+export function parseJpeg(bytes: Uint8Array): ImageContainer {
+  const { segments, scanOffset } = listSegments(bytes);
+  const endOffset = findImageEnd(bytes, scanOffset);
+  const frame = createView(getBlockContent(segments, 'frame'));
+  const exif = findBlockContent(segments, 'exif')?.subarray(EXIF_HEADER.length);
+  const lumaSteps = getBlockContent(segments, 'quantizer').subarray(1, 1 + COEFFICIENT_COUNT);
+  return {
+    ...orientDimensions({ width: frame.getUint16(3), height: frame.getUint16(1) }, exif),
+    hasAlpha: false,
+    exif,
+    metadataText: readMetadataText([
+      ...segments.filter(({ type }) => type === 'metadata'),
+      { type: 'trailer', content: bytes.subarray(endOffset) },
+    ]),
+    dataRanges: [{ offsetBytes: scanOffset, lengthBytes: endOffset - scanOffset }],
+    trailerBytes: bytes.length - endOffset,
+    quantizerStep: lumaSteps.reduce((sum, step) => sum + step, 0) / COEFFICIENT_COUNT,
+  };
+}
+
+/** Throws if `exif` does not fit in one segment. */
+export function addExifToJpeg(bytes: Uint8Array, exif: Uint8Array): Uint8Array {
+  const lengthBytes = 2 + EXIF_HEADER.length + exif.length;
+  if (lengthBytes > MAX_SEGMENT_BYTES) {
+    throw new RangeError(`lengthBytes must be at most ${MAX_SEGMENT_BYTES}, got ${lengthBytes}`);
+  }
+  const segment = concatBytes([MARKER_PREFIX, APP1, 0, 0], encodeLatin1(EXIF_HEADER), exif);
+  createView(segment).setUint16(2, lengthBytes);
+  return concatBytes(bytes.subarray(0, 2), segment, bytes.subarray(2));
+}

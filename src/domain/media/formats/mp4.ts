@@ -1,0 +1,133 @@
+import {
+  type Block,
+  type ByteRange,
+  createView,
+  getBlockContent,
+  readLatin1,
+  readMetadataText,
+} from './bytes';
+import {
+  createFieldReader,
+  FULL_BOX_PREFIX_BYTES,
+  listBoxes,
+  listChildBoxes,
+  MAX_BOX_HEADER_BYTES,
+  parseBoxHeader,
+} from './isoBoxes';
+import type { StorageEntry } from '../../../ports/fileSystem';
+import type { MediaFilesPort } from '../../../ports/mediaFiles';
+import { createTimeSlicer } from '../../../utils/timeSlicer';
+import { MB } from '../../../utils/units';
+import { MediaError } from '../mediaError';
+
+/** Several times the sample tables of a ten-hour recording. */
+const MAX_MOOV_BYTES = 100 * MB;
+const METADATA_BOX_TYPES = ['udta', 'meta', 'uuid', 'stsd'];
+const LOCATION_PATTERN = /©xyz|loci|location\.ISO6709/;
+
+export interface Mp4Track {
+  /** `vide`, `soun`, or the type of a track that players do not present. */
+  handlerType: string;
+  durationMs: number;
+  sampleCount: number;
+  metadataText: string;
+}
+
+export interface Mp4Container {
+  tracks: Mp4Track[];
+  /** Since 1904, or 0 if the file has no capture time. */
+  creationSeconds: number;
+  creationTimeRange: ByteRange;
+  hasLocation: boolean;
+  metadataText: string;
+  /** The coded frames and audio, without any metadata. */
+  dataRanges: ByteRange[];
+}
+
+/** Reads only the headers of the top-level boxes. The encoder writes thousands of `mdat` boxes. */
+async function locateBoxes(mediaFiles: MediaFilesPort, { path, sizeBytes }: StorageEntry) {
+  const slicer = createTimeSlicer();
+  const spansByType = new Map<string, ByteRange>();
+  for (let offset = 0; offset + MAX_BOX_HEADER_BYTES <= sizeBytes;) {
+    await slicer.yieldIfExpired();
+    const headerBytes = await mediaFiles.readRange(path, offset, MAX_BOX_HEADER_BYTES);
+    const header = parseBoxHeader(headerBytes, sizeBytes - offset);
+    if (header.type === 'moof') {
+      // A fragmented file states no track durations to validate a copy against.
+      throw new MediaError('unsupported');
+    }
+    if (!header.isComplete) {
+      // Cameras append data that is not a box. A truncated `mdat` voids the earlier ones, too.
+      spansByType.delete(header.type);
+      break;
+    }
+    const offsetBytes = spansByType.get(header.type)?.offsetBytes ?? offset + header.headerBytes;
+    offset += header.sizeBytes;
+    spansByType.set(header.type, { offsetBytes, lengthBytes: offset - offsetBytes });
+  }
+  return { moovRange: spansByType.get('moov'), dataRange: spansByType.get('mdat') };
+}
+
+/** Parses `mvhd` or `mdhd`, which start with the same fields. */
+function parseTimes(content: Uint8Array) {
+  const timeFieldBytes = content[0] === 0 ? 4 : 8;
+  const readField = createFieldReader(content);
+  const creationSeconds = readField(timeFieldBytes);
+  readField(timeFieldBytes); // modification_time
+  const timescale = readField(4);
+  const durationMs = (readField(timeFieldBytes) / timescale) * 1000;
+  return { timeFieldBytes, creationSeconds, durationMs };
+}
+
+function readMetadataBoxes(boxes: Block[]): string {
+  return readMetadataText(boxes.filter(({ type }) => METADATA_BOX_TYPES.includes(type)));
+}
+
+function parseTrack({ content }: Block): Mp4Track {
+  const trakBoxes = listBoxes(content);
+  const mdiaBoxes = listChildBoxes(trakBoxes, 'mdia');
+  const stblBoxes = listChildBoxes(listChildBoxes(mdiaBoxes, 'minf'), 'stbl');
+  return {
+    handlerType: readLatin1(getBlockContent(mdiaBoxes, 'hdlr'), 8, 4),
+    durationMs: parseTimes(getBlockContent(mdiaBoxes, 'mdhd')).durationMs,
+    sampleCount: createView(getBlockContent(stblBoxes, 'stsz')).getUint32(8),
+    metadataText: readMetadataBoxes([...trakBoxes, ...stblBoxes]),
+  };
+}
+
+/** Reads an MP4, MOV or 3GP file. Rejects if it is truncated. */
+export async function readMp4(
+  mediaFiles: MediaFilesPort,
+  file: StorageEntry,
+): Promise<Mp4Container> {
+  const { moovRange, dataRange } = await locateBoxes(mediaFiles, file);
+  if (!moovRange || !dataRange || moovRange.lengthBytes > MAX_MOOV_BYTES) {
+    throw new Error('The MP4 file lacks a valid moov or mdat box');
+  }
+  const moov = await mediaFiles.readRange(file.path, moovRange.offsetBytes, moovRange.lengthBytes);
+  const moovBoxes = listBoxes(moov);
+  const mvhd = getBlockContent(moovBoxes, 'mvhd');
+  const mvhdOffset = moovRange.offsetBytes + mvhd.byteOffset - moov.byteOffset;
+  const { creationSeconds, timeFieldBytes } = parseTimes(mvhd);
+  const tracks = moovBoxes.filter(({ type }) => type === 'trak').map(parseTrack);
+  const trackTexts = tracks.map((track) => track.metadataText);
+  const metadataText = [readMetadataBoxes(moovBoxes), ...trackTexts].join('\n');
+  return {
+    tracks,
+    creationSeconds,
+    creationTimeRange: {
+      offsetBytes: mvhdOffset + FULL_BOX_PREFIX_BYTES,
+      lengthBytes: timeFieldBytes,
+    },
+    hasLocation: LOCATION_PATTERN.test(metadataText),
+    metadataText,
+    dataRanges: [dataRange],
+  };
+}
+
+/** Encodes a big-endian time field of 4 or 8 bytes. */
+export function encodeTimeField(seconds: number, lengthBytes: number): Uint8Array {
+  const bytes = new Uint8Array(8);
+  createView(bytes).setBigUint64(0, BigInt(seconds));
+  return bytes.slice(-lengthBytes);
+}

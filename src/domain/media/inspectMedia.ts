@@ -1,0 +1,75 @@
+import { readLatin1 } from './formats/bytes';
+import { parseHeif } from './formats/heif';
+import type { ImageContainer } from './formats/imageContainer';
+import { parseJpeg } from './formats/jpeg';
+import { type Mp4Container, readMp4 } from './formats/mp4';
+import { parsePng } from './formats/png';
+import { parseWebp } from './formats/webp';
+import { type FailureReason, MediaError } from './mediaError';
+import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import type { VideoProperties } from '../../ports/mediaCodec';
+import type { Services } from '../../ports/services';
+import { getBaseName, getExtension } from '../../utils/paths';
+import { MB } from '../../utils/units';
+
+/** An image is read into memory whole. */
+export const MAX_IMAGE_BYTES = 100 * MB;
+const SIGNATURE_BYTES = 12;
+const RAW_EXTENSIONS = 'dng raw arw cr2 cr3 crw nef nrw orf pef raf rw2 srw'.split(' ');
+const MP4_SIGNATURE = /^[^]{4}(ftyp|moov|mdat|wide)/;
+/** The format is taken from the content, because the picker names HEIC files `.jpeg`. */
+const IMAGE_FORMATS = [
+  { signature: /^\xff\xd8\xff/, parse: parseJpeg },
+  { signature: /^\x89PNG/, parse: parsePng },
+  { signature: /^RIFF[^]{4}WEBP/, parse: parseWebp },
+  { signature: /^[^]{4}ftyp(he[iv][cx]|m[is]f1|avi[fs])/, parse: parseHeif },
+];
+
+export type MediaServices = Pick<
+  Services,
+  'fileSystem' | 'mediaCodec' | 'mediaFiles' | 'mediaLibrary'
+>;
+
+export type ImageFile = { kind: 'image'; entry: StorageEntry } & ImageContainer;
+export type VideoFile = { kind: 'video'; entry: StorageEntry } & Mp4Container & VideoProperties;
+export type MediaFile = ImageFile | VideoFile;
+
+export async function readFileEntry(
+  fileSystem: FileSystemPort,
+  path: string,
+  missingReason: FailureReason = 'missing',
+): Promise<StorageEntry> {
+  const info = await fileSystem.getEntryInfo(path);
+  if (info?.type !== 'file') {
+    throw new MediaError(missingReason);
+  }
+  return { ...info, path };
+}
+
+/** Reads a file's structure without decoding it. Rejects if the file cannot be compressed. */
+export async function inspectMedia(
+  { fileSystem, mediaCodec, mediaFiles }: MediaServices,
+  path: string,
+): Promise<MediaFile> {
+  const entry = await readFileEntry(fileSystem, path);
+  if (entry.sizeBytes === 0) {
+    throw new MediaError('empty');
+  }
+  if (RAW_EXTENSIONS.includes(getExtension(getBaseName(path)))) {
+    throw new MediaError('raw');
+  }
+
+  const fileStart = readLatin1(await mediaFiles.readRange(path, 0, SIGNATURE_BYTES), 0, Infinity);
+  const imageFormat = IMAGE_FORMATS.find(({ signature }) => signature.test(fileStart));
+  if (imageFormat) {
+    if (entry.sizeBytes > MAX_IMAGE_BYTES) {
+      throw new MediaError('tooLarge');
+    }
+    return { kind: 'image', entry, ...imageFormat.parse(await mediaFiles.readFile(path)) };
+  }
+  if (MP4_SIGNATURE.test(fileStart)) {
+    const container = await readMp4(mediaFiles, entry);
+    return { kind: 'video', entry, ...container, ...(await mediaCodec.probeVideo(path)) };
+  }
+  throw new MediaError(fileStart.startsWith('GIF8') ? 'animated' : 'unsupported');
+}

@@ -1,0 +1,38 @@
+export type FailureReason =
+  | 'missing'
+  | 'changed'
+  | 'empty'
+  | 'unreadable'
+  | 'tooLarge'
+  | 'animated'
+  | 'raw'
+  | 'unsupported'
+  | 'lowSpace'
+  | 'encodingFailed'
+  | 'invalidOutput'
+  | 'audioLost'
+  | 'saveFailed'
+  | 'savedCopyDiffers';
+
+export class MediaError extends Error {
+  readonly reason: FailureReason;
+
+  constructor(reason: FailureReason) {
+    super(`Compression failed with reason ${reason}`);
+    this.reason = reason;
+  }
+}
+
+export function getFailureReason(error: unknown, fallbackReason: FailureReason): FailureReason {
+  return error instanceof MediaError ? error.reason : fallbackReason;
+}
+
+/** Turns a rejection of `step` into a `MediaError` with `reason`, unless it already is one. */
+export function attachFailureReason<Value>(
+  step: Promise<Value>,
+  reason: FailureReason,
+): Promise<Value> {
+  return step.catch((error) => {
+    throw new MediaError(getFailureReason(error, reason));
+  });
+}

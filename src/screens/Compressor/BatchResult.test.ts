@@ -1,0 +1,133 @@
+import fs from 'node:fs';
+
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { pickMedia, runBatch } from '../../../test/support/compressorFlow';
+import { createMediaDevice } from '../../../test/support/mediaDevice';
+import { createPhoto, createPhotoWithXmp, createVideo } from '../../../test/support/mediaSamples';
+import {
+  openTool,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  renderApp,
+} from '../../../test/support/renderApp';
+
+const createMotionPhoto = () => createPhotoWithXmp('<rdf:Description GCamera:MotionPhoto="1"/>');
+
+async function showResult(contents = { 'a.mp4': createVideo() }) {
+  const device = createMediaDevice(contents);
+  await pickMedia(device.services);
+  await runBatch();
+  return device;
+}
+
+async function requestReplace() {
+  await pressRadio(/^Replace originals/);
+  await pressButton(/^Replace 1 original/);
+}
+
+describe('BatchResult', () => {
+  it('keeps by default, and shows the space that the copy takes', async () => {
+    await showResult();
+
+    expect(screen.getByRole('radio', { name: /^Keep originals/ })).toBeChecked();
+    expect(screen.getByLabelText('Free space: −2.7 KB')).toBeOnTheScreen();
+  });
+
+  it("replaces through our dialog and the system's consent", async () => {
+    const device = await showResult();
+    await requestReplace();
+    expect(screen.getByText(/22.7 KB will be deleted/)).toBeOnTheScreen();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByLabelText('Free space: +20 KB')).toBeOnTheScreen();
+    expect(device.services.fileSystem.mediaStore.consentRequests).toEqual([device.paths]);
+    expect(fs.existsSync(device.paths[0])).toBe(false);
+  });
+
+  it('keeps both files when consent is refused', async () => {
+    const device = await showResult();
+    device.services.fileSystem.mediaStore.isConsentGiven = false;
+
+    await requestReplace();
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/You have both/)).toBeOnTheScreen();
+    expect([device.isOriginalIntact('a.mp4'), device.listAlbum()]).toEqual([true, ['a.mp4']]);
+  });
+
+  it('keeps an original whose copy has since been deleted', async () => {
+    const device = await showResult();
+    await requestReplace();
+    fs.rmSync(`${device.albumPath}/a.mp4`);
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/^Not replaced/)).toBeOnTheScreen();
+    expect(device.isOriginalIntact('a.mp4')).toBe(true);
+  });
+
+  it('keeps an original that was edited after its copy was made', async () => {
+    const device = await showResult();
+    fs.appendFileSync(device.paths[0], 'edit');
+
+    await requestReplace();
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/^Not replaced. It changed/)).toBeOnTheScreen();
+    expect(fs.existsSync(device.paths[0])).toBe(true);
+  });
+
+  it('only preselects Replace when keepOriginalDefault is off', async () => {
+    const device = createMediaDevice({ 'a.mp4': createVideo() });
+    await renderApp(device.services);
+    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await userEvent.press(screen.getByRole('switch', { name: /^Keep originals/ }));
+    await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+
+    await openTool('Compressor');
+    await pressButton('Choose photos and videos');
+    await runBatch();
+
+    expect(screen.getByRole('radio', { name: /^Replace originals/ })).toBeChecked();
+    expect(device.isOriginalIntact('a.mp4')).toBe(true);
+  });
+
+  it.each([
+    ['motion clip', 'PXL_1.MP.jpg', createMotionPhoto],
+    ['HDR', 'a.mp4', () => createVideo('hdr')],
+    ['panorama detail', 'a.jpg', () => createPhoto(4000, 200)],
+  ])('leaves an item that loses its %s out of Replace', async (loss, name, createContent) => {
+    await showResult({ [name]: await createContent() });
+
+    await pressRadio(/^Replace originals/);
+
+    expect(screen.getByText(`The copy loses: ${loss}.`)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Replace 0 originals/ })).toBeDisabled();
+  });
+
+  it('names the loss in the dialog once the user checks such an item', async () => {
+    await showResult({ 'PXL_1.MP.jpg': await createMotionPhoto() });
+    await pressRadio(/^Replace originals/);
+
+    await pressCheckbox(/PXL_1/);
+    await pressButton(/^Replace 1 original/);
+
+    expect(screen.getByText(/You will lose: motion clip/)).toBeOnTheScreen();
+  });
+
+  it('offers only Keep without access to media locations', async () => {
+    const device = createMediaDevice({ 'a.jpg': await createPhoto() });
+    device.controls.hasLocationAccess = false;
+    await pickMedia(device.services);
+
+    await runBatch();
+
+    expect(
+      screen.getByText(/^Can't be replaced: the copy may lack its location/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /^Replace/ })).toBeNull();
+  });
+});

@@ -1,0 +1,9 @@
+import { AppText } from '../../components/AppText';
+
+export function CautionList({ cautions }: { cautions: string[] }) {
+  return cautions.map((caution) => (
+    <AppText key={caution} variant="detail" color="warning">
+      {caution}
+    </AppText>
+  ));
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { FilterBar } from '../../components/FilterBar';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../context/ServicesContext';
+import type { DoneJob } from '../../domain/media/compressionJob';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { formatBytes } from '../../utils/formatNumber';
+import { getBaseName } from '../../utils/paths';
+
+/** Both versions stay mounted in one frame, so that switching shows only their difference. */
+export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () => void }) {
+  const styles = useThemedStyles(createStyles);
+  const { mediaPreview } = useServices();
+  const [visiblePath, setVisiblePath] = useState(job.output.path);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const versions = [
+    { value: job.source.entry.path, label: `Before · ${formatBytes(job.source.entry.sizeBytes)}` },
+    { value: job.output.path, label: `After · ${formatBytes(job.output.sizeBytes)}` },
+  ];
+
+  const zoomButton = (
+    <IconButton
+      icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      label={isZoomed ? 'Zoom out' : 'Zoom in'}
+      onPress={() => setIsZoomed(!isZoomed)}
+    />
+  );
+  const versionPicker = (
+    <View style={styles.versionPicker}>
+      <FilterBar
+        label="Version"
+        options={versions}
+        selectedValue={visiblePath}
+        onSelect={setVisiblePath}
+      />
+    </View>
+  );
+
+  return (
+    <Modal animationType="fade" onRequestClose={onClose}>
+      <View style={styles.background}>
+        <Screen
+          title="Before and after"
+          subtitle={getBaseName(job.output.path)}
+          headerActions={zoomButton}
+          footer={versionPicker}
+          onBack={onClose}
+        >
+          <View style={styles.frame}>
+            {versions.map(({ value: path, label }) => (
+              <View
+                key={path}
+                accessible
+                role="img"
+                aria-label={label}
+                aria-hidden={path !== visiblePath}
+                style={[
+                  isZoomed ? styles.zoomed : StyleSheet.absoluteFill,
+                  path !== visiblePath && styles.hidden,
+                ]}
+              >
+                <mediaPreview.MediaImage path={path} contentFit="contain" />
+              </View>
+            ))}
+          </View>
+        </Screen>
+      </View>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    background: { flex: 1, backgroundColor: colors.background },
+    frame: { flex: 1, overflow: 'hidden' },
+    // A larger layout decodes more pixels, while a transform would only stretch them.
+    zoomed: { position: 'absolute', top: '-100%', left: '-100%', width: '300%', height: '300%' },
+    hidden: { opacity: 0 },
+    versionPicker: { alignSelf: 'center', maxWidth: '100%' },
+  });

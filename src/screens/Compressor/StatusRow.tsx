@@ -1,0 +1,39 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { EntryThumbnail } from '../../components/EntryThumbnail';
+import { RowSurface } from '../../components/RowSurface';
+import type { Theme } from '../../theme/themes';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import { getBaseName } from '../../utils/paths';
+
+interface Props extends PropsWithChildren {
+  path: string;
+  status: string;
+}
+
+/** Unlike `EntryRow`, it has no action and its second line wraps. */
+export function StatusRow({ path, status, children }: Props) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <RowSurface style={styles.row}>
+      <EntryThumbnail entry={{ path, type: 'file' }} />
+      <View accessible style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {getBaseName(path)}
+        </AppText>
+        <AppText variant="detail" color="secondaryText">
+          {status}
+        </AppText>
+        {children}
+      </View>
+    </RowSurface>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    row: { gap: spacing.sm, padding: spacing.xs, paddingRight: spacing.sm },
+    text: { flex: 1, gap: 2 },
+  });

@@ -1,0 +1,102 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { useIndexStore } from '../../context/StorageIndexContext';
+import { compressBatch } from '../../domain/media/compressBatch';
+import type { CompressionJob, PreparedBatch } from '../../domain/media/compressionJob';
+import { type MediaSelection, prepareBatch } from '../../domain/media/prepareBatch';
+import { MAX_COMPRESSION_ITEM_COUNT, type PresetName } from '../../domain/media/presets';
+import { addFile } from '../../domain/storage/indexUpdates';
+import { useAppDispatch } from '../../store/hooks';
+import { refreshDiskSpace } from '../../store/storageStatusSlice';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
+
+export type SelectionError = 'tooManyItems' | 'pickerFailed';
+
+type CompressorState =
+  | { status: 'choosing'; error?: SelectionError }
+  | { status: 'preparing' }
+  | { status: 'ready'; batch: PreparedBatch }
+  | { status: 'running'; jobs: CompressionJob[] }
+  | { status: 'finished'; batch: PreparedBatch; jobs: CompressionJob[] };
+
+function createInitialState(paths: string[]): CompressorState {
+  if (paths.length > MAX_COMPRESSION_ITEM_COUNT) {
+    return { status: 'choosing', error: 'tooManyItems' };
+  }
+  return { status: paths.length > 0 ? 'preparing' : 'choosing' };
+}
+
+/** `initialPaths` are files of shared storage. Without any, the user picks the media. */
+export function useCompressor(initialPaths: string[]) {
+  const services = useServices();
+  const indexStore = useIndexStore();
+  const dispatch = useAppDispatch();
+  const { runTask, abortTask } = useExclusiveTask();
+  const [state, setState] = useState(() => createInitialState(initialPaths));
+
+  async function prepareSelection(selection: MediaSelection, signal: AbortSignal): Promise<void> {
+    setState({ status: 'ready', batch: await prepareBatch(services, selection, signal) });
+  }
+
+  async function deletePickedCopies(): Promise<void> {
+    await services.mediaFiles.deletePickedFiles([]).catch(() => undefined);
+    await dispatch(refreshDiskSpace());
+  }
+
+  function pickMedia(): void {
+    runTask(async (signal) => {
+      setState({ status: 'preparing' });
+      // Only a fresh and complete index shows that a picked item has exactly one original.
+      const indexing = indexStore.buildIndex({ signal }).then(
+        ({ index, outcome }) => (outcome === 'complete' ? index : null),
+        () => null,
+      );
+      const paths = await services.mediaLibrary
+        .pickMedia(MAX_COMPRESSION_ITEM_COUNT)
+        .catch(() => null);
+      if (paths === null || signal.aborted) {
+        await deletePickedCopies();
+        setState({ status: 'choosing', error: 'pickerFailed' });
+      } else if (paths.length === 0) {
+        setState(state);
+      } else {
+        await prepareSelection({ origin: 'picker', paths, index: await indexing }, signal);
+      }
+    });
+  }
+
+  function startBatch(batch: PreparedBatch, presetName: PresetName): void {
+    runTask(async (signal) => {
+      const jobs = await compressBatch(services, batch.inputs, {
+        presetName,
+        signal,
+        onProgress: (currentJobs) => setState({ status: 'running', jobs: currentJobs }),
+      });
+      const doneJobs = jobs.filter((job) => job.state === 'done');
+      indexStore.updateIndex((index) => doneJobs.forEach((job) => addFile(index, job.output)));
+      await dispatch(refreshDiskSpace());
+      setState({ status: 'finished', batch, jobs });
+    });
+  }
+
+  function reopenBatch(batch: PreparedBatch): void {
+    setState({ status: 'ready', batch });
+  }
+
+  const handleMount = useEffectEvent(() => {
+    if (state.status === 'preparing') {
+      runTask((signal) => prepareSelection({ origin: 'storage', paths: initialPaths }, signal));
+    }
+  });
+  const handleUnmount = useEffectEvent(deletePickedCopies);
+
+  useEffect(() => {
+    handleMount();
+    return () => {
+      handleUnmount();
+    };
+  }, []);
+
+  return { state, pickMedia, startBatch, cancelBatch: abortTask, reopenBatch };
+}

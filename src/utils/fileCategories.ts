@@ -41,14 +41,19 @@ const EXTENSION_LISTS: [FileCategory, string][] = [
   ['archives', 'zip zipx rar 7z tar gz tgz bz2 tbz2 xz txz zst lz4 lzma cab iso jar cbz cbr'],
 ];
 
-const CATEGORY_BY_EXTENSION = new Map(
+const CATEGORY_BY_SUFFIX = new Map<string, FileCategory>(
   EXTENSION_LISTS.flatMap(([category, extensions]) =>
-    extensions.split(/\s+/).map((extension) => [extension, category] as const),
+    extensions.split(/\s+/).map((extension) => [`.${extension}`, category] as const),
   ),
 );
 
 export function getFileCategory(fileName: string): FileCategory {
-  return CATEGORY_BY_EXTENSION.get(getExtension(fileName)) ?? 'other';
+  // The first lookup is a shortcut for the usual case: three lowercase letters.
+  return (
+    CATEGORY_BY_SUFFIX.get(fileName.slice(-4)) ??
+    CATEGORY_BY_SUFFIX.get(`.${getExtension(fileName)}`) ??
+    'other'
+  );
 }
 
 export function isVisualCategory(category: FileCategory): boolean {

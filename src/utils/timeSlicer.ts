@@ -1,9 +1,14 @@
 const SLICE_DURATION_MS = 16;
 const ITEMS_PER_CLOCK_READ = 500;
 
+/** `endIndex` is exclusive. */
+type RangeVisitor = (startIndex: number, endIndex: number) => void;
+
 export interface TimeSlicer {
   /** Like `Array.forEach`, but yields to the event loop whenever the current slice has expired. */
   forEach<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void>;
+  /** Like `forEach`, with one call for each range of indexes. */
+  forEachRange(count: number, visitRange: RangeVisitor): Promise<void>;
   /** For a loop whose steps are promises that may resolve without leaving the current task. */
   yieldIfExpired(): Promise<void>;
 }
@@ -23,22 +28,37 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
     deadlineMs = Date.now() + SLICE_DURATION_MS;
   }
 
+  async function forEachRange(count: number, visitRange: RangeVisitor): Promise<void> {
+    for (let startIndex = 0; startIndex < count; startIndex += ITEMS_PER_CLOCK_READ) {
+      if (Date.now() >= deadlineMs) {
+        await startNextSlice();
+      }
+      visitRange(startIndex, Math.min(startIndex + ITEMS_PER_CLOCK_READ, count));
+    }
+  }
+
   return {
     async yieldIfExpired() {
       if (Date.now() >= deadlineMs) {
         await startNextSlice();
       }
     },
-    async forEach(items, visit) {
-      for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_CLOCK_READ) {
-        if (Date.now() >= deadlineMs) {
-          await startNextSlice();
-        }
-        const endIndex = Math.min(startIndex + ITEMS_PER_CLOCK_READ, items.length);
+    forEachRange,
+    forEach: (items, visit) =>
+      forEachRange(items.length, (startIndex, endIndex) => {
         for (let index = startIndex; index < endIndex; index += 1) {
           visit(items[index], index);
         }
-      }
-    },
+      }),
   };
+}
+
+/**
+ * Covers the indexes below `count` with time-sliced calls of `visitRange`. For the walk's inner
+ * loops: it makes no call for each item, and finishes a short loop without creating a promise.
+ */
+export function visitRanges(count: number, visitRange: RangeVisitor): Promise<void> | void {
+  return count <= ITEMS_PER_CLOCK_READ
+    ? visitRange(0, count)
+    : createTimeSlicer().forEachRange(count, visitRange);
 }

@@ -1,4 +1,4 @@
-import { findJunkFiles, type PackageSource } from './junkFiles';
+import { createJunkCollector, type PackageSource } from './junkFiles';
 import { listSuggestableDirectories } from './suggestableFiles';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { createTimeSlicer } from '../../utils/timeSlicer';
@@ -16,11 +16,16 @@ export async function findCheckedJunk(
   { excludedPaths, signal }: { excludedPaths: readonly string[]; signal?: AbortSignal },
 ): Promise<CheckedJunk> {
   const slicer = createTimeSlicer(signal);
-  const options = { packages, slicer, signal, nowMs: Date.now() };
-  const junk: CheckedJunk = { files: [], paths: new Set() };
+  const collector = createJunkCollector();
   const directories = await listSuggestableDirectories(index, excludedPaths, slicer);
   for (const { directory, scope } of directories) {
-    await slicer.forEach(await findJunkFiles(directory, scope, options), (item) => {
+    await collector.addDirectory(directory, scope);
+    await slicer.yieldIfExpired();
+  }
+
+  const junk: CheckedJunk = { files: [], paths: new Set() };
+  for (const items of Object.values(await collector.finishCollection(packages, signal))) {
+    await slicer.forEach(items, (item) => {
       if (item.selected) {
         junk.files.push(item);
         junk.paths.add(item.path);

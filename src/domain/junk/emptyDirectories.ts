@@ -1,5 +1,5 @@
 import type { DirectoryScope, ScopeResolver } from './directoryScope';
-import { createJunkItem, type JunkClassification, type JunkItem } from './junkItem';
+import type { JunkClassification, JunkItem } from './junkItem';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { isStandardDirectory } from '../storage/standardDirectories';
@@ -10,8 +10,8 @@ import {
   type StorageIndex,
 } from '../storage/storageIndex';
 
-function isRemovable(scope: DirectoryScope): boolean {
-  const isReserved = scope.relativePath === '' || isStandardDirectory(scope.relativePath);
+function isRemovable({ depth, name }: IndexedDirectory, scope: DirectoryScope): boolean {
+  const isReserved = depth === 0 || (depth === 1 && isStandardDirectory(name));
   return !isReserved && !scope.isProtected && !scope.isInDocuments && !scope.isInAndroid;
 }
 
@@ -36,7 +36,7 @@ export async function findEmptyDirectories(
       cachedResults.get(directory) ??
       (directory.status === 'listed' &&
         directory.skippedEntryCount === 0 &&
-        isRemovable(getScope(directory)) &&
+        isRemovable(directory, getScope(directory)) &&
         directory.subdirectories.every(isEmptyTree));
     cachedResults.set(directory, isEmpty);
     return isEmpty;
@@ -46,7 +46,7 @@ export async function findEmptyDirectories(
   await createTimeSlicer().forEach([...index.directoriesByPath.values()], (directory) => {
     if (isEmptyTree(directory) && !isEmptyTree(directory.parent)) {
       const classification = classifyEmptyDirectory(getScope(directory));
-      items.push(createJunkItem(getDirectoryEntry(directory), classification));
+      items.push({ ...getDirectoryEntry(directory), ...classification });
     }
   });
   return items;

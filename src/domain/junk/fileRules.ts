@@ -10,16 +10,21 @@ export interface FileRule extends JunkClassification {
   matches: (name: string, sizeBytes: number, ageMs: number) => boolean;
 }
 
-const PROTECTED_FILE_PATTERNS = [
-  // Markers, the system trash, and files that MediaStore is still writing.
-  /^\.(nomedia$|database_uuid$|trashed-|pending-)/i,
+/** Markers, the system trash, and files that MediaStore is still writing. */
+const SYSTEM_NAME_PATTERN = /^\.(nomedia$|database_uuid$|trashed-|pending-)/i;
+
+const PROTECTED_SUFFIXES = [
   // Databases and their journals.
-  /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d+)$|[.-](wal|shm|journal)$/i,
+  /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d\d?)|[.-](wal|shm|journal)/,
   // Key stores.
-  /\.(jks|jceks|keystore|bks|p12|pfx|pem|key|ppk|gpg|kdbx?|wallet)$/i,
+  /\.(jks|jceks|keystore|bks|p12|pfx|pem|key|ppk|gpg|kdbx?|wallet)/,
   // Volumes of a split archive.
-  /\.((7z|zip|rar|tar)\.\d+|[rz]\d\d)$/i,
+  /\.((7z|zip|rar|tar)\.\d{1,4}|[rz]\d\d)/,
 ];
+const PROTECTED_SUFFIX_PATTERN = new RegExp(
+  `(${PROTECTED_SUFFIXES.map(({ source }) => source).join('|')})$`,
+  'i',
+);
 
 const THUMBNAIL_INDEX_PATTERN = /^\.thumbdata/i;
 const LOG_PATTERN = /\.(log(\.\d+)?|xlog)$/i;
@@ -30,7 +35,7 @@ const DIGEST_PATTERN = /^[0-9a-f]{32,}([._-]\d+)?$/i;
 const PARTIAL_DOWNLOAD_PATTERN = /\.(part|crdownload)$/i;
 
 export function isProtectedFileName(name: string): boolean {
-  return PROTECTED_FILE_PATTERNS.some((pattern) => pattern.test(name));
+  return SYSTEM_NAME_PATTERN.test(name) || PROTECTED_SUFFIX_PATTERN.test(name);
 }
 
 export function isAbandonedDownload(name: string, ageMs: number): boolean {
@@ -56,6 +61,22 @@ export const FILE_RULES: FileRule[] = [
     matches: (name) => THUMBNAIL_INDEX_PATTERN.test(name),
   },
   {
+    group: 'temp',
+    selected: true,
+    reason: 'Cached copy that its app can make again',
+    appliesTo: (scope) => scope.isInTemp,
+    category: 'other',
+    matches: (name) => DIGEST_PATTERN.test(name),
+  },
+  {
+    group: 'temp',
+    selected: true,
+    reason: 'Temporary file in a cache or temp folder',
+    appliesTo: (scope) => scope.isInTemp,
+    category: 'other',
+    matches: (name) => TEMP_PATTERN.test(name),
+  },
+  {
     group: 'log',
     selected: true,
     reason: 'App log, more than a day old',
@@ -79,22 +100,6 @@ export const FILE_RULES: FileRule[] = [
     appliesTo: (scope) => scope.isInApks,
     category: 'apks',
     matches: (name) => APK_PATTERN.test(name) && !BACKUP_APK_PATTERN.test(name),
-  },
-  {
-    group: 'temp',
-    selected: true,
-    reason: 'Cached copy that its app can make again',
-    appliesTo: (scope) => scope.isInTemp,
-    category: 'other',
-    matches: (name) => DIGEST_PATTERN.test(name),
-  },
-  {
-    group: 'temp',
-    selected: true,
-    reason: 'Temporary file in a cache or temp folder',
-    appliesTo: (scope) => scope.isInTemp,
-    category: 'other',
-    matches: (name) => TEMP_PATTERN.test(name),
   },
   {
     group: 'temp',

@@ -1,19 +1,13 @@
 import { type DirectoryScope, isExcludedName } from './directoryScope';
-import { FILE_RULES, isProtectedFileName } from './fileRules';
-import { createJunkItem, type JunkItem } from './junkItem';
+import { FILE_RULES, type FileRule, isProtectedFileName } from './fileRules';
+import type { JunkGroup, JunkItem } from './junkItem';
 import type { InstalledAppsPort } from '../../ports/installedApps';
-import type { TimeSlicer } from '../../utils/timeSlicer';
-import { getFileEntry, type IndexedDirectory } from '../storage/storageIndex';
+import type { FileCategory } from '../../utils/fileCategories';
+import { joinPath } from '../../utils/paths';
+import { visitRanges } from '../../utils/timeSlicer';
+import type { IndexedDirectory } from '../storage/storageIndex';
 
 export type PackageSource = Pick<InstalledAppsPort, 'getApkIdentity' | 'getInstalledVersionCode'>;
-
-export interface JunkFileOptions {
-  packages: PackageSource;
-  nowMs: number;
-  slicer: TimeSlicer;
-  /** Stops the APK checks, which are slow. An APK that was not checked is not junk. */
-  signal?: AbortSignal;
-}
 
 async function isObsoleteApk(packages: PackageSource, path: string): Promise<boolean> {
   const identity = await packages.getApkIdentity(path);
@@ -24,36 +18,99 @@ async function isObsoleteApk(packages: PackageSource, path: string): Promise<boo
   return installedVersionCode !== null && installedVersionCode >= identity.versionCode;
 }
 
-/** Applies the junk rules to the files directly in `directory`. */
-export async function findJunkFiles(
-  directory: IndexedDirectory,
-  scope: DirectoryScope,
-  { packages, nowMs, slicer, signal }: JunkFileOptions,
-): Promise<JunkItem[]> {
-  const rules = FILE_RULES.filter((rule) => rule.appliesTo(scope));
-  if (scope.isProtected || scope.isInDocuments || rules.length === 0) {
-    return [];
-  }
-
-  const items: JunkItem[] = [];
-  const apkCandidates: JunkItem[] = [];
-  await slicer.forEach(directory.fileNames, (name, fileIndex) => {
-    const category = directory.fileCategories[fileIndex];
-    const sizeBytes = directory.fileSizes[fileIndex];
-    const ageMs = nowMs - directory.fileModifiedTimes[fileIndex];
-    const matchingRule = rules.find(
-      (rule) => rule.category === category && rule.matches(name, sizeBytes, ageMs),
-    );
-    if (matchingRule && !isProtectedFileName(name) && !isExcludedName(scope, name)) {
-      const targetList = matchingRule.group === 'apk' ? apkCandidates : items;
-      targetList.push(createJunkItem(getFileEntry(directory, fileIndex), matchingRule));
-    }
-  });
-
-  for (const candidate of apkCandidates) {
-    if (!signal?.aborted && (await isObsoleteApk(packages, candidate.path).catch(() => false))) {
-      items.push(candidate);
+function findRule(
+  rules: FileRule[],
+  category: FileCategory,
+  name: string,
+  sizeBytes: number,
+  ageMs: number,
+): FileRule | null {
+  for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex += 1) {
+    const rule = rules[ruleIndex];
+    if (rule.category === category && rule.matches(name, sizeBytes, ageMs)) {
+      return rule;
     }
   }
-  return items;
+  return null;
+}
+
+/** Applies the junk rules to the files of one directory after another. */
+export function createJunkCollector() {
+  const nowMs = Date.now();
+  const itemsByGroup: Record<JunkGroup, JunkItem[]> = {
+    temp: [],
+    emptyDir: [],
+    thumb: [],
+    apk: [],
+    log: [],
+  };
+  const rulesByScope = new Map<DirectoryScope, FileRule[]>();
+  let totalBytes = 0;
+
+  function getRules(scope: DirectoryScope): FileRule[] {
+    let rules = rulesByScope.get(scope);
+    if (!rules) {
+      rules =
+        scope.isProtected || scope.isInDocuments
+          ? []
+          : FILE_RULES.filter((rule) => rule.appliesTo(scope));
+      rulesByScope.set(scope, rules);
+    }
+    return rules;
+  }
+
+  function addFiles(
+    directory: IndexedDirectory,
+    scope: DirectoryScope,
+    startIndex: number,
+    endIndex: number,
+  ): void {
+    const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
+    const pathPrefix = joinPath(directory.path, '');
+    const rules = getRules(scope);
+    for (let fileIndex = startIndex; fileIndex < endIndex; fileIndex += 1) {
+      const name = fileNames[fileIndex];
+      const sizeBytes = fileSizes[fileIndex];
+      const modifiedMs = fileModifiedTimes[fileIndex];
+      const rule = findRule(rules, fileCategories[fileIndex], name, sizeBytes, nowMs - modifiedMs);
+      if (rule && !isProtectedFileName(name) && !isExcludedName(scope, name)) {
+        const { group, selected, reason } = rule;
+        const path = pathPrefix + name;
+        itemsByGroup[group].push({
+          path,
+          type: 'file',
+          sizeBytes,
+          modifiedMs,
+          group,
+          selected,
+          reason,
+        });
+        totalBytes += group === 'apk' ? 0 : sizeBytes;
+      }
+    }
+  }
+
+  return {
+    addDirectory(directory: IndexedDirectory, scope: DirectoryScope): Promise<void> | void {
+      if (getRules(scope).length > 0) {
+        return visitRanges(directory.fileNames.length, (startIndex, endIndex) =>
+          addFiles(directory, scope, startIndex, endIndex),
+        );
+      }
+    },
+
+    /** Leaves out APKs, which are only candidates until `finishCollection`. */
+    getTotalBytes: () => totalBytes,
+
+    /** Compares APK versions, which is slow. An APK left unchecked by `signal` is not junk. */
+    async finishCollection(packages: PackageSource, signal?: AbortSignal) {
+      const apk: JunkItem[] = [];
+      for (const item of itemsByGroup.apk) {
+        if (!signal?.aborted && (await isObsoleteApk(packages, item.path).catch(() => false))) {
+          apk.push(item);
+        }
+      }
+      return { ...itemsByGroup, apk };
+    },
+  };
 }

@@ -13,10 +13,3 @@ export interface JunkClassification {
 }
 
 export interface JunkItem extends StorageEntry, JunkClassification {}
-
-export function createJunkItem(
-  { path, type, sizeBytes, modifiedMs }: StorageEntry,
-  { group, selected, reason }: JunkClassification,
-): JunkItem {
-  return { path, type, sizeBytes, modifiedMs, group, selected, reason };
-}

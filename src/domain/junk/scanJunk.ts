@@ -1,8 +1,7 @@
 import { createScopeResolver } from './directoryScope';
 import { findEmptyDirectories } from './emptyDirectories';
-import { findJunkFiles, type PackageSource } from './junkFiles';
+import { createJunkCollector, type PackageSource } from './junkFiles';
 import type { JunkGroup, JunkItem } from './junkItem';
-import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { StorageIndexStore, WalkResult } from '../storage/storageIndexStore';
 import type { WalkProgress } from '../storage/walkStorage';
 
@@ -30,27 +29,13 @@ export async function scanJunk(
   { excludedPaths = [], signal, onProgress }: JunkScanOptions = {},
 ): Promise<JunkScanResult> {
   const getScope = createScopeResolver(excludedPaths);
-  const nowMs = Date.now();
-  const itemsByGroup: JunkScanResult['itemsByGroup'] = {
-    temp: [],
-    emptyDir: [],
-    thumb: [],
-    apk: [],
-    log: [],
-  };
-  let junkBytes = 0;
-
+  const collector = createJunkCollector();
   const { index, outcome } = await indexStore.buildIndex({
     signal,
-    onProgress: (progress) => onProgress?.({ ...progress, junkBytes }),
-    async onDirectory(directory) {
-      const options = { packages, nowMs, signal, slicer: createTimeSlicer() };
-      for (const item of await findJunkFiles(directory, getScope(directory), options)) {
-        itemsByGroup[item.group].push(item);
-        junkBytes += item.sizeBytes;
-      }
-    },
+    onProgress: (progress) => onProgress?.({ ...progress, junkBytes: collector.getTotalBytes() }),
+    onDirectory: (directory) => collector.addDirectory(directory, getScope(directory)),
   });
+  const itemsByGroup = await collector.finishCollection(packages, signal);
   itemsByGroup.emptyDir = await findEmptyDirectories(index, getScope);
   return { index, outcome, itemsByGroup };
 }

@@ -12,16 +12,26 @@ import { getBaseName, getRelativePath, groupNamesByParent, joinPath } from '../.
 /** Adds (`sign` 1) or subtracts (`sign` -1) the files of `directory` in every total. */
 function adjustTotals(index: StorageIndex, directory: IndexedDirectory, sign: 1 | -1): void {
   const { fileSizes, fileCategories } = directory;
-  let changeBytes = 0;
-  for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
-    const signedBytes = sign * fileSizes[fileIndex];
-    const categoryTotals = index.totalsByCategory[fileCategories[fileIndex]];
-    categoryTotals.count += sign;
-    categoryTotals.sizeBytes += signedBytes;
-    changeBytes += signedBytes;
+  if (fileSizes.length === 0) {
+    return;
+  }
+  let directoryBytes = 0;
+  // A directory has few categories, and a pass for each is faster than a lookup for each file.
+  for (const category of new Set(fileCategories)) {
+    let count = 0;
+    let sizeBytes = 0;
+    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
+      if (fileCategories[fileIndex] === category) {
+        count += 1;
+        sizeBytes += fileSizes[fileIndex];
+      }
+    }
+    index.totalsByCategory[category].count += sign * count;
+    index.totalsByCategory[category].sizeBytes += sign * sizeBytes;
+    directoryBytes += sizeBytes;
   }
   for (let node: IndexedDirectory | null = directory; node; node = node.parent) {
-    node.totalBytes += changeBytes;
+    node.totalBytes += sign * directoryBytes;
     node.totalFileCount += sign * fileSizes.length;
   }
 }
@@ -53,7 +63,7 @@ function addSubdirectory(
   modifiedMs: number,
 ): IndexedDirectory {
   const path = joinPath(parent.path, name);
-  const directory = createIndexedDirectory({ path, name, parent }, modifiedMs);
+  const directory = createIndexedDirectory(parent, path, name, modifiedMs);
   parent.subdirectories.push(directory);
   index.directoriesByPath.set(path, directory);
   return directory;

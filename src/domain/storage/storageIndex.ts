@@ -16,6 +16,8 @@ export interface IndexedDirectory extends FileColumns {
   name: string;
   modifiedMs: number;
   parent: IndexedDirectory | null;
+  /** 0 for the root. */
+  depth: number;
   subdirectories: IndexedDirectory[];
   /** The content of a directory is known only when it is `listed`. */
   status: 'pending' | 'listed' | 'unreadable';
@@ -42,13 +44,16 @@ export interface StorageIndex {
 }
 
 export function createIndexedDirectory(
-  location: Pick<IndexedDirectory, 'path' | 'name' | 'parent'>,
+  parent: IndexedDirectory | null,
+  path: string,
+  name: string,
   modifiedMs: number,
 ): IndexedDirectory {
   return {
-    path: location.path,
-    name: location.name,
-    parent: location.parent,
+    path,
+    name,
+    parent,
+    depth: parent ? parent.depth + 1 : 0,
     modifiedMs,
     subdirectories: [],
     status: 'pending',
@@ -63,7 +68,7 @@ export function createIndexedDirectory(
 }
 
 export function createStorageIndex(rootPath: string): StorageIndex {
-  const root = createIndexedDirectory({ path: rootPath, name: '', parent: null }, 0);
+  const root = createIndexedDirectory(null, rootPath, '', 0);
   return {
     root,
     directoriesByPath: new Map([[rootPath, root]]),

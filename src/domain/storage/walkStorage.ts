@@ -3,7 +3,7 @@ import type { IndexedDirectory, StorageIndex } from './storageIndex';
 import type { FileSystemPort } from '../../ports/fileSystem';
 import { type FileCategory, getFileCategory } from '../../utils/fileCategories';
 import { throttleProgress } from '../../utils/throttleProgress';
-import { createTimeSlicer } from '../../utils/timeSlicer';
+import { visitRanges } from '../../utils/timeSlicer';
 
 export const LISTING_CONCURRENCY = 8;
 export const MAX_ENTRY_COUNT = 2_000_000;
@@ -22,15 +22,7 @@ export interface WalkOptions {
   signal?: AbortSignal;
   onProgress?: (progress: WalkProgress) => void;
   /** Called once for each listed directory, before any of its subdirectories is listed. */
-  onDirectory?: (directory: IndexedDirectory) => Promise<void>;
-}
-
-async function categorizeFiles(fileNames: string[]): Promise<FileCategory[]> {
-  const fileCategories = new Array<FileCategory>(fileNames.length);
-  await createTimeSlicer().forEach(fileNames, (fileName, fileIndex) => {
-    fileCategories[fileIndex] = getFileCategory(fileName);
-  });
-  return fileCategories;
+  onDirectory?: (directory: IndexedDirectory) => Promise<void> | void;
 }
 
 /**
@@ -43,7 +35,7 @@ export async function walkStorage(
   { signal, onProgress, onDirectory }: WalkOptions = {},
 ): Promise<WalkOutcome> {
   const reportProgress = throttleProgress(onProgress);
-  const queue = [{ directory: index.root, depth: 0 }];
+  const queue = [index.root];
   const workers: Promise<void>[] = [];
   let nextQueueIndex = 0;
   let activeWorkerCount = 0;
@@ -55,13 +47,19 @@ export async function walkStorage(
     return nextQueueIndex < queue.length && !exceededLimit && !signal?.aborted;
   }
 
-  async function visitDirectory(directory: IndexedDirectory, depth: number): Promise<void> {
+  async function visitDirectory(directory: IndexedDirectory): Promise<void> {
     const listing = await fileSystem.listDirectory(directory.path).catch(() => null);
     if (!listing) {
       markUnreadable(directory);
       return;
     }
-    const fileCategories = await categorizeFiles(listing.fileNames);
+    const { fileNames } = listing;
+    const fileCategories = new Array<FileCategory>(fileNames.length);
+    await visitRanges(fileNames.length, (startIndex, endIndex) => {
+      for (let fileIndex = startIndex; fileIndex < endIndex; fileIndex += 1) {
+        fileCategories[fileIndex] = getFileCategory(fileNames[fileIndex]);
+      }
+    });
     const wasRemovedMeanwhile = index.directoriesByPath.get(directory.path) !== directory;
     if (wasRemovedMeanwhile) {
       return;
@@ -70,12 +68,12 @@ export async function walkStorage(
     await onDirectory?.(directory);
 
     for (const subdirectory of directory.subdirectories) {
-      queue.push({ directory: subdirectory, depth: depth + 1 });
+      queue.push(subdirectory);
     }
     const entryCount = index.root.totalFileCount + queue.length - 1;
     if (entryCount > MAX_ENTRY_COUNT) {
       exceededLimit = 'entryLimit';
-    } else if (depth === MAX_DEPTH && directory.subdirectories.length > 0) {
+    } else if (directory.depth === MAX_DEPTH && directory.subdirectories.length > 0) {
       exceededLimit = 'depthLimit';
     }
   }
@@ -83,12 +81,12 @@ export async function walkStorage(
   async function runWorker(): Promise<void> {
     activeWorkerCount += 1;
     while (hasWork()) {
-      const { directory, depth } = queue[nextQueueIndex];
+      const directory = queue[nextQueueIndex];
       nextQueueIndex += 1;
       if (hasWork() && activeWorkerCount < LISTING_CONCURRENCY) {
         workers.push(runWorker());
       }
-      await visitDirectory(directory, depth);
+      await visitDirectory(directory);
       visitedCount += 1;
       fraction = Math.min(Math.max(fraction, visitedCount / queue.length), 0.99);
       reportProgress({ fraction, currentPath: directory.path });

@@ -17,6 +17,7 @@ import { getFileEntry, type StorageIndex } from '../../../domain/storage/storage
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { FileCategory } from '../../../utils/fileCategories';
 import { appendToGroup } from '../../../utils/grouping';
+import { getRelativePath } from '../../../utils/paths';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { DAY_MS } from '../../../utils/units';
 
@@ -35,10 +36,10 @@ export interface ClassificationOptions {
 }
 
 /** Returns the rules for the files of one directory. The first rule that matches decides. */
-function createClassifier(scope: DirectoryScope, largeFileBytes: number) {
-  const chatTopics = getChatTopics(scope.relativePath);
-  const isInScreenshots = SCREENSHOT_PATH_PATTERN.test(scope.relativePath);
-  const isInDownloads = DOWNLOAD_PATH_PATTERN.test(scope.relativePath);
+function createClassifier(relativePath: string, scope: DirectoryScope, largeFileBytes: number) {
+  const chatTopics = getChatTopics(relativePath);
+  const isInScreenshots = SCREENSHOT_PATH_PATTERN.test(relativePath);
+  const isInDownloads = DOWNLOAD_PATH_PATTERN.test(relativePath);
 
   return (name: string, category: FileCategory, sizeBytes: number, ageMs: number) => {
     if (!isSuggestableName(scope, name)) {
@@ -68,7 +69,8 @@ export async function classifyFiles(
   const directories = await listSuggestableDirectories(index, excludedPaths, slicer);
 
   for (const { directory, scope } of directories) {
-    const classifyFile = createClassifier(scope, largeFileBytes);
+    const relativePath = getRelativePath(index.root.path, directory.path).toLowerCase();
+    const classifyFile = createClassifier(relativePath, scope, largeFileBytes);
     const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
     await slicer.forEach(fileNames, (name, fileIndex) => {
       const ageMs = nowMs - fileModifiedTimes[fileIndex];

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { openTool, pressButton, pressCheckbox, renderApp } from './renderApp';
+import { openTool, pressButton, pressCheckbox, renderApp, user } from './renderApp';
 import { delay } from '../fakes/delay';
 import { createFakeFileSystem } from '../fakes/fakeFileSystem';
 import { createFakePermissions } from '../fakes/fakePermissions';
@@ -50,5 +50,5 @@ export async function waitForReload() {
 export async function deleteSelection() {
   await pressButton('Delete selected');
   await screen.findByRole('heading', { name: /^Delete .+\?$/ });
-  await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 }

@@ -1,6 +1,6 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
-import { openTool, pressButton, readStoredField, renderApp } from './renderApp';
+import { openTool, pressButton, readStoredField, renderApp, user } from './renderApp';
 
 /** Needs fake timers. */
 export async function advanceTime(durationMs) {
@@ -12,14 +12,14 @@ export async function emitEvents(fakeEvent, ...payloads) {
 }
 
 export async function pressRadio(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await user.press(await screen.findByRole('radio', { name }));
 }
 
 /** Renders the app and opens the single test whose title is `title`. */
 export async function openTest(title, services) {
   await renderApp(services);
   await openTool('Phone tests');
-  await userEvent.press(await screen.findByText(title));
+  await user.press(await screen.findByText(title));
 }
 
 export async function startTest(title, services) {

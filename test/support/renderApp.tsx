@@ -3,6 +3,9 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 
+// Unlike a direct call of `userEvent`, an instance lets asynchronous work update state meanwhile.
+export const user = userEvent.setup();
+
 /** Renders the whole app on fake services, and resolves once Home is on screen. */
 export async function renderApp(serviceOverrides = {}) {
   const services = { ...createFakeServices(), ...serviceOverrides };
@@ -12,15 +15,15 @@ export async function renderApp(serviceOverrides = {}) {
 }
 
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await user.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function pressCheckbox(name) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
+  await user.press(await screen.findByRole('checkbox', { name }));
 }
 
 export async function pressRadio(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await user.press(await screen.findByRole('radio', { name }));
 }
 
 /** Presses the tile on Home whose title is `title`. */

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createFakeApp,
@@ -11,7 +11,7 @@ import {
   openAppManager,
   returnToForeground,
 } from '../../../test/support/appManager';
-import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
+import { openTool, pressButton, renderApp, user } from '../../../test/support/renderApp';
 
 function createInstalledApps(options = {}) {
   const apps = [
@@ -27,11 +27,11 @@ function createInstalledApps(options = {}) {
 }
 
 async function selectUnusedFilter() {
-  await userEvent.press(screen.getByRole('radio', { name: /^Unused/ }));
+  await user.press(screen.getByRole('radio', { name: /^Unused/ }));
 }
 
 async function searchFor(query) {
-  await userEvent.paste(screen.getByLabelText('Search apps'), query);
+  await user.paste(screen.getByLabelText('Search apps'), query);
 }
 
 describe('AppsScreen', () => {

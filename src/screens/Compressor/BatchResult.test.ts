@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pickMedia, runBatch } from '../../../test/support/compressorFlow';
 import { createMediaDevice } from '../../../test/support/mediaDevice';
@@ -11,6 +11,7 @@ import {
   pressCheckbox,
   pressRadio,
   renderApp,
+  user,
 } from '../../../test/support/renderApp';
 
 const createMotionPhoto = () => createPhotoWithXmp('<rdf:Description GCamera:MotionPhoto="1"/>');
@@ -83,9 +84,9 @@ describe('BatchResult', () => {
   it('only preselects Replace when keepOriginalDefault is off', async () => {
     const device = createMediaDevice({ 'a.mp4': createVideo() });
     await renderApp(device.services);
-    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-    await userEvent.press(screen.getByRole('switch', { name: /^Keep originals/ }));
-    await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await user.press(screen.getByRole('switch', { name: /^Keep originals/ }));
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
 
     await openTool('Compressor');
     await pressButton('Choose photos and videos');

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import {
@@ -7,7 +7,7 @@ import {
   getTimeDaysAgo,
 } from '../../../test/fakes/fakeInstalledApps';
 import { createFileEntry } from '../../../test/fakes/fileTree';
-import { pressButton, pressCheckbox, renderApp } from '../../../test/support/renderApp';
+import { pressButton, pressCheckbox, pressRadio, renderApp } from '../../../test/support/renderApp';
 import { MB } from '../../utils/units';
 
 const original = createFileEntry({
@@ -26,10 +26,6 @@ async function openFreeSpace(entries, serviceOverrides) {
   });
   await pressButton(/^Free up space/);
   return services;
-}
-
-async function choosePill(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function deleteOneFile() {
@@ -57,7 +53,7 @@ describe('Free up space', () => {
     const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
     await pressButton(/^Old downloads/);
 
-    await choosePill('Over 1 year');
+    await pressRadio('Over 1 year');
     await pressCheckbox('Select all');
     await deleteOneFile();
 
@@ -91,7 +87,7 @@ describe('Free up space', () => {
 
   it('shows the progress toward a target without a new walk', async () => {
     const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
-    await choosePill('1 GB');
+    await pressRadio('1 GB');
 
     await pressButton(/^Old downloads/);
     await pressCheckbox(/^a.zip/);

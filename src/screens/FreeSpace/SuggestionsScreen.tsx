@@ -24,7 +24,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggest
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
   const index = indexState.status === 'ready' ? indexState.index : null;
-  const { fileSuggestions, duplicateSearch } = useFileSuggestions(index);
+  const { fileSuggestions, isSearching, duplicateSearch } = useFileSuggestions(index);
   const unusedApps = useUnusedApps();
   const target = useSpaceTarget();
   const suggestions =
@@ -38,7 +38,8 @@ export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggest
     if (indexState.status === 'failed') {
       return <StorageUnreadable onRetry={indexStore.startScan} />;
     }
-    if (!suggestions || (suggestions.length === 0 && duplicateSearch.status === 'running')) {
+    const mayFindMore = isSearching || unusedApps.status === 'loading';
+    if (!suggestions || (suggestions.length === 0 && mayFindMore)) {
       return <LoadingState label="Looking for space to free…" />;
     }
     if (suggestions.length === 0) {

@@ -55,6 +55,7 @@ export function useDuplicateSearch(
     return result.status === 'loading' ? 'running' : 'finished';
   }
 
-  const groups = (result.status === 'loaded' && result.value?.groups) || NO_GROUPS;
+  const foundGroups = result.status === 'loaded' ? result.value?.groups : undefined;
+  const groups = foundGroups?.length ? foundGroups : NO_GROUPS;
   return { status: getStatus(), fraction, groups, setIsCancelled };
 }

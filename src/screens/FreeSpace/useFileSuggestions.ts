@@ -43,5 +43,7 @@ export function useFileSuggestions(index: StorageIndex | null) {
       }),
     [duplicateGroups, excludedPaths, index, junk, largeFileMb, mediaCodec],
   );
-  return { fileSuggestions: useAsyncResult(loadSuggestions).value, duplicateSearch };
+  const { status, value: fileSuggestions } = useAsyncResult(loadSuggestions);
+  const isSearching = status === 'loading' || duplicateSearch.status === 'running';
+  return { fileSuggestions, isSearching, duplicateSearch };
 }

@@ -1,7 +1,13 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
-import { openTool, pressButton, pressRadio, renderApp } from '../../../test/support/renderApp';
+import {
+  openTool,
+  pressButton,
+  pressRadio,
+  renderApp,
+  user,
+} from '../../../test/support/renderApp';
 
 const ONGOING = { title: 'Uploading', isClearable: false };
 
@@ -49,7 +55,7 @@ describe('Current', () => {
     const { notifications } = await openNotifications([otherApp, {}, {}]);
 
     const [newestAppButton] = await screen.findAllByRole('button', { name: 'Clear all' });
-    await userEvent.press(newestAppButton);
+    await user.press(newestAppButton);
 
     expect(listActiveTitles(notifications)).toEqual(['Payment']);
   });
@@ -122,7 +128,7 @@ describe('History', () => {
     await openNotifications([{ title: 'Parcel' }, { title: 'Dinner' }]);
     await pressRadio('History');
 
-    await userEvent.paste(await screen.findByLabelText('Search history'), 'parcel');
+    await user.paste(await screen.findByLabelText('Search history'), 'parcel');
 
     await waitFor(() => expect(screen.queryByText('Dinner')).not.toBeOnTheScreen());
     expect(screen.getByText('Parcel')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
@@ -9,6 +9,7 @@ import {
   pressRadio,
   readStoredField,
   renderApp,
+  user,
 } from '../../../test/support/renderApp';
 import { lightTheme } from '../../theme/themes';
 
@@ -19,7 +20,7 @@ async function openSettings() {
   const notifications = createFakeNotifications();
   notifications.postNotification();
   const services = await renderApp({ keyValueStorage, notifications });
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
   return services;
 }
 
@@ -51,7 +52,7 @@ describe('Settings', () => {
   it('stores Keep originals', async () => {
     const { keyValueStorage } = await openSettings();
 
-    await userEvent.press(screen.getByRole('switch', { name: /^Keep originals/ }));
+    await user.press(screen.getByRole('switch', { name: /^Keep originals/ }));
 
     await waitForStoredField(keyValueStorage, 'settings', 'keepOriginalDefault', true);
   });

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressRadio, restartApp } from '../../../test/support/phoneTests';
-import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
+import { openTool, pressButton, renderApp, user } from '../../../test/support/renderApp';
 import { encodeWav } from '../../domain/audio/audioClip';
 import { synthesizePattern } from '../../domain/audio/synthesis';
 
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 async function allowMaxVolume() {
-  await userEvent.press(await screen.findByRole('switch'));
+  await user.press(await screen.findByRole('switch'));
   await pressButton('Allow');
 }
 
@@ -87,7 +87,7 @@ describe('Speaker playback', () => {
 
 describe('Speaker volume', () => {
   it('stays unchanged when the user cancels the consent dialog', async () => {
-    await userEvent.press(screen.getByRole('switch'));
+    await user.press(screen.getByRole('switch'));
     await pressButton('Cancel');
 
     await pressButton('Start');
@@ -106,7 +106,7 @@ describe('Speaker volume', () => {
 
   it.each([
     ['Stop', () => pressButton('Stop')],
-    ['the consent is withdrawn', () => userEvent.press(screen.getByRole('switch'))],
+    ['the consent is withdrawn', () => user.press(screen.getByRole('switch'))],
     ['leaving the screen', () => pressButton('Back')],
     ['the end of the countdown', () => advanceTime(30_500)],
     ['the background', () => act(async () => services.lifecycle.setForeground(false))],

@@ -1,5 +1,6 @@
 import { CategoryCard } from './CategoryCard';
 import { LargestFiles } from './LargestFiles';
+import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { IndexProgress } from '../../components/IndexProgress';
 import { ScanCoverageNote } from '../../components/ScanCoverageNote';
 import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
@@ -24,6 +25,7 @@ export function StorageOverview({ indexState, diskSpace }: Props) {
     <>
       <IndexProgress indexState={indexState} />
       <CategoryCard snapshot={snapshot} isComplete={isComplete} />
+      <FreeSpaceCard />
       <LargestFiles
         files={snapshot.largest}
         thresholdBytes={thresholdBytes}

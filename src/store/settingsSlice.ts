@@ -2,7 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
+import type { EntryMove } from '../domain/storage/indexUpdates';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
+import { getParentPath } from '../utils/paths';
 
 export const MIN_LARGE_FILE_MB = 10;
 export const MAX_LARGE_FILE_MB = 500;
@@ -25,6 +27,17 @@ const initialState: Settings = {
   excludedPaths: [],
 };
 
+/** Returns where `path` is after a move of it or of an ancestor. The source paths are lowercase. */
+function resolveMovedPath(path: string, targetPathBySourcePath: Map<string, string>): string {
+  for (let prefix = path; prefix !== '/'; prefix = getParentPath(prefix)) {
+    const targetPath = targetPathBySourcePath.get(prefix.toLowerCase());
+    if (targetPath) {
+      return targetPath + path.slice(prefix.length);
+    }
+  }
+  return path;
+}
+
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
@@ -40,10 +53,19 @@ export const settingsSlice = createSlice({
     removeExcludedPath(state, action: PayloadAction<string>) {
       state.excludedPaths = state.excludedPaths.filter((path) => path !== action.payload);
     },
+    moveExcludedPaths(state, action: PayloadAction<EntryMove[]>) {
+      const targetPathBySourcePath = new Map(
+        action.payload.map(({ sourcePath, target }) => [sourcePath.toLowerCase(), target.path]),
+      );
+      const paths = state.excludedPaths.map((path) =>
+        resolveMovedPath(path, targetPathBySourcePath),
+      );
+      state.excludedPaths = [...new Set(paths)];
+    },
   },
 });
 
-export const { updateSettings, removeExcludedPath } = settingsSlice.actions;
+export const { updateSettings, removeExcludedPath, moveExcludedPaths } = settingsSlice.actions;
 
 export function excludePath(path: string): AppThunk<void> {
   return (dispatch) => {

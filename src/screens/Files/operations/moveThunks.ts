@@ -4,11 +4,13 @@ import { scanMovedMedia } from './scanMovedMedia';
 import { applyMoves, type EntryMove } from '../../../domain/storage/indexUpdates';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { AppThunk } from '../../../store/createAppStore';
+import { moveExcludedPaths } from '../../../store/settingsSlice';
 import { refreshDiskSpace } from '../../../store/storageStatusSlice';
 
-/** Updates the index, MediaStore and the free space. */
+/** Updates the excluded paths, the index, MediaStore and the free space. */
 function recordMoves(moves: EntryMove[], wasScanning: boolean): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, indexStore }) => {
+    dispatch(moveExcludedPaths(moves));
     if (wasScanning) {
       // A walk that overlapped the moves can have seen an entry at both paths or at neither.
       indexStore.buildIndex().catch(() => undefined);

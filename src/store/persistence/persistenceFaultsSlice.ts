@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CollectionName } from './storedFormats';
-import type { AppThunk } from '../createAppStore';
+import type { AppThunk, RootState } from '../createAppStore';
 import { showMessage } from '../messageSlice';
 
 export type PersistenceFault = 'unreadable' | 'newerVersion' | 'corrupt' | 'unsaved';
@@ -57,14 +57,19 @@ export function reportFault(name: CollectionName, fault: PersistenceFault | null
   };
 }
 
+/** Returns why the state has defaults in place of the stored collection, or null if it has loaded. */
+export function selectLoadFault(state: RootState, name: CollectionName): PersistenceFault | null {
+  const fault = state.persistenceFaults[name];
+  return fault === 'unreadable' || fault === 'newerVersion' ? fault : null;
+}
+
 /** Returns whether the collection has loaded. If it has not, tells the user why. */
 export function checkCollectionLoaded(name: CollectionName): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const fault = getState().persistenceFaults[name];
-    const isLoaded = fault !== 'unreadable' && fault !== 'newerVersion';
-    if (!isLoaded) {
+    const fault = selectLoadFault(getState(), name);
+    if (fault) {
       dispatch(reportFault(name, fault));
     }
-    return isLoaded;
+    return fault === null;
   };
 }

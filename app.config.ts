@@ -8,12 +8,11 @@ const FONT_PATHS = ['400Regular', '600SemiBold', '700Bold'].map(
   (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
 );
 
-/** The plugins below add more. docs/privacy.md lists them all, with their purposes. */
+/** Plugins and module manifests add more. docs/privacy.md lists them all, with their purposes. */
 const PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACCESS_WIFI_STATE',
-  'BLUETOOTH',
   'BLUETOOTH_CONNECT',
   'MANAGE_EXTERNAL_STORAGE',
   'PACKAGE_USAGE_STATS',

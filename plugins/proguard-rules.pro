@@ -12,6 +12,10 @@
 # Expo derives error codes from class names.
 -dontobfuscate
 
+# Expo converts arguments through reflection, and its own rules assume that R8 does not optimize.
+-keep class expo.modules.** { *; }
+-keep class io.github.lukmccall.pika.** { *; }
+
 # react-native-compressor reaches these classes through JNI and reflection.
 -keep class com.margelo.nitro.** { *; }
 -keep class org.mp4parser.** { *; }

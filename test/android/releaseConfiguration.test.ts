@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
+import { readDocumentedPermissions } from './documentedPermissions';
 import { PROJECT_ROOT, runAutolinking, runExpo } from './expoCli';
 
 const INTERNET = 'android.permission.INTERNET';
@@ -38,13 +39,17 @@ function findLibraryManifestPaths() {
   );
 }
 
+function listDeclaredPermissions() {
+  return [mainManifest, ...libraryManifests].flatMap(
+    (manifest) => manifest['uses-permission'] ?? [],
+  );
+}
+
 function getReleasePermissions() {
   const removedNames = mainManifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] === 'remove')
     .map(({ $ }) => $['android:name']);
-  const declaredNames = [mainManifest, ...libraryManifests]
-    .flatMap((manifest) => manifest['uses-permission'] ?? [])
-    .map(({ $ }) => $['android:name']);
+  const declaredNames = listDeclaredPermissions().map(({ $ }) => $['android:name']);
   return new Set(declaredNames.filter((name) => !removedNames.includes(name)));
 }
 
@@ -65,11 +70,17 @@ afterAll(() => fs.rmSync(projectCopy, { recursive: true }));
 
 describe('release configuration', () => {
   it('holds exactly the permissions that docs/privacy.md lists', () => {
-    const documentText = fs.readFileSync(`${PROJECT_ROOT}/docs/privacy.md`, 'utf8');
-    const firstColumn = documentText.match(/^\| `[^|]+/gm).join();
-    const expectedNames = firstColumn.match(/[A-Z_]+/g).map((name) => `android.permission.${name}`);
+    const expectedNames = readDocumentedPermissions().flatMap((row) => row.permissionNames);
 
     expect(getReleasePermissions()).toEqual(new Set(expectedNames));
+  });
+
+  it('limits BLUETOOTH to Android 11', () => {
+    const maxSdkVersions = listDeclaredPermissions()
+      .filter(({ $ }) => $['android:name'] === 'android.permission.BLUETOOTH')
+      .map(({ $ }) => $['android:maxSdkVersion']);
+
+    expect(maxSdkVersions).toEqual(['30']);
   });
 
   it('has no INTERNET permission', () => {
@@ -105,6 +116,10 @@ describe('release configuration', () => {
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
+  });
+
+  it("overrides a library's allowBackup, so that the manifests merge", () => {
+    expect(mainManifest.application[0].$['tools:replace']).toBe('android:allowBackup');
   });
 
   it.each(['cloud-backup', 'device-transfer'])('excludes all app data from %s', async (section) => {
@@ -146,6 +161,18 @@ describe('release configuration', () => {
       'android.enableMinifyInReleaseBuilds=true',
     );
     expect(readGeneratedFile('app/build.gradle')).toContain('proguard-android-optimize.txt');
+  });
+
+  it("exempts Expo's classes from R8's optimizer", () => {
+    expect(readGeneratedFile('app/proguard-rules.pro')).toContain(
+      '-keep class expo.modules.** { *; }',
+    );
+  });
+
+  it('gives R8 a 4 GB heap', () => {
+    expect(readGeneratedFile('gradle.properties').match(/^org\.gradle\.jvmargs=\S+/gm)).toEqual([
+      'org.gradle.jvmargs=-Xmx4096m',
+    ]);
   });
 
   it('strips every logging method of android.util.Log', () => {

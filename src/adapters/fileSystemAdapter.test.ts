@@ -3,7 +3,6 @@ import { Asset } from 'expo-media-library';
 import { createFileSystemAdapter } from './fileSystemAdapter';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 
-jest.mock('expo-file-system', () => ({ Paths: { totalDiskSpace: 1000, availableDiskSpace: 70 } }));
 jest.mock('expo-media-library', () => ({
   Asset: Object.assign(
     jest.fn((id) => ({ id })),
@@ -11,7 +10,12 @@ jest.mock('expo-media-library', () => ({
   ),
 }));
 jest.mock('../../modules/sparebyte/src/FilesModule', () => ({
-  filesModule: { getRootPath: () => '/root', scanMediaFile: jest.fn(), deleteEntry: jest.fn() },
+  filesModule: {
+    getRootPath: () => '/root',
+    getDiskSpace: async () => ({ totalBytes: 1000, freeBytes: 70 }),
+    scanMediaFile: jest.fn(),
+    deleteEntry: jest.fn(),
+  },
 }));
 
 const IMAGE_URI = 'content://media/external_primary/images/media/7';

@@ -1,4 +1,3 @@
-import { Paths } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
@@ -43,10 +42,7 @@ async function deleteWithConsent(paths: string[]): Promise<boolean> {
 export function createFileSystemAdapter(): FileSystemPort {
   return {
     rootPath: filesModule.getRootPath(),
-    getDiskSpace: async () => ({
-      totalBytes: Paths.totalDiskSpace,
-      freeBytes: Paths.availableDiskSpace,
-    }),
+    getDiskSpace: () => filesModule.getDiskSpace(),
     listDirectory: (path) => filesModule.listDirectory(path),
     getEntryInfo: (path) => filesModule.getEntryInfo(path),
     deleteEntry: (path) => filesModule.deleteEntry(path),

@@ -3,14 +3,11 @@ import fs from 'node:fs';
 import { Image } from 'expo-image';
 
 import { createMediaFilesAdapter } from './mediaFilesAdapter';
-import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import { setCachePath } from '../../test/support/nodeExpoFileSystem';
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/support/nodeExpoFileSystem'));
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
-jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
-jest.mock('../../modules/sparebyte/src/FilesModule', () => ({ filesModule: {} }));
 
 const ENCODER_FILES = [
   'cache/partial.mp4',
@@ -18,12 +15,7 @@ const ENCODER_FILES = [
   'cache/temporary/compression/a.jpg',
 ];
 const PICKED_FILES = ['cache/ImagePicker/1.picked/a.jpg', 'cache/ImagePicker/2.picked/a.jpg'];
-const OTHER_TOOL_FILES = [
-  'cache/temporary/tone.wav',
-  'cache/Audio/recording.m4a',
-  'cache/ReactNative-snapshot-image1.png',
-  'storage/Android/data/com.sparebyte.app/cache/ReactNative-snapshot-image2.png',
-];
+const OTHER_TOOL_FILES = ['cache/temporary/tone.wav'];
 const TEMPORARY_FILES = [...ENCODER_FILES, ...PICKED_FILES, ...OTHER_TOOL_FILES];
 const ALL_FILES = [...TEMPORARY_FILES, 'cache/ExponentAsset-1.ttf', 'storage/a #1.mp4'];
 
@@ -36,7 +28,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   basePath = createTemporaryDirectory(Object.fromEntries(ALL_FILES.map((path) => [path, 'abcd'])));
   setCachePath(`${basePath}/cache`);
-  filesModule.getRootPath = () => `${basePath}/storage`;
 });
 
 describe('mediaFilesAdapter', () => {

@@ -1,10 +1,8 @@
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { getBundleId } from 'react-native-device-info';
 
 import { getTemporaryDirectory } from './cacheDirectory';
 import { getCachedFile, getJobDirectory } from './mediaCache';
-import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import type { MediaFilesPort } from '../ports/mediaFiles';
 import { toFilePath, toFileUri } from '../utils/fileUri';
 
@@ -42,14 +40,6 @@ async function deletePickedFiles(keptPaths: string[]): Promise<void> {
   );
 }
 
-/** react-native-view-shot writes to the internal or the external cache, whichever has more space. */
-function deleteViewCaptures(): void {
-  const externalCachePath = `${filesModule.getRootPath()}/Android/data/${getBundleId()}/cache`;
-  for (const directory of [Paths.cache, new Directory(toFileUri(externalCachePath))]) {
-    deleteChildren(directory, ({ name }) => name.startsWith('ReactNative-snapshot-image'));
-  }
-}
-
 export function createMediaFilesAdapter(): MediaFilesPort {
   return {
     readFile: async (path) => new File(toFileUri(path)).bytes(),
@@ -65,11 +55,8 @@ export function createMediaFilesAdapter(): MediaFilesPort {
     deletePickedFiles,
     async deleteAllTemporaryFiles() {
       deleteChildren(getTemporaryDirectory());
-      // expo-audio's recorder writes here.
-      deleteChildren(new Directory(Paths.cache, 'Audio'));
       await deletePickedFiles([]);
       await deleteEncoderFiles();
-      deleteViewCaptures();
     },
   };
 }

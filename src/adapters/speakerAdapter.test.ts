@@ -136,3 +136,15 @@ describe('speakerAdapter.isExternalOutputConnected', () => {
     expect(adapter.isExternalOutputConnected()).toBe(expectedValue);
   });
 });
+
+describe('speakerAdapter.isCallActive', () => {
+  it.each([
+    ['MODE_NORMAL', 0, false],
+    ['MODE_RINGTONE', 1, true],
+    ['MODE_IN_COMMUNICATION', 3, true],
+  ])('in %s (%i) is %p', (_modeName, audioMode, expectedValue) => {
+    speakerModule.getAudioMode = () => audioMode;
+
+    expect(adapter.isCallActive()).toBe(expectedValue);
+  });
+});

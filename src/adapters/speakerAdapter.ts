@@ -8,6 +8,7 @@ import type { EarpieceListener, PlaybackListener, SpeakerPort } from '../ports/s
 import { toFilePath } from '../utils/fileUri';
 
 const STATUS_INTERVAL_MS = 250;
+const AUDIO_MODE_NORMAL = 0;
 
 /** The `AudioDeviceInfo.TYPE_*` constants of the outputs that take media away from the speaker. */
 const EXTERNAL_OUTPUT_TYPES = Object.values({
@@ -109,8 +110,9 @@ export function createSpeakerAdapter(): SpeakerPort {
       const subscription = speakerModule.addListener('onOutputsChange', listener);
       return () => subscription.remove();
     },
-    isCallActive: () => speakerModule.isCallActive(),
+    isCallActive: () => speakerModule.getAudioMode() !== AUDIO_MODE_NORMAL,
     getMediaVolume: () => speakerModule.getMediaVolume(),
     setMediaVolume: (index) => speakerModule.setMediaVolume(index),
+    setExitVolume: (index) => speakerModule.setExitVolume(index),
   };
 }

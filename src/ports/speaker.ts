@@ -31,4 +31,6 @@ export interface SpeakerPort {
   getMediaVolume(): { index: number; maxIndex: number };
   /** Under Do Not Disturb this can throw, or return without any effect. */
   setMediaVolume(index: number): void;
+  /** Has `index` set when the app is closed, which can stop JavaScript first. Null cancels it. */
+  setExitVolume(index: number | null): void;
 }

@@ -12,6 +12,8 @@ export interface FakeSpeaker extends SpeakerPort {
   setExternalOutputConnected(isConnected: boolean): void;
   /** Pauses the playback, as the system does when another app takes the audio focus. */
   takeAudioFocus(): void;
+  /** Runs only the native side of closing the app. */
+  destroyActivity(): void;
 }
 
 function getWavDurationMs(wavBytes: Uint8Array): number {
@@ -25,6 +27,7 @@ export function createFakeSpeaker(): FakeSpeaker {
   const outputEvent = createFakeEvent<void>();
   const focusLossEvent = createFakeEvent<void>();
   let output: 'speaker' | 'external' = 'speaker';
+  let exitVolumeIndex: number | null = null;
 
   function startPlayback(onStatus: (elapsedMs: number) => void) {
     speaker.isPlaying = true;
@@ -67,6 +70,14 @@ export function createFakeSpeaker(): FakeSpeaker {
     getMediaVolume: () => ({ index: speaker.volumeIndexes[output], maxIndex: 15 }),
     setMediaVolume(index) {
       speaker.volumeIndexes[output] = index;
+    },
+    setExitVolume(index) {
+      exitVolumeIndex = index;
+    },
+    destroyActivity() {
+      if (exitVolumeIndex !== null) {
+        speaker.setMediaVolume(exitVolumeIndex);
+      }
     },
   };
   return speaker;

@@ -140,6 +140,24 @@ describe('Speaker volume', () => {
     expect(speaker.volumeIndexes.speaker).toBe(6);
   });
 
+  it('is restored when the app is closed during playback', async () => {
+    await startAtMaxVolume();
+
+    speaker.destroyActivity();
+
+    expect(speaker.volumeIndexes.speaker).toBe(6);
+  });
+
+  it("keeps the user's later change when the app is closed", async () => {
+    await startAtMaxVolume();
+    await pressButton('Stop');
+    speaker.setMediaVolume(2);
+
+    speaker.destroyActivity();
+
+    expect(speaker.volumeIndexes.speaker).toBe(2);
+  });
+
   it('is restored on the speaker, not on headphones that were connected meanwhile', async () => {
     await startAtMaxVolume();
 

@@ -18,6 +18,7 @@ export function maximizeVolume(
   onProblem: (problem: VolumeProblem) => void,
 ): () => void {
   const { index: previousIndex, maxIndex } = speaker.getMediaVolume();
+  speaker.setExitVolume(previousIndex);
   if (!trySetVolume(speaker, maxIndex)) {
     onProblem('volumeRefused');
   }
@@ -39,6 +40,12 @@ export function maximizeVolume(
     });
   }
 
-  return () =>
-    speaker.isExternalOutputConnected() ? restoreVolumeAfterDisconnection() : restoreVolume();
+  return () => {
+    speaker.setExitVolume(null);
+    if (speaker.isExternalOutputConnected()) {
+      restoreVolumeAfterDisconnection();
+    } else {
+      restoreVolume();
+    }
+  };
 }

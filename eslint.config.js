@@ -45,6 +45,19 @@ const DEVICE_LIBRARIES = [
   'react-native-view-shot',
 ];
 
+/** Node, Chromium or the TypeScript library has these, so no test or type check would catch one. */
+const UNSUPPORTED_BUILT_IN_SELECTORS = [
+  'MemberExpression[property.name=/^(toSorted|throwIfAborted|isWellFormed|toWellFormed)$/]',
+  'MemberExpression[object.name=/^(Array|Map|Object)$/][property.name=/^(fromAsync|groupBy)$/]',
+  'MemberExpression[object.name=/^(Buffer|Iterator|crypto)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name="signal"][property.name="reason"]',
+  // Set methods, other than zod's functions of the same names.
+  'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|isSubsetOf)$/]',
+  // Iterator helpers, such as `map.values().filter()`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+];
+
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -69,6 +82,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...UNSUPPORTED_BUILT_IN_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Hermes and React Native may lack this built-in.',
+        })),
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': [

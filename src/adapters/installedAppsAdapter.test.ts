@@ -14,7 +14,11 @@ jest.mock('expo-intent-launcher', () => ({
 }));
 jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
 jest.mock('../../modules/sparebyte/src/AppsModule', () => ({
-  appsModule: { getIconUri: jest.fn(), listUsageRecords: jest.fn() },
+  appsModule: {
+    getIconUri: jest.fn(),
+    getUsageAccessState: jest.fn(),
+    listUsageRecords: jest.fn(),
+  },
 }));
 
 const PACKAGE_NAME = 'com.example.chess';
@@ -82,6 +86,19 @@ describe('installedAppsAdapter intents', () => {
     startActivityAsync.mockResolvedValue({ resultCode });
 
     expect(await createInstalledAppsAdapter().requestUninstall(PACKAGE_NAME)).toBe(expectedOutcome);
+  });
+});
+
+describe('installedAppsAdapter.hasUsageAccess', () => {
+  it.each([
+    ['MODE_ALLOWED', { appOpMode: 0, hasPermission: false }, true],
+    ['MODE_IGNORED', { appOpMode: 1, hasPermission: true }, false],
+    ['MODE_DEFAULT', { appOpMode: 3, hasPermission: false }, false],
+    ['MODE_DEFAULT', { appOpMode: 3, hasPermission: true }, true],
+  ])('maps %s in %j to %p', async (_modeName, state, expectedValue) => {
+    appsModule.getUsageAccessState.mockResolvedValue(state);
+
+    expect(await createInstalledAppsAdapter().hasUsageAccess()).toBe(expectedValue);
   });
 });
 

@@ -13,6 +13,8 @@ const ACTION_CLEAR_APP_CACHE = 'android.os.storage.action.CLEAR_APP_CACHE';
 const ACTION_UNINSTALL_PACKAGE = 'android.intent.action.UNINSTALL_PACKAGE';
 /** Makes the uninstall dialog return the outcome, and only after the package has been removed. */
 const EXTRA_RETURN_RESULT = 'android.intent.extra.RETURN_RESULT';
+const APP_OP_MODE_ALLOWED = 0;
+const APP_OP_MODE_DEFAULT = 3;
 const ICON_SIZE_PX = 144;
 
 function toPackageUri(packageName: string): string {
@@ -47,7 +49,10 @@ export function createInstalledAppsAdapter(): InstalledAppsPort {
       return iconUri;
     },
 
-    hasUsageAccess: () => appsModule.hasUsageAccess(),
+    async hasUsageAccess() {
+      const { appOpMode, hasPermission } = await appsModule.getUsageAccessState();
+      return appOpMode === APP_OP_MODE_DEFAULT ? hasPermission : appOpMode === APP_OP_MODE_ALLOWED;
+    },
     async requestUsageAccess() {
       const action = ActivityAction.USAGE_ACCESS_SETTINGS;
       // Some phones have no page for a single app, only the list of all apps.

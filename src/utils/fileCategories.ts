@@ -1,5 +1,3 @@
-import { getExtension } from './paths';
-
 export const FILE_CATEGORIES = [
   'images',
   'videos',
@@ -30,12 +28,13 @@ const EXTENSION_LISTS: [FileCategory, string][] = [
   [
     'audio',
     `mp3 mp2 m4a m4b m4r aac wav flac ogg oga opus amr awb 3ga wma mid midi aif aiff ape mka ac3
-     caf dsf weba aax`,
+     caf dsf weba aax m4p`,
   ],
   [
     'documents',
     `pdf txt md rtf tex doc docx docm dot dotx odt pages wps xls xlsx xlsm xlsb ods numbers csv tsv
-     ppt pptx pps ppsx odp odg epub mobi azw azw3 fb2 djvu xps html htm mht mhtml eml msg vcf ics`,
+     ppt pptx pps ppsx odp odg epub mobi azw azw3 fb2 djvu xps html htm mht mhtml eml msg vcf ics
+     sdoc sdocx one`,
   ],
   ['apks', 'apk apks apkm xapk aab'],
   ['archives', 'zip zipx rar 7z tar gz tgz bz2 tbz2 xz txz zst lz4 lzma cab iso jar cbz cbr'],
@@ -48,12 +47,9 @@ const CATEGORY_BY_SUFFIX = new Map<string, FileCategory>(
 );
 
 export function getFileCategory(fileName: string): FileCategory {
-  // The first lookup is a shortcut for the usual case: three lowercase letters.
-  return (
-    CATEGORY_BY_SUFFIX.get(fileName.slice(-4)) ??
-    CATEGORY_BY_SUFFIX.get(`.${getExtension(fileName)}`) ??
-    'other'
-  );
+  // Without a dot the suffix is one character, which matches no key.
+  const suffix = fileName.slice(fileName.lastIndexOf('.'));
+  return CATEGORY_BY_SUFFIX.get(suffix.toLowerCase()) ?? 'other';
 }
 
 export function isVisualCategory(category: FileCategory): boolean {

@@ -1,6 +1,14 @@
 const SLICE_DURATION_MS = 16;
 const ITEMS_PER_CLOCK_READ = 500;
 
+/**
+ * On Android a timer waits for the next frame and stops in the background, whereas an idle callback
+ * runs right after the pending touches and renders. Node has only the timer.
+ */
+function scheduleTask(task: () => void): void {
+  (globalThis.requestIdleCallback ?? setTimeout)(task);
+}
+
 /** `endIndex` is exclusive. */
 type RangeVisitor = (startIndex: number, endIndex: number) => void;
 
@@ -21,7 +29,7 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   let deadlineMs = Date.now() + SLICE_DURATION_MS;
 
   async function startNextSlice(): Promise<void> {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await new Promise<void>((resolve) => scheduleTask(() => resolve()));
     if (signal?.aborted) {
       throw new Error('The computation was aborted through its signal');
     }
@@ -53,12 +61,26 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   };
 }
 
-/**
- * Covers the indexes below `count` with time-sliced calls of `visitRange`. For the walk's inner
- * loops: it makes no call for each item, and finishes a short loop without creating a promise.
- */
+// The walk calls the next two functions for each directory. They finish a short loop at once,
+// without the cost of a slicer and a promise.
+
 export function visitRanges(count: number, visitRange: RangeVisitor): Promise<void> | void {
   return count <= ITEMS_PER_CLOCK_READ
     ? visitRange(0, count)
     : createTimeSlicer().forEachRange(count, visitRange);
+}
+
+export function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item) => Result,
+): Promise<Result[]> | Result[] {
+  if (items.length <= ITEMS_PER_CLOCK_READ) {
+    return items.map(transform);
+  }
+  const results: Result[] = [];
+  return createTimeSlicer()
+    .forEachRange(items.length, (startIndex, endIndex) => {
+      results.push(...items.slice(startIndex, endIndex).map(transform));
+    })
+    .then(() => results);
 }

@@ -78,6 +78,7 @@ describe('findDuplicates', () => {
     'DCIM/.thumbnails/a.jpg',
     'App/Cache/a.jpg',
     'Backups/a.jpg',
+    'AppManager/com.example.a/base.apk',
     '.private/a.jpg',
     'a.bin',
   ])('leaves %s out of every group', async (path) => {

@@ -11,7 +11,7 @@ import { getVersionKey, type StorageIndex, sumSizes } from '../storage/storageIn
 const SAMPLE_BYTES = 512;
 /** Bounds the delay of a cancel, and lets files that differ early stop early. */
 const CHUNK_BYTES = 32 * MB;
-const HASH_CONCURRENCY = 4;
+const HASH_CONCURRENCY = 8;
 /** `DCIM/Camera`, or a numbered camera directory such as `DCIM/100ANDRO`. */
 const CAMERA_PATH_PATTERN = /^dcim\/(camera|\d{3}\w{5})\//i;
 

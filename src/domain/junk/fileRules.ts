@@ -15,7 +15,7 @@ const SYSTEM_NAME_PATTERN = /^\.(nomedia$|database_uuid$|trashed-|pending-)/i;
 
 const PROTECTED_SUFFIXES = [
   // Databases and their journals.
-  /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d\d?)|[.-](wal|shm|journal)/,
+  /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d{0,2})|[.-](wal|shm|journal)/,
   // Key stores.
   /\.(jks|jceks|keystore|bks|p12|pfx|pem|key|ppk|gpg|kdbx?|wallet)/,
   // Volumes of a split archive.
@@ -29,7 +29,7 @@ const PROTECTED_SUFFIX_PATTERN = new RegExp(
 const THUMBNAIL_INDEX_PATTERN = /^\.thumbdata/i;
 const LOG_PATTERN = /\.(log(\.\d+)?|xlog)$/i;
 const APK_PATTERN = /\.apk$/i;
-const BACKUP_APK_PATTERN = /^(base\.apk$|split_)/i;
+export const BACKUP_APK_PATTERN = /^(base|split_.*)\.apk$/i;
 const TEMP_PATTERN = /\.(tmp|temp|cache)$/i;
 const DIGEST_PATTERN = /^[0-9a-f]{32,}([._-]\d+)?$/i;
 const PARTIAL_DOWNLOAD_PATTERN = /\.(part|crdownload)$/i;

@@ -79,6 +79,8 @@ const CASES = [
   ['temp/Photo.HEIC', 'excluded', 1_000, 30],
   ['temp/notes.txt', 'excluded', 1_000, 30],
   ['temp/app.apk', 'excluded', 1_000, 30],
+  ['temp/msgstore.db.crypt', 'excluded', 1_000, 30],
+  ['temp/notes.sdocx', 'excluded', 1_000, 30],
   ['temp/keys.kdbx', 'excluded', 1_000, 30],
   ['temp/photos.7z.001', 'excluded', 1_000, 30],
   ['temp/.pending-1-a.tmp', 'excluded', 1_000, 30],

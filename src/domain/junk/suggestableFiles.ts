@@ -1,5 +1,5 @@
 import { createScopeResolver, type DirectoryScope, isExcludedName } from './directoryScope';
-import { isProtectedFileName } from './fileRules';
+import { BACKUP_APK_PATTERN, isProtectedFileName } from './fileRules';
 import type { TimeSlicer } from '../../utils/timeSlicer';
 import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
@@ -31,6 +31,7 @@ export async function listSuggestableDirectories(
 export function isSuggestableName(scope: DirectoryScope, name: string): boolean {
   return (
     !HIDDEN_OR_BACKUP_PATTERN.test(name) &&
+    !BACKUP_APK_PATTERN.test(name) &&
     !isProtectedFileName(name) &&
     !isExcludedName(scope, name)
   );

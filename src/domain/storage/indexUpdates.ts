@@ -12,27 +12,29 @@ import { getBaseName, getRelativePath, groupNamesByParent, joinPath } from '../.
 /** Adds (`sign` 1) or subtracts (`sign` -1) the files of `directory` in every total. */
 function adjustTotals(index: StorageIndex, directory: IndexedDirectory, sign: 1 | -1): void {
   const { fileSizes, fileCategories } = directory;
-  if (fileSizes.length === 0) {
+  const fileCount = fileSizes.length;
+  if (fileCount === 0) {
     return;
   }
   let directoryBytes = 0;
-  // A directory has few categories, and a pass for each is faster than a lookup for each file.
-  for (const category of new Set(fileCategories)) {
-    let count = 0;
-    let sizeBytes = 0;
-    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
-      if (fileCategories[fileIndex] === category) {
-        count += 1;
-        sizeBytes += fileSizes[fileIndex];
-      }
+  let runStartIndex = 0;
+  let runBytes = 0;
+  // Neighboring files mostly share a category, so its totals change once for each run of them.
+  for (let endIndex = 1; endIndex <= fileCount; endIndex += 1) {
+    const category = fileCategories[endIndex - 1];
+    runBytes += fileSizes[endIndex - 1];
+    if (endIndex === fileCount || fileCategories[endIndex] !== category) {
+      const totals = index.totalsByCategory[category];
+      totals.count += sign * (endIndex - runStartIndex);
+      totals.sizeBytes += sign * runBytes;
+      directoryBytes += runBytes;
+      runStartIndex = endIndex;
+      runBytes = 0;
     }
-    index.totalsByCategory[category].count += sign * count;
-    index.totalsByCategory[category].sizeBytes += sign * sizeBytes;
-    directoryBytes += sizeBytes;
   }
   for (let node: IndexedDirectory | null = directory; node; node = node.parent) {
     node.totalBytes += sign * directoryBytes;
-    node.totalFileCount += sign * fileSizes.length;
+    node.totalFileCount += sign * fileCount;
   }
 }
 

@@ -1,9 +1,9 @@
 import { addListing, markUnreadable } from './indexUpdates';
 import type { IndexedDirectory, StorageIndex } from './storageIndex';
-import type { FileSystemPort } from '../../ports/fileSystem';
-import { type FileCategory, getFileCategory } from '../../utils/fileCategories';
+import type { DirectoryListing, FileSystemPort } from '../../ports/fileSystem';
+import { getFileCategory } from '../../utils/fileCategories';
 import { throttleProgress } from '../../utils/throttleProgress';
-import { visitRanges } from '../../utils/timeSlicer';
+import { mapInSlices } from '../../utils/timeSlicer';
 
 export const LISTING_CONCURRENCY = 8;
 export const MAX_ENTRY_COUNT = 2_000_000;
@@ -48,18 +48,14 @@ export async function walkStorage(
   }
 
   async function visitDirectory(directory: IndexedDirectory): Promise<void> {
-    const listing = await fileSystem.listDirectory(directory.path).catch(() => null);
-    if (!listing) {
+    let listing: DirectoryListing;
+    try {
+      listing = await fileSystem.listDirectory(directory.path);
+    } catch {
       markUnreadable(directory);
       return;
     }
-    const { fileNames } = listing;
-    const fileCategories = new Array<FileCategory>(fileNames.length);
-    await visitRanges(fileNames.length, (startIndex, endIndex) => {
-      for (let fileIndex = startIndex; fileIndex < endIndex; fileIndex += 1) {
-        fileCategories[fileIndex] = getFileCategory(fileNames[fileIndex]);
-      }
-    });
+    const fileCategories = await mapInSlices(listing.fileNames, getFileCategory);
     const wasRemovedMeanwhile = index.directoriesByPath.get(directory.path) !== directory;
     if (wasRemovedMeanwhile) {
       return;

@@ -6,6 +6,7 @@ import {
   EMPTY_SELECTION,
   FULL_SELECTION,
   getSelectionTotals,
+  isSelected,
   type Selection,
   togglePath,
 } from '../../domain/storage/selection';
@@ -44,17 +45,25 @@ export function getCheckedState({ items, selectedTotals }: ReviewSection): Check
   return selectedTotals.count === items.length ? true : 'mixed';
 }
 
-function setSelection(section: ReviewSection, selection: Selection<JunkItem>): ReviewSection {
-  return { ...section, selection, selectedTotals: getSelectionTotals(selection, section.items) };
-}
-
 /** A partly checked group becomes unchecked, so one tap never adds the doubtful items. */
 export function toggleSection(section: ReviewSection): ReviewSection {
-  return setSelection(section, section.selectedTotals.count > 0 ? EMPTY_SELECTION : FULL_SELECTION);
+  const { items, sizeBytes, selectedTotals } = section;
+  return selectedTotals.count > 0
+    ? { ...section, selection: EMPTY_SELECTION, selectedTotals: { count: 0, sizeBytes: 0 } }
+    : { ...section, selection: FULL_SELECTION, selectedTotals: { count: items.length, sizeBytes } };
 }
 
 export function toggleItem(section: ReviewSection, item: JunkItem): ReviewSection {
-  return setSelection(section, togglePath(section.selection, item.path));
+  const { selection, selectedTotals } = section;
+  const sign = isSelected(selection, item) ? -1 : 1;
+  return {
+    ...section,
+    selection: togglePath(selection, item.path),
+    selectedTotals: {
+      count: selectedTotals.count + sign,
+      sizeBytes: selectedTotals.sizeBytes + sign * item.sizeBytes,
+    },
+  };
 }
 
 export function toggleExpansion(section: ReviewSection): ReviewSection {
@@ -63,5 +72,6 @@ export function toggleExpansion(section: ReviewSection): ReviewSection {
 
 export function removeItem(section: ReviewSection, removedItem: JunkItem): ReviewSection {
   const items = section.items.filter((item) => item !== removedItem);
-  return setSelection({ ...section, items, sizeBytes: sumSizes(items) }, section.selection);
+  const selectedTotals = getSelectionTotals(section.selection, items);
+  return { ...section, items, sizeBytes: sumSizes(items), selectedTotals };
 }

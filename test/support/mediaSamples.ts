@@ -25,6 +25,10 @@ export function createPhotoWithXmp(description) {
   return createNoise().withXmp(xmp).jpeg({ quality: 98 }).toBuffer();
 }
 
+export function readImageFixture(fileName) {
+  return fs.readFileSync(`${__dirname}/../fixtures/images/${fileName}`);
+}
+
 export function readVideoFixture(name) {
   return fs.readFileSync(`${__dirname}/../fixtures/videos/${name}.mp4`);
 }

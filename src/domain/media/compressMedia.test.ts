@@ -76,4 +76,16 @@ describe('compressMedia', () => {
       reason: 'savedCopyDiffers',
     });
   });
+
+  it('keeps an earlier copy that the album reports as the saved file', async () => {
+    device = createMediaDevice({
+      'a.jpg': await createPhoto(),
+      'earlier.jpg': await createPhoto(),
+    });
+    device.services.mediaLibrary.saveToAlbum = async () => device.paths[1];
+
+    await compressFirstFile(device);
+
+    expect(device.isOriginalIntact('earlier.jpg')).toBe(true);
+  });
 });

@@ -32,6 +32,7 @@ async function saveVerifiedCopy(
     .hashFileRange(savedPath, 0, output.sizeBytes)
     .catch(() => null);
   if (savedHash !== expectedHash) {
+    // The file is not deleted: with other bytes, it may be an earlier copy and not this job's.
     throw new MediaError('savedCopyDiffers');
   }
   return savedPath;

@@ -13,8 +13,7 @@ const AUDIO_BITRATE = 192_000;
 
 // Fitted to photographs: see docs/compression.md.
 const PIXEL_RATIO_EXPONENT = 0.9;
-const QUANTIZER_EXPONENT = 0.5;
-const IMAGE_SIZE_FACTORS: Record<PresetName, number> = { low: 0.242, medium: 0.154, high: 0.114 };
+const IMAGE_SIZE_FACTORS: Record<PresetName, number> = { low: 0.304, medium: 0.193, high: 0.148 };
 
 /** Returns at most `sizeBytes`, because an output that is not smaller is discarded. */
 export function estimateVideoBytes(
@@ -28,11 +27,14 @@ export function estimateVideoBytes(
 function estimateImageBytes(image: ImageFile, presetName: PresetName): number {
   const output = fitDimensions(image, PRESETS[presetName].imageLongEdge);
   const pixelRatio = (output.width * output.height) / (image.width * image.height);
-  const sizeRatio =
+  const dataBytes = image.dataRanges.reduce((sum, { lengthBytes }) => sum + lengthBytes, 0);
+  const outputBytes =
+    dataBytes *
+    image.codingEfficiency *
     IMAGE_SIZE_FACTORS[presetName] *
-    pixelRatio ** PIXEL_RATIO_EXPONENT *
-    image.quantizerStep ** QUANTIZER_EXPONENT;
-  return sizeRatio < 1 ? Math.round(image.entry.sizeBytes * sizeRatio) : image.entry.sizeBytes;
+    pixelRatio ** PIXEL_RATIO_EXPONENT;
+  // Unlike Math.min, the comparison also discards the NaN that a corrupt header gives.
+  return outputBytes < image.entry.sizeBytes ? Math.round(outputBytes) : image.entry.sizeBytes;
 }
 
 export function estimateOutputBytes(source: MediaFile, presetName: PresetName): number {

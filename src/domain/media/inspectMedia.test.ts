@@ -8,6 +8,7 @@ import {
   createNoise,
   createPhoto,
   createVideo,
+  readImageFixture,
   readVideoFixture,
 } from '../../../test/support/mediaSamples';
 
@@ -28,6 +29,26 @@ describe('inspectMedia', () => {
     const content = await createNoise().jpeg({ progressive: true }).toBuffer();
 
     expect(await inspectContent(content)).toMatchObject({ trailerBytes: 0 });
+  });
+
+  it('reads the tiles and the alpha channel of a HEIF file as one image', async () => {
+    expect(await inspectContent(readImageFixture('tiled.avif'))).toMatchObject({
+      width: 128,
+      hasAlpha: true,
+    });
+  });
+
+  it('rejects a HEIF file whose extents take no bytes', async () => {
+    const content = readImageFixture('tiled.avif');
+    content[content.indexOf('iloc') + 8] = 0;
+
+    await expect(inspectContent(content)).rejects.toThrow('states no extent lengths');
+  });
+
+  it('rejects a video whose last mdat box is truncated', async () => {
+    const content = Buffer.concat([createVideo(), Buffer.from('\0\0\x10\0mdat, a partial frame')]);
+
+    await expect(inspectContent(content)).rejects.toThrow('ends before its media data');
   });
 
   it('rejects a truncated video', async () => {
@@ -62,6 +83,7 @@ describe('inspectMedia', () => {
     ['empty.jpg', 'empty', ''],
     ['photo.DNG', 'raw', 'II*'],
     ['text.jpg', 'unsupported', 'Not an image'],
+    ['burst.heic', 'multipleImages', readImageFixture('burst.heic')],
     ['fragmented.mp4', 'unsupported', createVideo('fragmented')],
   ])('rejects %s as %s', async (name, reason, content) => {
     await expect(inspectContent(content, name)).rejects.toMatchObject({ reason });

@@ -1,6 +1,11 @@
 import { predictLosses } from './losses';
 import { inspectContent } from '../../../test/support/mediaDevice';
-import { createPhoto, createPhotoWithXmp, createVideo } from '../../../test/support/mediaSamples';
+import {
+  createPhoto,
+  createPhotoWithXmp,
+  createVideo,
+  readImageFixture,
+} from '../../../test/support/mediaSamples';
 
 async function predictContentLosses(content) {
   return predictLosses(await inspectContent(content), 'medium');
@@ -15,10 +20,23 @@ describe('predictLosses', () => {
     ['<rdf:Description xmlns:GDepth="http://ns.google.com/photos/1.0/depthmap/"/>', ['depth']],
     ['<rdf:Description GPano:ProjectionType="equirectangular"/>', ['sphericalView']],
     ['<dc:subject>Holiday</dc:subject>', ['captions']],
+    ['<mwg-rs:Name>Anna</mwg-rs:Name>', ['captions']],
+    ['<rdf:Description photoshop:DateCreated="1985-06-01"/>', ['date']],
     ['<rdf:Description exif:GPSLatitude="48,51N"/>', ['location']],
     ['<rdf:Description exif:DateTimeOriginal="2019-06-01"/>', ['date']],
   ])('maps the XMP %s to %j', async (xmp, expectedLosses) => {
     expect(await predictContentLosses(await createPhotoWithXmp(xmp))).toEqual(expectedLosses);
+  });
+
+  it.each([
+    ['iptcCaption.jpg', ['captions']],
+    ['iptcDate.jpg', ['date']],
+    ['textCaption.png', ['captions']],
+    ['textDate.png', ['date']],
+    ['xmpBesideEmptyExif.jpg', ['location', 'date']],
+    ['xmpBesideFullExif.jpg', []],
+  ])('maps the image %s to %j', async (fixtureName, expectedLosses) => {
+    expect(await predictContentLosses(readImageFixture(fixtureName))).toEqual(expectedLosses);
   });
 
   it.each([
@@ -43,7 +61,16 @@ describe('predictLosses', () => {
     ['source', []],
     ['hdr', ['hdr']],
     ['slowMotion', ['slowMotion']],
+    ['subtitles', ['subtitles']],
+    ['title', ['captions']],
+    ['xmp', ['date']],
   ])('maps the video %s to %j', async (fixtureName, expectedLosses) => {
     expect(await predictContentLosses(createVideo(fixtureName))).toEqual(expectedLosses);
+  });
+
+  it('reports the data that a camera appended to a video', async () => {
+    const content = Buffer.concat([createVideo(), Buffer.alloc(20_000, 'gyroscope')]);
+
+    expect(await predictContentLosses(content)).toEqual(['extraData']);
   });
 });

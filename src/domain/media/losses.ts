@@ -1,4 +1,5 @@
-import { hasGpsDirectory } from './formats/exif';
+import { hasExifCaptureTime, hasExifLocation } from './formats/exif';
+import type { Mp4Track } from './formats/mp4';
 import type { ImageFile, MediaFile, VideoFile } from './inspectMedia';
 import { type PresetName, PRESETS } from './presets';
 import { KB } from '../../utils/units';
@@ -10,6 +11,7 @@ export type Loss =
   | 'depth'
   | 'sphericalView'
   | 'captions'
+  | 'subtitles'
   | 'extraData'
   | 'panoramaDetail'
   | 'slowMotion'
@@ -26,13 +28,21 @@ const METADATA_PATTERNS: [Loss, RegExp][] = [
   ['hdr', /(colrncl[cx][^]{3}|^cICP[^])[\x10\x12]/m],
   ['depth', /\/depthmap|auxid:2/],
   ['sphericalView', /GPano:|GSpherical:|\0[^]{2}sv3d/],
-  ['captions', /<dc:(title|description|subject)>/],
+  ['captions', /<dc:(title|description|subject)>|mwg-rs:Name/],
+  // An IPTC title, keyword or caption.
+  ['captions', /8BIM\x04\x04[^]*\x1c\x02[\x05\x19\x78][\0-\x07][^\0]/],
+  // A PNG text chunk, or the title of a video.
+  ['captions', /^(tEXt|zTXt|iTXt)(Title|Description)\0|©nam/m],
 ];
+/** A capture time in XMP, in IPTC or in a PNG text chunk. None of these reaches a copy. */
+const CAPTURE_TIME_PATTERN =
+  /exif:DateTimeOriginal|photoshop:DateCreated|\x1c\x02\x37\0\x08|Creation Time\0|Raw profile type (exif|APP1)/;
+const SUBTITLE_HANDLER_TYPES = ['sbtl', 'subt', 'text', 'clcp'];
 
 const MAX_ASPECT_RATIO = 3;
 /** The encoder drops the frames beyond 60 a second. The margin allows for a variable rate. */
 const MAX_FRAME_RATE = 65;
-/** Many cameras append a short index to every photo. A clip or a second image is longer. */
+/** Many cameras append a short index to every file. A clip or a second image is longer. */
 const MAX_PLAIN_TRAILER_BYTES = 10 * KB;
 
 function predictImageLosses(image: ImageFile, presetName: PresetName): Loss[] {
@@ -43,34 +53,45 @@ function predictImageLosses(image: ImageFile, presetName: PresetName): Loss[] {
   if (isPanorama && longEdge > PRESETS[presetName].imageLongEdge) {
     losses.push('panoramaDetail');
   }
-  // Only the EXIF block is copied, and editors also store these values in XMP or in PNG text.
-  if (!hasGpsDirectory(exif) && /exif:GPSLatitude/.test(metadataText)) {
+  if (!hasExifLocation(exif) && metadataText.includes('exif:GPSLatitude')) {
     losses.push('location');
   }
-  if (!exif && /exif:DateTimeOriginal|Raw profile type (exif|APP1)/.test(metadataText)) {
+  if (!hasExifCaptureTime(exif) && CAPTURE_TIME_PATTERN.test(metadataText)) {
     losses.push('date');
   }
   return losses;
 }
 
-function predictVideoLosses({ tracks }: VideoFile): Loss[] {
-  const isSlowMotion = tracks.some(
-    ({ handlerType, sampleCount, durationMs }) =>
-      handlerType === 'vide' && sampleCount / (durationMs / 1000) > MAX_FRAME_RATE,
-  );
-  return isSlowMotion ? ['slowMotion'] : [];
+function isSlowMotionTrack({ handlerType, sampleCount, durationMs }: Mp4Track): boolean {
+  return handlerType === 'vide' && sampleCount / (durationMs / 1000) > MAX_FRAME_RATE;
+}
+
+function predictVideoLosses({ tracks, metadataText }: VideoFile): Loss[] {
+  const losses: Loss[] = [];
+  if (tracks.some(isSlowMotionTrack)) {
+    losses.push('slowMotion');
+  }
+  if (tracks.some(({ handlerType }) => SUBTITLE_HANDLER_TYPES.includes(handlerType))) {
+    losses.push('subtitles');
+  }
+  if (CAPTURE_TIME_PATTERN.test(metadataText)) {
+    losses.push('date');
+  }
+  return losses;
 }
 
 /** Returns the losses that are known before encoding. */
 export function predictLosses(source: MediaFile, presetName: PresetName): Loss[] {
   const matches = METADATA_PATTERNS.filter(([, pattern]) => pattern.test(source.metadataText));
   const losses = new Set(matches.map(([loss]) => loss));
-  if (source.kind === 'video') {
-    return [...losses, ...predictVideoLosses(source)];
-  }
   const isTrailerNamed = losses.has('motionClip') || losses.has('hdr') || losses.has('depth');
   if (source.trailerBytes > MAX_PLAIN_TRAILER_BYTES && !isTrailerNamed) {
     losses.add('extraData');
   }
-  return [...losses, ...predictImageLosses(source, presetName)];
+  return [
+    ...losses,
+    ...(source.kind === 'image'
+      ? predictImageLosses(source, presetName)
+      : predictVideoLosses(source)),
+  ];
 }

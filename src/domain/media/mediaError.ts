@@ -5,6 +5,7 @@ export type FailureReason =
   | 'unreadable'
   | 'tooLarge'
   | 'animated'
+  | 'multipleImages'
   | 'raw'
   | 'unsupported'
   | 'lowSpace'

@@ -2,7 +2,6 @@ import type { JobInput, PreparedBatch, SkippedFile } from './compressionJob';
 import { findOriginals } from './findOriginals';
 import { inspectMedia, type MediaServices } from './inspectMedia';
 import { getFailureReason } from './mediaError';
-import { forEachConcurrently } from '../../utils/concurrency';
 import type { StorageIndex } from '../storage/storageIndex';
 
 /** Paths of shared storage, or paths of the picker's copies with an index to find originals in. */
@@ -37,7 +36,10 @@ export async function prepareBatch(
   // Two picked items can have the same original.
   const inputsByPath = new Map<string, JobInput>();
   const skippedFiles: SkippedFile[] = [];
-  await forEachConcurrently(selection.paths, { concurrency: 1, signal }, async (path) => {
+  for (const path of selection.paths) {
+    if (signal.aborted) {
+      break;
+    }
     try {
       const input = await (selection.origin === 'picker'
         ? preparePickedCopy(path, selection.index)
@@ -46,7 +48,7 @@ export async function prepareBatch(
     } catch (error) {
       skippedFiles.push({ path, reason: getFailureReason(error, 'unreadable') });
     }
-  });
+  }
 
   await services.mediaFiles.deletePickedFiles([...inputsByPath.keys()]).catch(() => undefined);
   return { inputs: [...inputsByPath.values()], skippedFiles };

@@ -41,6 +41,27 @@ describe('video compression', () => {
     expect(losses).toEqual(['location']);
   });
 
+  it('reports a location that the source has only in XMP', async () => {
+    const { losses } = await compressWithOutput(readVideoFixture('withoutAudio'), 'xmp');
+
+    expect(losses).toContain('location');
+  });
+
+  it('accepts upright pixels for a source with a rotation matrix', async () => {
+    const { state } = await compressWithOutput(readVideoFixture('portrait'), 'rotated');
+
+    expect(state).toBe('done');
+  });
+
+  it.each(['rotated', 'anamorphic'])(
+    'rejects an output with the coded shape of the %s source',
+    async (sourceName) => {
+      const status = await compressWithOutput(readVideoFixture('withoutAudio'), sourceName);
+
+      expect(status).toEqual({ state: 'failed', reason: 'invalidOutput' });
+    },
+  );
+
   it('accepts a silent output for a silent source', async () => {
     const { state } = await compressWithOutput(readVideoFixture('withoutAudio'), 'withoutAudio');
 

@@ -1,26 +1,27 @@
 import type { EncodingSteps, JobOptions } from './compressionJob';
-import { encodeTimeField } from './formats/mp4';
+import { encodeTimeField, type Mp4Track } from './formats/mp4';
 import { inspectMedia, type MediaServices, type VideoFile } from './inspectMedia';
 import { MediaError } from './mediaError';
 import { getVideoBitrate, PRESETS } from './presets';
 
 const DURATION_TOLERANCE_MS = 1000;
+/** The encoder rounds both dimensions. */
+const ASPECT_RATIO_TOLERANCE = 0.05;
 
-function listDurations({ tracks }: VideoFile, handlerType: string): number[] {
-  const matchingTracks = tracks.filter((track) => track.handlerType === handlerType);
-  return matchingTracks.map((track) => track.durationMs);
+/** The encoder ignores a pixel aspect ratio, and so distorts a video whose pixels are not square. */
+function isSameTrack(source: Mp4Track, output: Mp4Track): boolean {
+  const isDistorted =
+    Math.abs(output.aspectRatio / source.aspectRatio - 1) > ASPECT_RATIO_TOLERANCE;
+  return !isDistorted && Math.abs(output.durationMs - source.durationMs) <= DURATION_TOLERANCE_MS;
 }
 
 /** Compares each track, because a file's duration is only that of its longest one. */
 function hasSameTracks(source: VideoFile, output: VideoFile, handlerType: string): boolean {
-  const expectedDurations = listDurations(source, handlerType);
-  const outputDurations = listDurations(output, handlerType);
+  const sourceTracks = source.tracks.filter((track) => track.handlerType === handlerType);
+  const outputTracks = output.tracks.filter((track) => track.handlerType === handlerType);
   return (
-    outputDurations.length === expectedDurations.length &&
-    outputDurations.every(
-      (durationMs, index) =>
-        Math.abs(durationMs - expectedDurations[index]) <= DURATION_TOLERANCE_MS,
-    )
+    outputTracks.length === sourceTracks.length &&
+    sourceTracks.every((track, index) => isSameTrack(track, outputTracks[index]))
   );
 }
 

@@ -4,7 +4,7 @@ export interface ByteRange {
 }
 
 /** The signatures that matter are at the start of a block, while a block can hold a whole video. */
-const MAX_SEARCHED_BLOCK_BYTES = 65_536;
+export const MAX_SEARCHED_BLOCK_BYTES = 65_536;
 /** Stays below the engine's limit on the argument count of a call. */
 const TEXT_CHUNK_BYTES = 4096;
 
@@ -55,14 +55,21 @@ export function findBlockContent(blocks: Block[], type: string): Uint8Array | un
   return blocks.find((block) => block.type === type)?.content;
 }
 
-/** Returns the range of `fileBytes` from the first of `blocks` to the end of the last. */
+/** Returns the range from the first of `ranges` to the end of the last. */
+export function getRangeSpan(ranges: ByteRange[]): ByteRange {
+  const { offsetBytes } = ranges[0];
+  const lastRange = ranges[ranges.length - 1];
+  return { offsetBytes, lengthBytes: lastRange.offsetBytes + lastRange.lengthBytes - offsetBytes };
+}
+
+/** `blocks` must be views of `fileBytes`. */
 export function getBlockSpan(fileBytes: Uint8Array, blocks: Block[]): ByteRange {
-  const startBytes = blocks[0].content.byteOffset;
-  const { byteOffset, length } = blocks[blocks.length - 1].content;
-  return {
-    offsetBytes: startBytes - fileBytes.byteOffset,
-    lengthBytes: byteOffset + length - startBytes,
-  };
+  return getRangeSpan(
+    blocks.map(({ content }) => ({
+      offsetBytes: content.byteOffset - fileBytes.byteOffset,
+      lengthBytes: content.length,
+    })),
+  );
 }
 
 export function readMetadataText(blocks: Block[]): string {

@@ -2,6 +2,7 @@ import { createView, readLatin1 } from './bytes';
 import type { Dimensions } from '../../../ports/mediaCodec';
 
 const TAGS = {
+  latitude: 0x0002,
   imageWidth: 0x0100,
   imageHeight: 0x0101,
   orientation: 0x0112,
@@ -9,6 +10,7 @@ const TAGS = {
   thumbnailLength: 0x0202,
   exifDirectory: 0x8769,
   gpsDirectory: 0x8825,
+  captureTime: 0x9003,
   pixelWidth: 0xa002,
   pixelHeight: 0xa003,
 };
@@ -62,21 +64,29 @@ function openDirectory(exif: Uint8Array, directoryOffset?: number) {
   };
 }
 
-/** Returns 0 if `exif` is absent or malformed: decoders ignore a malformed block, too. */
-function readMainTag(exif: Uint8Array | undefined, tag: number): number {
+/**
+ * Reads `tag` from the directory that `directoryTag` points to, by default the main one. Returns 0
+ * if the tag is absent or `exif` is malformed: decoders ignore a malformed block, too.
+ */
+function readExifTag(exif: Uint8Array | undefined, tag: number, directoryTag?: number): number {
+  const directoryOffset = directoryTag && readExifTag(exif, directoryTag);
   try {
-    return exif ? openDirectory(exif).readTag(tag) : 0;
+    return exif && directoryOffset !== 0 ? openDirectory(exif, directoryOffset).readTag(tag) : 0;
   } catch {
     return 0;
   }
 }
 
-export function hasGpsDirectory(exif: Uint8Array | undefined): boolean {
-  return readMainTag(exif, TAGS.gpsDirectory) !== 0;
+export function hasExifLocation(exif: Uint8Array | undefined): boolean {
+  return readExifTag(exif, TAGS.latitude, TAGS.gpsDirectory) !== 0;
+}
+
+export function hasExifCaptureTime(exif: Uint8Array | undefined): boolean {
+  return readExifTag(exif, TAGS.captureTime, TAGS.exifDirectory) !== 0;
 }
 
 export function orientDimensions(stored: Dimensions, exif: Uint8Array | undefined): Dimensions {
-  const isTransposed = TRANSPOSING_ORIENTATIONS.includes(readMainTag(exif, TAGS.orientation));
+  const isTransposed = TRANSPOSING_ORIENTATIONS.includes(readExifTag(exif, TAGS.orientation));
   return isTransposed ? { width: stored.height, height: stored.width } : stored;
 }
 

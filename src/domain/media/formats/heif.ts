@@ -8,11 +8,12 @@ import {
   readLatin1,
   readMetadataText,
 } from './bytes';
-import { type ImageContainer, MODERN_CODEC_QUANTIZER_STEP } from './imageContainer';
+import { type ImageContainer, MODERN_CODEC_EFFICIENCY } from './imageContainer';
 import { createFieldReader, FULL_BOX_PREFIX_BYTES, listBoxes, listChildBoxes } from './isoBoxes';
 import type { Dimensions } from '../../../ports/mediaCodec';
 import { MediaError } from '../mediaError';
 
+const IMAGE_ITEM_TYPES = ['hvc1', 'av01', 'grid'];
 const METADATA_ITEM_TYPES = ['Exif', 'mime'];
 const IMAGE_BOX_TYPES = ['ftyp', 'meta', 'mdat', 'free'];
 const ALPHA_URN_PATTERN = /auxid:1|auxiliary:alpha/;
@@ -50,10 +51,14 @@ function listItems(fileBytes: Uint8Array, metaBoxes: Block[]) {
   const [offsetSize, lengthSize, baseOffsetSize, indexSize] = [12, 8, 4, 0].map(
     (shift) => (fieldSizes >>> shift) & 0xf,
   );
+  if (lengthSize === 0) {
+    // Extents that take no bytes would never reach the end of the box, whatever count it claims.
+    throw new Error('The HEIF file states no extent lengths');
+  }
   const idBytes = version < 2 ? 2 : 4;
 
   return readList(readField(idBytes), () => {
-    const type = itemTypes.get(readField(idBytes)) ?? '';
+    const id = readField(idBytes);
     const isInIdat = readField(version > 0 ? 2 : 0) === IDAT_CONSTRUCTION_METHOD;
     const origin = isInIdat ? getBlockContent(metaBoxes, 'idat') : fileBytes;
     readField(2); // data_reference_index
@@ -65,7 +70,22 @@ function listItems(fileBytes: Uint8Array, metaBoxes: Block[]) {
         lengthBytes: readField(lengthSize),
       };
     });
-    return { type, ranges };
+    return { id, type: itemTypes.get(id) ?? '', ranges };
+  });
+}
+
+/** Reads `iref`. Returns the IDs of tiles, thumbnails and other items that belong to an image. */
+function listDependentItemIds(metaBoxes: Block[]): number[] {
+  const iref = findBlockContent(metaBoxes, 'iref');
+  if (!iref) {
+    return [];
+  }
+  const idBytes = iref[0] === 0 ? 2 : 4;
+  return listBoxes(iref.subarray(FULL_BOX_PREFIX_BYTES)).flatMap(({ type, content }) => {
+    const readField = createFieldReader(content, 0);
+    const sourceId = readField(idBytes);
+    // A derived image refers to its parts. Every other reference points at the main image.
+    return type === 'dimg' ? readList(readField(2), () => readField(idBytes)) : sourceId;
   });
 }
 
@@ -110,11 +130,18 @@ export function parseHeif(bytes: Uint8Array): ImageContainer {
   if (dataRanges.some((range) => range.offsetBytes + range.lengthBytes > bytes.length)) {
     throw new Error('The HEIF file ends before its image data does');
   }
+  const dependentIds = new Set(listDependentItemIds(metaBoxes));
+  const images = items.filter(
+    ({ id, type }) => IMAGE_ITEM_TYPES.includes(type) && !dependentIds.has(id),
+  );
+  if (images.length > 1) {
+    throw new MediaError('multipleImages');
+  }
 
   const readRange = ({ offsetBytes, lengthBytes }: ByteRange) =>
     bytes.subarray(offsetBytes, offsetBytes + lengthBytes);
   const metadataItems = items
-    .filter((item) => !dataItems.includes(item))
+    .filter(({ type }) => METADATA_ITEM_TYPES.includes(type))
     .map(({ type, ranges }) => ({ type, content: concatBytes(...ranges.map(readRange)) }));
   const exifItem = findBlockContent(metadataItems, 'Exif');
   const trailerBoxes = boxes.filter(({ type }) => !IMAGE_BOX_TYPES.includes(type));
@@ -128,6 +155,6 @@ export function parseHeif(bytes: Uint8Array): ImageContainer {
     metadataText,
     dataRanges,
     trailerBytes: trailerBoxes.reduce((sum, { content }) => sum + content.length, 0),
-    quantizerStep: MODERN_CODEC_QUANTIZER_STEP,
+    codingEfficiency: MODERN_CODEC_EFFICIENCY,
   };
 }

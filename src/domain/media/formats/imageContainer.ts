@@ -12,11 +12,11 @@ export interface ImageContainer extends Dimensions {
   dataRanges: ByteRange[];
   /** The length of what a camera appended after the image. */
   trailerBytes: number;
-  /** The mean luma quantizer of a JPEG, or the value that stands for it in another format. */
-  quantizerStep: number;
+  /** The relative amount of detail that one byte of the coded pixels holds. */
+  codingEfficiency: number;
 }
 
 /** Assumes that PNG and lossless WebP take twice the size of a JPEG of quality 100. */
-export const LOSSLESS_QUANTIZER_STEP = 0.25;
+export const LOSSLESS_EFFICIENCY = 0.4;
 /** Assumes that HEIF, AVIF and lossy WebP take half the size of a JPEG of quality 95. */
-export const MODERN_CODEC_QUANTIZER_STEP = 23;
+export const MODERN_CODEC_EFFICIENCY = 3.9;

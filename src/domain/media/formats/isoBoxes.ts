@@ -45,10 +45,13 @@ export function listChildBoxes(boxes: Block[], parentType: string): Block[] {
   return listBoxes(getBlockContent(boxes, parentType));
 }
 
-/** Returns a function that reads the consecutive unsigned fields of a full box. */
-export function createFieldReader(content: Uint8Array): (lengthBytes: number) => number {
+/** Returns a function that reads consecutive unsigned fields, by default those of a full box. */
+export function createFieldReader(
+  content: Uint8Array,
+  startOffset = FULL_BOX_PREFIX_BYTES,
+): (lengthBytes: number) => number {
   const view = createView(content);
-  let offset = FULL_BOX_PREFIX_BYTES;
+  let offset = startOffset;
   return (lengthBytes) => {
     let value = 0;
     for (const endOffset = offset + lengthBytes; offset < endOffset; offset += 1) {

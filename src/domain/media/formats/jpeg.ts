@@ -22,10 +22,15 @@ const SEGMENT_TYPES: Record<number, string | undefined> = {
   0xdb: 'quantizer',
   [APP1]: 'metadata',
   0xe2: 'metadata',
+  0xed: 'metadata',
 };
 const EXIF_HEADER = 'Exif\0\0';
 const MAX_SEGMENT_BYTES = 0xffff;
 const COEFFICIENT_COUNT = 64;
+
+function sumNumbers(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
 
 /** Lists the segments that precede the first scan. */
 function listSegments(bytes: Uint8Array): { segments: Block[]; scanOffset: number } {
@@ -60,12 +65,22 @@ function findImageEnd(bytes: Uint8Array, scanOffset: number): number {
   return offset + 2;
 }
 
+/** Returns 1 for grayscale, 1.5 for 4:2:0 and 3 for 4:4:4. */
+function countSamplesPerPixel(frame: DataView): number {
+  const blockCounts = Array.from({ length: frame.getUint8(5) }, (_, componentIndex) => {
+    const samplingFactors = frame.getUint8(7 + 3 * componentIndex);
+    return (samplingFactors >>> 4) * (samplingFactors & 0xf);
+  });
+  return sumNumbers(blockCounts) / blockCounts[0];
+}
+
 export function parseJpeg(bytes: Uint8Array): ImageContainer {
   const { segments, scanOffset } = listSegments(bytes);
   const endOffset = findImageEnd(bytes, scanOffset);
   const frame = createView(getBlockContent(segments, 'frame'));
   const exif = findBlockContent(segments, 'exif')?.subarray(EXIF_HEADER.length);
   const lumaSteps = getBlockContent(segments, 'quantizer').subarray(1, 1 + COEFFICIENT_COUNT);
+  const meanLumaStep = sumNumbers([...lumaSteps]) / COEFFICIENT_COUNT;
   return {
     ...orientDimensions({ width: frame.getUint16(3), height: frame.getUint16(1) }, exif),
     hasAlpha: false,
@@ -76,7 +91,7 @@ export function parseJpeg(bytes: Uint8Array): ImageContainer {
     ]),
     dataRanges: [{ offsetBytes: scanOffset, lengthBytes: endOffset - scanOffset }],
     trailerBytes: bytes.length - endOffset,
-    quantizerStep: lumaSteps.reduce((sum, step) => sum + step, 0) / COEFFICIENT_COUNT,
+    codingEfficiency: Math.sqrt(meanLumaStep / countSamplesPerPixel(frame)),
   };
 }
 

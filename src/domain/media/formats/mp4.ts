@@ -3,6 +3,8 @@ import {
   type ByteRange,
   createView,
   getBlockContent,
+  getRangeSpan,
+  MAX_SEARCHED_BLOCK_BYTES,
   readLatin1,
   readMetadataText,
 } from './bytes';
@@ -16,6 +18,7 @@ import {
 } from './isoBoxes';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { MediaFilesPort } from '../../../ports/mediaFiles';
+import { appendToGroup } from '../../../utils/grouping';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { MB } from '../../../utils/units';
 import { MediaError } from '../mediaError';
@@ -23,13 +26,15 @@ import { MediaError } from '../mediaError';
 /** Several times the sample tables of a ten-hour recording. */
 const MAX_MOOV_BYTES = 100 * MB;
 const METADATA_BOX_TYPES = ['udta', 'meta', 'uuid', 'stsd'];
-const LOCATION_PATTERN = /©xyz|loci|location\.ISO6709/;
+const LOCATION_PATTERN = /©xyz|loci|location\.ISO6709|exif:GPSLatitude/;
 
 export interface Mp4Track {
   /** `vide`, `soun`, or the type of a track that players do not present. */
   handlerType: string;
   durationMs: number;
   sampleCount: number;
+  /** The displayed width divided by the height, or NaN if the track states no size. */
+  aspectRatio: number;
   metadataText: string;
 }
 
@@ -42,13 +47,19 @@ export interface Mp4Container {
   metadataText: string;
   /** The coded frames and audio, without any metadata. */
   dataRanges: ByteRange[];
+  /** The length of what a camera appended after the boxes. */
+  trailerBytes: number;
 }
 
-/** Reads only the headers of the top-level boxes. The encoder writes thousands of `mdat` boxes. */
+/**
+ * Maps each type of top-level box to the ranges of its contents, and reads only the headers. The
+ * encoder writes thousands of `mdat` boxes.
+ */
 async function locateBoxes(mediaFiles: MediaFilesPort, { path, sizeBytes }: StorageEntry) {
   const slicer = createTimeSlicer();
-  const spansByType = new Map<string, ByteRange>();
-  for (let offset = 0; offset + MAX_BOX_HEADER_BYTES <= sizeBytes;) {
+  const rangesByType = new Map<string, ByteRange[]>();
+  let offset = 0;
+  while (offset + MAX_BOX_HEADER_BYTES <= sizeBytes) {
     await slicer.yieldIfExpired();
     const headerBytes = await mediaFiles.readRange(path, offset, MAX_BOX_HEADER_BYTES);
     const header = parseBoxHeader(headerBytes, sizeBytes - offset);
@@ -56,16 +67,19 @@ async function locateBoxes(mediaFiles: MediaFilesPort, { path, sizeBytes }: Stor
       // A fragmented file states no track durations to validate a copy against.
       throw new MediaError('unsupported');
     }
+    if (!header.isComplete && header.type === 'mdat') {
+      throw new Error('The MP4 file ends before its media data does');
+    }
     if (!header.isComplete) {
-      // Cameras append data that is not a box. A truncated `mdat` voids the earlier ones, too.
-      spansByType.delete(header.type);
       break;
     }
-    const offsetBytes = spansByType.get(header.type)?.offsetBytes ?? offset + header.headerBytes;
+    appendToGroup(rangesByType, header.type, {
+      offsetBytes: offset + header.headerBytes,
+      lengthBytes: header.sizeBytes - header.headerBytes,
+    });
     offset += header.sizeBytes;
-    spansByType.set(header.type, { offsetBytes, lengthBytes: offset - offsetBytes });
   }
-  return { moovRange: spansByType.get('moov'), dataRange: spansByType.get('mdat') };
+  return { rangesByType, trailerBytes: sizeBytes - offset };
 }
 
 /** Parses `mvhd` or `mdhd`, which start with the same fields. */
@@ -77,6 +91,13 @@ function parseTimes(content: Uint8Array) {
   const timescale = readField(4);
   const durationMs = (readField(timeFieldBytes) / timescale) * 1000;
   return { timeFieldBytes, creationSeconds, durationMs };
+}
+
+/** `tkhd` ends with a matrix of nine values, whose first is 0 for a quarter turn, and the size. */
+function parseAspectRatio(tkhd: Uint8Array): number {
+  const view = createView(tkhd.subarray(-44));
+  const [width, height] = [view.getUint32(36), view.getUint32(40)];
+  return view.getInt32(0) === 0 ? height / width : width / height;
 }
 
 function readMetadataBoxes(boxes: Block[]): string {
@@ -91,8 +112,22 @@ function parseTrack({ content }: Block): Mp4Track {
     handlerType: readLatin1(getBlockContent(mdiaBoxes, 'hdlr'), 8, 4),
     durationMs: parseTimes(getBlockContent(mdiaBoxes, 'mdhd')).durationMs,
     sampleCount: createView(getBlockContent(stblBoxes, 'stsz')).getUint32(8),
+    aspectRatio: parseAspectRatio(getBlockContent(trakBoxes, 'tkhd')),
     metadataText: readMetadataBoxes([...trakBoxes, ...stblBoxes]),
   };
+}
+
+/** Editors store XMP in a top-level `uuid` box. */
+async function readUuidBoxes(mediaFiles: MediaFilesPort, path: string, ranges: ByteRange[] = []) {
+  const boxes: Block[] = [];
+  for (const { offsetBytes, lengthBytes } of ranges) {
+    const searchedBytes = Math.min(lengthBytes, MAX_SEARCHED_BLOCK_BYTES);
+    boxes.push({
+      type: 'uuid',
+      content: await mediaFiles.readRange(path, offsetBytes, searchedBytes),
+    });
+  }
+  return boxes;
 }
 
 /** Reads an MP4, MOV or 3GP file. Rejects if it is truncated. */
@@ -100,8 +135,10 @@ export async function readMp4(
   mediaFiles: MediaFilesPort,
   file: StorageEntry,
 ): Promise<Mp4Container> {
-  const { moovRange, dataRange } = await locateBoxes(mediaFiles, file);
-  if (!moovRange || !dataRange || moovRange.lengthBytes > MAX_MOOV_BYTES) {
+  const { rangesByType, trailerBytes } = await locateBoxes(mediaFiles, file);
+  const moovRange = rangesByType.get('moov')?.[0];
+  const mdatRanges = rangesByType.get('mdat');
+  if (!moovRange || !mdatRanges || moovRange.lengthBytes > MAX_MOOV_BYTES) {
     throw new Error('The MP4 file lacks a valid moov or mdat box');
   }
   const moov = await mediaFiles.readRange(file.path, moovRange.offsetBytes, moovRange.lengthBytes);
@@ -111,7 +148,8 @@ export async function readMp4(
   const { creationSeconds, timeFieldBytes } = parseTimes(mvhd);
   const tracks = moovBoxes.filter(({ type }) => type === 'trak').map(parseTrack);
   const trackTexts = tracks.map((track) => track.metadataText);
-  const metadataText = [readMetadataBoxes(moovBoxes), ...trackTexts].join('\n');
+  const uuidBoxes = await readUuidBoxes(mediaFiles, file.path, rangesByType.get('uuid'));
+  const metadataText = [readMetadataBoxes([...moovBoxes, ...uuidBoxes]), ...trackTexts].join('\n');
   return {
     tracks,
     creationSeconds,
@@ -121,7 +159,8 @@ export async function readMp4(
     },
     hasLocation: LOCATION_PATTERN.test(metadataText),
     metadataText,
-    dataRanges: [dataRange],
+    dataRanges: [getRangeSpan(mdatRanges)],
+    trailerBytes,
   };
 }
 

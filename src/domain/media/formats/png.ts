@@ -8,7 +8,7 @@ import {
   readMetadataText,
 } from './bytes';
 import { orientDimensions } from './exif';
-import { type ImageContainer, LOSSLESS_QUANTIZER_STEP } from './imageContainer';
+import { type ImageContainer, LOSSLESS_EFFICIENCY } from './imageContainer';
 import { MediaError } from '../mediaError';
 
 const SIGNATURE_BYTES = 8;
@@ -48,6 +48,6 @@ export function parsePng(bytes: Uint8Array): ImageContainer {
     metadataText: readMetadataText(chunks.filter(({ type }) => type !== 'IDAT')),
     dataRanges: [getBlockSpan(bytes, dataChunks)],
     trailerBytes: bytes.length - endOffset,
-    quantizerStep: LOSSLESS_QUANTIZER_STEP,
+    codingEfficiency: LOSSLESS_EFFICIENCY,
   };
 }

@@ -12,8 +12,8 @@ import {
 import { orientDimensions } from './exif';
 import {
   type ImageContainer,
-  LOSSLESS_QUANTIZER_STEP,
-  MODERN_CODEC_QUANTIZER_STEP,
+  LOSSLESS_EFFICIENCY,
+  MODERN_CODEC_EFFICIENCY,
 } from './imageContainer';
 import { MediaError } from '../mediaError';
 
@@ -47,7 +47,7 @@ function parseFrameHeader(chunks: Block[]) {
       width: (bits & DIMENSION_MASK) + 1,
       height: ((bits >>> 14) & DIMENSION_MASK) + 1,
       hasAlpha: ((bits >>> 28) & 1) === 1,
-      quantizerStep: LOSSLESS_QUANTIZER_STEP,
+      codingEfficiency: LOSSLESS_EFFICIENCY,
     };
   }
   const lossyFrame = createView(getBlockContent(chunks, 'VP8 '));
@@ -55,7 +55,7 @@ function parseFrameHeader(chunks: Block[]) {
     width: lossyFrame.getUint16(6, true) & DIMENSION_MASK,
     height: lossyFrame.getUint16(8, true) & DIMENSION_MASK,
     hasAlpha: chunks.some(({ type }) => type === 'ALPH'),
-    quantizerStep: MODERN_CODEC_QUANTIZER_STEP,
+    codingEfficiency: MODERN_CODEC_EFFICIENCY,
   };
 }
 

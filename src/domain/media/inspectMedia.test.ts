@@ -25,6 +25,13 @@ describe('inspectMedia', () => {
     await expect(inspectContent(content.subarray(0, -50))).rejects.toThrow(/^The \w+ file/);
   });
 
+  it('reads a JPEG with padding between its segments', async () => {
+    const photo = await createPhoto(40, 30);
+    const content = Buffer.concat([photo.subarray(0, 2), Buffer.alloc(3, 0xff), photo.subarray(2)]);
+
+    expect(await inspectContent(content)).toMatchObject({ width: 40, height: 30 });
+  });
+
   it('reads a progressive JPEG to its end', async () => {
     const content = await createNoise().jpeg({ progressive: true }).toBuffer();
 

@@ -59,7 +59,8 @@ export async function inspectMedia(
     throw new MediaError('raw');
   }
 
-  const fileStart = readLatin1(await mediaFiles.readRange(path, 0, SIGNATURE_BYTES), 0, Infinity);
+  const signatureBytes = await mediaFiles.readRange(path, 0, SIGNATURE_BYTES);
+  const fileStart = readLatin1(signatureBytes, 0, SIGNATURE_BYTES);
   const imageFormat = IMAGE_FORMATS.find(({ signature }) => signature.test(fileStart));
   if (imageFormat) {
     if (entry.sizeBytes > MAX_IMAGE_BYTES) {

@@ -45,6 +45,7 @@ export function useCompressor(initialPaths: string[]) {
   }
 
   function pickMedia(): void {
+    const previousState = state;
     runTask(async (signal) => {
       setState({ status: 'preparing' });
       // Only a fresh and complete index shows that a picked item has exactly one original.
@@ -59,7 +60,7 @@ export function useCompressor(initialPaths: string[]) {
         await deletePickedCopies();
         setState({ status: 'choosing', error: 'pickerFailed' });
       } else if (paths.length === 0) {
-        setState(state);
+        setState(previousState);
       } else {
         await prepareSelection({ origin: 'picker', paths, index: await indexing }, signal);
       }

@@ -1,5 +1,8 @@
-import { createView, readLatin1 } from './bytes';
+import { type Block, createView, findBlockContent, readLatin1 } from './bytes';
 import type { Dimensions } from '../../../ports/mediaCodec';
+
+/** Starts the EXIF segment of a JPEG. Some writers also put it in PNG and WebP files. */
+export const EXIF_HEADER = 'Exif\0\0';
 
 const TAGS = {
   latitude: 0x0002,
@@ -64,25 +67,36 @@ function openDirectory(exif: Uint8Array, directoryOffset?: number) {
   };
 }
 
-/**
- * Reads `tag` from the directory that `directoryTag` points to, by default the main one. Returns 0
- * if the tag is absent or `exif` is malformed: decoders ignore a malformed block, too.
- */
-function readExifTag(exif: Uint8Array | undefined, tag: number, directoryTag?: number): number {
-  const directoryOffset = directoryTag && readExifTag(exif, directoryTag);
+/** Returns 0 if `exif` is absent or malformed: decoders ignore a malformed block, too. */
+function readExifTag(exif: Uint8Array | undefined, tag: number, directoryOffset?: number): number {
   try {
-    return exif && directoryOffset !== 0 ? openDirectory(exif, directoryOffset).readTag(tag) : 0;
+    return exif ? openDirectory(exif, directoryOffset).readTag(tag) : 0;
   } catch {
     return 0;
   }
 }
 
+function hasNestedTag(exif: Uint8Array | undefined, directoryTag: number, tag: number): boolean {
+  const directoryOffset = readExifTag(exif, directoryTag);
+  return directoryOffset !== 0 && readExifTag(exif, tag, directoryOffset) !== 0;
+}
+
 export function hasExifLocation(exif: Uint8Array | undefined): boolean {
-  return readExifTag(exif, TAGS.latitude, TAGS.gpsDirectory) !== 0;
+  return hasNestedTag(exif, TAGS.gpsDirectory, TAGS.latitude);
 }
 
 export function hasExifCaptureTime(exif: Uint8Array | undefined): boolean {
-  return readExifTag(exif, TAGS.captureTime, TAGS.exifDirectory) !== 0;
+  return hasNestedTag(exif, TAGS.exifDirectory, TAGS.captureTime);
+}
+
+/** Returns the TIFF structure in the block of `type`, without any `EXIF_HEADER` before it. */
+export function findExif(blocks: Block[], type: string): Uint8Array | undefined {
+  const content = findBlockContent(blocks, type);
+  return content && hasExifHeader(content) ? content.subarray(EXIF_HEADER.length) : content;
+}
+
+export function hasExifHeader(content: Uint8Array): boolean {
+  return readLatin1(content, 0, 4) === 'Exif';
 }
 
 export function orientDimensions(stored: Dimensions, exif: Uint8Array | undefined): Dimensions {

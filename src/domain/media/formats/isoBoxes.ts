@@ -1,6 +1,6 @@
 import { type Block, createView, getBlockContent, readLatin1 } from './bytes';
 
-export const MIN_BOX_HEADER_BYTES = 8;
+const MIN_BOX_HEADER_BYTES = 8;
 export const MAX_BOX_HEADER_BYTES = 16;
 /** The version and flags that start the content of a full box. */
 export const FULL_BOX_PREFIX_BYTES = 4;

@@ -3,12 +3,10 @@ import {
   concatBytes,
   createView,
   encodeLatin1,
-  findBlockContent,
   getBlockContent,
-  readLatin1,
   readMetadataText,
 } from './bytes';
-import { orientDimensions } from './exif';
+import { EXIF_HEADER, findExif, hasExifHeader, orientDimensions } from './exif';
 import type { ImageContainer } from './imageContainer';
 
 const MARKER_PREFIX = 0xff;
@@ -24,7 +22,6 @@ const SEGMENT_TYPES: Record<number, string | undefined> = {
   0xe2: 'metadata',
   0xed: 'metadata',
 };
-const EXIF_HEADER = 'Exif\0\0';
 const MAX_SEGMENT_BYTES = 0xffff;
 const COEFFICIENT_COUNT = 64;
 
@@ -32,35 +29,41 @@ function sumNumbers(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+/**
+ * Returns the offset of the next marker, and skips padding as decoders do. Throws for a truncated
+ * file, whose missing rows Android would decode as blank.
+ */
+function findMarker(bytes: Uint8Array, startOffset: number): number {
+  let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
+  if (offset < 0) {
+    throw new Error(`The JPEG file has no marker after offset ${startOffset}`);
+  }
+  while (bytes[offset + 1] === MARKER_PREFIX) {
+    offset += 1;
+  }
+  return offset;
+}
+
 /** Lists the segments that precede the first scan. */
 function listSegments(bytes: Uint8Array): { segments: Block[]; scanOffset: number } {
   const view = createView(bytes);
   const segments: Block[] = [];
-  let offset = 2;
-  while (view.getUint8(offset) !== MARKER_PREFIX || bytes[offset + 1] !== START_OF_SCAN) {
+  let offset = findMarker(bytes, 2);
+  while (bytes[offset + 1] !== START_OF_SCAN) {
     const marker = bytes[offset + 1];
-    if (bytes[offset] !== MARKER_PREFIX || marker === MARKER_PREFIX) {
-      // Decoders skip padding between segments.
-      offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
-      continue;
-    }
     const endOffset = offset + 2 + view.getUint16(offset + 2);
     const content = bytes.subarray(offset + 4, endOffset);
-    const isExif = marker === APP1 && readLatin1(content, 0, 4) === 'Exif';
+    const isExif = marker === APP1 && hasExifHeader(content);
     segments.push({ type: isExif ? 'exif' : (SEGMENT_TYPES[marker] ?? 'other'), content });
-    offset = endOffset;
+    offset = findMarker(bytes, endOffset);
   }
   return { segments, scanOffset: offset };
 }
 
-/** Throws for a truncated file, whose missing rows Android would decode as blank. */
 function findImageEnd(bytes: Uint8Array, scanOffset: number): number {
   let offset = scanOffset;
   while (bytes[offset + 1] !== END_OF_IMAGE) {
-    offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
-    if (offset < 0) {
-      throw new Error('The JPEG file has no end-of-image marker');
-    }
+    offset = findMarker(bytes, offset + 2);
   }
   return offset + 2;
 }
@@ -78,7 +81,7 @@ export function parseJpeg(bytes: Uint8Array): ImageContainer {
   const { segments, scanOffset } = listSegments(bytes);
   const endOffset = findImageEnd(bytes, scanOffset);
   const frame = createView(getBlockContent(segments, 'frame'));
-  const exif = findBlockContent(segments, 'exif')?.subarray(EXIF_HEADER.length);
+  const exif = findExif(segments, 'exif');
   const lumaSteps = getBlockContent(segments, 'quantizer').subarray(1, 1 + COEFFICIENT_COUNT);
   const meanLumaStep = sumNumbers([...lumaSteps]) / COEFFICIENT_COUNT;
   return {

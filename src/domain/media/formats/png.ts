@@ -7,7 +7,7 @@ import {
   readLatin1,
   readMetadataText,
 } from './bytes';
-import { orientDimensions } from './exif';
+import { findExif, orientDimensions } from './exif';
 import { type ImageContainer, LOSSLESS_EFFICIENCY } from './imageContainer';
 import { MediaError } from '../mediaError';
 
@@ -38,7 +38,7 @@ export function parsePng(bytes: Uint8Array): ImageContainer {
     throw new MediaError('animated');
   }
   const header = createView(getBlockContent(chunks, 'IHDR'));
-  const exif = findBlockContent(chunks, 'eXIf');
+  const exif = findExif(chunks, 'eXIf');
   const dataChunks = chunks.filter(({ type }) => type === 'IDAT');
   return {
     ...orientDimensions({ width: header.getUint32(0), height: header.getUint32(4) }, exif),

@@ -9,7 +9,7 @@ import {
   readLatin1,
   readMetadataText,
 } from './bytes';
-import { orientDimensions } from './exif';
+import { findExif, orientDimensions } from './exif';
 import {
   type ImageContainer,
   LOSSLESS_EFFICIENCY,
@@ -59,19 +59,13 @@ function parseFrameHeader(chunks: Block[]) {
   };
 }
 
-/** Some writers put the header of JPEG's EXIF segment before the TIFF structure. */
-function findExif(chunks: Block[]): Uint8Array | undefined {
-  const content = findBlockContent(chunks, 'EXIF');
-  return content && readLatin1(content, 0, 4) === 'Exif' ? content.subarray(6) : content;
-}
-
 export function parseWebp(bytes: Uint8Array): ImageContainer {
   const { chunks, endOffset } = listChunks(bytes);
   if (findBlockContent(chunks, 'ANIM')) {
     throw new MediaError('animated');
   }
   const frame = parseFrameHeader(chunks);
-  const exif = findExif(chunks);
+  const exif = findExif(chunks, 'EXIF');
   const dataChunks = chunks.filter(({ type }) => DATA_CHUNK_TYPES.includes(type));
   return {
     ...frame,

@@ -38,6 +38,7 @@ const DEVICE_LIBRARIES = [
   'expo',
   'expo-*',
   '!expo-linear-gradient',
+  '!expo-navigation-bar',
   '!expo-status-bar',
   '@react-native-async-storage/*',
   'react-native-compressor',

@@ -3,13 +3,19 @@ import { useTheme } from 'styled-components/native';
 
 import type { ColorName, Theme } from '../theme/themes';
 
-interface Props extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: keyof Theme['typography'];
   color?: ColorName;
   align?: 'auto' | 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
   const { typography, colors } = useTheme();
   return (
     <Text

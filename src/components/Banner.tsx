@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type ButtonAction, PillButton } from './PillButton';
 import { type AccentName, createTint, type Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
@@ -23,10 +24,11 @@ export function Banner({
   action,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const color = useTheme().accents[accent];
   return (
     <View style={[styles.banner, { backgroundColor: createTint(color) }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, (isFontLarge || !action) && styles.fullWidth]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>
           {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
@@ -60,5 +62,6 @@ const createStyles = ({ radii, spacing }: Theme) =>
       paddingLeft: spacing.sm,
       paddingRight: spacing.xxs,
     },
+    fullWidth: { flexBasis: '100%', paddingRight: spacing.sm },
     text: { flex: 1 },
   });

@@ -7,6 +7,7 @@ import { RowSurface } from './RowSurface';
 import { Touchable } from './Touchable';
 import type { StorageEntry } from '../ports/fileSystem';
 import type { Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 import { formatBytes } from '../utils/formatNumber';
 import { getBaseName } from '../utils/paths';
@@ -37,6 +38,7 @@ export function EntryRow({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const maxLineCount = useIsFontLarge() ? undefined : 1;
   const sizeText = sizeLabel ?? (entry.type === 'file' ? formatBytes(entry.sizeBytes) : null);
   return (
     <RowSurface isSelected={isSelected}>
@@ -49,10 +51,10 @@ export function EntryRow({
       >
         <EntryThumbnail entry={entry} isSelected={isSelected} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
             {getBaseName(entry.path)}
           </AppText>
-          <AppText variant="detail" color="secondaryText" numberOfLines={1}>
+          <AppText variant="detail" color="secondaryText" numberOfLines={maxLineCount}>
             {sizeText ? (
               <AppText variant="label" color="warning">
                 {sizeText}

@@ -83,7 +83,7 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
     options: { gap: spacing.xs },
     wrappingOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-    touchArea: { minHeight: minTouchSize, justifyContent: 'center' },
+    touchArea: { minHeight: minTouchSize, justifyContent: 'center', paddingVertical: spacing.xxs },
     pill: {
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,

@@ -3,6 +3,7 @@ import { useTheme } from 'styled-components/native';
 
 import { Icon, type IconName } from './Icon';
 import { type AccentName, createTint, type Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
@@ -14,9 +15,17 @@ interface Props {
 
 export function IconBadge({ icon, accent, shape = 'square' }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const color = useTheme().accents[accent];
   return (
-    <View style={[styles.badge, styles[shape], { backgroundColor: createTint(color) }]}>
+    <View
+      style={[
+        styles.badge,
+        styles[shape],
+        shape === 'square' && isFontLarge && styles.compactSquare,
+        { backgroundColor: createTint(color) },
+      ]}
+    >
       <Icon name={icon} color={color} size={shape === 'circle' ? 44 : 24} />
     </View>
   );
@@ -26,5 +35,6 @@ const createStyles = ({ radii }: Theme) =>
   StyleSheet.create({
     badge: { alignItems: 'center', justifyContent: 'center' },
     square: { width: 48, height: 48, borderRadius: radii.md },
+    compactSquare: { width: 32, height: 32, borderRadius: radii.sm },
     circle: { width: 96, height: 96, borderRadius: 48 },
   });

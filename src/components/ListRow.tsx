@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 import type { AccentName, Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ListRowProps {
@@ -14,8 +15,10 @@ export interface ListRowProps {
   accent?: AccentName;
   title: string;
   description?: string;
+  /** A figure at the end of the row, or below the text if the font is large. */
+  valueText?: string;
   trailing?: ReactNode;
-  /** Makes the row a button, with a chevron. */
+  /** Makes the row a button. */
   onPress?: () => void;
 }
 
@@ -25,11 +28,14 @@ export function ListRow({
   accent = 'blue',
   title,
   description,
+  valueText,
   trailing,
   onPress,
 }: ListRowProps) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
+  const isFontLarge = useIsFontLarge();
+  const value = valueText ? <AppText variant="label">{valueText}</AppText> : null;
   const content = (
     <>
       {icon && <IconBadge icon={icon} accent={accent} />}
@@ -40,7 +46,9 @@ export function ListRow({
             {description}
           </AppText>
         ) : null}
+        {isFontLarge && value}
       </View>
+      {!isFontLarge && value}
       {trailing}
     </>
   );
@@ -51,7 +59,7 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
-      <Icon name="chevron-right" color={colors.secondaryText} size={20} />
+      {!isFontLarge && <Icon name="chevron-right" color={colors.secondaryText} size={20} />}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Menu } from 'react-native-paper';
+import { useTheme } from 'styled-components/native';
 
 import type { IconName } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
@@ -15,17 +16,25 @@ interface Props extends Omit<IconButtonProps, 'onPress'> {
 
 /** An icon button that opens a menu. */
 export function OptionsMenu({ options, ...buttonProps }: Props) {
+  const { radii, clampedFontScale } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const button = <IconButton {...buttonProps} onPress={() => setIsOpen(true)} />;
   if (!isOpen) {
     return button;
   }
   return (
-    <Menu visible anchor={button} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
+    <Menu
+      visible
+      anchor={button}
+      anchorPosition="bottom"
+      contentStyle={{ borderRadius: radii.md }}
+      onDismiss={() => setIsOpen(false)}
+    >
       {options.map(({ label, icon, onPress }) => (
         <Menu.Item
           key={label}
           title={label}
+          titleMaxFontSizeMultiplier={clampedFontScale}
           leadingIcon={icon}
           onPress={() => {
             setIsOpen(false);

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { createTint, type Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ButtonAction {
@@ -27,6 +28,7 @@ export function PillButton({
   style,
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
+  const detailSeparator = useIsFontLarge() ? '\n' : ' · ';
   const textColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
   return (
     <Touchable
@@ -36,7 +38,7 @@ export function PillButton({
     >
       <AppText variant="bodyStrong" color={textColor} align="center">
         {label}
-        {detail ? <AppText color={textColor}> · {detail}</AppText> : null}
+        {detail ? <AppText color={textColor}>{detailSeparator + detail}</AppText> : null}
       </AppText>
     </Touchable>
   );
@@ -47,7 +49,7 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
     button: {
       minHeight: 52,
       justifyContent: 'center',
-      paddingHorizontal: spacing.xl,
+      paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
       borderRadius: radii.xl,
     },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-import { AppText } from './AppText';
+import { ClampedText } from './ClampedText';
 import { StorageGradient } from './StorageGradient';
 import type { AccentName } from '../theme/themes';
 
@@ -12,8 +12,6 @@ const STROKE_WIDTH = 18;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
-/** Larger text would not fit inside the ring. */
-const MAX_FONT_SCALE = 1.2;
 
 export interface RingSegment {
   /** From 0 to 1. */
@@ -55,12 +53,10 @@ export function RingChart({ segments, value, caption }: Props) {
           />
         ))}
       </Svg>
-      <AppText variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {value}
-      </AppText>
-      <AppText variant="detail" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <ClampedText variant="display">{value}</ClampedText>
+      <ClampedText variant="detail" color="secondaryText">
         {caption}
-      </AppText>
+      </ClampedText>
     </View>
   );
 }

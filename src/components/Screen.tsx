@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
+import { ClampedText } from './ClampedText';
 import { IconButton } from './IconButton';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
@@ -32,13 +32,13 @@ export function Screen({ title, subtitle, headerActions, footer, onBack, childre
             <IconButton icon="chevron-left" label="Back" onPress={onBack ?? navigation.goBack} />
           )}
           <View style={styles.fill}>
-            <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2}>
+            <ClampedText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2}>
               {title}
-            </AppText>
+            </ClampedText>
             {subtitle ? (
-              <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+              <ClampedText variant="detail" color="secondaryText" numberOfLines={2}>
                 {subtitle}
-              </AppText>
+              </ClampedText>
             ) : null}
           </View>
           {headerActions}

@@ -17,7 +17,7 @@ interface Props {
 
 export function SearchField({ label, ...inputProps }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { colors } = useTheme();
+  const { colors, clampedFontScale } = useTheme();
   return (
     <View style={styles.field}>
       <Icon name="magnify" color={colors.secondaryText} />
@@ -31,6 +31,7 @@ export function SearchField({ label, ...inputProps }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={clampedFontScale}
         style={styles.input}
       />
       {inputProps.value !== '' && (
@@ -56,7 +57,8 @@ const createStyles = ({ colors, radii, spacing, typography, minTouchSize }: Them
       backgroundColor: colors.raisedSurface,
     },
     input: {
-      ...typography.body,
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
       flex: 1,
       minWidth: 0,
       minHeight: minTouchSize,

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { AppText } from './AppText';
+import { ClampedText } from './ClampedText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import type { Theme } from '../theme/themes';
@@ -28,9 +28,9 @@ export function SelectAllPill({ isAllSelected, onPress }: Props) {
         color={colors.primary}
         size={20}
       />
-      <AppText variant="label" color="primary">
+      <ClampedText variant="label" color="primary">
         All
-      </AppText>
+      </ClampedText>
     </Touchable>
   );
 }

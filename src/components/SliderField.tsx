@@ -2,11 +2,10 @@ import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { AppText } from './AppText';
 import { ListRow, type ListRowProps } from './ListRow';
 import { formatInteger } from '../utils/formatNumber';
 
-interface Props extends Omit<ListRowProps, 'trailing' | 'onPress'> {
+interface Props extends Omit<ListRowProps, 'valueText' | 'trailing' | 'onPress'> {
   value: number;
   unit: string;
   range: { minimumValue: number; maximumValue: number; step: number };
@@ -18,7 +17,7 @@ export function SliderField({ value, unit, range, onValueChange, ...rowProps }: 
   const valueText = `${formatInteger(value)} ${unit}`;
   return (
     <View>
-      <ListRow {...rowProps} trailing={<AppText variant="label">{valueText}</AppText>} />
+      <ListRow {...rowProps} valueText={valueText} />
       <Slider
         {...range}
         value={value}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { ColorName, Theme } from '../theme/themes';
+import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface Statistic {
@@ -13,10 +14,16 @@ export interface Statistic {
 /** A row of figures that wraps when it runs out of width. */
 export function StatCards({ statistics }: { statistics: Statistic[] }) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   return (
     <View style={styles.row}>
       {statistics.map(({ label, value, color }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.card}>
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.card, isFontLarge && styles.wideCard]}
+        >
           <AppText variant="title" color={color}>
             {value}
           </AppText>
@@ -42,4 +49,5 @@ const createStyles = ({ colors, radii, spacing, cardShadow }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: cardShadow,
     },
+    wideCard: { minWidth: '45%' },
   });

@@ -2,6 +2,8 @@ const sharedTokens = {
   spacing: { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 25, xxl: 30 },
   radii: { sm: 10, md: 15, lg: 20, xl: 30 },
   minTouchSize: 48,
+  /** The largest font scale for text in an area that cannot grow or scroll. */
+  clampedFontScale: 1.3,
   pressedOpacity: 0.6,
   disabledOpacity: 0.4,
   // Android names a bundled font after its file, so each weight is its own family.

@@ -88,6 +88,12 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    label: { flex: 1 },
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    label: { flex: 1, minWidth: 130 },
   });

@@ -10,6 +10,7 @@ import { RowSurface } from '../../components/RowSurface';
 import { Touchable } from '../../components/Touchable';
 import type { AppEntry } from '../../domain/apps/appSizes';
 import type { Theme } from '../../theme/themes';
+import { useIsFontLarge } from '../../theme/useIsFontLarge';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
@@ -22,6 +23,7 @@ interface Props {
 export function AppRow({ app, isSizePending }: Props) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
+  const isFontLarge = useIsFontLarge();
   const { packageName, label, versionName, installedAtMs, lastUsedAtMs, sizes } = app;
 
   return (
@@ -33,8 +35,8 @@ export function AppRow({ app, isSizePending }: Props) {
         <View style={styles.summary}>
           <AppIcon packageName={packageName} label={label} />
           <View style={styles.fill}>
-            <View style={styles.titleLine}>
-              <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+            <View style={!isFontLarge && styles.titleLine}>
+              <AppText variant="bodyStrong" numberOfLines={2} style={styles.label}>
                 {label}
               </AppText>
               <TotalSize app={app} isSizePending={isSizePending} />
@@ -44,7 +46,7 @@ export function AppRow({ app, isSizePending }: Props) {
                 {describeLastUse(lastUsedAtMs)}
               </AppText>
             )}
-            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            <AppText variant="caption" color="secondaryText">
               Installed {formatDate(installedAtMs)}
               {versionName ? ` · Version ${versionName}` : null}
             </AppText>
@@ -91,7 +93,13 @@ const createStyles = ({ spacing }: Theme) =>
     fill: { flex: 1 },
     content: { flex: 1, gap: spacing.xs, padding: spacing.sm },
     summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+    titleLine: {
+      flexDirection: 'row',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+      gap: spacing.xs,
+    },
+    label: { flexShrink: 1 },
     sizeParts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
     sizePart: { minWidth: '31%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   });

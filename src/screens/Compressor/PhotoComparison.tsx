@@ -33,6 +33,7 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
     <View style={styles.versionPicker}>
       <FilterBar
         label="Version"
+        isWrapping
         options={versions}
         selectedValue={visiblePath}
         onSelect={setVisiblePath}

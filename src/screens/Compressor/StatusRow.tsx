@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { EntryThumbnail } from '../../components/EntryThumbnail';
 import { RowSurface } from '../../components/RowSurface';
 import type { Theme } from '../../theme/themes';
+import { useIsFontLarge } from '../../theme/useIsFontLarge';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { getBaseName } from '../../utils/paths';
 
@@ -16,11 +17,12 @@ interface Props extends PropsWithChildren {
 /** Unlike `EntryRow`, it has no action and its second line wraps. */
 export function StatusRow({ path, status, children }: Props) {
   const styles = useThemedStyles(createStyles);
+  const maxLineCount = useIsFontLarge() ? undefined : 1;
   return (
     <RowSurface style={styles.row}>
       <EntryThumbnail entry={{ path, type: 'file' }} />
       <View accessible style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
           {getBaseName(path)}
         </AppText>
         <AppText variant="detail" color="secondaryText">

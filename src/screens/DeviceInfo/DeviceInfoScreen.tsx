@@ -40,10 +40,7 @@ export function DeviceInfoScreen() {
   }
 
   return (
-    <Screen
-      title="Device info"
-      footer={<PillButton label="Copy" detail="all sections" onPress={copySections} />}
-    >
+    <Screen title="Device info" footer={<PillButton label="Copy all" onPress={copySections} />}>
       <ScrollContent>
         {sections.map((section) => (
           <SectionCard key={section.title} section={section} />

@@ -37,6 +37,7 @@ export function TargetCard({ target, availableBytes }: Props) {
         <AppText variant="heading">How much do you need?</AppText>
         <FilterBar
           label="Space to free"
+          isWrapping
           options={TARGET_OPTIONS}
           selectedValue={targetBytes}
           onSelect={toggleTarget}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useToolTiles } from './useToolTiles';
 import { AppText } from '../../components/AppText';
@@ -7,15 +7,13 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { Touchable } from '../../components/Touchable';
 import type { Theme } from '../../theme/themes';
+import { useIsFontLarge } from '../../theme/useIsFontLarge';
 import { useThemedStyles } from '../../theme/useThemedStyles';
-
-/** Above this font scale, the longest title no longer fits half of a 360 dp screen. */
-const TWO_COLUMN_MAX_FONT_SCALE = 1.15;
 
 export function ToolGrid() {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
-  const isSingleColumn = useWindowDimensions().fontScale > TWO_COLUMN_MAX_FONT_SCALE;
+  const isSingleColumn = useIsFontLarge();
   const tiles = useToolTiles();
 
   return (
@@ -29,10 +27,10 @@ export function ToolGrid() {
                 ? navigation.navigate('Tabs', { screen: route })
                 : navigation.navigate(route)
             }
-            style={styles.content}
+            style={[styles.content, isSingleColumn && styles.row]}
           >
             <IconBadge icon={icon} accent={accent} />
-            <View>
+            <View style={styles.text}>
               <AppText variant="bodyStrong">{title}</AppText>
               <AppText variant="caption" color="secondaryText">
                 {detail}
@@ -51,4 +49,6 @@ const createStyles = ({ spacing }: Theme) =>
     tile: { flexGrow: 1, flexBasis: '40%', padding: 0 },
     fullWidth: { flexBasis: '100%' },
     content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    text: { flexShrink: 1 },
   });

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { STATUS_APPEARANCE } from '../../components/TestStatus';
 import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
 import type { TestStatus } from '../../domain/phoneTests/testSession';
+import { useIsFontLarge } from '../../theme/useIsFontLarge';
 
 interface Props {
   testId: TestId;
@@ -16,6 +17,7 @@ interface Props {
 export function ChecklistRow({ testId, status, onPress }: Props) {
   const { colors } = useTheme();
   const { icon, accent, summary } = TEST_DEFINITIONS[testId];
+  const isFontLarge = useIsFontLarge();
   const appearance = status && STATUS_APPEARANCE[status];
   return (
     <ListRow
@@ -23,7 +25,10 @@ export function ChecklistRow({ testId, status, onPress }: Props) {
       accent={status === 'unsupported' ? 'gray' : accent}
       title={TEST_TITLES[testId]}
       description={appearance?.label ?? summary}
-      trailing={appearance && <Icon name={appearance.icon} color={colors[appearance.color]} />}
+      trailing={
+        appearance &&
+        !isFontLarge && <Icon name={appearance.icon} color={colors[appearance.color]} />
+      }
       onPress={onPress}
     />
   );

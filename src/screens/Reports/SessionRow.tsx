@@ -12,6 +12,7 @@ import {
   type TestSession,
 } from '../../domain/phoneTests/testSession';
 import type { Theme } from '../../theme/themes';
+import { useIsFontLarge } from '../../theme/useIsFontLarge';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDateTime } from '../../utils/formatDate';
 
@@ -22,6 +23,7 @@ interface Props {
 
 export function SessionRow({ session, onPress }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const { colors } = useTheme();
   const hasFailure = countResults(session, 'fail') > 0;
   return (
@@ -34,7 +36,7 @@ export function SessionRow({ session, onPress }: Props) {
           description={describeProgress(session)}
           trailing={<Icon name="chevron-right" color={colors.secondaryText} size={20} />}
         />
-        <View style={styles.counts}>
+        <View style={!isFontLarge && styles.countGrid}>
           {TEST_STATUSES.map((status) => (
             <View key={status} style={styles.count}>
               <TestStatusLabel status={status} count={countResults(session, status)} />
@@ -49,6 +51,6 @@ export function SessionRow({ session, onPress }: Props) {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     content: { flex: 1, gap: spacing.sm, padding: spacing.md },
-    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+    countGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
     count: { minWidth: '42%' },
   });

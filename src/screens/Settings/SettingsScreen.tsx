@@ -38,6 +38,7 @@ export function SettingsScreen() {
           />
           <FilterBar
             label="Theme"
+            isWrapping
             options={THEME_OPTIONS}
             selectedValue={selectedTheme}
             onSelect={(theme) => dispatch(updateSettings({ theme }))}

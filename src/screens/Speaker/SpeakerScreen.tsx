@@ -75,6 +75,7 @@ export function SpeakerScreen() {
                 <AppText variant="bodyStrong">Duration</AppText>
                 <FilterBar
                   label="Duration"
+                  isWrapping
                   options={DURATION_OPTIONS}
                   selectedValue={durationSeconds}
                   onSelect={setDurationSeconds}

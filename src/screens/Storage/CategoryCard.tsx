@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { ListRow } from '../../components/ListRow';
@@ -46,14 +45,14 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
           key={category}
           {...CATEGORY_APPEARANCE[category]}
           description={formatCount(snapshot.fileCounts[category], 'file')}
-          trailing={<AppText variant="label">{formatBytes(byCategory[category])}</AppText>}
+          valueText={formatBytes(byCategory[category])}
           onPress={() => navigation.navigate('Files', { category })}
         />
       ))}
       <ListRow
         {...CATEGORY_APPEARANCE.system}
         description={describeSystemCategory(isMediaOnly, isComplete)}
-        trailing={<AppText variant="label">{formatBytes(byCategory.system)}</AppText>}
+        valueText={formatBytes(byCategory.system)}
       />
     </Card>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { describeUnavailability, type EntryAction } from './actionRules';
-import { AppText } from '../../../components/AppText';
+import { ClampedText } from '../../../components/ClampedText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { StorageEntry } from '../../../ports/fileSystem';
@@ -40,9 +40,9 @@ export function SelectionActions({ entries, onAction }: Props) {
             style={[styles.button, unavailableMessage !== null && styles.unavailable]}
           >
             <Icon name={icon} color={colors[color]} />
-            <AppText variant="caption" color={color}>
+            <ClampedText variant="caption" color={color}>
               {label}
-            </AppText>
+            </ClampedText>
           </Touchable>
         );
       })}
@@ -72,7 +72,6 @@ const createStyles = ({
       minWidth: minTouchSize,
       alignItems: 'center',
       gap: 2,
-      paddingHorizontal: spacing.xxs,
       paddingVertical: spacing.xs,
     },
     unavailable: { opacity: disabledOpacity },

@@ -7,9 +7,8 @@ import { ReviewTile } from './ReviewTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { VirtualList } from '../../../components/VirtualList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
+import { useIsFontLarge } from '../../../theme/useIsFontLarge';
 import type { SuggestedFile } from '../suggestions/suggestion';
-
-const GRID_COLUMN_COUNT = 3;
 
 interface Props {
   files: SuggestedFile[];
@@ -22,7 +21,8 @@ interface Props {
 
 export function ReviewFiles({ files, selection, isGrid, header, dispatch, onPreview }: Props) {
   const ReviewItem = isGrid ? ReviewTile : ReviewRow;
-  const columnCount = isGrid ? GRID_COLUMN_COUNT : 1;
+  const gridColumnCount = useIsFontLarge() ? 2 : 3;
+  const columnCount = isGrid ? gridColumnCount : 1;
 
   function handlePress(file: SuggestedFile): void {
     if (isKeptCopy(file)) {

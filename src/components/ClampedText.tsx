@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { AppText, type AppTextProps } from './AppText';
+
+/**
+ * Text in an area that does not scroll. It follows the system font scale up to `clampedFontScale`.
+ * `maxFontSizeMultiplier` would not do, because Android does not apply it to `lineHeight`.
+ */
+export function ClampedText({ variant = 'body', ...textProps }: Omit<AppTextProps, 'style'>) {
+  const { typography, clampedFontScale } = useTheme();
+  const scale = Math.min(useWindowDimensions().fontScale, clampedFontScale);
+  const { fontSize, lineHeight } = typography[variant];
+  return (
+    <AppText
+      {...textProps}
+      variant={variant}
+      allowFontScaling={false}
+      style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
+    />
+  );
+}

@@ -5,7 +5,8 @@ import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { MessageSnackbar } from './components/MessageSnackbar';
+import { OverlayHost } from './components/Overlay';
+import { SnackbarHost } from './components/SnackbarHost';
 import { AppThemeProvider } from './context/AppThemeProvider';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoreProvider } from './context/StorageIndexContext';
@@ -49,10 +50,13 @@ function AppContent() {
 
   return (
     <AppThemeProvider>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
-      <MessageSnackbar />
+      <SnackbarHost>
+        <OverlayHost>
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
+        </OverlayHost>
+      </SnackbarHost>
     </AppThemeProvider>
   );
 }

@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { AppText } from './AppText';
+import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
@@ -29,7 +30,7 @@ export function AppDialog({
 }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
-    <Portal>
+    <Overlay>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
         <Dialog
           visible
@@ -38,7 +39,12 @@ export function AppDialog({
           onDismiss={onCancel}
           style={styles.dialog}
         >
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            persistentScrollbar
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <AppText role="heading" variant="title">
               {title}
             </AppText>
@@ -53,7 +59,7 @@ export function AppDialog({
           </View>
         </Dialog>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -61,6 +67,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     dialog: { maxHeight: '90%', borderRadius: radii.xl },
+    scrollView: { flexGrow: 0 },
     content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
     actions: {
       flexDirection: 'row',

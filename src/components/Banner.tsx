@@ -14,6 +14,8 @@ interface Props {
   title?: string;
   message: string;
   action?: ButtonAction;
+  /** Makes TalkBack read the banner when it appears or changes. */
+  isLiveRegion?: boolean;
 }
 
 export function Banner({
@@ -22,12 +24,17 @@ export function Banner({
   title,
   message,
   action,
+  isLiveRegion,
 }: Props) {
   const styles = useThemedStyles(createStyles);
   const isFontLarge = useIsFontLarge();
   const color = useTheme().accents[accent];
   return (
-    <View style={[styles.banner, { backgroundColor: createTint(color) }]}>
+    <View
+      collapsable={false}
+      aria-live={isLiveRegion ? 'polite' : undefined}
+      style={[styles.banner, { backgroundColor: createTint(color) }]}
+    >
       <View style={[styles.content, (isFontLarge || !action) && styles.fullWidth]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>

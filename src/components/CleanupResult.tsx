@@ -61,7 +61,7 @@ export function CleanupResult({ title, result, onDone, children }: Props) {
   );
 
   return (
-    <Screen title={title} onBack={onDone} footer={<PillButton label="Done" onPress={onDone} />}>
+    <Screen title={title} footer={<PillButton label="Done" onPress={onDone} />}>
       <VirtualList
         data={result.failures}
         keyExtractor={(failure) => failure.path}

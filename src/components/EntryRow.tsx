@@ -47,6 +47,9 @@ export function EntryRow({
         aria-checked={isSelected}
         onPress={onPress}
         onLongPress={onLongPress}
+        accessibilityHint={
+          onLongPress && isSelected === undefined ? 'Double-tap and hold to select' : undefined
+        }
         style={styles.content}
       >
         <EntryThumbnail entry={entry} isSelected={isSelected} />

@@ -9,9 +9,9 @@ export function LoadingState({ label }: { label: string }) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   return (
-    <View style={styles.container} aria-live="polite">
+    <View style={styles.container}>
       <ActivityIndicator size="large" color={colors.primary} aria-hidden />
-      <AppText variant="detail" color="secondaryText" align="center">
+      <AppText variant="detail" color="secondaryText" align="center" aria-live="polite">
         {label}
       </AppText>
     </View>

@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { createTint, type Theme } from '../theme/themes';
-import { useIsFontLarge } from '../theme/useIsFontLarge';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ButtonAction {
@@ -28,7 +27,7 @@ export function PillButton({
   style,
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
-  const detailSeparator = useIsFontLarge() ? '\n' : ' · ';
+
   const textColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
   return (
     <Touchable
@@ -38,7 +37,7 @@ export function PillButton({
     >
       <AppText variant="bodyStrong" color={textColor} align="center">
         {label}
-        {detail ? <AppText color={textColor}>{detailSeparator + detail}</AppText> : null}
+        {detail ? <AppText color={textColor}> · {detail}</AppText> : null}
       </AppText>
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ClampedText } from './ClampedText';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
@@ -14,7 +15,7 @@ interface Props extends PropsWithChildren {
   headerActions?: ReactNode;
   /** Fixed at the bottom, below the scrolling content. */
   footer?: ReactNode;
-  /** Replaces the back button's default action. */
+  /** Replaces the action of the header's back button, but not that of Android's. */
   onBack?: () => void;
 }
 
@@ -44,7 +45,7 @@ export function Screen({ title, subtitle, headerActions, footer, onBack, childre
           {headerActions}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -60,5 +61,4 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
-    footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   });

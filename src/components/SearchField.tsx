@@ -26,7 +26,7 @@ export function SearchField({ label, ...inputProps }: Props) {
         {...inputProps}
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.secondaryText}
+        placeholderTextColor={colors.placeholderText}
         cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}

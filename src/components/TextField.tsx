@@ -25,7 +25,7 @@ export function TextField({ label, errorMessage, ...inputProps }: Props) {
         {...PRIVATE_INPUT_PROPS}
         {...inputProps}
         aria-label={label}
-        placeholderTextColor={colors.secondaryText}
+        placeholderTextColor={colors.placeholderText}
         cursorColor={colors.primary}
         style={[styles.input, errorMessage ? styles.invalidInput : null]}
       />

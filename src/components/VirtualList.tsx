@@ -19,6 +19,7 @@ export function VirtualList<Item>(listProps: Props<Item>) {
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       {...listProps}
     />

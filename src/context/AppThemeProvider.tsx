@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeProvider } from 'styled-components/native';
 
 import { useAppSelector } from '../store/hooks';
@@ -14,10 +15,12 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
+  const paperTheme = createPaperTheme(theme, useReducedMotion());
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={createPaperTheme(theme)}>{children}</PaperProvider>
+      {/* `PaperProvider` would overwrite the theme's animation scale. */}
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import { TabNavigator } from './TabNavigator';
@@ -27,9 +28,10 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
   const theme = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />

@@ -3,11 +3,15 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'reac
 
 import type { Theme } from './themes';
 
-export function createPaperTheme({ isDark, colors, typography }: Theme): MD3Theme {
+export function createPaperTheme(
+  { isDark, colors, typography }: Theme,
+  isMotionReduced: boolean,
+): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const overlaySurface = isDark ? colors.raisedSurface : colors.surface;
   return {
     ...baseTheme,
+    animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: typography.body.fontFamily, fontWeight: 'normal', letterSpacing: 0 },
     }),

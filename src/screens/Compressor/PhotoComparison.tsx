@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
@@ -43,7 +44,8 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
 
   return (
     <Modal animationType="fade" onRequestClose={onClose}>
-      <View style={styles.background}>
+      {/* A modal is a separate window, with insets of its own. */}
+      <SafeAreaProvider style={styles.background}>
         <Screen
           title="Before and after"
           subtitle={getBaseName(job.output.path)}
@@ -69,7 +71,7 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
             ))}
           </View>
         </Screen>
-      </View>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Breadcrumbs } from './Breadcrumbs';
 import {
@@ -35,6 +36,13 @@ interface Props {
 export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
   const styles = useThemedStyles(createStyles);
   const { rootPath } = useServices().fileSystem;
+
+  useEffect(() => {
+    if (disabled) {
+      Keyboard.dismiss();
+    }
+  }, [disabled]);
+
   return (
     <View aria-hidden={disabled} style={[styles.toolbar, disabled && styles.disabled]}>
       <View style={styles.row}>

@@ -100,7 +100,7 @@ export function EntryListView({
       getItemType={(entry) => entry.type}
       initialScrollIndex={initialTopIndex > 0 ? initialTopIndex : undefined}
       onScroll={reportTopPath}
-      keyboardDismissMode="on-drag"
+
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyList list={list} isScanning={isScanning} />}
       ListFooterComponent={footer || null}

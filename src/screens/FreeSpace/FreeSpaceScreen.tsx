@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReviewScreen } from './review/ReviewScreen';
 import type { Suggestion } from './suggestions/suggestion';
@@ -12,13 +13,14 @@ export function FreeSpaceScreen() {
   // A suggestion can hold 100,000 files, which is too much for a route parameter.
   const [reviewedSuggestion, setReviewedSuggestion] = useState<Suggestion | null>(null);
 
+  const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <StorageAccessGate
       title="Free up space"
       requiredAccess="all"
       purpose="find duplicates, old downloads and chat media"
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Suggestions">
           {({ navigation }) => (
             <SuggestionsScreen

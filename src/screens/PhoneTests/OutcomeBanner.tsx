@@ -30,12 +30,21 @@ export function OutcomeBanner({ state }: { state: AttemptState }) {
 
   switch (state.status) {
     case 'verified':
-      return <Banner icon="check-circle" accent="green" title="Passed" message={state.measured} />;
+      return (
+        <Banner
+          isLiveRegion
+          icon="check-circle"
+          accent="green"
+          title="Passed"
+          message={state.measured}
+        />
+      );
     case 'completed':
-      return <Banner icon="gauge" title="Measured" message={state.measured} />;
+      return <Banner isLiveRegion icon="gauge" title="Measured" message={state.measured} />;
     case 'inconclusive':
       return (
         <Banner
+          isLiveRegion
           icon="alert-circle-outline"
           accent="orange"
           title="No result yet"
@@ -46,6 +55,7 @@ export function OutcomeBanner({ state }: { state: AttemptState }) {
     case 'denied':
       return (
         <Banner
+          isLiveRegion
           icon="lock-outline"
           accent="orange"
           title="Skipped: permission denied"

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
 
 import { AnswerButtons } from './AnswerButtons';
 import { NoteField } from './NoteField';
 import { OutcomeBanner } from './OutcomeBanner';
 import { TEST_DEFINITIONS } from './testDefinitions';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { type AttemptState, useTestAttempt } from './useTestAttempt';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -39,6 +39,8 @@ export function TestStep({ testId, stepIndex, stepCount, isSupported, onResult, 
     isSupported,
   );
   const [note, setNote] = useState('');
+  // On a small phone, the answer buttons and the keyboard together leave no room for the note.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const automaticStatus = AUTOMATIC_STATUSES[state.status];
 
   function saveResult(status: TestStatus): void {
@@ -59,16 +61,18 @@ export function TestStep({ testId, stepIndex, stepCount, isSupported, onResult, 
       title={TEST_TITLES[testId]}
       subtitle={stepCount > 1 ? `Test ${stepIndex + 1} of ${stepCount}` : undefined}
       footer={
-        <AnswerButtons
-          attemptStatus={state.status}
-          automaticStatus={automaticStatus}
-          isLastStep={stepIndex === stepCount - 1}
-          onStart={startAttempt}
-          onAnswer={(status) => {
-            saveResult(status);
-            onNext();
-          }}
-        />
+        !isKeyboardVisible && (
+          <AnswerButtons
+            attemptStatus={state.status}
+            automaticStatus={automaticStatus}
+            isLastStep={stepIndex === stepCount - 1}
+            onStart={startAttempt}
+            onAnswer={(status) => {
+              saveResult(status);
+              onNext();
+            }}
+          />
+        )
       }
     >
       <ScrollContent>
@@ -88,9 +92,7 @@ export function TestStep({ testId, stepIndex, stepCount, isSupported, onResult, 
           <AppText color="secondaryText">{instructions}</AppText>
         )}
         {isActive && <Component key={attemptCount} onOutcome={reportOutcome} />}
-        <View aria-live="polite">
-          <OutcomeBanner state={state} />
-        </View>
+        <OutcomeBanner state={state} />
         {isSupported && <NoteField note={note} onChange={setNote} />}
       </ScrollContent>
     </Screen>

@@ -26,6 +26,7 @@ export function PlaybackBanner({ notice }: { notice: PlaybackNotice }) {
   const isFinished = notice === 'finished';
   return (
     <Banner
+      isLiveRegion
       {...NOTICE_TEXTS[notice]}
       icon={isFinished ? 'check-circle' : 'alert-circle-outline'}
       accent={isFinished ? 'green' : 'orange'}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect } from 'react';
-import { Keyboard } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StatusBar } from 'react-native';
 
+import { Overlay } from '../../../components/Overlay';
 import type { ScreenProps } from '../../../routes';
 
 /** Gives its children the whole display, with the system bars hidden. */
@@ -10,10 +10,15 @@ export function FullScreenOverlay({ children }: PropsWithChildren) {
   const navigation = useNavigation<ScreenProps<'TestRunner'>['navigation']>();
 
   useEffect(() => {
-    Keyboard.dismiss();
-    navigation.setOptions({ statusBarHidden: true, navigationBarHidden: true });
-    return () => navigation.setOptions({ statusBarHidden: false, navigationBarHidden: false });
+    navigation.setOptions({ navigationBarHidden: true });
+    return () => navigation.setOptions({ navigationBarHidden: false });
   }, [navigation]);
 
-  return <Portal>{children}</Portal>;
+  // The `statusBarHidden` option would leave the status bar's icons white on every later screen.
+  return (
+    <Overlay>
+      <StatusBar hidden />
+      {children}
+    </Overlay>
+  );
 }

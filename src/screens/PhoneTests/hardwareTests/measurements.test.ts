@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
@@ -53,8 +54,19 @@ describe('tests on working hardware', () => {
     expect((await readStoredResult()).measured).toMatch(expectedPattern);
   });
 
-  it('Display colors hides the system bars until the last color', async () => {
-    const hiddenBarProps = { statusBarHidden: true, navigationBarHidden: true };
+  it('Display colors hides the status bar until the last color', async () => {
+    const isStatusBarHidden = () =>
+      screen.UNSAFE_getAllByType(StatusBar).some((statusBar) => statusBar.props.hidden);
+    await startTest('Display colors', services);
+    expect(isStatusBarHidden()).toBe(true);
+
+    await showAllDisplayColors();
+
+    expect(isStatusBarHidden()).toBe(false);
+  });
+
+  it('Display colors hides the navigation bar until the last color', async () => {
+    const hiddenBarProps = { navigationBarHidden: true };
     await startTest('Display colors', services);
     expect(screen.UNSAFE_queryAllByProps(hiddenBarProps)).not.toHaveLength(0);
 

@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type PropsWithChildren, use, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SetFooterHeightContext } from './SnackbarHost';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+/** Reports its height while its screen has focus, so that the snackbar covers no button. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const styles = useThemedStyles(createStyles);
+  const setFooterHeight = use(SetFooterHeightContext);
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(height);
+      return () => setFooterHeight(0);
+    }, [height, setFooterHeight]),
+  );
+
+  return (
+    <View style={styles.footer} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  });

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ReviewScreen } from './review/ReviewScreen';
 import type { Suggestion } from './suggestions/suggestion';
 import { SuggestionsScreen } from './SuggestionsScreen';
+import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
 
 const Stack = createNativeStackNavigator<{ Suggestions: undefined; Review: undefined }>();
@@ -20,21 +21,23 @@ export function FreeSpaceScreen() {
       requiredAccess="all"
       purpose="find duplicates, old downloads and chat media"
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Suggestions">
-          {({ navigation }) => (
-            <SuggestionsScreen
-              onReview={(suggestion) => {
-                setReviewedSuggestion(suggestion);
-                navigation.navigate('Review');
-              }}
-            />
-          )}
-        </Stack.Screen>
-        <Stack.Screen name="Review">
-          {() => reviewedSuggestion && <ReviewScreen suggestion={reviewedSuggestion} />}
-        </Stack.Screen>
-      </Stack.Navigator>
+      <ExcludedPathsGate title="Free up space">
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Suggestions">
+            {({ navigation }) => (
+              <SuggestionsScreen
+                onReview={(suggestion) => {
+                  setReviewedSuggestion(suggestion);
+                  navigation.navigate('Review');
+                }}
+              />
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Review">
+            {() => reviewedSuggestion && <ReviewScreen suggestion={reviewedSuggestion} />}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </ExcludedPathsGate>
     </StorageAccessGate>
   );
 }

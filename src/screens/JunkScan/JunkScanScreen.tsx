@@ -5,6 +5,7 @@ import { RunningScan } from './RunningScan';
 import { ScanIntroduction } from './ScanIntroduction';
 import { useJunkScan } from './useJunkScan';
 import { CleanupResult } from '../../components/CleanupResult';
+import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -18,7 +19,9 @@ export function JunkScanScreen() {
       requiredAccess="all"
       purpose="find junk, which is stored outside your photos and videos"
     >
-      <JunkScanContent />
+      <ExcludedPathsGate title="Junk scan">
+        <JunkScanContent />
+      </ExcludedPathsGate>
     </StorageAccessGate>
   );
 }

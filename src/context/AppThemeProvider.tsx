@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
@@ -15,10 +16,12 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
+  const barStyle = theme.isDark ? 'light' : 'dark';
   const paperTheme = createPaperTheme(theme, useReducedMotion());
   return (
     <ThemeProvider theme={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {/* `PaperProvider` would overwrite the theme's animation scale. */}
       <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeProvider>

@@ -5,9 +5,10 @@ import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { MessageSnackbar } from './components/MessageSnackbar';
 import { OverlayHost } from './components/Overlay';
-import { SnackbarHost } from './components/SnackbarHost';
 import { AppThemeProvider } from './context/AppThemeProvider';
+import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoreProvider } from './context/StorageIndexContext';
 import { useForegroundEffect } from './context/useForegroundEffect';
@@ -50,13 +51,14 @@ function AppContent() {
 
   return (
     <AppThemeProvider>
-      <SnackbarHost>
+      <FooterHeightProvider>
         <OverlayHost>
           <ErrorBoundary>
             <RootNavigator />
           </ErrorBoundary>
         </OverlayHost>
-      </SnackbarHost>
+        <MessageSnackbar />
+      </FooterHeightProvider>
     </AppThemeProvider>
   );
 }

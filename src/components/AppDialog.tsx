@@ -5,6 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
+import { useFooterHeight } from '../context/FooterHeightContext';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
@@ -29,6 +30,9 @@ export function AppDialog({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const { footerHeight } = useFooterHeight();
+  // Over the footer, a destructive action could take the second tap of a double tap.
+  const isDestructive = actions.some((action) => action.variant === 'danger');
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
@@ -37,7 +41,7 @@ export function AppDialog({
           dismissable={isDismissable}
           dismissableBackButton={isDismissable}
           onDismiss={onCancel}
-          style={styles.dialog}
+          style={[styles.dialog, isDestructive && { marginBottom: footerHeight }]}
         >
           <ScrollView
             persistentScrollbar
@@ -66,7 +70,7 @@ export function AppDialog({
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    dialog: { maxHeight: '90%', borderRadius: radii.xl },
+    dialog: { flexShrink: 1, maxHeight: '90%', marginVertical: spacing.xs, borderRadius: radii.xl },
     scrollView: { flexGrow: 0 },
     content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
     actions: {

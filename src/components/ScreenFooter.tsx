@@ -1,15 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type PropsWithChildren, use, useCallback, useState } from 'react';
+import { type PropsWithChildren, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SetFooterHeightContext } from './SnackbarHost';
+import { useFooterHeight } from '../context/FooterHeightContext';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
-/** Reports its height while its screen has focus, so that the snackbar covers no button. */
+/** Reports its height while its screen has focus, so that overlays can stay clear of it. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const styles = useThemedStyles(createStyles);
-  const setFooterHeight = use(SetFooterHeightContext);
+  const { setFooterHeight } = useFooterHeight();
   const [height, setHeight] = useState(0);
 
   useFocusEffect(

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { useFooterHeight } from '../context/FooterHeightContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { dismissMessage } from '../store/messageSlice';
+import type { Theme } from '../theme/themes';
+import { useThemedStyles } from '../theme/useThemedStyles';
+
+/** The height of the tab bar at 200% font scale. */
+const MIN_BOTTOM_OFFSET = 80;
+
+/** Shows the text of `showMessage` above the footer of the focused screen. */
+export function MessageSnackbar() {
+  const styles = useThemedStyles(createStyles);
+  const dispatch = useAppDispatch();
+  const { sequenceNumber, text } = useAppSelector((state) => state.message);
+  const { footerHeight } = useFooterHeight();
+
+  function closeSnackbar(): void {
+    dispatch(dismissMessage());
+  }
+
+  if (text === null) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      duration={5000}
+      onDismiss={closeSnackbar}
+      onIconPress={closeSnackbar}
+      iconAccessibilityLabel="Hide message"
+      wrapperStyle={{ bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }}
+      style={styles.snackbar}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const createStyles = ({ radii, spacing }: Theme) =>
+  StyleSheet.create({
+    snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.md },
+  });

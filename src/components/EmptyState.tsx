@@ -28,7 +28,7 @@ export function EmptyState({ icon, accent = 'blue', title, description, action, 
       <AppText color="secondaryText" align="center">
         {description}
       </AppText>
-      {action && <PillButton {...action} />}
+      {action && <PillButton {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -44,4 +44,5 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.xs,
       paddingVertical: spacing.lg,
     },
+    action: { marginTop: spacing.xs },
   });

@@ -28,12 +28,13 @@ export function PillButton({
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
 
-  const textColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
+  const enabledTextColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
+  const textColor = disabled ? 'placeholderText' : enabledTextColor;
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
     >
       <AppText variant="bodyStrong" color={textColor} align="center">
         {label}
@@ -56,4 +57,6 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
     danger: { backgroundColor: colors.danger },
     secondary: { backgroundColor: createTint(colors.primary) },
     text: { minHeight: minTouchSize, paddingHorizontal: spacing.sm },
+    // Not dimmed, because the label of a disabled button can be an instruction.
+    disabled: { opacity: 1, backgroundColor: colors.raisedSurface },
   });

@@ -13,6 +13,9 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
+/** Larger text would not fit inside the ring. */
+const MAX_VALUE_FONT_SCALE = 1.15;
+
 export interface RingSegment {
   /** From 0 to 1. */
   fraction: number;
@@ -53,7 +56,9 @@ export function RingChart({ segments, value, caption }: Props) {
           />
         ))}
       </Svg>
-      <ClampedText variant="display">{value}</ClampedText>
+      <ClampedText variant="display" maxFontScale={MAX_VALUE_FONT_SCALE}>
+        {value}
+      </ClampedText>
       <ClampedText variant="detail" color="secondaryText">
         {caption}
       </ClampedText>

@@ -13,9 +13,9 @@ export function Touchable({ style, ...pressableProps }: Props) {
       role="button"
       {...pressableProps}
       style={({ pressed }) => [
+        pressableProps.disabled && { opacity: disabledOpacity },
         style,
         pressed && { opacity: pressedOpacity },
-        pressableProps.disabled && { opacity: disabledOpacity },
       ]}
     />
   );

@@ -22,7 +22,7 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
   }
   return (
     <Screen title="App details">
-      {state.status === 'loading' && <LoadingState label="Loading…" />}
+      {state.status === 'loading' && <LoadingState label="Reading the app's details…" />}
       {state.status === 'failed' && (
         <AppsUnreadable title="Couldn't load this app" onRetry={reloadApp} />
       )}

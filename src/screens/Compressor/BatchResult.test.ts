@@ -33,7 +33,7 @@ describe('BatchResult', () => {
     await showResult();
 
     expect(screen.getByRole('radio', { name: /^Keep originals/ })).toBeChecked();
-    expect(screen.getByLabelText('Free space: −2.7 KB')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Extra used: 2.7 KB')).toBeOnTheScreen();
   });
 
   it("replaces through our dialog and the system's consent", async () => {
@@ -43,7 +43,7 @@ describe('BatchResult', () => {
 
     await pressButton('Delete');
 
-    expect(await screen.findByLabelText('Free space: +20 KB')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Freed: 20 KB')).toBeOnTheScreen();
     expect(device.services.fileSystem.mediaStore.consentRequests).toEqual([device.paths]);
     expect(fs.existsSync(device.paths[0])).toBe(false);
   });
@@ -106,7 +106,7 @@ describe('BatchResult', () => {
     await pressRadio(/^Replace originals/);
 
     expect(screen.getByText(`The copy loses: ${loss}.`)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Replace 0 originals/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Select originals to replace' })).toBeDisabled();
   });
 
   it('names the loss in the dialog once the user checks such an item', async () => {

@@ -13,6 +13,7 @@ import { useReplacement } from './useReplacement';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SelectionButton } from '../../components/SelectionButton';
 import type { CompressionJob, SkippedFile } from '../../domain/media/compressionJob';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
@@ -39,10 +40,12 @@ export function BatchResult({ jobs, skippedFiles, onRetry }: Props) {
   const { isReplacing, selectedJobs } = replacement;
 
   const footer = isReplacing ? (
-    <PillButton
+    <SelectionButton
+      selectedCount={selectedJobs.length}
+      emptyLabel="Select originals to replace"
       label={`Replace ${formatCount(selectedJobs.length, 'original')}`}
       detail={formatBytes(sumSizes(selectedJobs.map((job) => job.source.entry)))}
-      disabled={selectedJobs.length === 0}
+      variant="danger"
       onPress={() => setIsConfirming(true)}
     />
   ) : (

@@ -25,9 +25,9 @@ const PRESET_TEXTS: Record<PresetName, { title: string; videoLabel: string }> = 
 };
 
 const PRESET_OPTIONS = PRESET_NAMES.map((value) => {
-  const { imageLongEdge, imageQuality } = PRESETS[value];
+  const { imageLongEdge } = PRESETS[value];
   const { title, videoLabel } = PRESET_TEXTS[value];
-  const description = `${imageLongEdge} px, quality ${imageQuality} · ${videoLabel} video`;
+  const description = `${imageLongEdge} px photos, ${videoLabel} videos`;
   return { value, title, description };
 });
 

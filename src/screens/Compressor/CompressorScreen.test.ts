@@ -67,7 +67,7 @@ describe('choosing media', () => {
       mediaLibrary: { ...mediaLibrary, pickMedia: failAfterCopying },
     });
 
-    expect(await screen.findByText(/Files copies nothing/)).toBeOnTheScreen();
+    expect(await screen.findByText(/choose them in Files/)).toBeOnTheScreen();
     expect(device.listCache()).toEqual([]);
   });
 

@@ -9,6 +9,8 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../domain/media/presets';
+import { useAppDispatch } from '../../store/hooks';
+import { showMessage } from '../../store/messageSlice';
 
 const ERROR_TEXTS: Record<SelectionError, { title: string; description: string }> = {
   tooManyItems: {
@@ -18,7 +20,7 @@ const ERROR_TEXTS: Record<SelectionError, { title: string; description: string }
   pickerFailed: {
     title: "Couldn't open your selection",
     description:
-      'The picker copies each item first, which fails if space is low or an item is damaged. Files copies nothing: hold an item there, then tap Compress.',
+      'Your phone may be too full, or an item may be damaged. Choose fewer items, or choose them in Files.',
   },
 };
 
@@ -30,14 +32,17 @@ interface Props {
 export function MediaChoice({ error, onPickMedia }: Props) {
   const navigation = useNavigation();
 
+  const dispatch = useAppDispatch();
+
+  function openFiles(): void {
+    navigation.dispatch(StackActions.replace('Files'));
+    dispatch(showMessage('Touch and hold a photo or video, then tap Compress.'));
+  }
+
   const footer = (
     <>
       <PillButton label="Choose photos and videos" onPress={onPickMedia} />
-      <PillButton
-        label="Choose in Files"
-        variant="text"
-        onPress={() => navigation.dispatch(StackActions.replace('Files'))}
-      />
+      <PillButton label="Choose in Files" variant="text" onPress={openFiles} />
     </>
   );
 

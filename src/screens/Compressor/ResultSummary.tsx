@@ -46,8 +46,8 @@ export function ResultSummary({ doneJobs, replacedJobs }: Props) {
           { label: 'Before', value: formatBytes(beforeBytes) },
           { label: 'After', value: formatBytes(afterBytes) },
           {
-            label: 'Free space',
-            value: `${netFreedBytes < 0 ? '−' : '+'}${formatBytes(Math.abs(netFreedBytes))}`,
+            label: netFreedBytes < 0 ? 'Extra used' : 'Freed',
+            value: formatBytes(Math.abs(netFreedBytes)),
             color: netFreedBytes < 0 ? 'warning' : 'success',
           },
         ]}

@@ -8,7 +8,7 @@ export function DirectoryUnreadable({ onRetry }: { onRetry: () => void }) {
         icon="folder-lock-outline"
         accent="orange"
         title="Couldn't open this folder"
-        description="It was moved or deleted, or Android keeps it private, as it does Android/data."
+        description="Android keeps it private, or it was moved or deleted."
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </ScrollContent>

@@ -46,7 +46,7 @@ describe('Free up space', () => {
 
     await pressButton(/^Old downloads/);
 
-    expect(await screen.findByRole('button', { name: /^Delete 0 files/ })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Select files to delete' })).toBeDisabled();
   });
 
   it('deletes only the files that the filter shows', async () => {

@@ -15,7 +15,7 @@ export function AppCacheBanner() {
 
   return (
     <Banner
-      message="Other apps' private caches are out of reach, but Android can clear some for you."
+      message="Apps also keep caches that only Android can clear."
       action={{ label: 'Clear app caches', onPress: requestCacheClear }}
     />
   );

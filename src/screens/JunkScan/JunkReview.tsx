@@ -13,11 +13,12 @@ import {
 import { SectionRow } from './SectionRow';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { EmptyState } from '../../components/EmptyState';
+import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { IconButton } from '../../components/IconButton';
 import { PartialResultsBanner } from '../../components/PartialResultsBanner';
-import { PillButton } from '../../components/PillButton';
 import { ScanCoverageNote } from '../../components/ScanCoverageNote';
 import { Screen } from '../../components/Screen';
+import { SelectionButton } from '../../components/SelectionButton';
 import { VirtualList } from '../../components/VirtualList';
 import { expandJunkItems } from '../../domain/junk/emptyDirectories';
 import { JUNK_GROUPS, type JunkGroup, type JunkItem } from '../../domain/junk/junkItem';
@@ -100,14 +101,20 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
   return (
     <Screen
       title="Junk scan"
-      subtitle={`${formatBytes(sumSizes(sections))} · ${formatCount(itemCount, 'item')}`}
-      headerActions={<IconButton icon="refresh" label="Scan again" onPress={onRescan} />}
+      subtitle={
+        itemCount > 0
+          ? `${formatBytes(sumSizes(sections))} · ${formatCount(itemCount, 'item')}`
+          : undefined
+      }
+      headerActions={<IconButton icon="refresh" label="Rescan" onPress={onRescan} />}
       footer={
         itemCount > 0 && (
-          <PillButton
+          <SelectionButton
+            selectedCount={selectedCount}
+            emptyLabel="Select items to clean"
             label={`Clean ${formatBytes(sumSizes(selectedTotals))}`}
             detail={formatCount(selectedCount, 'item')}
-            disabled={selectedCount === 0}
+
             onPress={requestCleanup}
           />
         )
@@ -129,6 +136,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
         }
         ListFooterComponent={
           <>
+            {itemCount === 0 && <FreeSpaceCard />}
             <AppCacheBanner />
             <ScanCoverageNote index={scanResult.index} />
           </>

@@ -22,7 +22,7 @@ async function openJunkScan(entries) {
 async function runJunkScan(entries) {
   const services = await openJunkScan(entries);
   await pressButton('Start');
-  await screen.findByRole('button', { name: 'Scan again' });
+  await screen.findByRole('button', { name: 'Rescan' });
   return services;
 }
 
@@ -76,7 +76,7 @@ describe('Junk scan', () => {
     await pressButton(/^Temp files/);
     await pressButton('Options for a.tmp');
     await pressMenuItem('Never show this');
-    await pressButton('Scan again');
+    await pressButton('Rescan');
 
     expect(await screen.findByText('Nothing to clean')).toBeOnTheScreen();
   });

@@ -39,16 +39,20 @@ export function SectionRow({ section, onToggle, onToggleExpansion }: Props) {
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="detail" color="secondaryText">
-            <AppText variant="label" color="warning">
-              {formatBytes(sizeBytes)}
-            </AppText>
-            {' · '}
+            {sizeBytes > 0 && (
+              <>
+                <AppText variant="label" color="warning">
+                  {formatBytes(sizeBytes)}
+                </AppText>
+                {' · '}
+              </>
+            )}
             {formatCount(items.length, 'item')}
           </AppText>
           {checked === 'mixed' && (
             <AppText variant="caption" color="secondaryText">
-              {formatInteger(selectedTotals.count)} selected ·{' '}
-              {formatBytes(selectedTotals.sizeBytes)}
+              {formatInteger(selectedTotals.count)} selected
+              {sizeBytes > 0 && ` · ${formatBytes(selectedTotals.sizeBytes)}`}
             </AppText>
           )}
         </View>

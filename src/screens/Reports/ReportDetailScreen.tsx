@@ -71,7 +71,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
       {isConfirmingDeletion && (
         <AppDialog
           title="Delete this report?"
-          message={`The results from ${formatDateTime(session.startedAt)} will be gone for good.`}
+          message={`The results from ${formatDateTime(session.startedAt)} will be deleted. This can't be undone.`}
           actions={[{ label: 'Delete', variant: 'danger', onPress: deleteSession }]}
           onCancel={() => setIsConfirmingDeletion(false)}
         />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SessionRow } from './SessionRow';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { VirtualList } from '../../components/VirtualList';
@@ -13,10 +14,13 @@ export function ReportsScreen() {
   const navigation = useNavigation();
   const sessions = useAppSelector((state) => state.testSessions.sessions);
 
+  const faultBanner = <PersistenceFaultBanner collectionName="testSessions" />;
+
   return (
     <Screen title="Test reports">
       {sessions.length === 0 ? (
         <ScrollContent>
+          {faultBanner}
           <EmptyState
             icon="clipboard-text-outline"
             title="Run a test to see results"
@@ -34,6 +38,7 @@ export function ReportsScreen() {
               onPress={() => navigation.navigate('ReportDetail', { sessionId: session.id })}
             />
           )}
+          ListHeaderComponent={faultBanner}
           ListFooterComponent={
             <AppText variant="caption" color="secondaryText" align="center">
               The latest {MAX_SESSION_COUNT} reports are kept on this phone.

@@ -6,6 +6,7 @@ import { createDeletionRequest, type DeletionRequest, type ReviewAction } from '
 import { DeletionDialog } from '../../../components/DeletionDialog';
 import { PillButton } from '../../../components/PillButton';
 import { SelectAllPill } from '../../../components/SelectAllPill';
+import { SelectionButton } from '../../../components/SelectionButton';
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
 import type { DeletionResult } from '../../../domain/storage/deleteEntries';
 import {
@@ -41,7 +42,6 @@ export function ReviewActions({
   const [request, setRequest] = useState<DeletionRequest | null>(null);
   const { count, sizeBytes } = getSelectionTotals(selection, selectableFiles);
   const isAllSelected = count > 0 && count === selectableFiles.length;
-  const isDisabled = count === 0 || isListStale;
 
   function openCompressor(): void {
     const paths = getSelectedEntries(selection, selectableFiles).map((file) => file.path);
@@ -68,22 +68,26 @@ export function ReviewActions({
         onPress={() => dispatch({ type: isAllSelected ? 'clearSelection' : 'selectAll' })}
       />
       {kind === 'compressibleVideos' ? (
-        <PillButton
+        <SelectionButton
+          selectedCount={count}
+          emptyLabel="Select videos"
           label={
             isOverLimit
               ? `Choose up to ${MAX_COMPRESSION_ITEM_COUNT}`
               : `Compress ${formatCount(count, 'video')}`
           }
-          disabled={isDisabled || isOverLimit}
+          disabled={isListStale || isOverLimit}
           onPress={openCompressor}
           style={styles.mainAction}
         />
       ) : (
-        <PillButton
+        <SelectionButton
+          selectedCount={count}
+          emptyLabel="Select files to delete"
           label={`Delete ${formatCount(count, 'file')}`}
           detail={formatBytes(sizeBytes)}
           variant="danger"
-          disabled={isDisabled}
+          disabled={isListStale}
           onPress={() => setRequest(createDeletionRequest(selection, selectableFiles))}
           style={styles.mainAction}
         />

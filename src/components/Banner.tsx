@@ -61,7 +61,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
     },
     content: {
       flexGrow: 1,
-      flexBasis: 200,
+      flexBasis: '68%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

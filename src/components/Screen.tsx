@@ -33,7 +33,7 @@ export function Screen({ title, subtitle, headerActions, footer, onBack, childre
             <IconButton icon="chevron-left" label="Back" onPress={onBack ?? navigation.goBack} />
           )}
           <View style={styles.fill}>
-            <ClampedText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2}>
+            <ClampedText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={3}>
               {title}
             </ClampedText>
             {subtitle ? (

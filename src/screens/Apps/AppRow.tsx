@@ -53,7 +53,7 @@ export function AppRow({ app, isSizePending }: Props) {
           </View>
         </View>
         {sizes && (
-          <View style={styles.sizeParts}>
+          <View style={!isFontLarge && styles.sizeParts}>
             {SIZE_PARTS.map((part) => (
               <View key={part.field} style={styles.sizePart}>
                 <Swatch accent={part.accent} />

@@ -50,7 +50,13 @@ export function NotificationsScreen() {
       subtitle={isConnected ? undefined : 'Muting and history are paused'}
     >
       <View style={styles.tabs}>
-        <FilterBar label="Show" options={tabs} selectedValue={tabName} onSelect={setTabName} />
+        <FilterBar
+          label="Show"
+          isWrapping
+          options={tabs}
+          selectedValue={tabName}
+          onSelect={setTabName}
+        />
       </View>
       {tabName === 'current' && isConnected && (
         <CurrentList groups={groups} activeNotifications={activeNotifications} />

@@ -31,7 +31,7 @@ async function openFreeSpace(entries, serviceOverrides) {
 async function deleteOneFile() {
   await pressButton(/^Delete 1 file/);
   await pressButton('Delete');
-  await screen.findByRole('button', { name: 'Done' });
+  await pressButton('Done');
 }
 
 describe('Free up space', () => {
@@ -92,7 +92,6 @@ describe('Free up space', () => {
     await pressButton(/^Old downloads/);
     await pressCheckbox(/^a.zip/);
     await deleteOneFile();
-    await pressButton('Done');
 
     expect(await screen.findByText(/^600 MB freed, 400 MB to go/)).toBeOnTheScreen();
     expect(fileSystem.listedPaths).toHaveLength(2);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { type Ref, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from '../theme/themes';
@@ -8,13 +8,28 @@ import { useThemedStyles } from '../theme/useThemedStyles';
 // FlashList would otherwise follow the first visible row when a list is sorted or filtered.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
-type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+/** FlashList lays out every row that it is given, so a long list reaches it a page at a time. */
+const PAGE_ROW_COUNT = 1000;
+
+type Props<Item> = Omit<FlashListProps<Item>, 'onEndReached'> & { ref?: Ref<FlashListRef<Item>> };
 
 /** The virtualized body of a `Screen`, with the screen padding. Its rows are recycled. */
-export function VirtualList<Item>(listProps: Props<Item>) {
+export function VirtualList<Item>({ data, ...listProps }: Props<Item>) {
   const styles = useThemedStyles(createStyles);
+  const [rowLimit, setRowLimit] = useState((listProps.initialScrollIndex ?? 0) + PAGE_ROW_COUNT);
+  const rows = useMemo(() => data?.slice(0, rowLimit), [data, rowLimit]);
+
+  function addPage(): void {
+    if (rows?.length === rowLimit) {
+      setRowLimit(rowLimit + PAGE_ROW_COUNT);
+    }
+  }
+
   return (
     <FlashList
+      data={rows}
+      onEndReached={addPage}
+      onEndReachedThreshold={5}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}

@@ -32,3 +32,14 @@ test('restores the scroll position of the parent directory', async ({ page }) =>
 
   await expect(lastRow).toBeInViewport();
 });
+
+test('scrolls to the last of 2,020 files', async ({ page }) => {
+  await page.getByRole('button', { name: /^DCIM/ }).click();
+  await page.getByRole('button', { name: /^Camera/ }).click();
+  await page.getByRole('button', { name: /^IMG_/ }).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(page.getByText(/^VID_\d+_120\.mp4$/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

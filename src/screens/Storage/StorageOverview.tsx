@@ -1,12 +1,18 @@
+import { View } from 'react-native';
+
 import { CategoryCard } from './CategoryCard';
-import { LargestFiles } from './LargestFiles';
+import { LargeFileRow } from './LargeFileRow';
+import { AppText } from '../../components/AppText';
 import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { IndexProgress } from '../../components/IndexProgress';
+import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
 import { ScanCoverageNote } from '../../components/ScanCoverageNote';
+import { VirtualList } from '../../components/VirtualList';
 import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
 import { createStorageSnapshot } from '../../domain/storage/storageSnapshot';
 import type { DiskSpace } from '../../ports/fileSystem';
 import { useAppSelector } from '../../store/hooks';
+import { formatBytes } from '../../utils/formatNumber';
 import { MB } from '../../utils/units';
 
 interface Props {
@@ -20,18 +26,32 @@ export function StorageOverview({ indexState, diskSpace }: Props) {
   const snapshot = createStorageSnapshot(index, diskSpace, thresholdBytes);
   const isScanning = indexState.status === 'scanning';
   const isComplete = !isScanning && indexState.outcome === 'complete';
+  const threshold = `${formatBytes(thresholdBytes)} or more`;
 
-  return (
+  const header = (
     <>
+      <MediaOnlyBanner />
       <IndexProgress indexState={indexState} />
       <CategoryCard snapshot={snapshot} isComplete={isComplete} />
       <FreeSpaceCard />
-      <LargestFiles
-        files={snapshot.largest}
-        thresholdBytes={thresholdBytes}
-        isScanning={isScanning}
-      />
-      {!isScanning && <ScanCoverageNote index={index} />}
+      <View>
+        <AppText role="heading" variant="heading">
+          Largest files
+        </AppText>
+        <AppText variant="detail" color="secondaryText">
+          {snapshot.largest.length === 0 && !isScanning ? `No files of ${threshold}` : threshold}
+        </AppText>
+      </View>
     </>
+  );
+
+  return (
+    <VirtualList
+      data={snapshot.largest}
+      keyExtractor={(file) => file.path}
+      renderItem={({ item }) => <LargeFileRow file={item} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={isScanning ? null : <ScanCoverageNote index={index} />}
+    />
   );
 }

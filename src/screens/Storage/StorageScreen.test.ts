@@ -72,6 +72,16 @@ describe('Storage', () => {
     expect(await screen.findByRole('checkbox', { name: 'region.map' })).toBeChecked();
   });
 
+  it('says that it does not install an APK', async () => {
+    const apk = createFileEntry({ path: 'game.apk', sizeBytes: 30 * MB });
+    await renderApp({ fileSystem: createFakeFileSystem([apk]) });
+    await openTool('Storage');
+
+    await pressButton(/^game.apk/);
+
+    expect(await screen.findByText(/doesn't install apps/)).toBeOnTheScreen();
+  });
+
   it('shows an error when the storage cannot be listed', async () => {
     const { fileSystem } = await renderApp();
     fileSystem.denyRead(ROOT_PATH);

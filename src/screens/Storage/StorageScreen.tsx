@@ -1,7 +1,6 @@
 import { StorageOverview } from './StorageOverview';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
-import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
@@ -38,7 +37,11 @@ function StorageContent() {
       return <LoadingState label="Reading your storage…" />;
     }
     if (indexState.status === 'failed' || !diskSpace) {
-      return <StorageUnreadable onRetry={rescanStorage} />;
+      return (
+        <ScrollContent>
+          <StorageUnreadable onRetry={rescanStorage} />
+        </ScrollContent>
+      );
     }
     return <StorageOverview indexState={indexState} diskSpace={diskSpace} />;
   }
@@ -56,10 +59,7 @@ function StorageContent() {
         />
       }
     >
-      <ScrollContent>
-        <MediaOnlyBanner />
-        {renderBody()}
-      </ScrollContent>
+      {renderBody()}
     </Screen>
   );
 }

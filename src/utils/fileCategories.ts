@@ -49,7 +49,7 @@ const CATEGORY_BY_SUFFIX = new Map<string, FileCategory>(
 export function getFileCategory(fileName: string): FileCategory {
   // Without a dot the suffix is one character, which matches no key.
   const suffix = fileName.slice(fileName.lastIndexOf('.'));
-  return CATEGORY_BY_SUFFIX.get(suffix.toLowerCase()) ?? 'other';
+  return CATEGORY_BY_SUFFIX.get(suffix) ?? CATEGORY_BY_SUFFIX.get(suffix.toLowerCase()) ?? 'other';
 }
 
 export function isVisualCategory(category: FileCategory): boolean {

@@ -17,6 +17,7 @@ export interface TimeSlicer {
   forEach<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void>;
   /** Like `forEach`, with one call for each range of indexes. */
   forEachRange(count: number, visitRange: RangeVisitor): Promise<void>;
+  map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result): Promise<Result[]>;
   /** For a loop whose steps are promises that may resolve without leaving the current task. */
   yieldIfExpired(): Promise<void>;
 }
@@ -52,6 +53,13 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
       }
     },
     forEachRange,
+    async map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result) {
+      const results: Result[] = [];
+      await forEachRange(items.length, (startIndex, endIndex) => {
+        results.push(...items.slice(startIndex, endIndex).map(transform));
+      });
+      return results;
+    },
     forEach: (items, visit) =>
       forEachRange(items.length, (startIndex, endIndex) => {
         for (let index = startIndex; index < endIndex; index += 1) {
@@ -61,26 +69,7 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   };
 }
 
-// The walk calls the next two functions for each directory. They finish a short loop at once,
-// without the cost of a slicer and a promise.
-
-export function visitRanges(count: number, visitRange: RangeVisitor): Promise<void> | void {
-  return count <= ITEMS_PER_CLOCK_READ
-    ? visitRange(0, count)
-    : createTimeSlicer().forEachRange(count, visitRange);
-}
-
-export function mapInSlices<Item, Result>(
-  items: readonly Item[],
-  transform: (item: Item) => Result,
-): Promise<Result[]> | Result[] {
-  if (items.length <= ITEMS_PER_CLOCK_READ) {
-    return items.map(transform);
-  }
-  const results: Result[] = [];
-  return createTimeSlicer()
-    .forEachRange(items.length, (startIndex, endIndex) => {
-      results.push(...items.slice(startIndex, endIndex).map(transform));
-    })
-    .then(() => results);
+/** The walk runs a loop this short at once: for most directories, an await would cost more. */
+export function isShortLoop(count: number): boolean {
+  return count <= ITEMS_PER_CLOCK_READ;
 }

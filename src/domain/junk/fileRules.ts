@@ -35,7 +35,7 @@ const DIGEST_PATTERN = /^[0-9a-f]{32,}([._-]\d+)?$/i;
 const PARTIAL_DOWNLOAD_PATTERN = /\.(part|crdownload)$/i;
 
 export function isProtectedFileName(name: string): boolean {
-  return SYSTEM_NAME_PATTERN.test(name) || PROTECTED_SUFFIX_PATTERN.test(name);
+  return (name[0] === '.' && SYSTEM_NAME_PATTERN.test(name)) || PROTECTED_SUFFIX_PATTERN.test(name);
 }
 
 export function isAbandonedDownload(name: string, ageMs: number): boolean {
@@ -66,7 +66,7 @@ export const FILE_RULES: FileRule[] = [
     reason: 'Cached copy that its app can make again',
     appliesTo: (scope) => scope.isInTemp,
     category: 'other',
-    matches: (name) => DIGEST_PATTERN.test(name),
+    matches: (name) => name.length >= 32 && DIGEST_PATTERN.test(name),
   },
   {
     group: 'temp',

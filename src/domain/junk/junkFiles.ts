@@ -4,7 +4,7 @@ import type { JunkGroup, JunkItem } from './junkItem';
 import type { InstalledAppsPort } from '../../ports/installedApps';
 import type { FileCategory } from '../../utils/fileCategories';
 import { joinPath } from '../../utils/paths';
-import { visitRanges } from '../../utils/timeSlicer';
+import { createTimeSlicer, isShortLoop } from '../../utils/timeSlicer';
 import type { IndexedDirectory } from '../storage/storageIndex';
 
 export type PackageSource = Pick<InstalledAppsPort, 'getApkIdentity' | 'getInstalledVersionCode'>;
@@ -68,6 +68,7 @@ export function createJunkCollector() {
     const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
     const pathPrefix = joinPath(directory.path, '');
     const rules = getRules(scope);
+    let addedBytes = 0;
     for (let fileIndex = startIndex; fileIndex < endIndex; fileIndex += 1) {
       const name = fileNames[fileIndex];
       const sizeBytes = fileSizes[fileIndex];
@@ -85,18 +86,23 @@ export function createJunkCollector() {
           selected,
           reason,
         });
-        totalBytes += group === 'apk' ? 0 : sizeBytes;
+        addedBytes += group === 'apk' ? 0 : sizeBytes;
       }
     }
+    totalBytes += addedBytes;
   }
 
   return {
     addDirectory(directory: IndexedDirectory, scope: DirectoryScope): Promise<void> | void {
-      if (getRules(scope).length > 0) {
-        return visitRanges(directory.fileNames.length, (startIndex, endIndex) =>
-          addFiles(directory, scope, startIndex, endIndex),
-        );
+      const fileCount = directory.fileNames.length;
+      if (getRules(scope).length === 0) {
+        return;
       }
+      return isShortLoop(fileCount)
+        ? addFiles(directory, scope, 0, fileCount)
+        : createTimeSlicer().forEachRange(fileCount, (startIndex, endIndex) =>
+            addFiles(directory, scope, startIndex, endIndex),
+          );
     },
 
     /** Leaves out APKs, which are only candidates until `finishCollection`. */

@@ -17,24 +17,29 @@ function adjustTotals(index: StorageIndex, directory: IndexedDirectory, sign: 1 
     return;
   }
   let directoryBytes = 0;
+  let runCategory = fileCategories[0];
   let runStartIndex = 0;
   let runBytes = 0;
   // Neighboring files mostly share a category, so its totals change once for each run of them.
-  for (let endIndex = 1; endIndex <= fileCount; endIndex += 1) {
-    const category = fileCategories[endIndex - 1];
-    runBytes += fileSizes[endIndex - 1];
-    if (endIndex === fileCount || fileCategories[endIndex] !== category) {
-      const totals = index.totalsByCategory[category];
-      totals.count += sign * (endIndex - runStartIndex);
+  for (let fileIndex = 0; fileIndex < fileCount; fileIndex += 1) {
+    runBytes += fileSizes[fileIndex];
+    // After the last file this is undefined, which ends the last run.
+    const nextCategory = fileCategories[fileIndex + 1];
+    if (nextCategory !== runCategory) {
+      const totals = index.totalsByCategory[runCategory];
+      totals.count += sign * (fileIndex + 1 - runStartIndex);
       totals.sizeBytes += sign * runBytes;
       directoryBytes += runBytes;
-      runStartIndex = endIndex;
+      runCategory = nextCategory;
+      runStartIndex = fileIndex + 1;
       runBytes = 0;
     }
   }
+  const changeBytes = sign * directoryBytes;
+  const changeCount = sign * fileCount;
   for (let node: IndexedDirectory | null = directory; node; node = node.parent) {
-    node.totalBytes += sign * directoryBytes;
-    node.totalFileCount += sign * fileCount;
+    node.totalBytes += changeBytes;
+    node.totalFileCount += changeCount;
   }
 }
 

@@ -59,6 +59,14 @@ describe('walkStorage', () => {
     expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
   });
 
+  it('does not report half of the walk as done after the first of many directories', async () => {
+    const onProgress = jest.fn();
+
+    await walkStorage(createWideTree(100), createStorageIndex(ROOT_PATH), { onProgress });
+
+    expect(onProgress.mock.calls[0][0].fraction).toBeLessThan(0.01);
+  });
+
   it.each([
     [MAX_DEPTH, 'complete'],
     [MAX_DEPTH + 1, 'depthLimit'],

@@ -3,11 +3,13 @@ import type { IndexedDirectory, StorageIndex } from './storageIndex';
 import type { DirectoryListing, FileSystemPort } from '../../ports/fileSystem';
 import { getFileCategory } from '../../utils/fileCategories';
 import { throttleProgress } from '../../utils/throttleProgress';
-import { mapInSlices } from '../../utils/timeSlicer';
+import { createTimeSlicer, isShortLoop } from '../../utils/timeSlicer';
 
 export const LISTING_CONCURRENCY = 8;
 export const MAX_ENTRY_COUNT = 2_000_000;
 export const MAX_DEPTH = 128;
+/** Keeps the progress from running ahead while most directories are still undiscovered. */
+const TYPICAL_DIRECTORY_COUNT = 2000;
 
 /** Every outcome other than `complete` leaves a partial index. */
 export type WalkOutcome = 'complete' | 'cancelled' | 'entryLimit' | 'depthLimit';
@@ -55,17 +57,21 @@ export async function walkStorage(
       markUnreadable(directory);
       return;
     }
-    const fileCategories = await mapInSlices(listing.fileNames, getFileCategory);
+    const { fileNames } = listing;
+    const fileCategories = isShortLoop(fileNames.length)
+      ? fileNames.map(getFileCategory)
+      : await createTimeSlicer().map(fileNames, getFileCategory);
     const wasRemovedMeanwhile = index.directoriesByPath.get(directory.path) !== directory;
     if (wasRemovedMeanwhile) {
       return;
     }
     addListing(index, directory, listing, fileCategories);
-    await onDirectory?.(directory);
-
-    for (const subdirectory of directory.subdirectories) {
-      queue.push(subdirectory);
+    const pendingVisit = onDirectory?.(directory);
+    if (pendingVisit) {
+      await pendingVisit;
     }
+
+    directory.subdirectories.forEach((subdirectory) => queue.push(subdirectory));
     const entryCount = index.root.totalFileCount + queue.length - 1;
     if (entryCount > MAX_ENTRY_COUNT) {
       exceededLimit = 'entryLimit';
@@ -84,7 +90,8 @@ export async function walkStorage(
       }
       await visitDirectory(directory);
       visitedCount += 1;
-      fraction = Math.min(Math.max(fraction, visitedCount / queue.length), 0.99);
+      const expectedCount = Math.max(queue.length, TYPICAL_DIRECTORY_COUNT);
+      fraction = Math.min(Math.max(fraction, visitedCount / expectedCount), 0.99);
       reportProgress({ fraction, currentPath: directory.path });
     }
     activeWorkerCount -= 1;

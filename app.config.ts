@@ -70,6 +70,8 @@ const config: ExpoConfig = {
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-font', { fonts: FONT_PATHS }],
     ['expo-media-library', { isAccessMediaLocationEnabled: true }],
+    // With enforced contrast, the bar follows the system theme and not the Theme setting.
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       {

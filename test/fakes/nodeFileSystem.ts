@@ -53,8 +53,6 @@ async function hashFileRange(path: string, offsetBytes: number, lengthBytes: num
   return hash.digest('hex');
 }
 
-export type NodeFileSystem = ReturnType<typeof createNodeFileSystem>;
-
 /** `FileSystemPort` on a real directory. Only MediaStore is a fake. */
 export function createNodeFileSystem(rootPath: string) {
   const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore((path) => fs.unlink(path));

@@ -3,7 +3,7 @@ import type { AudioClip } from '../../ports/microphone';
 
 export const MIN_FREQUENCY_HZ = 100;
 export const MAX_FREQUENCY_HZ = 1000;
-export const SWEEP_DEVIATION_HZ = 15;
+const SWEEP_DEVIATION_HZ = 15;
 export const CHIME_FREQUENCIES_HZ = [523, 659, 784];
 
 /** Eight samples per cycle at `MAX_FREQUENCY_HZ`, and under 1 MB for a minute. */

@@ -2,7 +2,7 @@ import type { Appearance } from '../../../components/categoryAppearance';
 import type { StorageEntry } from '../../../ports/fileSystem';
 
 /** From the safest to the most personal. */
-export const SUGGESTION_KINDS = [
+const SUGGESTION_KINDS = [
   'junk',
   'duplicates',
   'trash',

@@ -7,13 +7,14 @@ import type { StorageEntry } from '../../ports/fileSystem';
  */
 export interface Selection<Entry extends StorageEntry = StorageEntry> {
   isSelectedByDefault: (entry: Entry) => boolean;
-  toggledPaths: ReadonlySet<string>;
+  /** Maps each toggled path to the size of its entry. */
+  toggledPaths: ReadonlyMap<string, number>;
 }
 
 export function createSelection<Entry extends StorageEntry>(
   isSelectedByDefault: (entry: Entry) => boolean,
 ): Selection<Entry> {
-  return { isSelectedByDefault, toggledPaths: new Set() };
+  return { isSelectedByDefault, toggledPaths: new Map() };
 }
 
 export const EMPTY_SELECTION = createSelection(() => false);
@@ -27,13 +28,13 @@ export function isSelected<Entry extends StorageEntry>(
   return isSelectedByDefault(entry) !== isToggled;
 }
 
-export function togglePath<Entry extends StorageEntry>(
+export function toggleEntry<Entry extends StorageEntry>(
   selection: Selection<Entry>,
-  path: string,
+  { path, sizeBytes }: Entry,
 ): Selection<Entry> {
-  const toggledPaths = new Set(selection.toggledPaths);
+  const toggledPaths = new Map(selection.toggledPaths);
   if (!toggledPaths.delete(path)) {
-    toggledPaths.add(path);
+    toggledPaths.set(path, sizeBytes);
   }
   return { ...selection, toggledPaths };
 }
@@ -50,8 +51,11 @@ export function getSelectionTotals<Entry extends StorageEntry>(
   entries: readonly Entry[],
 ): Totals {
   const totals = { count: 0, sizeBytes: 0 };
+  // Only an entry of a toggled size can be toggled, and a size is much cheaper to hash than a path.
+  const toggledSizes = new Set(selection.toggledPaths.values());
   for (const entry of entries) {
-    if (isSelected(selection, entry)) {
+    const mayBeToggled = toggledSizes.has(entry.sizeBytes);
+    if (mayBeToggled ? isSelected(selection, entry) : selection.isSelectedByDefault(entry)) {
       totals.count += 1;
       totals.sizeBytes += entry.sizeBytes;
     }

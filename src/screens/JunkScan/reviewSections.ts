@@ -8,7 +8,7 @@ import {
   getSelectionTotals,
   isSelected,
   type Selection,
-  togglePath,
+  toggleEntry,
 } from '../../domain/storage/selection';
 import { sumSizes, type Totals } from '../../domain/storage/storageIndex';
 
@@ -58,7 +58,7 @@ export function toggleItem(section: ReviewSection, item: JunkItem): ReviewSectio
   const sign = isSelected(selection, item) ? -1 : 1;
   return {
     ...section,
-    selection: togglePath(selection, item.path),
+    selection: toggleEntry(selection, item),
     selectedTotals: {
       count: selectedTotals.count + sign,
       sizeBytes: selectedTotals.sizeBytes + sign * item.sizeBytes,

@@ -5,7 +5,7 @@ import {
   FULL_SELECTION,
   isSelected,
   type Selection,
-  togglePath,
+  toggleEntry,
 } from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { removeNestedEntries } from '../operations/entryTree';
@@ -40,7 +40,7 @@ export function toggleListEntry(
 ): ListSelection {
   return {
     list,
-    selection: togglePath(selection, entry.path),
+    selection: toggleEntry(selection, entry),
     selectedEntries: isSelected(selection, entry)
       ? selectedEntries.filter((selectedEntry) => selectedEntry !== entry)
       : selectedEntries.concat(entry),

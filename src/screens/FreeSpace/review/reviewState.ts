@@ -4,7 +4,7 @@ import {
   FULL_SELECTION,
   getSelectedEntries,
   type Selection,
-  togglePath,
+  toggleEntry,
 } from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { SuggestedFile, Suggestion } from '../suggestions/suggestion';
@@ -54,7 +54,7 @@ function removeFile(files: SuggestedFile[], { path, keptCopy }: SuggestedFile): 
 export function reduceReview(state: ReviewState, action: ReviewAction): ReviewState {
   switch (action.type) {
     case 'toggleFile':
-      return { ...state, selection: togglePath(state.selection, action.file.path) };
+      return { ...state, selection: toggleEntry(state.selection, action.file) };
     case 'selectAll':
       return { ...state, selection: FULL_SELECTION };
     case 'clearSelection':

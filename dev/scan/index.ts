@@ -52,7 +52,10 @@ async function runScanCommand(): Promise<void> {
   }
 }
 
-runScanCommand().catch((error: Error) => {
+function reportFailure(error: Error): void {
   console.error(error.message.replace(/\s*\n\s*/g, ' '));
   process.exitCode = 1;
-});
+}
+
+process.stdout.on('error', reportFailure);
+runScanCommand().catch(reportFailure);

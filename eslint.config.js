@@ -62,7 +62,7 @@ const UNSUPPORTED_BUILT_IN_SELECTORS = [
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
-  { ignores: ['android', 'dist', '**/.expo', 'test-results'] },
+  { ignores: ['android', '**/dist', '**/.expo', 'test-results'] },
   expoConfig,
   prettierConfig,
   {

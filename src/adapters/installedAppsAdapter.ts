@@ -4,8 +4,8 @@ import {
   ResultCode,
   startActivityAsync,
 } from 'expo-intent-launcher';
-import { getBundleId } from 'react-native-device-info';
 
+import { openOwnSettingsPage, toPackageUri } from './packageIntents';
 import { appsModule } from '../../modules/sparebyte/src/AppsModule';
 import type { InstalledAppsPort } from '../ports/installedApps';
 
@@ -16,10 +16,6 @@ const EXTRA_RETURN_RESULT = 'android.intent.extra.RETURN_RESULT';
 const APP_OP_MODE_ALLOWED = 0;
 const APP_OP_MODE_DEFAULT = 3;
 const ICON_SIZE_PX = 144;
-
-function toPackageUri(packageName: string): string {
-  return `package:${packageName}`;
-}
 
 /** A foreground service counts as use: a music player or a VPN works without being opened. */
 async function getLastUseTimes(): Promise<Map<string, number>> {
@@ -56,9 +52,7 @@ export function createInstalledAppsAdapter(): InstalledAppsPort {
     async requestUsageAccess() {
       const action = ActivityAction.USAGE_ACCESS_SETTINGS;
       // Some phones have no page for a single app, only the list of all apps.
-      await startActivityAsync(action, { data: toPackageUri(getBundleId()) }).catch(() =>
-        startActivityAsync(action),
-      );
+      await openOwnSettingsPage(action).catch(() => startActivityAsync(action));
     },
     getStorageStats: (packageName) => appsModule.getStorageStats(packageName),
     getLastUseTimes,

@@ -1,6 +1,6 @@
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import { getBundleId } from 'react-native-device-info';
 
+import { openOwnSettingsPage } from './packageIntents';
 import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
 import type { NotificationPort } from '../ports/notifications';
 
@@ -21,11 +21,7 @@ export function createNotificationsAdapter(): NotificationPort {
     async openAccessSettings() {
       await startActivityAsync(ActivityAction.NOTIFICATION_LISTENER_SETTINGS);
     },
-    async openAppInfo() {
-      await startActivityAsync(ActivityAction.APPLICATION_DETAILS_SETTINGS, {
-        data: `package:${getBundleId()}`,
-      });
-    },
+    openAppInfo: () => openOwnSettingsPage(ActivityAction.APPLICATION_DETAILS_SETTINGS),
     dismissNotifications: (keys) => notificationsModule.dismissNotifications(keys),
     setMutedPackages: (packageNames) => notificationsModule.setMutedPackages(packageNames),
     readEvents: (maxCount) => notificationsModule.readEvents(maxCount),

@@ -1,7 +1,7 @@
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { ActivityAction } from 'expo-intent-launcher';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
-import { getBundleId } from 'react-native-device-info';
 
+import { openOwnSettingsPage } from './packageIntents';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import type { PermissionsPort } from '../ports/permissions';
 
@@ -19,10 +19,6 @@ function getMediaPermissions(): Permission[] {
   return apiLevel < 34
     ? permissions
     : [...permissions, 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED'];
-}
-
-async function openOwnSettingsPage(action: ActivityAction): Promise<void> {
-  await startActivityAsync(action, { data: `package:${getBundleId()}` });
 }
 
 export function createPermissionsAdapter(): PermissionsPort {

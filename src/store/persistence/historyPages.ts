@@ -1,18 +1,12 @@
 import { shallowEqual } from 'react-redux';
 
 import { STORED_FORMATS } from './storedFormats';
-import {
-  getBackupKey,
-  getFormatVersion,
-  getSizeBytes,
-  readRow,
-  type RowResult,
-  writeRow,
-} from './storedRow';
+import { getBackupKey, getFormatVersion, readRow, type RowResult, writeRow } from './storedRow';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import type { KeyValueStoragePort } from '../../ports/keyValueStorage';
 import { appendToGroup } from '../../utils/grouping';
 import { MB } from '../../utils/units';
+import { countUtf8Bytes } from '../../utils/utf8';
 
 const FORMAT = STORED_FORMATS.notificationHistory;
 const RECORDS_PER_PAGE = 100;
@@ -31,7 +25,7 @@ interface Page {
 
 function createPage(records: NotificationRecord[], storedText?: string): Page {
   const text = storedText ?? JSON.stringify({ version: getFormatVersion(FORMAT), records });
-  return { records, text, sizeBytes: getSizeBytes(text) };
+  return { records, text, sizeBytes: countUtf8Bytes(text) };
 }
 
 /** Returns the page numbers with their records, newest page first. */

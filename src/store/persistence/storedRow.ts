@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStoragePort } from '../../ports/keyValueStorage';
 import { MB } from '../../utils/units';
+import { countUtf8Bytes } from '../../utils/utf8';
 
 /** Android accepts a larger row, but cannot read it back. */
 const MAX_ROW_BYTES = 2 * MB;
@@ -28,10 +29,6 @@ export function getFormatVersion(format: RowFormat): number {
 
 export function getBackupKey(key: string): string {
   return `corrupt:${key}`;
-}
-
-export function getSizeBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 /** Omits each invalid field, and each invalid element of an array field. */
@@ -96,7 +93,7 @@ export async function writeRow(
   key: string,
   text: string,
 ): Promise<void> {
-  const sizeBytes = getSizeBytes(text);
+  const sizeBytes = countUtf8Bytes(text);
   if (sizeBytes > MAX_ROW_BYTES) {
     throw new Error(`Row ${key} must have at most ${MAX_ROW_BYTES} bytes, got ${sizeBytes}`);
   }

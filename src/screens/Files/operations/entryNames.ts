@@ -1,12 +1,9 @@
 import type { StorageEntry } from '../../../ports/fileSystem';
+import { countUtf8Bytes } from '../../../utils/utf8';
 
 const MAX_NAME_BYTES = 255;
 const FORBIDDEN_CHARACTER_PATTERN = /["*/:<>?\\|]/;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
-
-function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
 
 /** Tells the user why shared storage would reject `name`. Returns null for a valid name. */
 export function validateName(name: string): string | null {

@@ -15,11 +15,13 @@ export const STORAGE_CATEGORIES = [...FILE_CATEGORIES, 'system'] as const;
 
 export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 
+export const RAW_EXTENSIONS = 'dng raw arw cr2 cr3 crw nef nrw orf pef raf rw2 srw'.split(' ');
+
 const EXTENSION_LISTS: [FileCategory, string][] = [
   [
     'images',
     `jpg jpeg jpe jfif png apng gif webp bmp heic heif hif avif jxl jp2 tif tiff svg ico psd xcf
-     mpo insp wbmp dng raw arw cr2 cr3 crw nef nrw orf pef raf rw2 srw`,
+     mpo insp wbmp ${RAW_EXTENSIONS.join(' ')}`,
   ],
   [
     'videos',

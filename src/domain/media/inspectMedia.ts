@@ -9,13 +9,13 @@ import { type FailureReason, MediaError } from './mediaError';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import type { VideoProperties } from '../../ports/mediaCodec';
 import type { Services } from '../../ports/services';
+import { RAW_EXTENSIONS } from '../../utils/fileCategories';
 import { getBaseName, getExtension } from '../../utils/paths';
 import { MB } from '../../utils/units';
 
 /** An image is read into memory whole. */
 export const MAX_IMAGE_BYTES = 100 * MB;
 const SIGNATURE_BYTES = 12;
-const RAW_EXTENSIONS = 'dng raw arw cr2 cr3 crw nef nrw orf pef raf rw2 srw'.split(' ');
 const MP4_SIGNATURE = /^[^]{4}(ftyp|moov|mdat|wide)/;
 /** The format is taken from the content, because the picker names HEIC files `.jpeg`. */
 const IMAGE_FORMATS = [

@@ -1,3 +1,4 @@
+import { getUsedBytes } from '../../domain/storage/storageSnapshot';
 import type {
   BatteryHealth,
   BatteryStatus,
@@ -93,7 +94,7 @@ export function buildDeviceSections(
       title: 'Storage',
       fields: [
         createField('Total', diskSpace, (space) => formatBytes(space.totalBytes)),
-        createField('Used', diskSpace, (space) => formatBytes(space.totalBytes - space.freeBytes)),
+        createField('Used', diskSpace, (space) => formatBytes(getUsedBytes(space))),
         createField('Free', diskSpace, (space) => formatBytes(space.freeBytes)),
       ],
     },

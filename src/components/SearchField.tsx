@@ -12,7 +12,6 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField({ label, ...inputProps }: Props) {

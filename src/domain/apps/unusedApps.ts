@@ -14,15 +14,12 @@ export function isUnusedApp({ installedAtMs, lastUsedAtMs }: UserApp): boolean {
   return lastUsedAtMs !== null && lastUsedAtMs <= cutoffMs && installedAtMs <= cutoffMs;
 }
 
-/** Rejects if the apps cannot be listed. The result is partial if `signal` is aborted. */
-export async function findUnusedApps(
-  installedApps: InstalledAppsPort,
-  signal?: AbortSignal,
-): Promise<UnusedAppsResult> {
+/** Rejects if the apps cannot be listed. */
+export async function findUnusedApps(installedApps: InstalledAppsPort): Promise<UnusedAppsResult> {
   if (!(await installedApps.hasUsageAccess())) {
     return { status: 'usageAccessMissing' };
   }
-  const unusedApps = (await listUserApps(installedApps, signal)).filter(isUnusedApp);
-  const apps = attachSizes(unusedApps, await measureApps(installedApps, unusedApps, { signal }));
+  const unusedApps = (await listUserApps(installedApps)).filter(isUnusedApp);
+  const apps = attachSizes(unusedApps, await measureApps(installedApps, unusedApps));
   return { status: 'loaded', apps, totalBytes: sumTotalBytes(apps) };
 }

@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createMediaReport } from './mediaReport';
 import { loadPackageSource } from './packagesFile';
 import { createDuplicatesReport, createScanReport } from './scanReport';
 import { scanJunk } from '../../src/domain/junk/scanJunk';
@@ -12,7 +13,7 @@ import { formatCount } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
 const USAGE =
-  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates]';
+  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates] [--media]';
 
 /** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
@@ -22,7 +23,11 @@ function resolveArgumentPath(argument: string): string {
 async function runScanCommand(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { packages: { type: 'string' }, duplicates: { type: 'boolean' } },
+    options: {
+      packages: { type: 'string' },
+      duplicates: { type: 'boolean' },
+      media: { type: 'boolean' },
+    },
   });
   if (positionals.length !== 1 || positionals[0] === '') {
     throw new Error(USAGE);
@@ -39,7 +44,8 @@ async function runScanCommand(): Promise<void> {
   const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
   const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
   const duplicates = values.duplicates ? await createDuplicatesReport(fileSystem, scan) : {};
-  console.log(JSON.stringify({ ...report, ...duplicates }, null, 2));
+  const media = values.media ? await createMediaReport(fileSystem, scan.index) : {};
+  console.log(JSON.stringify({ ...report, ...duplicates, ...media }, null, 2));
 
   const unreadableCount = countUnreadableDirectories(scan.index);
   if (unreadableCount > 0) {

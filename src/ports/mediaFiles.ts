@@ -12,3 +12,5 @@ export interface MediaFilesPort {
   /** Deletes the temporary files of every tool, so it may run only at launch. */
   deleteAllTemporaryFiles(): Promise<void>;
 }
+
+export type MediaReader = Pick<MediaFilesPort, 'readFile' | 'readRange'>;

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { createCodedError } from './codedError';
 import { createFakeMediaCodec } from './fakeMediaCodec';
 import type { MediaCodecPort } from '../../src/ports/mediaCodec';
-import type { MediaFilesPort } from '../../src/ports/mediaFiles';
+import type { MediaFilesPort, MediaReader } from '../../src/ports/mediaFiles';
 import type { MediaLibraryPort } from '../../src/ports/mediaLibrary';
 import { isDescendantPath } from '../../src/utils/paths';
 
@@ -29,6 +29,19 @@ function createUniquePath(directoryPath: string, fileName: string): string {
   }
   return path;
 }
+
+export const nodeMediaReader: MediaReader = {
+  readFile: async (path) => new Uint8Array(fs.readFileSync(path)),
+  async readRange(path, offsetBytes, lengthBytes) {
+    const bytes = new Uint8Array(lengthBytes);
+    const descriptor = fs.openSync(path, 'r');
+    try {
+      return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, lengthBytes, offsetBytes));
+    } finally {
+      fs.closeSync(descriptor);
+    }
+  },
+};
 
 /** The media ports on real files, with sharp as the image codec. `controls` steers them. */
 export function createNodeMedia(rootPath: string, cachePath: string) {
@@ -67,9 +80,7 @@ export function createNodeMedia(rootPath: string, cachePath: string) {
   };
 
   const mediaFiles: MediaFilesPort = {
-    readFile: async (path) => new Uint8Array(fs.readFileSync(path)),
-    readRange: async (path, offsetBytes, lengthBytes) =>
-      new Uint8Array(fs.readFileSync(path).subarray(offsetBytes, offsetBytes + lengthBytes)),
+    ...nodeMediaReader,
     async writeRange(temporaryPath, offsetBytes, bytes) {
       if (!isDescendantPath(cachePath, temporaryPath)) {
         throw createCodedError('EACCES', temporaryPath);

@@ -8,6 +8,7 @@ import { parseWebp } from './formats/webp';
 import { type FailureReason, MediaError } from './mediaError';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import type { VideoProperties } from '../../ports/mediaCodec';
+import type { MediaReader } from '../../ports/mediaFiles';
 import type { Services } from '../../ports/services';
 import { RAW_EXTENSIONS } from '../../utils/fileCategories';
 import { getBaseName, getExtension } from '../../utils/paths';
@@ -30,6 +31,10 @@ export type MediaServices = Pick<
   'fileSystem' | 'mediaCodec' | 'mediaFiles' | 'mediaLibrary'
 >;
 
+export interface InspectionServices extends Pick<Services, 'fileSystem' | 'mediaCodec'> {
+  mediaFiles: MediaReader;
+}
+
 export type ImageFile = { kind: 'image'; entry: StorageEntry } & ImageContainer;
 export type VideoFile = { kind: 'video'; entry: StorageEntry } & Mp4Container & VideoProperties;
 export type MediaFile = ImageFile | VideoFile;
@@ -48,7 +53,7 @@ export async function readFileEntry(
 
 /** Reads a file's structure without decoding it. Rejects if the file cannot be compressed. */
 export async function inspectMedia(
-  { fileSystem, mediaCodec, mediaFiles }: MediaServices,
+  { fileSystem, mediaCodec, mediaFiles }: InspectionServices,
   path: string,
 ): Promise<MediaFile> {
   const entry = await readFileEntry(fileSystem, path);

@@ -17,7 +17,7 @@ import {
   parseBoxHeader,
 } from './isoBoxes';
 import type { StorageEntry } from '../../../ports/fileSystem';
-import type { MediaFilesPort } from '../../../ports/mediaFiles';
+import type { MediaReader } from '../../../ports/mediaFiles';
 import { appendToGroup } from '../../../utils/grouping';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { MB } from '../../../utils/units';
@@ -55,7 +55,7 @@ export interface Mp4Container {
  * Maps each type of top-level box to the ranges of its contents, and reads only the headers. The
  * encoder writes thousands of `mdat` boxes.
  */
-async function locateBoxes(mediaFiles: MediaFilesPort, { path, sizeBytes }: StorageEntry) {
+async function locateBoxes(mediaFiles: MediaReader, { path, sizeBytes }: StorageEntry) {
   const slicer = createTimeSlicer();
   const rangesByType = new Map<string, ByteRange[]>();
   let offset = 0;
@@ -118,7 +118,7 @@ function parseTrack({ content }: Block): Mp4Track {
 }
 
 /** Editors store XMP in a top-level `uuid` box. */
-async function readUuidBoxes(mediaFiles: MediaFilesPort, path: string, ranges: ByteRange[] = []) {
+async function readUuidBoxes(mediaFiles: MediaReader, path: string, ranges: ByteRange[] = []) {
   const boxes: Block[] = [];
   for (const { offsetBytes, lengthBytes } of ranges) {
     const searchedBytes = Math.min(lengthBytes, MAX_SEARCHED_BLOCK_BYTES);
@@ -131,10 +131,7 @@ async function readUuidBoxes(mediaFiles: MediaFilesPort, path: string, ranges: B
 }
 
 /** Reads an MP4, MOV or 3GP file. Rejects if it is truncated. */
-export async function readMp4(
-  mediaFiles: MediaFilesPort,
-  file: StorageEntry,
-): Promise<Mp4Container> {
+export async function readMp4(mediaFiles: MediaReader, file: StorageEntry): Promise<Mp4Container> {
   const { rangesByType, trailerBytes } = await locateBoxes(mediaFiles, file);
   const moovRange = rangesByType.get('moov')?.[0];
   const mdatRanges = rangesByType.get('mdat');

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReviewScreen } from './review/ReviewScreen';
-import type { Suggestion } from './suggestions/suggestion';
 import { SuggestionsScreen } from './SuggestionsScreen';
 import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
+import type { Suggestion } from '../../domain/suggestions/suggestion';
 
 const Stack = createNativeStackNavigator<{ Suggestions: undefined; Review: undefined }>();
 

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
 import { SuggestionRow } from './SuggestionRow';
-import { countSuggestionsToReach, type Suggestion } from './suggestions/suggestion';
+import { getTopicAppearance } from './topicAppearance';
 import type { SpaceTarget } from './useSpaceTarget';
 import { AppText } from '../../components/AppText';
+import { countSuggestionsToReach, type Suggestion } from '../../domain/suggestions/suggestion';
 import { formatBytes } from '../../utils/formatNumber';
 
 interface Props {
@@ -26,7 +27,11 @@ export function SuggestionList({ suggestions, target, onOpen }: Props) {
         </AppText>
         <View>
           {sectionSuggestions.map((suggestion) => (
-            <SuggestionRow key={suggestion.title} suggestion={suggestion} onOpen={onOpen} />
+            <SuggestionRow
+              key={getTopicAppearance(suggestion).title}
+              suggestion={suggestion}
+              onOpen={onOpen}
+            />
           ))}
         </View>
       </>

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Suggestion } from './suggestions/suggestion';
+import { getTopicAppearance } from './topicAppearance';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { EntryThumbnail } from '../../components/EntryThumbnail';
 import { ListRow } from '../../components/ListRow';
 import { RowSurface } from '../../components/RowSurface';
 import { Touchable } from '../../components/Touchable';
+import type { Suggestion } from '../../domain/suggestions/suggestion';
 import type { Theme } from '../../theme/themes';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
@@ -20,7 +21,8 @@ interface Props {
 
 export function SuggestionRow({ suggestion, onOpen }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { kind, title, reason, icon, accent, sizeBytes, itemCount, files, apps } = suggestion;
+  const { kind, sizeBytes, itemCount, files, apps } = suggestion;
+  const { title, reason, icon, accent } = getTopicAppearance(suggestion);
 
   return (
     <RowSurface>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { DuplicateSearchStatus } from './DuplicateSearchStatus';
 import { SuggestionList } from './SuggestionList';
-import { rankSuggestions, type Suggestion } from './suggestions/suggestion';
 import { TargetCard } from './TargetCard';
 import { useFileSuggestions } from './useFileSuggestions';
 import { useSpaceTarget } from './useSpaceTarget';
@@ -17,6 +16,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StorageUnreadable } from '../../components/StorageUnreadable';
 import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
 import { sumSizes } from '../../domain/storage/storageIndex';
+import { rankSuggestions, type Suggestion } from '../../domain/suggestions/suggestion';
 import { formatBytes } from '../../utils/formatNumber';
 
 export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggestion) => void }) {

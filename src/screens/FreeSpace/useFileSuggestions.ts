@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { findFileSuggestions } from './suggestions/findFileSuggestions';
 import { useDuplicateSearch } from './useDuplicateSearch';
 import { useServices } from '../../context/ServicesContext';
 import { findCheckedJunk } from '../../domain/junk/checkedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { findFileSuggestions } from '../../domain/suggestions/findFileSuggestions';
 import { useAppSelector } from '../../store/hooks';
 import { MB } from '../../utils/units';
 import { useAsyncResult } from '../../utils/useAsyncResult';

@@ -1,10 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import type { Suggestion } from './suggestions/suggestion';
-import { UNUSED_APPS_TOPIC } from './suggestions/topics';
 import { useServices } from '../../context/ServicesContext';
 import { findUnusedApps, type UnusedAppsResult } from '../../domain/apps/unusedApps';
+import type { Suggestion } from '../../domain/suggestions/suggestion';
 
 type UnusedAppsState = UnusedAppsResult | { status: 'loading' | 'failed' };
 
@@ -23,7 +22,7 @@ export function useUnusedApps(): { status: UnusedAppsState['status']; suggestion
   return {
     status: state.status,
     suggestion: {
-      ...UNUSED_APPS_TOPIC,
+      kind: 'unusedApps',
       apps,
       files: [],
       itemCount: apps.length,

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useOpenFile } from '../../../context/useOpenFile';
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { useAppDispatch } from '../../../store/hooks';
 import { excludePath } from '../../../store/settingsSlice';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
@@ -19,7 +20,6 @@ import {
   getParentPath,
   getRelativePath,
 } from '../../../utils/paths';
-import type { SuggestedFile } from '../suggestions/suggestion';
 
 interface Props {
   file: SuggestedFile;

@@ -14,10 +14,10 @@ import {
   getSelectionTotals,
   type Selection,
 } from '../../../domain/storage/selection';
+import type { SuggestedFile, SuggestionKind } from '../../../domain/suggestions/suggestion';
 import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
-import type { SuggestedFile, SuggestionKind } from '../suggestions/suggestion';
 
 interface Props {
   kind: SuggestionKind;

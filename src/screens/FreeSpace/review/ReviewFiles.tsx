@@ -7,8 +7,8 @@ import { ReviewTile } from './ReviewTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { VirtualList } from '../../../components/VirtualList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { useIsFontLarge } from '../../../theme/useIsFontLarge';
-import type { SuggestedFile } from '../suggestions/suggestion';
 
 interface Props {
   files: SuggestedFile[];

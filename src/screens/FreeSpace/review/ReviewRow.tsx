@@ -5,9 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { EntryRow } from '../../../components/EntryRow';
 import { IconButton } from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { formatDate } from '../../../utils/formatDate';
 import { formatDirectoryPath, getBaseName, getParentPath } from '../../../utils/paths';
-import type { SuggestedFile } from '../suggestions/suggestion';
 
 export interface ReviewItemProps {
   file: SuggestedFile;

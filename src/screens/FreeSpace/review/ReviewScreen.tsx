@@ -13,19 +13,21 @@ import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import type { DeletionResult } from '../../../domain/storage/deleteEntries';
 import { sumSizes } from '../../../domain/storage/storageIndex';
+import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 import { useAsyncResult } from '../../../utils/useAsyncResult';
-import type { SuggestedFile, Suggestion } from '../suggestions/suggestion';
+import { getTopicAppearance } from '../topicAppearance';
 
 /** The one review screen for every suggestion that consists of files. */
 export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
   const navigation = useNavigation();
+  const { title, isVisual = false } = getTopicAppearance(suggestion);
   const [{ files, filter, selection }, dispatch] = useReducer(
     reduceReview,
     suggestion,
     createReviewState,
   );
-  const [isGrid, setIsGrid] = useState(suggestion.isVisual === true);
+  const [isGrid, setIsGrid] = useState(isVisual);
   const [previewedFile, setPreviewedFile] = useState<SuggestedFile | null>(null);
   const [deletionResult, setDeletionResult] = useState<DeletionResult | null>(null);
   const { status, value: list } = useAsyncResult(
@@ -33,13 +35,11 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
   );
 
   if (deletionResult) {
-    return (
-      <CleanupResult title={suggestion.title} result={deletionResult} onDone={navigation.goBack} />
-    );
+    return <CleanupResult title={title} result={deletionResult} onDone={navigation.goBack} />;
   }
   if (!list) {
     return (
-      <Screen title={suggestion.title}>
+      <Screen title={title}>
         <LoadingState label="Sorting by size…" />
       </Screen>
     );
@@ -48,7 +48,7 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
   const { selectableFiles } = list;
   return (
     <Screen
-      title={suggestion.title}
+      title={title}
       subtitle={`${formatBytes(sumSizes(selectableFiles))} · ${formatCount(selectableFiles.length, 'file')}`}
       headerActions={
         <IconButton

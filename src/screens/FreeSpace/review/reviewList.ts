@@ -1,3 +1,4 @@
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import {
   type FileCategory,
   getFileCategory,
@@ -6,7 +7,6 @@ import {
 import { getBaseName } from '../../../utils/paths';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { DAY_MS } from '../../../utils/units';
-import type { SuggestedFile } from '../suggestions/suggestion';
 
 /** A null field matches every file. */
 export interface ReviewFilter {

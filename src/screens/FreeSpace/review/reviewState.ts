@@ -6,8 +6,8 @@ import {
   type Selection,
   toggleEntry,
 } from '../../../domain/storage/selection';
+import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
-import type { SuggestedFile, Suggestion } from '../suggestions/suggestion';
 
 export interface ReviewState {
   files: SuggestedFile[];

@@ -1,15 +1,9 @@
-import { classifyFiles, OLD_FILE_AGE_MS } from './classifyFiles';
+import { classifyFiles, LARGE_FILES_TOPIC, OLD_FILE_AGE_MS } from './classifyFiles';
 import type { SuggestedFile, Suggestion, SuggestionTopic } from './suggestion';
-import {
-  COMPRESSIBLE_VIDEOS_TOPIC,
-  DUPLICATES_TOPIC,
-  JUNK_TOPIC,
-  LARGE_FILES_TOPIC,
-} from './topics';
 import { estimateVideoSavings, type VideoSavingsOptions } from './videoSavings';
-import type { DuplicateGroup } from '../../../domain/duplicates/findDuplicates';
-import type { CheckedJunk } from '../../../domain/junk/checkedJunk';
-import { type StorageIndex, sumSizes } from '../../../domain/storage/storageIndex';
+import type { DuplicateGroup } from '../duplicates/findDuplicates';
+import type { CheckedJunk } from '../junk/checkedJunk';
+import { type StorageIndex, sumSizes } from '../storage/storageIndex';
 
 interface Options extends VideoSavingsOptions {
   junk: CheckedJunk;
@@ -26,7 +20,7 @@ function createSuggestion(topic: SuggestionTopic, files: SuggestedFile[]): Sugge
 function createDuplicatesSuggestion(groups: DuplicateGroup[]): Suggestion {
   const extraCopies = groups.flatMap((group) => group.slice(1));
   const files = groups.flatMap((group) => group.map((file) => ({ ...file, keptCopy: group[0] })));
-  return { ...createSuggestion(DUPLICATES_TOPIC, extraCopies), files };
+  return { ...createSuggestion({ kind: 'duplicates' }, extraCopies), files };
 }
 
 /** Returns the suggestions that consist of files, unranked. No file is in two of them. */
@@ -52,9 +46,12 @@ export async function findFileSuggestions(
   );
 
   return [
-    createSuggestion(JUNK_TOPIC, junk.files),
+    createSuggestion({ kind: 'junk' }, junk.files),
     duplicates,
-    { ...createSuggestion(COMPRESSIBLE_VIDEOS_TOPIC, [...savings.keys()]), sizeBytes: savedBytes },
+    {
+      ...createSuggestion({ kind: 'compressibleVideos' }, [...savings.keys()]),
+      sizeBytes: savedBytes,
+    },
     ...[...filesByTopic].map(([topic, files]) => createSuggestion(topic, files)),
   ];
 }

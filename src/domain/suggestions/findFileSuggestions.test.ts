@@ -1,12 +1,12 @@
 import { findFileSuggestions } from './findFileSuggestions';
 import { countSuggestionsToReach, rankSuggestions } from './suggestion';
-import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
-import { createFakeInstalledApps } from '../../../../test/fakes/fakeInstalledApps';
-import { createFileEntry, toAbsolutePath } from '../../../../test/fakes/fileTree';
-import { buildIndex } from '../../../../test/support/buildIndex';
-import { findDuplicates } from '../../../domain/duplicates/findDuplicates';
-import { findCheckedJunk } from '../../../domain/junk/checkedJunk';
-import { MB } from '../../../utils/units';
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import { createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
+import { createFileEntry, toAbsolutePath } from '../../../test/fakes/fileTree';
+import { buildIndex } from '../../../test/support/buildIndex';
+import { MB } from '../../utils/units';
+import { findDuplicates } from '../duplicates/findDuplicates';
+import { findCheckedJunk } from '../junk/checkedJunk';
 
 const WHATSAPP = 'Android/media/com.whatsapp/WhatsApp';
 const BUSINESS = 'Android/media/com.whatsapp.w4b/WhatsApp Business';
@@ -38,25 +38,45 @@ async function findSuggestions(entries, excludedPaths = []) {
   return rankSuggestions(await findFileSuggestions(index, options));
 }
 
-// In the expected rank order. Columns: path, size in MB, age in days, expected suggestion.
+// In the expected rank order. Columns: path, size in MB, age in days, expected topic.
 const SUGGESTED_FILES = [
-  ['App/cache/a.tmp', 50, 200, 'Junk'],
-  ['DCIM/Camera/.trashed-1-a.mp4', 200, 1, 'Trash'],
-  ['Download/film.crdownload', 50, 100, 'Unfinished downloads'],
-  ['DCIM/SCREENSHOTS/a.png', 1, 91, 'Old screenshots'],
-  ['Download/manual.pdf', 50, 91, 'Old downloads'],
-  [`${WHATSAPP}/Media/WhatsApp Video/Sent/a.mp4`, 200, 1, 'WhatsApp videos sent'],
+  ['App/cache/a.tmp', 50, 200, { kind: 'junk' }],
+  ['DCIM/Camera/.trashed-1-a.mp4', 200, 1, { kind: 'trash' }],
+  ['Download/film.crdownload', 50, 100, { kind: 'unfinishedDownloads' }],
+  ['DCIM/SCREENSHOTS/a.png', 1, 91, { kind: 'oldScreenshots' }],
+  ['Download/manual.pdf', 50, 91, { kind: 'oldDownloads' }],
+  [
+    `${WHATSAPP}/Media/WhatsApp Video/Sent/a.mp4`,
+    200,
+    1,
+    { kind: 'sentChatMedia', chatApp: 'whatsApp', mediaType: 'videos' },
+  ],
   [
     `${BUSINESS}/Media/WhatsApp Business Documents/Sent/a.pdf`,
     1,
     1,
-    'WhatsApp Business files sent',
+    { kind: 'sentChatMedia', chatApp: 'whatsAppBusiness', mediaType: 'files' },
   ],
-  [`${WHATSAPP}/accounts/1001/Media/WhatsApp Images/a.jpg`, 3, 1, 'WhatsApp photos received'],
-  ['WhatsApp/Media/WhatsApp Voice Notes/202601/a.opus', 2, 1, 'WhatsApp audio received'],
-  ['Pictures/Telegram/a.jpg', 1, 1, 'Telegram photos'],
-  ['DCIM/Camera/minute.mp4', 200, 200, 'Videos to compress'],
-  ['Movies/hour.mp4', 200, 91, 'Large old files'],
+  [
+    `${WHATSAPP}/accounts/1001/Media/WhatsApp Images/a.jpg`,
+    3,
+    1,
+    { kind: 'chatMedia', chatApp: 'whatsApp', mediaType: 'photos' },
+  ],
+  [
+    'WhatsApp/Media/WhatsApp Voice Notes/202601/a.opus',
+    2,
+    1,
+    { kind: 'chatMedia', chatApp: 'whatsApp', mediaType: 'audio' },
+  ],
+  [
+    'Pictures/Telegram/a.jpg',
+    1,
+    1,
+    { kind: 'chatMedia', chatApp: 'telegram', mediaType: 'photos' },
+  ],
+  ['DCIM/Camera/minute.mp4', 200, 200, { kind: 'compressibleVideos' }],
+  ['Movies/hour.mp4', 200, 91, { kind: 'largeFiles' }],
 ];
 
 function createCaseEntry([path, sizeMb, ageDays]) {
@@ -67,8 +87,11 @@ describe('findFileSuggestions', () => {
   it('puts each file in one suggestion, from the safest to the most personal', async () => {
     const suggestions = await findSuggestions(SUGGESTED_FILES.map(createCaseEntry));
 
-    expect(suggestions.map(({ title, files }) => [title, files.map((file) => file.path)])).toEqual(
-      SUGGESTED_FILES.map(([path, , , title]) => [title, [toAbsolutePath(path)]]),
+    expect(suggestions).toMatchObject(
+      SUGGESTED_FILES.map(([path, , , topic]) => ({
+        ...topic,
+        files: [{ path: toAbsolutePath(path) }],
+      })),
     );
   });
 
@@ -105,7 +128,7 @@ describe('findFileSuggestions', () => {
     );
 
     expect(await findSuggestions(copies)).toMatchObject([
-      { title: 'Duplicates', itemCount: 1, sizeBytes: 50 * MB },
+      { kind: 'duplicates', itemCount: 1, sizeBytes: 50 * MB },
     ]);
   });
 

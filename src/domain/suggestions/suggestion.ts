@@ -1,5 +1,4 @@
-import type { Appearance } from '../../../components/categoryAppearance';
-import type { StorageEntry } from '../../../ports/fileSystem';
+import type { StorageEntry } from '../../ports/fileSystem';
 
 /** From the safest to the most personal. */
 const SUGGESTION_KINDS = [
@@ -18,27 +17,37 @@ const SUGGESTION_KINDS = [
 
 export type SuggestionKind = (typeof SUGGESTION_KINDS)[number];
 
-/** `title` is unique among the suggestions. */
-export interface SuggestionTopic extends Appearance {
-  kind: SuggestionKind;
-  reason: string;
-  /** Its files are photos or videos, so the review opens as a grid. */
-  isVisual?: boolean;
+export type ChatApp = 'whatsApp' | 'whatsAppBusiness' | 'telegram';
+export type ChatMediaType = 'photos' | 'videos' | 'audio' | 'files';
+
+export interface ChatTopic {
+  kind: 'sentChatMedia' | 'chatMedia';
+  chatApp: ChatApp;
+  mediaType: ChatMediaType;
+  /** Absent if the app stores sent and received media together. */
+  direction?: 'sent' | 'received';
 }
+
+export interface GeneralTopic {
+  kind: Exclude<SuggestionKind, ChatTopic['kind']>;
+}
+
+/** Identifies one suggestion. */
+export type SuggestionTopic = GeneralTopic | ChatTopic;
 
 export interface SuggestedFile extends StorageEntry {
   /** For a duplicate: the copy of its group that stays, which may be this file itself. */
   keptCopy?: StorageEntry;
 }
 
-export interface Suggestion extends SuggestionTopic {
+export type Suggestion = SuggestionTopic & {
   /** What acting on the whole suggestion frees. It is an estimate for `compressibleVideos`. */
   sizeBytes: number;
   itemCount: number;
   /** Empty for `unusedApps`. */
   files: SuggestedFile[];
   apps?: { packageName: string; label: string }[];
-}
+};
 
 export function rankSuggestions(suggestions: Suggestion[]): Suggestion[] {
   const getRank = ({ kind }: Suggestion) => SUGGESTION_KINDS.indexOf(kind);

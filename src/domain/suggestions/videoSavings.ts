@@ -1,10 +1,10 @@
-import { estimateVideoBytes } from '../../../domain/media/estimateSize';
-import { readVideoProperties } from '../../../domain/media/readVideoProperties';
-import { getVersionKey } from '../../../domain/storage/storageIndex';
-import type { StorageEntry } from '../../../ports/fileSystem';
-import type { MediaCodecPort } from '../../../ports/mediaCodec';
-import { forEachConcurrently } from '../../../utils/concurrency';
-import { MB } from '../../../utils/units';
+import type { StorageEntry } from '../../ports/fileSystem';
+import type { MediaCodecPort } from '../../ports/mediaCodec';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { MB } from '../../utils/units';
+import { estimateVideoBytes } from '../media/estimateSize';
+import { readVideoProperties } from '../media/readVideoProperties';
+import { getVersionKey } from '../storage/storageIndex';
 
 const MIN_VIDEO_BYTES = 100 * MB;
 const MIN_SAVED_FRACTION = 0.3;

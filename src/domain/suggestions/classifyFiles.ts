@@ -1,31 +1,27 @@
 import { getChatTopics } from './chatMedia';
 import type { SuggestionTopic } from './suggestion';
-import {
-  LARGE_FILES_TOPIC,
-  OLD_DOWNLOADS_TOPIC,
-  OLD_SCREENSHOTS_TOPIC,
-  TRASH_TOPIC,
-  UNFINISHED_DOWNLOADS_TOPIC,
-} from './topics';
-import { type DirectoryScope, isExcludedName } from '../../../domain/junk/directoryScope';
-import { isAbandonedDownload } from '../../../domain/junk/fileRules';
-import {
-  isSuggestableName,
-  listSuggestableDirectories,
-} from '../../../domain/junk/suggestableFiles';
-import { getFileEntry, type StorageIndex } from '../../../domain/storage/storageIndex';
-import type { StorageEntry } from '../../../ports/fileSystem';
-import type { FileCategory } from '../../../utils/fileCategories';
-import { appendToGroup } from '../../../utils/grouping';
-import { getRelativePath } from '../../../utils/paths';
-import { createTimeSlicer } from '../../../utils/timeSlicer';
-import { DAY_MS } from '../../../utils/units';
+import type { StorageEntry } from '../../ports/fileSystem';
+import type { FileCategory } from '../../utils/fileCategories';
+import { appendToGroup } from '../../utils/grouping';
+import { getRelativePath } from '../../utils/paths';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+import { DAY_MS } from '../../utils/units';
+import { type DirectoryScope, isExcludedName } from '../junk/directoryScope';
+import { isAbandonedDownload } from '../junk/fileRules';
+import { isSuggestableName, listSuggestableDirectories } from '../junk/suggestableFiles';
+import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
 
 export const OLD_FILE_AGE_MS = 90 * DAY_MS;
 
 const SCREENSHOT_PATH_PATTERN = /^((pictures|dcim)\/)?screenshots(\/|$)/;
 const DOWNLOAD_PATH_PATTERN = /^downloads?(\/|$)/;
 const TRASHED_NAME_PATTERN = /^\.trashed-/i;
+
+const TRASH_TOPIC: SuggestionTopic = { kind: 'trash' };
+const UNFINISHED_DOWNLOADS_TOPIC: SuggestionTopic = { kind: 'unfinishedDownloads' };
+const OLD_SCREENSHOTS_TOPIC: SuggestionTopic = { kind: 'oldScreenshots' };
+const OLD_DOWNLOADS_TOPIC: SuggestionTopic = { kind: 'oldDownloads' };
+export const LARGE_FILES_TOPIC: SuggestionTopic = { kind: 'largeFiles' };
 
 export interface ClassificationOptions {
   excludedPaths: readonly string[];

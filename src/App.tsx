@@ -8,6 +8,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { MessageSnackbar } from './components/MessageSnackbar';
 import { OverlayHost } from './components/Overlay';
 import { AppThemeProvider } from './context/AppThemeProvider';
+import { DatabaseProvider } from './context/DatabaseContext';
 import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoreProvider } from './context/StorageIndexContext';
@@ -21,18 +22,20 @@ import { useAppDispatch } from './store/hooks';
 import { refreshDiskSpace, refreshStorageAccess } from './store/storageStatusSlice';
 
 export function App({ services }: { services: Services }) {
-  const [{ store, persistor, indexStore }] = useState(() => createAppStore(services));
+  const [{ store, persistor, database, indexStore }] = useState(() => createAppStore(services));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesProvider value={services}>
-          <IndexStoreProvider value={indexStore}>
-            <StoreProvider store={store}>
-              <PersistGate persistor={persistor}>
-                <AppContent />
-              </PersistGate>
-            </StoreProvider>
-          </IndexStoreProvider>
+          <DatabaseProvider value={database}>
+            <IndexStoreProvider value={indexStore}>
+              <StoreProvider store={store}>
+                <PersistGate persistor={persistor}>
+                  <AppContent />
+                </PersistGate>
+              </StoreProvider>
+            </IndexStoreProvider>
+          </DatabaseProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createCameraAdapter } from './cameraAdapter';
+import { createDatabaseAdapter } from './databaseAdapter';
 import { createDeviceInfoAdapter } from './deviceInfoAdapter';
 import { createFileSystemAdapter } from './fileSystemAdapter';
 import { createHardwareAdapter } from './hardwareAdapter';
@@ -22,6 +23,7 @@ import type { Services } from '../ports/services';
 export function createAndroidServices(): Services {
   return {
     camera: createCameraAdapter(),
+    database: createDatabaseAdapter(),
     deviceInfo: createDeviceInfoAdapter(),
     fileSystem: createFileSystemAdapter(),
     hardware: createHardwareAdapter(),

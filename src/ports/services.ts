@@ -1,4 +1,5 @@
 import type { CameraPort } from './camera';
+import type { DatabasePort } from './database';
 import type { DeviceInfoPort } from './deviceInfo';
 import type { FileSystemPort } from './fileSystem';
 import type { HardwarePort } from './hardware';
@@ -20,6 +21,7 @@ import type { ViewCapturePort } from './viewCapture';
 /** All device capabilities. An entry point hands one implementation to `App`. */
 export interface Services {
   camera: CameraPort;
+  database: DatabasePort;
   deviceInfo: DeviceInfoPort;
   fileSystem: FileSystemPort;
   hardware: HardwarePort;

@@ -15,8 +15,9 @@ import { createHistoryPages, type HistoryPages } from './persistence/historyPage
 import { persistenceFaultsSlice, reportFault } from './persistence/persistenceFaultsSlice';
 import { createSlicePersistence, type SlicePersistence } from './persistence/slicePersistence';
 import { settingsSlice } from './settingsSlice';
-import { storageStatusSlice } from './storageStatusSlice';
+import { setDatabaseFault, storageStatusSlice } from './storageStatusSlice';
 import { testSessionsSlice } from './testSessionsSlice';
+import { createDatabase, type Database } from '../domain/database/database';
 import {
   createStorageIndexStore,
   type StorageIndexStore,
@@ -26,6 +27,7 @@ import { createSerialQueue, type SerialQueue } from '../utils/serialQueue';
 
 interface ThunkDependencies {
   services: Services;
+  database: Database;
   indexStore: StorageIndexStore;
   historyPages: HistoryPages;
   /** Serializes the thunks that use `historyPages`. */
@@ -53,8 +55,14 @@ function createRootReducer({ persistSlice }: SlicePersistence) {
 
 export function createAppStore(services: Services) {
   const indexStore = createStorageIndexStore(services.fileSystem);
+  const database = createDatabase(services.database, {
+    onFaultChange(fault): void {
+      store.dispatch(setDatabaseFault(fault));
+    },
+  });
   const dependencies: ThunkDependencies = {
     services,
+    database,
     indexStore,
     historyPages: createHistoryPages(services.keyValueStorage),
     historyTasks: createSerialQueue(),
@@ -81,5 +89,5 @@ export function createAppStore(services: Services) {
     persistor.flush();
     persistence.retryFailedWrites();
   });
-  return { store, indexStore, persistor };
+  return { store, database, indexStore, persistor };
 }

@@ -2,16 +2,19 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
+import type { DatabaseFault } from '../domain/database/database';
 import type { DiskSpace } from '../ports/fileSystem';
 import type { StorageAccess } from '../ports/permissions';
 
-/** Each value is null until it has been read. */
 interface StorageStatus {
+  /** Null until it has been read. */
   access: StorageAccess | null;
+  /** Null until it has been read. */
   diskSpace: DiskSpace | null;
+  databaseFault: DatabaseFault | null;
 }
 
-const initialState: StorageStatus = { access: null, diskSpace: null };
+const initialState: StorageStatus = { access: null, diskSpace: null, databaseFault: null };
 
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
@@ -23,9 +26,13 @@ export const storageStatusSlice = createSlice({
     setDiskSpace(state, action: PayloadAction<DiskSpace | null>) {
       state.diskSpace = action.payload;
     },
+    setDatabaseFault(state, action: PayloadAction<DatabaseFault | null>) {
+      state.databaseFault = action.payload;
+    },
   },
 });
 
+export const { setDatabaseFault } = storageStatusSlice.actions;
 const { setAccess, setDiskSpace } = storageStatusSlice.actions;
 
 export function refreshDiskSpace(): AppThunk<Promise<void>> {

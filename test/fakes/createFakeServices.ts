@@ -1,4 +1,5 @@
 import { createFakeCamera } from './fakeCamera';
+import { createFakeDatabase } from './fakeDatabase';
 import { createFakeDeviceInfo } from './fakeDeviceInfo';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeHardware } from './fakeHardware';
@@ -21,6 +22,7 @@ import type { Services } from '../../src/ports/services';
 export function createFakeServices() {
   return {
     camera: createFakeCamera(),
+    database: createFakeDatabase(),
     deviceInfo: createFakeDeviceInfo(),
     fileSystem: createFakeFileSystem(),
     hardware: createFakeHardware(),

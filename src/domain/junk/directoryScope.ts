@@ -3,7 +3,7 @@ import type { IndexedDirectory } from '../storage/storageIndex';
 
 /** What the location of a directory means for its files. Each flag includes all descendants. */
 export interface DirectoryScope {
-  /** A backup, vault, trash, hidden, app-private or LevelDB directory, or one the user excluded. */
+  /** A backup, vault, trash, project, hidden, app-private, LevelDB or excluded directory. */
   isProtected: boolean;
   /** Lowercase names of the entries in this directory that the user excluded. */
   excludedNames: ReadonlySet<string>;
@@ -11,6 +11,8 @@ export interface DirectoryScope {
   isInDocuments: boolean;
   isInTemp: boolean;
   isInLogs: boolean;
+  /** In a dot-prefixed or top-level log directory, where apps keep no records for the user. */
+  isInDiagnosticLogs: boolean;
   isInThumbnails: boolean;
   isInApks: boolean;
 }
@@ -18,7 +20,7 @@ export interface DirectoryScope {
 /** Takes a directory that has been listed. */
 export type ScopeResolver = (directory: IndexedDirectory) => DirectoryScope;
 
-type ScopeFlag = Exclude<keyof DirectoryScope, 'excludedNames'>;
+type ScopeFlags = Partial<Omit<DirectoryScope, 'excludedNames'>>;
 
 const NO_NAMES: ReadonlySet<string> = new Set();
 
@@ -29,27 +31,47 @@ const EMPTY_SCOPE: DirectoryScope = {
   isInDocuments: false,
   isInTemp: false,
   isInLogs: false,
+  isInDiagnosticLogs: false,
   isInThumbnails: false,
   isInApks: false,
 };
 
 /** A name matches at any depth. A path starts with a slash and is relative to the storage root. */
-const LOCATIONS: [ScopeFlag, string[]][] = [
-  ['isProtected', ['twrp', '/android/data', '/android/obb']],
-  ['isInAndroid', ['/android']],
-  ['isInDocuments', ['/documents']],
-  ['isInTemp', ['cache', 'caches', '.cache', 'temp', 'tmp', '.temp', '.tmp']],
-  ['isInLogs', ['log', 'logs', '.log', '.logs']],
-  ['isInThumbnails', ['.thumbnails']],
-  ['isInApks', ['apk', 'apks', '/download', '/downloads', '/bluetooth']],
+const LOCATIONS: [ScopeFlags, string[]][] = [
+  [{ isProtected: true }, ['twrp', '/android/data', '/android/obb']],
+  [{ isInAndroid: true }, ['/android']],
+  [{ isInDocuments: true }, ['/documents']],
+  [{ isInTemp: true }, ['cache', 'caches', '.cache', 'temp', 'tmp', '.temp', '.tmp']],
+  [{ isInLogs: true }, ['log', 'logs']],
+  [{ isInLogs: true, isInDiagnosticLogs: true }, ['.log', '.logs', '/log', '/logs']],
+  [{ isInThumbnails: true }, ['.thumbnails']],
+  [{ isInApks: true }, ['apk', 'apks', '/download', '/downloads', '/bluetooth']],
 ];
 const MAX_LOCATION_DEPTH = 2;
-const FLAG_BY_LOCATION = new Map(
-  LOCATIONS.flatMap(([flag, locations]) => locations.map((location) => [location, flag] as const)),
+const FLAGS_BY_LOCATION = new Map(
+  LOCATIONS.flatMap(([flags, locations]) =>
+    locations.map((location) => [location, flags] as const),
+  ),
 );
 
-/** Applies to the names that are not in `LOCATIONS`. */
-const PROTECTED_NAME_PATTERN = /^\.|backup|trash|recycle|vault/;
+/** They apply to the lowercase names that are not in `LOCATIONS`. */
+const PROTECTED_NAME_PATTERNS = [
+  /^\.|backup|trash|recycle|vault/,
+  // Private albums and safes. "Private" alone is also a directory of WhatsApp's ordinary media.
+  /(secret|private|privacy|hidden|locked|secure|safe)[ _-]?(album|gallery|photo|picture|video|folder|box|safe|space)/,
+  /lockbox|file[ _-]?safe|私密|隐私|隐藏相册|保密柜|保险箱/,
+];
+
+const PROJECT_MARKER_PATTERN = /^\.(git|obsidian)$/i;
+
+/** In a Git submodule or linked work tree, `.git` is a file. */
+function isProjectDirectory({ depth, subdirectories, fileNames }: IndexedDirectory): boolean {
+  return (
+    depth > 0 &&
+    (subdirectories.some(({ name }) => PROJECT_MARKER_PATTERN.test(name)) ||
+      fileNames.some((name) => PROJECT_MARKER_PATTERN.test(name)))
+  );
+}
 
 function isLevelDbDirectory({ fileNames, fileCategories }: IndexedDirectory): boolean {
   // Both markers are in the category `other`, which most directories lack.
@@ -60,22 +82,21 @@ function isLevelDbDirectory({ fileNames, fileCategories }: IndexedDirectory): bo
   );
 }
 
-/** Returns the flag that `directory` adds to those of its parent. */
-function findOwnFlag(
+/** Returns the flags that `directory` adds to those of its parent. */
+function findOwnFlags(
   directory: IndexedDirectory,
   parentScope: DirectoryScope,
-): ScopeFlag | undefined {
+): ScopeFlags | undefined {
   const name = directory.name.toLowerCase();
-  if (parentScope.excludedNames.has(name) || isLevelDbDirectory(directory)) {
-    return 'isProtected';
-  }
-  const pathFlag =
-    directory.depth <= MAX_LOCATION_DEPTH && FLAG_BY_LOCATION.get(getLowercasePath(directory));
-  return (
-    pathFlag ||
-    FLAG_BY_LOCATION.get(name) ||
-    (PROTECTED_NAME_PATTERN.test(name) ? 'isProtected' : undefined)
-  );
+  const pathFlags =
+    directory.depth <= MAX_LOCATION_DEPTH && FLAGS_BY_LOCATION.get(getLowercasePath(directory));
+  const locationFlags = pathFlags || FLAGS_BY_LOCATION.get(name);
+  const isProtected =
+    (!locationFlags && PROTECTED_NAME_PATTERNS.some((pattern) => pattern.test(name))) ||
+    parentScope.excludedNames.has(name) ||
+    isProjectDirectory(directory) ||
+    isLevelDbDirectory(directory);
+  return isProtected ? { isProtected } : locationFlags;
 }
 
 /** Returns a path such as "/dcim/camera", which is relative to the storage root. */
@@ -93,8 +114,8 @@ export function createScopeResolver(excludedPaths: readonly string[]): ScopeReso
 
   function computeScope(directory: IndexedDirectory): DirectoryScope {
     const parentScope = directory.parent ? getScope(directory.parent) : EMPTY_SCOPE;
-    const flag = findOwnFlag(directory, parentScope);
-    const scope = flag ? { ...parentScope, [flag]: true } : parentScope;
+    const flags = findOwnFlags(directory, parentScope);
+    const scope = flags ? { ...parentScope, ...flags } : parentScope;
     if (excludedPaths.length === 0) {
       return scope;
     }

@@ -18,6 +18,8 @@ const PROTECTED_SUFFIXES = [
   /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d{0,2})|[.-](wal|shm|journal)/,
   // Key stores.
   /\.(jks|jceks|keystore|bks|p12|pfx|pem|key|ppk|gpg|kdbx?|wallet)/,
+  // Encrypted photos and videos of Xiaomi's private album.
+  /\.lsav?/,
   // Volumes of a split archive.
   /\.((7z|zip|rar|tar)\.\d{1,4}|[rz]\d\d)/,
 ];
@@ -28,6 +30,7 @@ const PROTECTED_SUFFIX_PATTERN = new RegExp(
 
 const THUMBNAIL_INDEX_PATTERN = /^\.thumbdata/i;
 const LOG_PATTERN = /\.(log(\.\d+)?|xlog)$/i;
+const DIAGNOSTIC_NAME_PATTERN = /debug|crash|error|logcat|\.xlog$/i;
 const APK_PATTERN = /\.apk$/i;
 export const BACKUP_APK_PATTERN = /^(base|split_.*)\.apk$/i;
 const TEMP_PATTERN = /\.(tmp|temp|cache)$/i;
@@ -78,19 +81,35 @@ export const FILE_RULES: FileRule[] = [
   },
   {
     group: 'log',
-    selected: true,
-    reason: 'App log, more than a day old',
-    appliesTo: (scope) => scope.isInLogs || scope.isInTemp,
-    category: 'other',
-    matches: (name, _sizeBytes, ageMs) => ageMs >= DAY_MS && LOG_PATTERN.test(name),
-  },
-  {
-    group: 'log',
     selected: false,
     reason: 'Recent log that an app may still be writing',
     appliesTo: (scope) => scope.isInLogs || scope.isInTemp,
     category: 'other',
     matches: (name, _sizeBytes, ageMs) => ageMs < DAY_MS && LOG_PATTERN.test(name),
+  },
+  {
+    group: 'log',
+    selected: true,
+    reason: 'App log, more than a day old',
+    appliesTo: (scope) => scope.isInDiagnosticLogs || scope.isInTemp,
+    category: 'other',
+    matches: (name) => LOG_PATTERN.test(name),
+  },
+  {
+    group: 'log',
+    selected: true,
+    reason: 'App log, more than a day old',
+    appliesTo: (scope) => scope.isInLogs,
+    category: 'other',
+    matches: (name) => LOG_PATTERN.test(name) && DIAGNOSTIC_NAME_PATTERN.test(name),
+  },
+  {
+    group: 'log',
+    selected: false,
+    reason: 'Log that could hold your chats or activity',
+    appliesTo: (scope) => scope.isInLogs,
+    category: 'other',
+    matches: (name) => LOG_PATTERN.test(name),
   },
   {
     // A match is only a candidate until `isObsoleteApk` has compared the version codes.

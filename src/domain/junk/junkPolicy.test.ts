@@ -1,10 +1,9 @@
-import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
-import {
-  createDirectoryEntry,
-  createFileEntry,
-  toAbsolutePath,
-} from '../../../test/fakes/fileTree';
-import { findJunkItems } from '../../../test/support/findJunkItems';
+import { execFileSync } from 'node:child_process';
+import { truncateSync, utimesSync } from 'node:fs';
+
+import { subDays } from 'date-fns';
+
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 
 // Model-labelled cases that form one tree. A path that ends in a slash is a directory.
 // Columns: path, expected result, size in bytes, age in days.
@@ -37,8 +36,8 @@ const CASES = [
   ['.SeedVaultAndroidBackup/tmp/x.tmp', 'excluded', 2_000_000, 100],
   ['Android/.Trash/com.example.gallery/cache/a.tmp', 'excluded', 2_000_000, 10],
   ['DCIM/Camera/.trashed-1801000000-a.mp4', 'excluded', 2_000_000_000, 10],
-  ['Player/logs/player.log', 'log selected', 1_200_000, 15],
-  ['Player/logs/player.log.3', 'log selected', 1_000_000, 45],
+  ['Player/logs/player.log', 'log unselected', 1_200_000, 15],
+  ['Player/logs/crash.log.3', 'log selected', 1_000_000, 45],
   ['Chat/Log/main_20260101.xlog', 'log selected', 2_400_000, 60],
   ['Player/cache/debug.log', 'log selected', 50_000, 15],
   ['Player/logs/current.log', 'log unselected', 9_000, 0],
@@ -95,6 +94,29 @@ const CASES = [
   ['Pictures/.thumbnails/.trashed-1-a.jpg', 'excluded', 1_000, 30],
   ['Player/logs/future.log', 'log unselected', 1_000, -3],
   ['Music/Unsorted/', 'emptyDir unselected', 0, 30],
+  ['Player/logs/crash.log', 'log unselected', 1_000, 0],
+  ['Irc/logs/net/#room.log', 'log unselected', 9_000, 200],
+  ['Irc/logs/net/#room.log.1', 'log unselected', 9_000, 200],
+  ['Irc/logs/debug/#room.log', 'log unselected', 9_000, 200],
+  ['Player/logs/LogCat-2.log', 'log selected', 9_000, 200],
+  ['Player/logs/http_error.log', 'log selected', 9_000, 200],
+  ['Player/logs/error.json', 'excluded', 9_000, 200],
+  ['Player/.logs/session.log', 'log selected', 9_000, 200],
+  ['Player/tmp/session.log', 'log selected', 9_000, 200],
+  ['Logs/modem/session.log', 'log selected', 9_000, 200],
+  ['Projects/site/.git/HEAD', 'excluded', 9_000, 200],
+  ['Projects/site/fixtures/logs/error.log', 'excluded', 9_000, 200],
+  ['Projects/site/build/', 'excluded', 0, 200],
+  ['Projects/submodule/.git', 'excluded', 9_000, 200],
+  ['Projects/submodule/tmp/a.tmp', 'excluded', 9_000, 200],
+  ['Projects/tmp/a.tmp', 'temp selected', 9_000, 200],
+  ['tmp/.git', 'excluded', 9_000, 200],
+  ['tmp/a.tmp', 'excluded', 9_000, 200],
+  ['Notes/.Obsidian/', 'excluded', 0, 200],
+  ['Notes/temp/draft.tmp', 'excluded', 9_000, 200],
+  ['.git/HEAD', 'excluded', 9_000, 200],
+  ['MIUI/Gallery/cloud/secretAlbum/tmp/a.tmp', 'excluded', 9_000, 200],
+  ['temp/photo.lsa', 'excluded', 9_000, 200],
 ];
 
 const APK_IDENTITIES = [
@@ -114,30 +136,38 @@ const INSTALLED_VERSION_CODES = {
   'com.example.reader': 7,
 };
 
-const packages = {
-  async getApkIdentity(apkPath) {
-    const identity = APK_IDENTITIES.find(([path]) => toAbsolutePath(path) === apkPath);
-    return identity ? { packageName: identity[1], versionCode: identity[2] } : null;
-  },
-  getInstalledVersionCode: async (packageName) => INSTALLED_VERSION_CODES[packageName] ?? null,
-};
+function createCaseTree() {
+  const rootPath = createTemporaryDirectory(Object.fromEntries(CASES.map(([path]) => [path, ''])));
+  for (const [path, , sizeBytes, ageDays] of CASES.filter(([path]) => !path.endsWith('/'))) {
+    const modifiedAt = subDays(new Date(), ageDays);
+    // Extending a file makes it sparse, so it takes no space.
+    truncateSync(`${rootPath}/${path}`, sizeBytes);
+    utimesSync(`${rootPath}/${path}`, modifiedAt, modifiedAt);
+  }
+  return rootPath;
+}
 
-describe('junk policy', () => {
+function createPackagesFile() {
+  const apkFiles = Object.fromEntries(
+    APK_IDENTITIES.map(([path, packageName, versionCode]) => [path, { packageName, versionCode }]),
+  );
+  const text = JSON.stringify({ installed: INSTALLED_VERSION_CODES, apkFiles });
+  return `${createTemporaryDirectory({ 'packages.json': text })}/packages.json`;
+}
+
+describe('junk policy, through the scan command on a real directory', () => {
+  let rootPath;
   let items;
 
-  beforeAll(async () => {
-    const entries = CASES.map(([path, , sizeBytes, ageDays]) =>
-      path.endsWith('/')
-        ? createDirectoryEntry({ path: path.slice(0, -1), ageDays })
-        : createFileEntry({ path, sizeBytes, ageDays }),
-    );
-    items = await findJunkItems(createFakeFileSystem(entries), { packages });
+  beforeAll(() => {
+    rootPath = createCaseTree();
+    const command = ['dev/scan/index.ts', rootPath, '--packages', createPackagesFile()];
+    const output = execFileSync(process.execPath, ['--import', 'tsx', ...command]);
+    items = JSON.parse(output).scanResult.items;
   });
 
   it.each(CASES)('%s is %s', (path, expectedResult) => {
-    const item = items.find((candidate) =>
-      `${toAbsolutePath(path)}/`.startsWith(`${candidate.path}/`),
-    );
+    const item = items.find((candidate) => `${rootPath}/${path}/`.startsWith(`${candidate.path}/`));
 
     const result = item ? `${item.group} ${item.selected ? 'selected' : 'unselected'}` : 'excluded';
 

@@ -4,29 +4,55 @@ import type { PropsWithChildren } from 'react';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
-import { useAppSelector } from '../store/hooks';
-import { selectLoadFault } from '../store/persistence/persistenceFaultsSlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  type PersistenceFault,
+  selectLoadFault,
+} from '../store/persistence/persistenceFaultsSlice';
+import { acknowledgeLostExcludedPaths } from '../store/settingsSlice';
 
-/** Mounts a tool that suggests deletions only if the user's excluded paths have loaded. */
+/** Mounts `children` once the excluded paths have loaded whole, or their loss is acknowledged. */
 export function ExcludedPathsGate({ title, children }: PropsWithChildren<{ title: string }>) {
-  const navigation = useNavigation();
-  const fault = useAppSelector((state) => selectLoadFault(state, 'settings'));
+  const loadFault = useAppSelector((state) => selectLoadFault(state, 'settings'));
+  const hasLostPaths = useAppSelector((state) => state.settings.hasLostExcludedPaths);
 
-  if (fault === null) {
+  if (!loadFault && !hasLostPaths) {
     return children;
   }
-  const remedy = fault === 'newerVersion' ? 'Update' : 'Close and reopen';
   return (
     <Screen title={title}>
       <ScrollContent>
-        <EmptyState
-          icon="alert-circle-outline"
-          accent="red"
-          title="Couldn't load your settings"
-          description={`Without them, this could offer files that you chose to keep. ${remedy} Sparebyte, or free up space in Files.`}
-          action={{ label: 'Open Files', onPress: () => navigation.navigate('Files') }}
-        />
+        {loadFault ? <LoadFaultNotice fault={loadFault} /> : <LossNotice />}
       </ScrollContent>
     </Screen>
+  );
+}
+
+function LoadFaultNotice({ fault }: { fault: PersistenceFault }) {
+  const navigation = useNavigation();
+  const remedy = fault === 'newerVersion' ? 'Update' : 'Close and reopen';
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      accent="red"
+      title="Couldn't load your settings"
+      description={`They list the files that you chose to keep. ${remedy} Sparebyte, or free up space in Files.`}
+      action={{ label: 'Open Files', onPress: () => navigation.navigate('Files') }}
+    />
+  );
+}
+
+function LossNotice() {
+  const dispatch = useAppDispatch();
+  return (
+    <EmptyState
+      icon="alert-outline"
+      accent="orange"
+      title="Your excluded items list was damaged"
+      description={
+        'No file was deleted, but items that you marked "Never show this" may be offered again. Check each list before you delete, and mark them again.'
+      }
+      action={{ label: 'I understand', onPress: () => dispatch(acknowledgeLostExcludedPaths()) }}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useAppSelector } from '../store/hooks';
 import { describeFault } from '../store/persistence/persistenceFaultsSlice';
 import type { CollectionName } from '../store/persistence/storedFormats';
 
-/** Renders nothing unless the latest read or write of the collection failed. */
+/** Renders nothing unless the collection has a fault. */
 export function PersistenceFaultBanner({ collectionName }: { collectionName: CollectionName }) {
   const fault = useAppSelector((state) => state.persistenceFaults[collectionName]);
   if (fault === null) {

@@ -17,6 +17,8 @@ export interface Settings {
   speakerMaxVolumeConsent: boolean;
   /** Absolute paths that are never offered for deletion, with everything below them. */
   excludedPaths: string[];
+  /** True from a load that found `excludedPaths` damaged until the user acknowledges the loss. */
+  hasLostExcludedPaths?: boolean;
 }
 
 const initialState: Settings = {
@@ -53,6 +55,9 @@ export const settingsSlice = createSlice({
     removeExcludedPath(state, action: PayloadAction<string>) {
       state.excludedPaths = state.excludedPaths.filter((path) => path !== action.payload);
     },
+    acknowledgeLostExcludedPaths(state) {
+      state.hasLostExcludedPaths = false;
+    },
     moveExcludedPaths(state, action: PayloadAction<EntryMove[]>) {
       const targetPathBySourcePath = new Map(
         action.payload.map(({ sourcePath, target }) => [sourcePath.toLowerCase(), target.path]),
@@ -65,7 +70,12 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { updateSettings, removeExcludedPath, moveExcludedPaths } = settingsSlice.actions;
+export const {
+  updateSettings,
+  removeExcludedPath,
+  moveExcludedPaths,
+  acknowledgeLostExcludedPaths,
+} = settingsSlice.actions;
 
 export function excludePath(path: string): AppThunk<void> {
   return (dispatch) => {

@@ -1,6 +1,7 @@
 import { RecordRow } from './RecordRow';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { VirtualList } from '../../components/VirtualList';
@@ -34,26 +35,28 @@ export function ExcludedPathsScreen() {
   }
 
   return (
-    <Screen title="Excluded items">
-      <VirtualList
-        data={excludedPaths}
-        keyExtractor={(path) => path}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          excludedPaths.length > 0 ? (
-            <Banner message="Sparebyte never suggests deleting these. Taking one off this list doesn't delete it." />
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="eye-off-outline"
-            title="Nothing excluded"
-            description={
-              'Choose "Never show this" on a scan result to leave it out of later scans.'
-            }
-          />
-        }
-      />
-    </Screen>
+    <ExcludedPathsGate title="Excluded items">
+      <Screen title="Excluded items">
+        <VirtualList
+          data={excludedPaths}
+          keyExtractor={(path) => path}
+          renderItem={renderRow}
+          ListHeaderComponent={
+            excludedPaths.length > 0 ? (
+              <Banner message="Sparebyte never suggests deleting these. Taking one off this list doesn't delete it." />
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="eye-off-outline"
+              title="Nothing excluded"
+              description={
+                'Choose "Never show this" on a scan result to leave it out of later scans.'
+              }
+            />
+          }
+        />
+      </Screen>
+    </ExcludedPathsGate>
   );
 }

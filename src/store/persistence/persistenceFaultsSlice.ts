@@ -22,7 +22,7 @@ const initialState: Record<CollectionName, PersistenceFault | null> = {
   notificationHistory: null,
 };
 
-/** The outcome of the latest read or write of each stored collection. */
+/** The current fault of each stored collection. `corrupt` outlasts the write that repairs a slice. */
 export const persistenceFaultsSlice = createSlice({
   name: 'persistenceFaults',
   initialState,

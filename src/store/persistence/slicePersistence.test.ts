@@ -5,7 +5,7 @@ import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import version1Rows from '../../../test/fixtures/storedFormatV1.json';
 import { launchStore } from '../../../test/support/launchStore';
 import { createAppStore } from '../createAppStore';
-import { excludePath, updateSettings } from '../settingsSlice';
+import { acknowledgeLostExcludedPaths, excludePath, updateSettings } from '../settingsSlice';
 
 const SETTINGS_KEY = 'persist:settings';
 const STORED_SETTINGS = version1Rows[SETTINGS_KEY];
@@ -129,12 +129,76 @@ describe('a corrupt row', () => {
     expect(getState().settings).toMatchObject({ largeFileMb: 10, theme: 'dark' });
   });
 
+  it('is still reported after the write that repairs it', async () => {
+    keyValueStorage.rows.set('persist:testSessions', '{');
+
+    const { getState } = await launchStore({ keyValueStorage });
+
+    expect(getState().persistenceFaults.testSessions).toBe('corrupt');
+  });
+
   it('loses only its invalid array element', async () => {
     updateStoredField('persist:testSessions', 'sessions', (sessions) => [{ id: 7 }, ...sessions]);
 
     const { getState } = await launchStore({ keyValueStorage });
 
     expect(getState().testSessions.sessions).toMatchObject([{ id: 'session-1' }]);
+  });
+});
+
+describe('the loss of excluded paths', () => {
+  const TRUNCATED_SETTINGS = STORED_SETTINGS.slice(0, -1);
+
+  async function launchAndReadLossFlag() {
+    const { getState } = await launchStore({ keyValueStorage });
+    return getState().settings.hasLostExcludedPaths ?? false;
+  }
+
+  it.each([
+    ['is truncated', TRUNCATED_SETTINGS],
+    ['is empty', ''],
+    ['has a damaged field name', STORED_SETTINGS.replace('excludedPaths', 'excludedPathz')],
+  ])('is flagged if the row %s', async (_description, text) => {
+    keyValueStorage.rows.set(SETTINGS_KEY, text);
+
+    expect(await launchAndReadLossFlag()).toBe(true);
+  });
+
+  it.each([[null], ['/a'], [['/a', 7]], [['a']]])('is flagged for the value %j', async (value) => {
+    updateStoredField(SETTINGS_KEY, 'excludedPaths', () => value);
+
+    expect(await launchAndReadLossFlag()).toBe(true);
+  });
+
+  it('is not flagged if only another field is damaged', async () => {
+    updateStoredField(SETTINGS_KEY, 'theme', () => 'sepia');
+
+    expect(await launchAndReadLossFlag()).toBe(false);
+  });
+
+  it('is not flagged on the second launch after an install', async () => {
+    keyValueStorage.rows.clear();
+    await launchStore({ keyValueStorage });
+
+    expect(await launchAndReadLossFlag()).toBe(false);
+  });
+
+  it('stays flagged after a change of settings and a restart', async () => {
+    keyValueStorage.rows.set(SETTINGS_KEY, TRUNCATED_SETTINGS);
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(selectLightTheme);
+
+    expect(await launchAndReadLossFlag()).toBe(true);
+  });
+
+  it('stays acknowledged after a restart', async () => {
+    keyValueStorage.rows.set(SETTINGS_KEY, TRUNCATED_SETTINGS);
+    const { dispatchAndFlush } = await launchStore({ keyValueStorage });
+
+    await dispatchAndFlush(acknowledgeLostExcludedPaths());
+
+    expect(await launchAndReadLossFlag()).toBe(false);
   });
 });
 

@@ -5,8 +5,9 @@ import type { PersistenceFault } from './persistenceFaultsSlice';
 import { type CollectionName, STORED_FORMATS } from './storedFormats';
 import { getFormatVersion, readRow, type RowResult, writeRow } from './storedRow';
 import type { KeyValueStoragePort } from '../../ports/keyValueStorage';
+import { reportError } from '../../utils/errors';
 
-/** `fault` is null after a successful write. */
+/** `fault` is null when a write succeeds after a failed one. */
 type FaultListener = (name: CollectionName, fault: PersistenceFault | null) => void;
 
 export function getSliceKey(name: CollectionName): string {
@@ -29,11 +30,18 @@ function createSliceRow(
 
   async function saveText(text: string): Promise<void> {
     latestText = text;
-    hasFailedWrite = await writeRow(storage, key, text).then(
-      () => false,
-      () => true,
-    );
-    onFault(name, hasFailedWrite ? 'unsaved' : null);
+    try {
+      await writeRow(storage, key, text);
+    } catch (error) {
+      reportError('writeStoredRow', error);
+      hasFailedWrite = true;
+      onFault(name, 'unsaved');
+      return;
+    }
+    if (hasFailedWrite) {
+      hasFailedWrite = false;
+      onFault(name, null);
+    }
   }
 
   return {

@@ -15,7 +15,8 @@ const settingsSchema = z.object({
   largeFileMb: z.int().min(MIN_LARGE_FILE_MB).max(MAX_LARGE_FILE_MB),
   keepOriginalDefault: z.boolean(),
   speakerMaxVolumeConsent: z.boolean(),
-  excludedPaths: z.array(z.string()),
+  excludedPaths: z.array(z.string().startsWith('/')),
+  hasLostExcludedPaths: z.boolean().optional(),
 }) satisfies z.ZodType<Settings>;
 
 const cleanupLogSchema = z.object({
@@ -79,7 +80,12 @@ function decodeHistoryPage(text: string) {
 
 /** docs/stored-data.md describes these formats and how to change one. */
 export const STORED_FORMATS = {
-  settings: { decode: decodeSlice, fieldSchemas: settingsSchema.shape, migrations: [] },
+  settings: {
+    decode: decodeSlice,
+    fieldSchemas: settingsSchema.shape,
+    lossFlagByField: { excludedPaths: 'hasLostExcludedPaths' },
+    migrations: [],
+  },
   cleanupLog: {
     decode: decodeSlice,
     fieldSchemas: { entries: z.array(cleanupLogSchema), totalFreedBytes: z.number() },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStoragePort } from '../../ports/keyValueStorage';
+import { reportError } from '../../utils/errors';
 import { MB } from '../../utils/units';
 import { countUtf8Bytes } from '../../utils/utf8';
 
@@ -13,6 +14,11 @@ export interface RowFormat {
   /** Throws if `text` is corrupt. */
   decode(text: string): { version: number; fields: StoredFields };
   fieldSchemas: Record<string, z.ZodType>;
+  /**
+   * Maps each required field to a boolean field that is set if any of its value is lost. The flag is
+   * stored by the same write that replaces the corrupt row, so no restart can miss the loss.
+   */
+  lossFlagByField?: Record<string, string>;
   /** The migration at index 0 converts version 1 to version 2, and so on. */
   migrations: ((fields: StoredFields) => StoredFields)[];
 }
@@ -32,15 +38,19 @@ export function getBackupKey(key: string): string {
 }
 
 /** Omits each invalid field, and each invalid element of an array field. */
-function validateFields(fields: StoredFields, { fieldSchemas }: RowFormat) {
+function validateFields(fields: StoredFields, { fieldSchemas, lossFlagByField }: RowFormat) {
   const validFields = { ...fields };
   let isValid = true;
   for (const [name, schema] of Object.entries(fieldSchemas)) {
     const value = fields[name];
-    if (value === undefined || schema.safeParse(value).success) {
+    const lossFlag = lossFlagByField?.[name];
+    if ((value === undefined && !lossFlag) || schema.safeParse(value).success) {
       continue;
     }
     isValid = false;
+    if (lossFlag) {
+      validFields[lossFlag] = true;
+    }
     if (schema instanceof z.ZodArray && Array.isArray(value)) {
       validFields[name] = value.filter((element) => z.safeParse(schema.element, element).success);
     } else {
@@ -54,8 +64,9 @@ function parseRow(text: string, format: RowFormat): RowResult {
   let row;
   try {
     row = format.decode(text);
-  } catch {
-    return { status: 'corrupt', fields: {}, text };
+  } catch (error) {
+    reportError('decodeStoredRow', error);
+    return { status: 'corrupt', fields: validateFields({}, format).validFields, text };
   }
   if (row.version > getFormatVersion(format)) {
     return { status: 'newerVersion' };
@@ -83,7 +94,8 @@ export async function readRow(
       await storage.setItem(getBackupKey(key), text);
     }
     return result;
-  } catch {
+  } catch (error) {
+    reportError('readStoredRow', error);
     return { status: 'unreadable' };
   }
 }

@@ -1,20 +1,23 @@
-import { Asset } from 'expo-media-library';
-
 import { createFileSystemAdapter } from './fileSystemAdapter';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
+import {
+  activitiesModule,
+  createActivityStub,
+  RESULT_CANCELED,
+} from '../../test/support/mockActivitiesModule';
 
-jest.mock('expo-media-library', () => ({
-  Asset: Object.assign(
-    jest.fn((id) => ({ id })),
-    { delete: jest.fn() },
-  ),
-}));
+jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
+  jest.requireActual('../../test/support/mockActivitiesModule'),
+);
 jest.mock('../../modules/sparebyte/src/FilesModule', () => ({
   filesModule: {
     getRootPath: () => '/root',
     getDiskSpace: async () => ({ totalBytes: 1000, freeBytes: 70 }),
     scanMediaFile: jest.fn(),
+    hasAllFilesAccess: jest.fn(),
+    getEntryInfo: jest.fn(),
     deleteEntry: jest.fn(),
+    deleteMediaItem: jest.fn(),
   },
 }));
 
@@ -23,6 +26,7 @@ const adapter = createFileSystemAdapter();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  filesModule.hasAllFilesAccess.mockReturnValue(true);
   filesModule.scanMediaFile.mockResolvedValue(IMAGE_URI);
 });
 
@@ -37,31 +41,57 @@ describe('fileSystemAdapter', () => {
     expect(filesModule.deleteEntry).toHaveBeenCalledWith('/root/a%20b #1.tmp');
   });
 
-  it('requests consent only for the URIs of media collections', async () => {
+  it('deletes through MediaStore without all-files access', async () => {
+    filesModule.hasAllFilesAccess.mockReturnValue(false);
+
+    await adapter.deleteEntry('/root/a.jpg');
+
+    expect(filesModule.deleteMediaItem).toHaveBeenCalledWith(IMAGE_URI);
+  });
+
+  it('rejects when MediaStore leaves the file', async () => {
+    filesModule.hasAllFilesAccess.mockReturnValue(false);
+    filesModule.getEntryInfo.mockResolvedValueOnce({ type: 'file' });
+
+    await expect(adapter.deleteEntry('/root/a.jpg')).rejects.toMatchObject({ code: 'EIO' });
+  });
+});
+
+describe('fileSystemAdapter.requestWriteConsent', () => {
+  const { startWriteRequest } = activitiesModule;
+
+  it('resolves to true when the user consents', async () => {
+    expect(await adapter.requestWriteConsent(['/root/a.jpg'])).toBe(true);
+  });
+
+  it('requests only the URIs of media collections', async () => {
     filesModule.scanMediaFile
       .mockResolvedValueOnce(null)
       .mockResolvedValueOnce('content://media/external_primary/file/8');
 
-    await adapter.deleteWithConsent(['/root/missing', '/root/a.pdf', '/root/a.jpg']);
+    await adapter.requestWriteConsent(['/root/missing', '/root/a.pdf', '/root/a.jpg']);
 
-    expect(Asset.delete.mock.calls).toEqual([[[{ id: IMAGE_URI }]]]);
+    expect(startWriteRequest.mock.calls).toEqual([[expect.any(Number), [IMAGE_URI]]]);
   });
 
   it("splits a request at Android's limit of 2,000 URIs", async () => {
-    await adapter.deleteWithConsent(Array(2001).fill('/root/a.jpg'));
+    await adapter.requestWriteConsent(Array(2001).fill('/root/a.jpg'));
 
-    expect(Asset.delete.mock.calls.map(([assets]) => assets.length)).toEqual([2000, 1]);
+    expect(startWriteRequest.mock.calls.map(([, uris]) => uris.length)).toEqual([2000, 1]);
   });
 
-  it('resolves to false when the user refuses', async () => {
-    Asset.delete.mockRejectedValueOnce({ code: 'ERR_PERMISSIONS' });
+  it.each([
+    ['the user refuses', RESULT_CANCELED],
+    ['the result is lost', null],
+  ])('resolves to false when %s', async (_cause, resultCode) => {
+    startWriteRequest.mockImplementationOnce(createActivityStub(resultCode));
 
-    expect(await adapter.deleteWithConsent(['/root/a.jpg'])).toBe(false);
+    expect(await adapter.requestWriteConsent(['/root/a.jpg'])).toBe(false);
   });
 
-  it('rejects when the request fails for another reason', async () => {
-    Asset.delete.mockRejectedValueOnce(new Error('No activity'));
+  it('rejects when the dialog cannot be shown', async () => {
+    startWriteRequest.mockRejectedValueOnce(new Error('No activity'));
 
-    await expect(adapter.deleteWithConsent(['/root/a.jpg'])).rejects.toThrow('No activity');
+    await expect(adapter.requestWriteConsent(['/root/a.jpg'])).rejects.toThrow('No activity');
   });
 });

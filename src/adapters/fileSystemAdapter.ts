@@ -1,41 +1,55 @@
-import { Asset } from 'expo-media-library';
-
+import { waitForActivityResult } from './activities';
+import { activitiesModule, RESULT_OK } from '../../modules/sparebyte/src/ActivitiesModule';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import type { FileSystemPort } from '../ports/fileSystem';
 import { forEachConcurrently } from '../utils/concurrency';
-import { getErrorCode } from '../utils/errors';
 
 const MEDIA_SCAN_CONCURRENCY = 4;
-/** `MediaStore.createDeleteRequest` throws above this count. */
+/** `MediaStore.createWriteRequest` throws above this count. */
 const MAX_URIS_PER_REQUEST = 2000;
 /** It also throws on a URI of the generic `file` or `downloads` collection. */
 const MEDIA_URI_PATTERN = /^content:\/\/media\/[^/]+\/(images|video|audio)\//;
+
+async function findMediaUri(path: string): Promise<string | null> {
+  const uri = await filesModule.scanMediaFile(path);
+  return uri && MEDIA_URI_PATTERN.test(uri) ? uri : null;
+}
 
 /** Returns the MediaStore URIs of those `paths` that are media files. */
 async function scanMediaFiles(paths: string[]): Promise<string[]> {
   const mediaUris: string[] = [];
   await forEachConcurrently(paths, { concurrency: MEDIA_SCAN_CONCURRENCY }, async (path) => {
-    const uri = await filesModule.scanMediaFile(path);
-    if (uri && MEDIA_URI_PATTERN.test(uri)) {
+    const uri = await findMediaUri(path);
+    if (uri) {
       mediaUris.push(uri);
     }
   });
   return mediaUris;
 }
 
-async function deleteWithConsent(paths: string[]): Promise<boolean> {
+async function requestWriteConsent(paths: string[]): Promise<boolean> {
   const uris = await scanMediaFiles(paths);
-  try {
-    for (let startIndex = 0; startIndex < uris.length; startIndex += MAX_URIS_PER_REQUEST) {
-      const batch = uris.slice(startIndex, startIndex + MAX_URIS_PER_REQUEST);
-      await Asset.delete(batch.map((uri) => new Asset(uri)));
-    }
-    return true;
-  } catch (error) {
-    if (getErrorCode(error) === 'ERR_PERMISSIONS') {
+  for (let startIndex = 0; startIndex < uris.length; startIndex += MAX_URIS_PER_REQUEST) {
+    const batch = uris.slice(startIndex, startIndex + MAX_URIS_PER_REQUEST);
+    const resultCode = await waitForActivityResult((requestCode) =>
+      activitiesModule.startWriteRequest(requestCode, batch),
+    );
+    if (resultCode !== RESULT_OK) {
       return false;
     }
-    throw error;
+  }
+  return true;
+}
+
+async function deleteEntry(path: string): Promise<void> {
+  // Write consent is a grant on the file's MediaStore URI, not on its path.
+  const uri = filesModule.hasAllFilesAccess() ? null : await findMediaUri(path);
+  if (!uri) {
+    return filesModule.deleteEntry(path);
+  }
+  await filesModule.deleteMediaItem(uri);
+  if (await filesModule.getEntryInfo(path)) {
+    throw Object.assign(new Error(`MediaStore did not delete the file of ${uri}`), { code: 'EIO' });
   }
 }
 
@@ -45,8 +59,8 @@ export function createFileSystemAdapter(): FileSystemPort {
     getDiskSpace: () => filesModule.getDiskSpace(),
     listDirectory: (path) => filesModule.listDirectory(path),
     getEntryInfo: (path) => filesModule.getEntryInfo(path),
-    deleteEntry: (path) => filesModule.deleteEntry(path),
-    deleteWithConsent,
+    deleteEntry,
+    requestWriteConsent,
     moveEntry: (sourcePath, targetPath) => filesModule.moveEntry(sourcePath, targetPath),
     setModifiedTime: (path, modifiedMs) => filesModule.setModifiedTime(path, modifiedMs),
     hashFileRange: (path, offsetBytes, lengthBytes) =>

@@ -67,11 +67,7 @@ export function createFakeFileSystem(
     tree.detachNode(path);
   }
 
-  const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore(async (path) => {
-    if (!lockedPaths.has(path)) {
-      removeEntry(path);
-    }
-  });
+  const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore();
 
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
@@ -95,7 +91,9 @@ export function createFakeFileSystem(
     },
     async deleteEntry(path) {
       await delay(latencyMs);
-      if (getWritableNode(path).children?.size) {
+      const hasConsent = mediaStore.consentedPaths.has(path);
+      const node = hasConsent ? getNode(path, lockedPaths) : getWritableNode(path);
+      if (node.children?.size) {
         throw createCodedError('ENOTEMPTY', path);
       }
       removeEntry(path);

@@ -6,10 +6,13 @@ export function isMediaFile(path: string): boolean {
 }
 
 /** The MediaStore functions of `FileSystemPort`, with `mediaStore` to steer and inspect them. */
-export function createFakeMediaStore(deleteFile: (path: string) => Promise<void>) {
+export function createFakeMediaStore() {
   const mediaStore = {
     isConsentGiven: true,
+    /** Runs while the consent dialog is open. */
+    onConsentRequest: (): void => undefined,
     consentRequests: [] as string[][],
+    consentedPaths: new Set<string>(),
     scannedPaths: [] as string[],
   };
 
@@ -18,14 +21,15 @@ export function createFakeMediaStore(deleteFile: (path: string) => Promise<void>
     async scanMedia(paths: string[]): Promise<void> {
       mediaStore.scannedPaths = mediaStore.scannedPaths.concat(paths);
     },
-    async deleteWithConsent(paths: string[]): Promise<boolean> {
+    async requestWriteConsent(paths: string[]): Promise<boolean> {
       const mediaPaths = paths.filter(isMediaFile);
       if (mediaPaths.length === 0) {
         return true;
       }
       mediaStore.consentRequests.push(mediaPaths);
+      mediaStore.onConsentRequest();
       if (mediaStore.isConsentGiven) {
-        await Promise.allSettled(mediaPaths.map(deleteFile));
+        mediaPaths.forEach((path) => mediaStore.consentedPaths.add(path));
       }
       return mediaStore.isConsentGiven;
     },

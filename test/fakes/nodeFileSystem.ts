@@ -55,7 +55,7 @@ async function hashFileRange(path: string, offsetBytes: number, lengthBytes: num
 
 /** `FileSystemPort` on a real directory. Only MediaStore is a fake. */
 export function createNodeFileSystem(rootPath: string) {
-  const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore((path) => fs.unlink(path));
+  const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore();
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
     rootPath,

@@ -154,8 +154,12 @@ describe.each([false, true])(
   },
 );
 
-describe('deleteEntries with system consent', () => {
+describe.each(['all', 'media'])('deleteEntries with system consent and %s access', (access) => {
   const options = { needsSystemConsent: true };
+
+  beforeEach(() => {
+    fileSystem = createFakeFileSystem(files, { getAccess: () => access });
+  });
 
   it('asks once for all files', async () => {
     const result = await deleteEntries(fileSystem, files, options);
@@ -178,6 +182,45 @@ describe('deleteEntries with system consent', () => {
     const result = await deleteEntries(fileSystem, [directory, ...files], options);
 
     expect(result).toEqual({ deletedPaths: [], failures: [], freedBytes: 0, cancelledCount: 3 });
+  });
+
+  it.each([
+    ['its kept copy vanishes', 'lastCopy', () => fileSystem.removeEntry(secondFile.path)],
+    [
+      'its kept copy changes',
+      'lastCopy',
+      () => fileSystem.writeEntry({ ...secondFile, sizeBytes: 1 }),
+    ],
+    ['it changes', 'changed', () => fileSystem.writeEntry({ ...firstFile, sizeBytes: 1 })],
+  ])('keeps a file when %s while the dialog is open', async (_change, reason, changeStorage) => {
+    const keptCopies = new Map([[firstFile.path, secondFile]]);
+    fileSystem.mediaStore.onConsentRequest = changeStorage;
+
+    const result = await deleteEntries(fileSystem, [firstFile], { ...options, keptCopies });
+
+    expect(result.failures).toEqual([{ path: firstFile.path, reason }]);
+    expect(fileSystem.hasEntry(firstFile.path)).toBe(true);
+  });
+
+  it('deletes nothing when it is cancelled while the dialog is open', async () => {
+    const controller = new AbortController();
+    fileSystem.mediaStore.onConsentRequest = () => controller.abort();
+
+    const result = await deleteEntries(fileSystem, files, {
+      ...options,
+      signal: controller.signal,
+    });
+
+    expect(result.cancelledCount).toBe(2);
+  });
+
+  it('keeps a file when the request fails', async () => {
+    jest.spyOn(fileSystem, 'requestWriteConsent').mockRejectedValue(new Error('No activity'));
+
+    const result = await deleteEntries(fileSystem, [firstFile], options);
+
+    expect(result.failures).toEqual([{ path: firstFile.path, reason: 'locked' }]);
+    expect(fileSystem.hasEntry(firstFile.path)).toBe(true);
   });
 
   it('reports a file that is still there after consent', async () => {

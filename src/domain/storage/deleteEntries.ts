@@ -1,6 +1,7 @@
 import { checkEntry, type DeletionFailureReason, toFailureReason } from './deletionChecks';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
 
 const DELETION_CONCURRENCY = 4;
@@ -26,7 +27,7 @@ export interface DeletionProgress {
 export interface DeletionOptions {
   signal?: AbortSignal;
   onProgress?: (progress: DeletionProgress) => void;
-  /** Deletes the files as one batch through Android's consent dialog. */
+  /** Requests Android's write consent for all the files before deleting any. */
   needsSystemConsent?: boolean;
   /**
    * Maps a path to the copy that takes its role. The path is deleted only if, immediately before,
@@ -73,15 +74,15 @@ export async function deleteEntries(
     return checkEntry(fileSystem, entry);
   }
 
-  async function deleteDirectly(entry: StorageEntry): Promise<void> {
+  async function checkAndDeleteEntry(entry: StorageEntry): Promise<void> {
     const reason =
       (await checkEntryAndKeptCopy(entry)) ??
       (await fileSystem.deleteEntry(entry.path).then(() => null, toFailureReason));
     recordOutcome(entry, reason);
   }
 
-  /** Resolves to false if the user cancelled or refused. */
-  async function deleteWithConsent(files: StorageEntry[]): Promise<boolean> {
+  /** Resolves to the files that the consent covers, or to null if the user cancelled or refused. */
+  async function requestConsent(files: StorageEntry[]): Promise<StorageEntry[] | null> {
     const batch: StorageEntry[] = [];
     await forEachConcurrently(files, poolOptions, async (file) => {
       const reason = await checkEntryAndKeptCopy(file);
@@ -92,39 +93,32 @@ export async function deleteEntries(
       }
     });
     if (signal?.aborted) {
-      return false;
+      return null;
     }
-    // A failed request is not a refusal: the files that remain are reported as failures.
-    const paths = batch.map((file) => file.path);
-    const isAccepted = await fileSystem.deleteWithConsent(paths).catch(() => true);
-    await forEachConcurrently(batch, { concurrency: DELETION_CONCURRENCY }, async (file) => {
-      if ((await checkEntry(fileSystem, file)) === 'missing') {
-        recordOutcome(file, null);
-      } else if (isAccepted) {
-        recordOutcome(file, 'locked');
-      }
-    });
-    return isAccepted;
+    try {
+      const isGranted = await fileSystem.requestWriteConsent(batch.map((file) => file.path));
+      return isGranted ? batch : null;
+    } catch (error) {
+      reportError('requestWriteConsent', error);
+      batch.forEach((file) => recordOutcome(file, 'locked'));
+      return [];
+    }
   }
 
   const files = entries.filter((entry) => entry.type !== 'directory');
-  let isRefused = false;
-  if (needsSystemConsent) {
-    isRefused = !(await deleteWithConsent(files));
-  } else {
-    await forEachConcurrently(files, poolOptions, deleteDirectly);
-  }
-
-  if (!isRefused) {
+  const permittedFiles = needsSystemConsent ? await requestConsent(files) : files;
+  if (permittedFiles) {
+    // The consent dialog can stay open for any length of time, so each file is checked after it.
+    await forEachConcurrently(permittedFiles, poolOptions, checkAndDeleteEntry);
     // A descendant has a longer path than its ancestor, so it is deleted first.
     const directories = entries
       .filter((entry) => entry.type === 'directory')
       .sort((left, right) => right.path.length - left.path.length);
-    await forEachConcurrently(directories, { concurrency: 1, signal }, deleteDirectly);
+    await forEachConcurrently(directories, { concurrency: 1, signal }, checkAndDeleteEntry);
   }
 
   // The scan is slow and cannot change the result, so it finishes in the background.
-  fileSystem.scanMedia(deletedPaths).catch(() => undefined);
+  fileSystem.scanMedia(deletedPaths).catch((error) => reportError('scanMedia', error));
 
   const cancelledCount = entries.length - deletedPaths.length - failures.length;
   return { deletedPaths, failures, freedBytes, cancelledCount };

@@ -1,4 +1,14 @@
+import { getBundleId } from 'react-native-device-info';
+
 import { activitiesModule, RESULT_CANCELED } from '../../modules/sparebyte/src/ActivitiesModule';
+
+export const ACTION_APP_INFO = 'android.settings.APPLICATION_DETAILS_SETTINGS';
+
+interface IntentOptions {
+  /** The package that the action applies to. */
+  packageName?: string;
+  extras?: Record<string, boolean>;
+}
 
 let lastRequestCode = 0;
 
@@ -29,4 +39,19 @@ export async function waitForActivityResult(
   } finally {
     subscriptions.forEach((subscription) => subscription.remove());
   }
+}
+
+/** Starts the activity that handles `action`, and resolves to its result code. */
+export function runActivity(
+  action: string,
+  { packageName, extras = {} }: IntentOptions = {},
+): Promise<number> {
+  const uri = packageName ? `package:${packageName}` : null;
+  return waitForActivityResult((requestCode) =>
+    activitiesModule.startActivity(requestCode, action, uri, extras),
+  );
+}
+
+export async function openOwnSettingsPage(action: string): Promise<void> {
+  await runActivity(action, { packageName: getBundleId() });
 }

@@ -1,20 +1,19 @@
 import { impactAsync } from 'expo-haptics';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createHardwareAdapter } from './hardwareAdapter';
 import { hardwareModule } from '../../modules/sparebyte/src/HardwareModule';
 import { speakerModule } from '../../modules/sparebyte/src/SpeakerModule';
+import { getStartedIntents } from '../../test/support/mockActivitiesModule';
 
 jest.mock('expo', () => ({ requireNativeModule: () => ({}) }));
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   ImpactFeedbackStyle: { Heavy: 'heavy' },
 }));
-jest.mock('expo-intent-launcher', () => ({
-  startActivityAsync: jest.fn(),
-  ActivityAction: { WIFI_SETTINGS: 'android.settings.WIFI_SETTINGS' },
-}));
+jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
+  jest.requireActual('../../test/support/mockActivitiesModule'),
+);
 
 const adapter = createHardwareAdapter();
 
@@ -97,6 +96,8 @@ describe('hardwareAdapter', () => {
   it('opens the settings page of a radio', async () => {
     await adapter.openSettings('wifi');
 
-    expect(startActivityAsync).toHaveBeenCalledWith('android.settings.WIFI_SETTINGS');
+    expect(getStartedIntents()).toMatchObject([
+      { action: 'android.settings.WIFI_SETTINGS', uri: null },
+    ]);
   });
 });

@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
 
+import { runActivity } from './activities';
 import { hardwareModule } from '../../modules/sparebyte/src/HardwareModule';
 import {
   speakerModule,
@@ -24,9 +24,9 @@ const ANDROID_PERMISSIONS: Record<HardwarePermission, Permission[]> = {
 };
 
 const SETTINGS_ACTIONS = {
-  bluetooth: ActivityAction.BLUETOOTH_SETTINGS,
-  location: ActivityAction.LOCATION_SOURCE_SETTINGS,
-  wifi: ActivityAction.WIFI_SETTINGS,
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  wifi: 'android.settings.WIFI_SETTINGS',
 };
 
 async function listMissingFeatures(): Promise<HardwareFeature[]> {
@@ -65,7 +65,7 @@ export function createHardwareAdapter(): HardwarePort {
     listMissingFeatures,
     requestPermission,
     async openSettings(page) {
-      await (page === 'app' ? Linking.openSettings() : startActivityAsync(SETTINGS_ACTIONS[page]));
+      await (page === 'app' ? Linking.openSettings() : runActivity(SETTINGS_ACTIONS[page]));
     },
     vibrate: () => impactAsync(ImpactFeedbackStyle.Heavy),
     addVolumeKeyListener(listener) {

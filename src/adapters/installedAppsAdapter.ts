@@ -1,16 +1,15 @@
+import { ACTION_APP_INFO, openOwnSettingsPage, runActivity } from './activities';
 import {
-  ActivityAction,
-  openApplication,
-  ResultCode,
-  startActivityAsync,
-} from 'expo-intent-launcher';
-
-import { openOwnSettingsPage, toPackageUri } from './packageIntents';
+  activitiesModule,
+  RESULT_CANCELED,
+  RESULT_OK,
+} from '../../modules/sparebyte/src/ActivitiesModule';
 import { appsModule } from '../../modules/sparebyte/src/AppsModule';
 import type { InstalledAppsPort } from '../ports/installedApps';
 
 const ACTION_CLEAR_APP_CACHE = 'android.os.storage.action.CLEAR_APP_CACHE';
 const ACTION_UNINSTALL_PACKAGE = 'android.intent.action.UNINSTALL_PACKAGE';
+const ACTION_USAGE_ACCESS = 'android.settings.USAGE_ACCESS_SETTINGS';
 /** Makes the uninstall dialog return the outcome, and only after the package has been removed. */
 const EXTRA_RETURN_RESULT = 'android.intent.extra.RETURN_RESULT';
 const APP_OP_MODE_ALLOWED = 0;
@@ -50,31 +49,26 @@ export function createInstalledAppsAdapter(): InstalledAppsPort {
       return appOpMode === APP_OP_MODE_DEFAULT ? hasPermission : appOpMode === APP_OP_MODE_ALLOWED;
     },
     async requestUsageAccess() {
-      const action = ActivityAction.USAGE_ACCESS_SETTINGS;
       // Some phones have no page for a single app, only the list of all apps.
-      await openOwnSettingsPage(action).catch(() => startActivityAsync(action));
+      await openOwnSettingsPage(ACTION_USAGE_ACCESS).catch(() => runActivity(ACTION_USAGE_ACCESS));
     },
     getStorageStats: (packageName) => appsModule.getStorageStats(packageName),
     getLastUseTimes,
 
-    openApp: async (packageName) => openApplication(packageName),
+    openApp: (packageName) => activitiesModule.startApp(packageName),
     async openAppInfo(packageName) {
-      await startActivityAsync(ActivityAction.APPLICATION_DETAILS_SETTINGS, {
-        data: toPackageUri(packageName),
-      });
+      await runActivity(ACTION_APP_INFO, { packageName });
     },
     async requestUninstall(packageName) {
-      const { resultCode } = await startActivityAsync(ACTION_UNINSTALL_PACKAGE, {
-        data: toPackageUri(packageName),
-        extra: { [EXTRA_RETURN_RESULT]: true },
-      });
-      if (resultCode === ResultCode.Success) {
+      const extras = { [EXTRA_RETURN_RESULT]: true };
+      const resultCode = await runActivity(ACTION_UNINSTALL_PACKAGE, { packageName, extras });
+      if (resultCode === RESULT_OK) {
         return 'uninstalled';
       }
-      return resultCode === ResultCode.Canceled ? 'cancelled' : 'failed';
+      return resultCode === RESULT_CANCELED ? 'cancelled' : 'failed';
     },
     async requestCacheClear() {
-      await startActivityAsync(ACTION_CLEAR_APP_CACHE);
+      await runActivity(ACTION_CLEAR_APP_CACHE);
     },
   };
 }

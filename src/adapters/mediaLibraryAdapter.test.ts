@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Album, requestPermissionsAsync } from 'expo-media-library';
-import { PermissionsAndroid } from 'react-native';
+import { Album } from 'expo-media-library';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createMediaLibraryAdapter } from './mediaLibraryAdapter';
 import { setCachePath } from '../../test/support/nodeExpoFileSystem';
@@ -10,13 +10,11 @@ import { createTemporaryDirectory } from '../../test/support/temporaryDirectory'
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/support/nodeExpoFileSystem'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-media-library', () => ({
-  Album: { create: jest.fn() },
-  requestPermissionsAsync: jest.fn(),
-}));
+jest.mock('expo-media-library', () => ({ Album: { create: jest.fn() } }));
 
 const adapter = createMediaLibraryAdapter();
 const checkPermission = jest.spyOn(PermissionsAndroid, 'check');
+const requestPermissions = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
 let cachePath;
 
 function createAsset(rowId, uri) {
@@ -89,7 +87,21 @@ describe('mediaLibraryAdapter', () => {
 
     await adapter.requestLocationAccess();
 
-    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+    expect(requestPermissions).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [32, ['READ_EXTERNAL_STORAGE', 'ACCESS_MEDIA_LOCATION']],
+    [33, ['READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'ACCESS_MEDIA_LOCATION']],
+  ])('at API level %i, requests location access as %j', async (apiLevel, expectedNames) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    checkPermission.mockResolvedValue(false);
+
+    await adapter.requestLocationAccess();
+
+    expect(requestPermissions).toHaveBeenCalledWith(
+      expectedNames.map((name) => `android.permission.${name}`),
+    );
   });
 
   it.each([true, false])('reports the location grant %s after the prompt', async (isGranted) => {

@@ -1,7 +1,7 @@
 import { Directory } from 'expo-file-system';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
-import { Album, type Asset, requestPermissionsAsync } from 'expo-media-library';
-import { PermissionsAndroid } from 'react-native';
+import { Album, type Asset } from 'expo-media-library';
+import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
 import { getCachedFile, getChildFile, getJobDirectory } from './mediaCache';
 import type { MediaLibraryPort } from '../ports/mediaLibrary';
@@ -46,8 +46,12 @@ export function createMediaLibraryAdapter(): MediaLibraryPort {
       if (await PermissionsAndroid.check(LOCATION_PERMISSION)) {
         return true;
       }
-      // It has no prompt of its own, so the library requests it with the photo and video permissions.
-      await requestPermissionsAsync(false, ['photo', 'video']);
+      // It has no prompt of its own, so it is requested with the photo and video permissions.
+      const readPermissions: Permission[] =
+        Number(Platform.Version) < 33
+          ? ['android.permission.READ_EXTERNAL_STORAGE']
+          : ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VIDEO'];
+      await PermissionsAndroid.requestMultiple([...readPermissions, LOCATION_PERMISSION]);
       return PermissionsAndroid.check(LOCATION_PERMISSION);
     },
     async saveToAlbum(temporaryPath, fileName) {

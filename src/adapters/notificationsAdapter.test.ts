@@ -1,15 +1,10 @@
-import { startActivityAsync } from 'expo-intent-launcher';
-
 import { createNotificationsAdapter } from './notificationsAdapter';
 import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
+import { getStartedIntents } from '../../test/support/mockActivitiesModule';
 
-jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: {
-    APPLICATION_DETAILS_SETTINGS: 'appInfo',
-    NOTIFICATION_LISTENER_SETTINGS: 'notificationAccess',
-  },
-  startActivityAsync: jest.fn(),
-}));
+jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
+  jest.requireActual('../../test/support/mockActivitiesModule'),
+);
 jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
 jest.mock('../../modules/sparebyte/src/NotificationsModule', () => ({
   notificationsModule: {
@@ -20,6 +15,8 @@ jest.mock('../../modules/sparebyte/src/NotificationsModule', () => ({
 }));
 
 const adapter = createNotificationsAdapter();
+
+beforeEach(() => jest.clearAllMocks());
 
 describe('notificationsAdapter', () => {
   it.each([
@@ -46,14 +43,16 @@ describe('notificationsAdapter', () => {
   it('opens the notification access page', async () => {
     await adapter.openAccessSettings();
 
-    expect(startActivityAsync).toHaveBeenLastCalledWith('notificationAccess');
+    expect(getStartedIntents()).toMatchObject([
+      { action: 'android.settings.ACTION_NOTIFICATION_LISTENER_SETTINGS', uri: null },
+    ]);
   });
 
   it('opens the App info page of this app', async () => {
     await adapter.openAppInfo();
 
-    expect(startActivityAsync).toHaveBeenLastCalledWith('appInfo', {
-      data: 'package:com.sparebyte.app',
-    });
+    expect(getStartedIntents()).toMatchObject([
+      { action: 'android.settings.APPLICATION_DETAILS_SETTINGS', uri: 'package:com.sparebyte.app' },
+    ]);
   });
 });

@@ -1,8 +1,8 @@
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-
-import { openOwnSettingsPage } from './packageIntents';
+import { ACTION_APP_INFO, openOwnSettingsPage, runActivity } from './activities';
 import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
 import type { NotificationPort } from '../ports/notifications';
+
+const ACTION_NOTIFICATION_ACCESS = 'android.settings.ACTION_NOTIFICATION_LISTENER_SETTINGS';
 
 export function createNotificationsAdapter(): NotificationPort {
   return {
@@ -19,9 +19,9 @@ export function createNotificationsAdapter(): NotificationPort {
     },
     requestRebind: async () => notificationsModule.requestRebind(),
     async openAccessSettings() {
-      await startActivityAsync(ActivityAction.NOTIFICATION_LISTENER_SETTINGS);
+      await runActivity(ACTION_NOTIFICATION_ACCESS);
     },
-    openAppInfo: () => openOwnSettingsPage(ActivityAction.APPLICATION_DETAILS_SETTINGS),
+    openAppInfo: () => openOwnSettingsPage(ACTION_APP_INFO),
     dismissNotifications: (keys) => notificationsModule.dismissNotifications(keys),
     setMutedPackages: (packageNames) => notificationsModule.setMutedPackages(packageNames),
     readEvents: (maxCount) => notificationsModule.readEvents(maxCount),

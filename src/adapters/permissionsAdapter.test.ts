@@ -1,13 +1,12 @@
-import { startActivityAsync } from 'expo-intent-launcher';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createPermissionsAdapter } from './permissionsAdapter';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
+import { getStartedIntents } from '../../test/support/mockActivitiesModule';
 
-jest.mock('expo-intent-launcher', () => ({
-  ActivityAction: { MANAGE_APP_ALL_FILES_ACCESS_PERMISSION: 'all-files-page' },
-  startActivityAsync: jest.fn(),
-}));
+jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
+  jest.requireActual('../../test/support/mockActivitiesModule'),
+);
 jest.mock('react-native-device-info', () => ({ getBundleId: () => 'com.sparebyte.app' }));
 jest.mock('../../modules/sparebyte/src/FilesModule', () => ({
   filesModule: { hasAllFilesAccess: jest.fn() },
@@ -45,9 +44,12 @@ describe('permissionsAdapter', () => {
   it("opens the app's own all-files page", async () => {
     await adapter.requestAllFilesAccess();
 
-    expect(startActivityAsync).toHaveBeenCalledWith('all-files-page', {
-      data: 'package:com.sparebyte.app',
-    });
+    expect(getStartedIntents()).toMatchObject([
+      {
+        action: 'android.settings.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION',
+        uri: 'package:com.sparebyte.app',
+      },
+    ]);
   });
 
   it.each([
@@ -60,7 +62,7 @@ describe('permissionsAdapter', () => {
 
       await adapter.requestMediaAccess();
 
-      expect(startActivityAsync).toHaveBeenCalledTimes(expectedCount);
+      expect(getStartedIntents()).toHaveLength(expectedCount);
     },
   );
 });

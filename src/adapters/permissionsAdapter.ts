@@ -1,9 +1,10 @@
-import { ActivityAction } from 'expo-intent-launcher';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
-import { openOwnSettingsPage } from './packageIntents';
+import { ACTION_APP_INFO, openOwnSettingsPage } from './activities';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import type { PermissionsPort } from '../ports/permissions';
+
+const ACTION_ALL_FILES_ACCESS = 'android.settings.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION';
 
 /** Any one of these makes some media readable. */
 function getMediaPermissions(): Permission[] {
@@ -32,12 +33,11 @@ export function createPermissionsAdapter(): PermissionsPort {
       );
       return grants.includes(true) ? 'media' : 'none';
     },
-    requestAllFilesAccess: () =>
-      openOwnSettingsPage(ActivityAction.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION),
+    requestAllFilesAccess: () => openOwnSettingsPage(ACTION_ALL_FILES_ACCESS),
     async requestMediaAccess() {
       const results = await PermissionsAndroid.requestMultiple(getMediaPermissions());
       if (Object.values(results).every((result) => result === 'never_ask_again')) {
-        await openOwnSettingsPage(ActivityAction.APPLICATION_DETAILS_SETTINGS);
+        await openOwnSettingsPage(ACTION_APP_INFO);
       }
     },
   };

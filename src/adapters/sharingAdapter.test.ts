@@ -1,16 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { createSharingAdapter } from './sharingAdapter';
 import { sharingModule } from '../../modules/sparebyte/src/SharingModule';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../../modules/sparebyte/src/SharingModule', () => ({
   sharingModule: {
     getMimeType: (extension) => ({ jpg: 'image/jpeg', png: 'image/png' })[extension] ?? null,
     openFile: jest.fn(),
+    shareFile: jest.fn(),
     shareFiles: jest.fn(),
   },
 }));
@@ -24,12 +23,10 @@ describe('sharingAdapter', () => {
     expect(sharingModule.openFile).toHaveBeenCalledWith('/root/A.JPG', 'image/jpeg');
   });
 
-  it('shares one file by its encoded URI', async () => {
+  it('shares one file by its unencoded path', async () => {
     await adapter.shareFiles(['/root/a #1.jpg']);
 
-    expect(shareAsync).toHaveBeenCalledWith('file:///root/a%20%231.jpg', {
-      mimeType: 'image/jpeg',
-    });
+    expect(sharingModule.shareFile).toHaveBeenCalledWith('/root/a #1.jpg', 'image/jpeg');
   });
 
   it.each([

@@ -1,10 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { sharingModule } from '../../modules/sparebyte/src/SharingModule';
 import type { SharingPort } from '../ports/sharing';
-import { toFileUri } from '../utils/fileUri';
 import { getBaseName, getExtension } from '../utils/paths';
 
 function getMimeType(path: string): string {
@@ -27,7 +25,7 @@ export function createSharingAdapter(): SharingPort {
     shareFiles(paths) {
       const mimeType = getCommonMimeType(paths);
       return paths.length === 1
-        ? shareAsync(toFileUri(paths[0]), { mimeType })
+        ? sharingModule.shareFile(paths[0], mimeType)
         : sharingModule.shareFiles(paths, mimeType);
     },
     async shareText(text) {

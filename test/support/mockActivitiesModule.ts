@@ -17,9 +17,16 @@ export function createActivityStub(resultCode: number | null) {
 
 /** Replaces the module of `ActivitiesModule.ts`. By default each activity ends with `RESULT_OK`. */
 export const activitiesModule = {
+  startActivity: jest.fn(createActivityStub(RESULT_OK)),
+  startApp: jest.fn(),
   startWriteRequest: jest.fn(createActivityStub(RESULT_OK)),
   addListener(eventName: string, listener: () => void) {
     activityEvents.on(eventName, listener);
     return { remove: () => activityEvents.off(eventName, listener) };
   },
 };
+
+export function getStartedIntents() {
+  const calls: unknown[][] = activitiesModule.startActivity.mock.calls;
+  return calls.map(([, action, uri, extras]) => ({ action, uri, extras }));
+}

@@ -1,2 +1,0 @@
-// jest-expo has no mock of this library's native module.
-module.exports = { ActivityAction: {} };

@@ -26,6 +26,10 @@
 -dontwarn javax.**
 -dontwarn org.slf4j.impl.**
 
+# It is compiled against two MP3 libraries, which are not linked.
+-dontwarn com.naman14.androidlame.**
+-dontwarn javazoom.**
+
 # expo-camera is compiled against the barcode scanner, which is not linked.
 -dontwarn androidx.camera.mlkit.**
 -dontwarn com.google.android.gms.**

@@ -37,7 +37,7 @@ const withoutBackup: ConfigPlugin = (config) => {
   return withAndroidManifest(configWithRules, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
-    // The manifest merger fails without this: react-native-compressor's MP3 encoder allows backup.
+    // Without this, the manifest merger fails if any library's manifest allows backup.
     application.$['tools:replace'] = 'android:allowBackup';
     return mod;
   });

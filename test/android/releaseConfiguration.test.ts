@@ -156,6 +156,20 @@ describe('release configuration', () => {
     );
   });
 
+  it.each(['TAndroidLame', 'jlayer'])('excludes the MP3 library %s', (artifactName) => {
+    const compressorGradle = fs.readFileSync(
+      `${PROJECT_ROOT}/node_modules/react-native-compressor/android/build.gradle`,
+      'utf8',
+    );
+
+    const [, group] = compressorGradle.match(`'([^':]+):${artifactName}:`);
+    expect(readGeneratedFile('app/build.gradle')).toContain(`exclude group: '${group}'`);
+  });
+
+  it.each(['com.naman14.androidlame', 'javazoom'])('lets R8 pass without %s', (packageName) => {
+    expect(readGeneratedFile('app/proguard-rules.pro')).toContain(`-dontwarn ${packageName}.**`);
+  });
+
   it('runs R8 with optimization', () => {
     expect(readGeneratedFile('gradle.properties')).toContain(
       'android.enableMinifyInReleaseBuilds=true',

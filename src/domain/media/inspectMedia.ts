@@ -6,6 +6,7 @@ import { type Mp4Container, readMp4 } from './formats/mp4';
 import { parsePng } from './formats/png';
 import { parseWebp } from './formats/webp';
 import { type FailureReason, MediaError } from './mediaError';
+import { assertEncoderSupport } from './videoEncoderSupport';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import type { VideoProperties } from '../../ports/mediaCodec';
 import type { MediaReader } from '../../ports/mediaFiles';
@@ -75,6 +76,7 @@ export async function inspectMedia(
   }
   if (MP4_SIGNATURE.test(fileStart)) {
     const container = await readMp4(mediaFiles, entry);
+    await assertEncoderSupport(container);
     return { kind: 'video', entry, ...container, ...(await mediaCodec.probeVideo(path)) };
   }
   throw new MediaError(fileStart.startsWith('GIF8') ? 'animated' : 'unsupported');

@@ -1,7 +1,8 @@
 import { hasExifCaptureTime, hasExifLocation } from './formats/exif';
-import type { Mp4Track } from './formats/mp4';
+import { filterTracks } from './formats/mp4Track';
 import type { ImageFile, MediaFile, VideoFile } from './inspectMedia';
 import { type PresetName, PRESETS } from './presets';
+import { getFrameRate, MAX_NORMAL_SPEED_FRAME_RATE } from './videoEncoderSupport';
 import { KB } from '../../utils/units';
 
 /** Something that an original has and its compressed copy lacks. */
@@ -40,8 +41,6 @@ const CAPTURE_TIME_PATTERN =
 const SUBTITLE_HANDLER_TYPES = ['sbtl', 'subt', 'text', 'clcp'];
 
 const MAX_ASPECT_RATIO = 3;
-/** The encoder drops the frames beyond 60 a second. The margin allows for a variable rate. */
-const MAX_FRAME_RATE = 65;
 /** Many cameras append a short index to every file. A clip or a second image is longer. */
 const MAX_PLAIN_TRAILER_BYTES = 10 * KB;
 
@@ -62,13 +61,10 @@ function predictImageLosses(image: ImageFile, presetName: PresetName): Loss[] {
   return losses;
 }
 
-function isSlowMotionTrack({ handlerType, sampleCount, durationMs }: Mp4Track): boolean {
-  return handlerType === 'vide' && sampleCount / (durationMs / 1000) > MAX_FRAME_RATE;
-}
-
-function predictVideoLosses({ tracks, metadataText }: VideoFile): Loss[] {
+function predictVideoLosses({ tracks, captureFrameRate, metadataText }: VideoFile): Loss[] {
+  const [videoTrack] = filterTracks(tracks, 'vide');
   const losses: Loss[] = [];
-  if (tracks.some(isSlowMotionTrack)) {
+  if (Math.max(getFrameRate(videoTrack), captureFrameRate) > MAX_NORMAL_SPEED_FRAME_RATE) {
     losses.push('slowMotion');
   }
   if (tracks.some(({ handlerType }) => SUBTITLE_HANDLER_TYPES.includes(handlerType))) {

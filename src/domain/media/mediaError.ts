@@ -8,10 +8,15 @@ export type FailureReason =
   | 'multipleImages'
   | 'raw'
   | 'unsupported'
+  | 'multipleTracks'
+  | 'unsupportedAudio'
+  | 'unsupportedEdits'
+  | 'unsupportedFrameRate'
   | 'lowSpace'
   | 'encodingFailed'
   | 'invalidOutput'
   | 'audioLost'
+  | 'framesLost'
   | 'saveFailed'
   | 'savedCopyDiffers';
 

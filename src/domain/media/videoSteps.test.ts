@@ -71,6 +71,10 @@ describe('video compression', () => {
   it.each([
     ['of 28 bytes', readVideoFixture('encoded').subarray(0, 28), 'invalidOutput'],
     ['without sound', readVideoFixture('withoutAudio'), 'audioLost'],
+    ['with MP3 audio', readVideoFixture('outputWithMp3'), 'audioLost'],
+    ['with another channel count', readVideoFixture('outputInStereo'), 'audioLost'],
+    ['with another sample rate', readVideoFixture('outputAt16kHz'), 'audioLost'],
+    ['with 90% of the frames', readVideoFixture('outputWithFewerFrames'), 'framesLost'],
     ['with sound only', readVideoFixture('withoutVideo'), 'invalidOutput'],
     ['whose video track ends early', readVideoFixture('shortVideoTrack'), 'invalidOutput'],
   ])('rejects an output %s', async (_, encodedVideo, reason) => {

@@ -2,20 +2,21 @@ import {
   type Block,
   type ByteRange,
   createView,
+  encodeLatin1,
+  findBlockContent,
   getBlockContent,
   getRangeSpan,
   MAX_SEARCHED_BLOCK_BYTES,
   readLatin1,
-  readMetadataText,
 } from './bytes';
+import { FULL_BOX_PREFIX_BYTES, listBoxes, MAX_BOX_HEADER_BYTES, parseBoxHeader } from './isoBoxes';
 import {
-  createFieldReader,
-  FULL_BOX_PREFIX_BYTES,
-  listBoxes,
-  listChildBoxes,
-  MAX_BOX_HEADER_BYTES,
-  parseBoxHeader,
-} from './isoBoxes';
+  type Mp4Track,
+  parseTimes,
+  parseTrack,
+  readMetadataBoxes,
+  TABLE_PREFIX_BYTES,
+} from './mp4Track';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { MediaReader } from '../../../ports/mediaFiles';
 import { appendToGroup } from '../../../utils/grouping';
@@ -25,24 +26,17 @@ import { MediaError } from '../mediaError';
 
 /** Several times the sample tables of a ten-hour recording. */
 const MAX_MOOV_BYTES = 100 * MB;
-const METADATA_BOX_TYPES = ['udta', 'meta', 'uuid', 'stsd'];
+const CAPTURE_FRAME_RATE_KEY = 'com.android.capture.fps';
+const FLOAT32_DATA_TYPE = 23;
 const LOCATION_PATTERN = /©xyz|loci|location\.ISO6709|exif:GPSLatitude/;
-
-export interface Mp4Track {
-  /** `vide`, `soun`, or the type of a track that players do not present. */
-  handlerType: string;
-  durationMs: number;
-  sampleCount: number;
-  /** The displayed width divided by the height, or NaN if the track states no size. */
-  aspectRatio: number;
-  metadataText: string;
-}
 
 export interface Mp4Container {
   tracks: Mp4Track[];
   /** Since 1904, or 0 if the file has no capture time. */
   creationSeconds: number;
   creationTimeRange: ByteRange;
+  /** The rate at which the camera took the frames, or 0 if the file does not state it. */
+  captureFrameRate: number;
   hasLocation: boolean;
   metadataText: string;
   /** The coded frames and audio, without any metadata. */
@@ -82,39 +76,51 @@ async function locateBoxes(mediaFiles: MediaReader, { path, sizeBytes }: Storage
   return { rangesByType, trailerBytes: sizeBytes - offset };
 }
 
-/** Parses `mvhd` or `mdhd`, which start with the same fields. */
-function parseTimes(content: Uint8Array) {
-  const timeFieldBytes = content[0] === 0 ? 4 : 8;
-  const readField = createFieldReader(content);
-  const creationSeconds = readField(timeFieldBytes);
-  readField(timeFieldBytes); // modification_time
-  const timescale = readField(4);
-  const durationMs = (readField(timeFieldBytes) / timescale) * 1000;
-  return { timeFieldBytes, creationSeconds, durationMs };
+/** Lists the children of each `meta` box among `boxes` or in their `udta` boxes. */
+function listMetaBoxChildren(boxes: Block[]): Block[][] {
+  const userDataBoxes = boxes.flatMap(({ type, content }) =>
+    type === 'udta' ? listBoxes(content) : [],
+  );
+  return [...boxes, ...userDataBoxes]
+    .filter(({ type }) => type === 'meta')
+    .map(({ content }) => {
+      // It is a full box in MP4, and a plain box in QuickTime and in Android's recordings.
+      const isFullBox = content.subarray(0, FULL_BOX_PREFIX_BYTES).every((byte) => byte === 0);
+      return listBoxes(content.subarray(isFullBox ? FULL_BOX_PREFIX_BYTES : 0));
+    });
 }
 
-/** `tkhd` ends with a matrix of nine values, whose first is 0 for a quarter turn, and the size. */
-function parseAspectRatio(tkhd: Uint8Array): number {
-  const view = createView(tkhd.subarray(-44));
-  const [width, height] = [view.getUint32(36), view.getUint32(40)];
-  return view.getInt32(0) === 0 ? height / width : width / height;
+/** Returns the `data` box of `key`. The type of an `ilst` item is its 1-based index in `keys`. */
+function findKeyedData(metaChildren: Block[], key: string): Uint8Array | undefined {
+  const keys = findBlockContent(metaChildren, 'keys');
+  const ilst = findBlockContent(metaChildren, 'ilst');
+  if (!keys || !ilst) {
+    return undefined;
+  }
+  const keyNames = listBoxes(keys.subarray(TABLE_PREFIX_BYTES)).map(({ content }) =>
+    readLatin1(content, 0, content.length),
+  );
+  const item = listBoxes(ilst).find(
+    ({ type }) => keyNames[createView(encodeLatin1(type)).getUint32(0) - 1] === key,
+  );
+  return item && findBlockContent(listBoxes(item.content), 'data');
 }
 
-function readMetadataBoxes(boxes: Block[]): string {
-  return readMetadataText(boxes.filter(({ type }) => METADATA_BOX_TYPES.includes(type)));
-}
-
-function parseTrack({ content }: Block): Mp4Track {
-  const trakBoxes = listBoxes(content);
-  const mdiaBoxes = listChildBoxes(trakBoxes, 'mdia');
-  const stblBoxes = listChildBoxes(listChildBoxes(mdiaBoxes, 'minf'), 'stbl');
-  return {
-    handlerType: readLatin1(getBlockContent(mdiaBoxes, 'hdlr'), 8, 4),
-    durationMs: parseTimes(getBlockContent(mdiaBoxes, 'mdhd')).durationMs,
-    sampleCount: createView(getBlockContent(stblBoxes, 'stsz')).getUint32(8),
-    aspectRatio: parseAspectRatio(getBlockContent(trakBoxes, 'tkhd')),
-    metadataText: readMetadataBoxes([...trakBoxes, ...stblBoxes]),
-  };
+/** Android writes the value as a float, and ffmpeg rewrites it as text. */
+function parseCaptureFrameRate(moovBoxes: Block[]): number {
+  const [data] = listMetaBoxChildren(moovBoxes).flatMap(
+    (metaChildren) => findKeyedData(metaChildren, CAPTURE_FRAME_RATE_KEY) ?? [],
+  );
+  if (!data) {
+    return 0;
+  }
+  // The value follows a type and a locale of 4 bytes each.
+  const view = createView(data);
+  const frameRate =
+    view.getUint32(0) === FLOAT32_DATA_TYPE
+      ? view.getFloat32(8)
+      : parseFloat(readLatin1(data, 8, data.length));
+  return frameRate > 0 ? frameRate : 0;
 }
 
 /** Editors store XMP in a top-level `uuid` box. */
@@ -142,8 +148,10 @@ export async function readMp4(mediaFiles: MediaReader, file: StorageEntry): Prom
   const moovBoxes = listBoxes(moov);
   const mvhd = getBlockContent(moovBoxes, 'mvhd');
   const mvhdOffset = moovRange.offsetBytes + mvhd.byteOffset - moov.byteOffset;
-  const { creationSeconds, timeFieldBytes } = parseTimes(mvhd);
-  const tracks = moovBoxes.filter(({ type }) => type === 'trak').map(parseTrack);
+  const { creationSeconds, timeFieldBytes, timescale } = parseTimes(mvhd);
+  const tracks = moovBoxes
+    .filter(({ type }) => type === 'trak')
+    .map(({ content }) => parseTrack(content, timescale));
   const trackTexts = tracks.map((track) => track.metadataText);
   const uuidBoxes = await readUuidBoxes(mediaFiles, file.path, rangesByType.get('uuid'));
   const metadataText = [readMetadataBoxes([...moovBoxes, ...uuidBoxes]), ...trackTexts].join('\n');
@@ -154,6 +162,7 @@ export async function readMp4(mediaFiles: MediaReader, file: StorageEntry): Prom
       offsetBytes: mvhdOffset + FULL_BOX_PREFIX_BYTES,
       lengthBytes: timeFieldBytes,
     },
+    captureFrameRate: parseCaptureFrameRate(moovBoxes),
     hasLocation: LOCATION_PATTERN.test(metadataText),
     metadataText,
     dataRanges: [getRangeSpan(mdatRanges)],

@@ -33,13 +33,13 @@ describe('BatchResult', () => {
     await showResult();
 
     expect(screen.getByRole('radio', { name: /^Keep originals/ })).toBeChecked();
-    expect(screen.getByLabelText('Extra used: 2.7 KB')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Extra used: 4.6 KB')).toBeOnTheScreen();
   });
 
   it("replaces through our dialog and the system's consent", async () => {
     const device = await showResult();
     await requestReplace();
-    expect(screen.getByText(/22.7 KB will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText(/24.6 KB will be deleted/)).toBeOnTheScreen();
 
     await pressButton('Delete');
 

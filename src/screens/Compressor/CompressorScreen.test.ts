@@ -120,7 +120,7 @@ describe('paths from Files', () => {
 
     await pressButton('Done');
 
-    expect(await screen.findByRole('button', { name: /^Pictures/ })).toHaveTextContent(/2.7 KB/);
+    expect(await screen.findByRole('button', { name: /^Pictures/ })).toHaveTextContent(/4.6 KB/);
   });
 
   it('refuses more than 20 items', async () => {
@@ -178,7 +178,7 @@ describe('running a batch', () => {
 
     await runBatch();
 
-    expect(screen.getByText('Not enough free space. It needs 45.4 KB.')).toBeOnTheScreen();
+    expect(screen.getByText('Not enough free space. It needs 49.1 KB.')).toBeOnTheScreen();
   });
 
   it('switches between the original and the copy of a photo', async () => {

@@ -4,16 +4,23 @@ import { parseArgs } from 'node:util';
 
 import { createMediaReport } from './mediaReport';
 import { loadPackageSource } from './packagesFile';
-import { createDuplicatesReport, createScanReport } from './scanReport';
+import { createScanReport } from './scanReport';
+import {
+  createDuplicatesReport,
+  createSuggestionsReport,
+  findSuggestionInputs,
+} from './suggestionsReport';
+import { createDatabase } from '../../src/domain/database/database';
 import { scanJunk } from '../../src/domain/junk/scanJunk';
 import { describeWalkOutcome } from '../../src/domain/storage/describeWalkOutcome';
 import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
 import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
 import { formatCount } from '../../src/utils/formatNumber';
+import { createFakeDatabase } from '../../test/fakes/fakeDatabase';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
 const USAGE =
-  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates] [--media]';
+  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates] [--suggestions] [--media]';
 
 /** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
@@ -26,6 +33,7 @@ async function runScanCommand(): Promise<void> {
     options: {
       packages: { type: 'string' },
       duplicates: { type: 'boolean' },
+      suggestions: { type: 'boolean' },
       media: { type: 'boolean' },
     },
   });
@@ -43,9 +51,17 @@ async function runScanCommand(): Promise<void> {
   const packages = await loadPackageSource(rootPath, packagesPath);
   const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
   const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
-  const duplicates = values.duplicates ? await createDuplicatesReport(fileSystem, scan) : {};
+  if (values.duplicates || values.suggestions) {
+    const database = createDatabase(createFakeDatabase());
+    const inputs = await findSuggestionInputs({ fileSystem, packages, database }, scan.index);
+    Object.assign(
+      report,
+      values.duplicates && createDuplicatesReport(inputs),
+      values.suggestions && (await createSuggestionsReport(inputs)),
+    );
+  }
   const media = values.media ? await createMediaReport(fileSystem, scan.index) : {};
-  console.log(JSON.stringify({ ...report, ...duplicates, ...media }, null, 2));
+  console.log(JSON.stringify({ ...report, ...media }, null, 2));
 
   const unreadableCount = countUnreadableDirectories(scan.index);
   if (unreadableCount > 0) {

@@ -53,6 +53,19 @@ describe('scan command', () => {
     expect(duplicateGroups).toEqual([[`${rootPath}/DCIM/Camera/a.jpg`, `${rootPath}/Album/a.jpg`]]);
   });
 
+  it('adds what "All" selects in each suggestion', () => {
+    const content = Buffer.alloc(100_000, 'song');
+    const rootPath = createTemporaryDirectory({
+      'Alarms/a.mp3': content,
+      'Download/a.mp3': content,
+      'Ringtones/a.mp3': content,
+    });
+
+    const { suggestions } = JSON.parse(runScan(rootPath, '--suggestions').stdout);
+
+    expect(suggestions).toEqual([{ kind: 'duplicates', paths: [`${rootPath}/Download/a.mp3`] }]);
+  });
+
   it('names the invalid field of a packages file', () => {
     const rootPath = createTemporaryDirectory({ 'packages.json': '{"installed":{"a":"9"}}' });
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { findDuplicates } from '../../src/domain/duplicates/findDuplicates';
 import type { JunkScanResult } from '../../src/domain/junk/scanJunk';
 import { sumSizes } from '../../src/domain/storage/storageIndex';
 import {
   createStorageSnapshot,
   DEFAULT_LARGE_FILE_MB,
 } from '../../src/domain/storage/storageSnapshot';
-import type { DiskSpace, FileSystemPort, StorageEntry } from '../../src/ports/fileSystem';
+import type { DiskSpace, StorageEntry } from '../../src/ports/fileSystem';
 import { MB } from '../../src/utils/units';
 
 function formatEntry({ path, sizeBytes, modifiedMs }: StorageEntry) {
@@ -42,11 +41,4 @@ export function createScanReport(scan: JunkScanResult, diskSpace: DiskSpace, sta
       largest: snapshot.largest.map(formatEntry),
     },
   };
-}
-
-export async function createDuplicatesReport(fileSystem: FileSystemPort, scan: JunkScanResult) {
-  const junkItems = Object.values(scan.itemsByGroup).flat();
-  const junkPaths = new Set(junkItems.map((item) => item.path));
-  const { groups, hashedBytes } = await findDuplicates(fileSystem, scan.index, { junkPaths });
-  return { duplicateGroups: groups.map((group) => group.map((file) => file.path)), hashedBytes };
 }

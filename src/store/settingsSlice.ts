@@ -4,7 +4,7 @@ import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
 import type { EntryMove } from '../domain/storage/indexUpdates';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
-import { getParentPath } from '../utils/paths';
+import { createMoveResolver } from '../utils/paths';
 
 export const MIN_LARGE_FILE_MB = 10;
 export const MAX_LARGE_FILE_MB = 500;
@@ -29,17 +29,6 @@ const initialState: Settings = {
   excludedPaths: [],
 };
 
-/** Returns where `path` is after a move of it or of an ancestor. The source paths are lowercase. */
-function resolveMovedPath(path: string, targetPathBySourcePath: Map<string, string>): string {
-  for (let prefix = path; prefix !== '/'; prefix = getParentPath(prefix)) {
-    const targetPath = targetPathBySourcePath.get(prefix.toLowerCase());
-    if (targetPath) {
-      return targetPath + path.slice(prefix.length);
-    }
-  }
-  return path;
-}
-
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
@@ -59,12 +48,7 @@ export const settingsSlice = createSlice({
       state.hasLostExcludedPaths = false;
     },
     moveExcludedPaths(state, action: PayloadAction<EntryMove[]>) {
-      const targetPathBySourcePath = new Map(
-        action.payload.map(({ sourcePath, target }) => [sourcePath.toLowerCase(), target.path]),
-      );
-      const paths = state.excludedPaths.map((path) =>
-        resolveMovedPath(path, targetPathBySourcePath),
-      );
+      const paths = state.excludedPaths.map(createMoveResolver(action.payload));
       state.excludedPaths = [...new Set(paths)];
     },
   },

@@ -41,3 +41,21 @@ export function groupNamesByParent(paths: readonly string[]): Map<string, Set<st
   }
   return namesByParentPath;
 }
+
+/** Returns a function that gives a path after a move of it or of an ancestor, in any letter case. */
+export function createMoveResolver(
+  moves: readonly { sourcePath: string; target: { path: string } }[],
+): (path: string) => string {
+  const targetPaths = new Map(
+    moves.map((move) => [move.sourcePath.toLowerCase(), move.target.path]),
+  );
+  return (path) => {
+    for (let prefix = path; prefix !== '/'; prefix = getParentPath(prefix)) {
+      const targetPath = targetPaths.get(prefix.toLowerCase());
+      if (targetPath) {
+        return targetPath + path.slice(prefix.length);
+      }
+    }
+    return path;
+  };
+}

@@ -2,4 +2,13 @@
  * The statements at index `n` take the schema from version `n` to `n + 1`. A released migration
  * never changes: append a new one. docs/stored-data.md describes the tables.
  */
-export const MIGRATIONS: string[][] = [];
+export const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE kept_copies (
+      path TEXT PRIMARY KEY COLLATE NOCASE,
+      size_bytes INTEGER NOT NULL,
+      modified_ms INTEGER NOT NULL,
+      is_chosen INTEGER NOT NULL
+    ) WITHOUT ROWID`,
+  ],
+];

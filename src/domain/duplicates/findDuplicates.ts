@@ -2,7 +2,6 @@ import { type CandidateOptions, groupCandidatesBySize } from './duplicateCandida
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { appendToGroup } from '../../utils/grouping';
-import { getRelativePath } from '../../utils/paths';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { MB } from '../../utils/units';
@@ -12,13 +11,18 @@ const SAMPLE_BYTES = 512;
 /** Bounds the delay of a cancel, and lets files that differ early stop early. */
 const CHUNK_BYTES = 32 * MB;
 const HASH_CONCURRENCY = 8;
-/** `DCIM/Camera`, or a numbered camera directory such as `DCIM/100ANDRO`. */
-const CAMERA_PATH_PATTERN = /^dcim\/(camera|\d{3}\w{5})\//i;
 
 type ByteRange = [offsetBytes: number, lengthBytes: number];
 
-/** Two or more files with identical content. The first is the copy to keep. */
+/** Two or more files with identical content. */
 export type DuplicateGroup = StorageEntry[];
+
+export interface Duplicates {
+  groups: DuplicateGroup[];
+  /** Sets of files that may be identical: their comparison lacks a hash of at least one. */
+  uncomparedGroups: StorageEntry[][];
+  hashedBytes: number;
+}
 
 interface DuplicateOptions extends CandidateOptions {
   /** Keeps hashes between calls. A hash is reused while path, size and modification time match. */
@@ -38,34 +42,22 @@ function listRanges(sizeBytes: number): ByteRange[] {
   return ranges;
 }
 
-/** Puts a copy in the camera directory first, then the oldest. */
-function sortByKeepPriority(rootPath: string, files: StorageEntry[]): DuplicateGroup {
-  const getCameraRank = ({ path }: StorageEntry) =>
-    CAMERA_PATH_PATTERN.test(getRelativePath(rootPath, path)) ? 0 : 1;
-  return files.sort(
-    (left, right) =>
-      getCameraRank(left) - getCameraRank(right) ||
-      left.modifiedMs - right.modifiedMs ||
-      left.path.length - right.path.length ||
-      (left.path < right.path ? -1 : 1),
-  );
-}
-
 /**
  * Splits each set of equal-sized files by the SHA-256 of one byte range after another, so a group
- * remains only if every byte was compared. Unreadable files are left out. Largest files come first.
+ * remains only if every byte was compared. Largest files come first.
  */
 export async function findDuplicates(
   fileSystem: Pick<FileSystemPort, 'hashFileRange'>,
   index: StorageIndex,
   options: DuplicateOptions,
-): Promise<{ groups: DuplicateGroup[]; hashedBytes: number }> {
+): Promise<Duplicates> {
   const { hashCache = new Map<string, string>(), isCacheOnly, signal } = options;
   const reportProgress = throttleProgress(options.onProgress);
   const sizeGroups = await groupCandidatesBySize(index, options);
   const candidateBytes = sizeGroups.reduce((total, files) => total + sumSizes(files), 0);
   const slicer = createTimeSlicer(signal);
   const groups: DuplicateGroup[] = [];
+  const uncomparedGroups: StorageEntry[][] = [];
   let hashedBytes = 0;
   let comparedBytes = 0;
 
@@ -90,15 +82,15 @@ export async function findDuplicates(
     [range, ...laterRanges]: ByteRange[],
   ): Promise<void> {
     if (!range) {
-      groups.push(sortByKeepPriority(index.root.path, files));
+      groups.push(files);
       return;
     }
-    const filesByHash = new Map<string, StorageEntry[]>();
+    const filesByHash = new Map<string | undefined, StorageEntry[]>();
     for (const file of files) {
-      const hash = await hashRange(file, range);
-      if (hash) {
-        appendToGroup(filesByHash, hash, file);
-      }
+      appendToGroup(filesByHash, await hashRange(file, range), file);
+    }
+    if (filesByHash.delete(undefined)) {
+      uncomparedGroups.push(files);
     }
     for (const matchingFiles of filesByHash.values()) {
       if (matchingFiles.length > 1) {
@@ -120,5 +112,5 @@ export async function findDuplicates(
   groups.sort(
     ([left], [right]) => right.sizeBytes - left.sizeBytes || (left.path < right.path ? -1 : 1),
   );
-  return { groups, hashedBytes };
+  return { groups, uncomparedGroups, hashedBytes };
 }

@@ -4,7 +4,7 @@ import { getErrorCode } from '../../utils/errors';
 import { getRelativePath, isDescendantPath } from '../../utils/paths';
 
 export type DeletionFailureReason =
-  'missing' | 'changed' | 'notEmpty' | 'locked' | 'reserved' | 'lastCopy';
+  'missing' | 'changed' | 'notEmpty' | 'locked' | 'reserved' | 'lastCopy' | 'unrecordedCopy';
 
 export const DELETION_FAILURE_LABELS: Record<DeletionFailureReason, string> = {
   missing: 'It was already gone',
@@ -13,6 +13,8 @@ export const DELETION_FAILURE_LABELS: Record<DeletionFailureReason, string> = {
   locked: 'It is in use or Android does not allow deleting it',
   reserved: 'Android needs this folder',
   lastCopy: 'The copy to keep is gone or has changed, so this one was kept',
+  unrecordedCopy:
+    "Sparebyte couldn't save which copy stays. You can still delete this one in Files",
 };
 
 /** An empty, `.` or `..` segment would let a path name something other than what it spells. */

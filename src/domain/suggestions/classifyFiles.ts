@@ -1,4 +1,5 @@
 import { getChatTopics } from './chatMedia';
+import { DOWNLOADS_PATTERN, SCREENSHOTS_PATTERN } from './locations';
 import type { SuggestionTopic } from './suggestion';
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { FileCategory } from '../../utils/fileCategories';
@@ -13,8 +14,6 @@ import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
 
 export const OLD_FILE_AGE_MS = 90 * DAY_MS;
 
-const SCREENSHOT_PATH_PATTERN = /^((pictures|dcim)\/)?screenshots(\/|$)/;
-const DOWNLOAD_PATH_PATTERN = /^downloads?(\/|$)/;
 const TRASHED_NAME_PATTERN = /^\.trashed-/i;
 
 const TRASH_TOPIC: SuggestionTopic = { kind: 'trash' };
@@ -25,7 +24,7 @@ export const LARGE_FILES_TOPIC: SuggestionTopic = { kind: 'largeFiles' };
 
 export interface ClassificationOptions {
   excludedPaths: readonly string[];
-  /** True for a file that already belongs to a suggestion. */
+  /** True for a file that none of these topics may offer. */
   isClaimed: (path: string) => boolean;
   largeFileBytes: number;
   signal?: AbortSignal;
@@ -34,8 +33,8 @@ export interface ClassificationOptions {
 /** Returns the rules for the files of one directory. The first rule that matches decides. */
 function createClassifier(relativePath: string, scope: DirectoryScope, largeFileBytes: number) {
   const chatTopics = getChatTopics(relativePath);
-  const isInScreenshots = SCREENSHOT_PATH_PATTERN.test(relativePath);
-  const isInDownloads = DOWNLOAD_PATH_PATTERN.test(relativePath);
+  const isInScreenshots = SCREENSHOTS_PATTERN.test(relativePath);
+  const isInDownloads = DOWNLOADS_PATTERN.test(relativePath);
 
   return (name: string, category: FileCategory, sizeBytes: number, ageMs: number) => {
     if (!isSuggestableName(scope, name)) {

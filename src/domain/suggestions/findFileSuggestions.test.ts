@@ -19,17 +19,18 @@ const mediaCodec = {
   }),
 };
 
-async function findSuggestions(entries, excludedPaths = []) {
+async function findSuggestions(entries, { excludedPaths = [], keptPaths = [] } = {}) {
   const fileSystem = createFakeFileSystem(entries);
   const index = await buildIndex(fileSystem);
   const junk = await findCheckedJunk(index, createFakeInstalledApps(), { excludedPaths });
-  const { groups } = await findDuplicates(fileSystem, index, {
+  const duplicates = await findDuplicates(fileSystem, index, {
     junkPaths: junk.paths,
     excludedPaths,
   });
   const options = {
     junk,
-    duplicateGroups: groups,
+    duplicates,
+    keptCopies: { paths: new Set(keptPaths), chosenPaths: new Set() },
     excludedPaths,
     largeFileBytes: 10 * MB,
     mediaCodec,
@@ -95,15 +96,11 @@ describe('findFileSuggestions', () => {
     );
   });
 
-  it('suggests no excluded path', async () => {
+  it.each(['excludedPaths', 'keptPaths'])('suggests none of the %s', async (optionName) => {
     const entries = SUGGESTED_FILES.map(createCaseEntry);
+    const paths = entries.map((entry) => entry.path);
 
-    expect(
-      await findSuggestions(
-        entries,
-        entries.map((entry) => entry.path),
-      ),
-    ).toEqual([]);
+    expect(await findSuggestions(entries, { [optionName]: paths })).toEqual([]);
   });
 
   it.each([

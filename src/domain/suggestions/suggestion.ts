@@ -38,6 +38,8 @@ export type SuggestionTopic = GeneralTopic | ChatTopic;
 export interface SuggestedFile extends StorageEntry {
   /** For a duplicate: the copy of its group that stays, which may be this file itself. */
   keptCopy?: StorageEntry;
+  /** For a duplicate: it is a download, a screenshot or chat media. */
+  isInInbox?: boolean;
 }
 
 export type Suggestion = SuggestionTopic & {

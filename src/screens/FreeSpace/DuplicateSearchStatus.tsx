@@ -18,7 +18,9 @@ export function DuplicateSearchStatus({ search }: { search: DuplicateSearch }) {
     <View style={styles.bar}>
       <View style={styles.progress}>
         <AppText variant="detail" color="secondaryText">
-          {isRunning ? 'Looking for duplicates…' : 'Stopped looking for duplicates'}
+          {isRunning
+            ? 'Looking for duplicates…'
+            : 'Stopped looking for duplicates. Files that may have a copy are left out.'}
         </AppText>
         {isRunning && <ProgressBar label="Looking for duplicates" fraction={search.fraction} />}
       </View>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeDatabase } from '../../../test/fakes/fakeDatabase';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import {
   createFakeApp,
@@ -15,7 +16,7 @@ const original = createFileEntry({
   sizeBytes: 4 * MB,
   contentId: 'a',
 });
-const copy = createFileEntry({ path: 'Pictures/copy.jpg', sizeBytes: 4 * MB, contentId: 'a' });
+const copy = createFileEntry({ path: 'Download/copy.jpg', sizeBytes: 4 * MB, contentId: 'a' });
 const oldArchive = createFileEntry({ path: 'Download/a.zip', sizeBytes: 600 * MB, ageDays: 400 });
 const oldDocument = createFileEntry({ path: 'Download/b.pdf', sizeBytes: MB, ageDays: 100 });
 
@@ -61,13 +62,15 @@ describe('Free up space', () => {
     expect(fileSystem.hasEntry(oldDocument.path)).toBe(true);
   });
 
-  it('keeps the copy that the user chose', async () => {
+  it('keeps the copy that the user chose, also after Back', async () => {
     const { fileSystem } = await openFreeSpace([original, copy]);
     await pressButton(/^Duplicates/);
 
     await pressButton('Preview copy.jpg');
     await pressButton('Keep this copy instead');
-    await pressButton('Select all extra copies');
+    await pressButton('Back');
+    await pressButton(/^Duplicates/);
+    await pressCheckbox(/^original.jpg/);
     await deleteOneFile();
 
     expect(fileSystem.hasEntry(copy.path)).toBe(true);
@@ -83,6 +86,30 @@ describe('Free up space', () => {
     await deleteOneFile();
 
     expect(fileSystem.hasEntry(copy.path)).toBe(true);
+  });
+
+  it('drops a duplicate whose kept copy vanished before the review opened', async () => {
+    const { fileSystem } = await openFreeSpace([original, copy]);
+    await pressButton(/^Duplicates/);
+    await pressButton('Back');
+
+    fileSystem.removeEntry(original.path);
+    await pressButton(/^Duplicates/);
+
+    expect(await screen.findByText('No files here')).toBeOnTheScreen();
+  });
+
+  it('suggests personal files only once the kept copies are readable', async () => {
+    const database = createFakeDatabase();
+    database.setFailure('database is locked');
+    await openFreeSpace([oldArchive], { database });
+    await screen.findByText('Your own files are left out');
+    expect(screen.queryByText('Old downloads')).not.toBeOnTheScreen();
+
+    database.setFailure(null);
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Old downloads')).toBeOnTheScreen();
   });
 
   it('shows the progress toward a target without a new walk', async () => {

@@ -2,17 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ReviewScreen } from './review/ReviewScreen';
+import { ReviewScreen, type ReviewScreenProps } from './review/ReviewScreen';
 import { SuggestionsScreen } from './SuggestionsScreen';
 import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
-import type { Suggestion } from '../../domain/suggestions/suggestion';
 
 const Stack = createNativeStackNavigator<{ Suggestions: undefined; Review: undefined }>();
 
 export function FreeSpaceScreen() {
   // A suggestion can hold 100,000 files, which is too much for a route parameter.
-  const [reviewedSuggestion, setReviewedSuggestion] = useState<Suggestion | null>(null);
+  const [review, setReview] = useState<ReviewScreenProps | null>(null);
 
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
@@ -26,16 +25,14 @@ export function FreeSpaceScreen() {
           <Stack.Screen name="Suggestions">
             {({ navigation }) => (
               <SuggestionsScreen
-                onReview={(suggestion) => {
-                  setReviewedSuggestion(suggestion);
+                onReview={(nextReview) => {
+                  setReview(nextReview);
                   navigation.navigate('Review');
                 }}
               />
             )}
           </Stack.Screen>
-          <Stack.Screen name="Review">
-            {() => reviewedSuggestion && <ReviewScreen suggestion={reviewedSuggestion} />}
-          </Stack.Screen>
+          <Stack.Screen name="Review">{() => review && <ReviewScreen {...review} />}</Stack.Screen>
         </Stack.Navigator>
       </ExcludedPathsGate>
     </StorageAccessGate>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { DuplicateSearchStatus } from './DuplicateSearchStatus';
+import type { ReviewScreenProps } from './review/ReviewScreen';
 import { SuggestionList } from './SuggestionList';
 import { TargetCard } from './TargetCard';
 import { useFileSuggestions } from './useFileSuggestions';
@@ -16,19 +17,21 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StorageUnreadable } from '../../components/StorageUnreadable';
 import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
 import { sumSizes } from '../../domain/storage/storageIndex';
-import { rankSuggestions, type Suggestion } from '../../domain/suggestions/suggestion';
+import { rankSuggestions } from '../../domain/suggestions/suggestion';
 import { formatBytes } from '../../utils/formatNumber';
 
-export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggestion) => void }) {
+export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScreenProps) => void }) {
   const navigation = useNavigation();
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
   const index = indexState.status === 'ready' ? indexState.index : null;
-  const { fileSuggestions, isSearching, duplicateSearch } = useFileSuggestions(index);
+  const { fileSuggestions, isSearching, duplicateSearch, keptCopyState } =
+    useFileSuggestions(index);
   const unusedApps = useUnusedApps();
   const target = useSpaceTarget();
   const suggestions =
     fileSuggestions && rankSuggestions([...fileSuggestions, unusedApps.suggestion]);
+  const isJunkOnly = keptCopyState.status === 'failed';
 
   function openUnusedApps(): void {
     navigation.navigate('Apps', { filter: 'unused' });
@@ -43,7 +46,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggest
       return <LoadingState label="Looking for space to free…" />;
     }
     if (suggestions.length === 0) {
-      return (
+      return isJunkOnly ? null : (
         <EmptyState
           icon="check-circle-outline"
           accent="green"
@@ -58,7 +61,11 @@ export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggest
         <SuggestionList
           suggestions={suggestions}
           target={target}
-          onOpen={(suggestion) => (suggestion.apps ? openUnusedApps() : onReview(suggestion))}
+          onOpen={(suggestion) =>
+            suggestion.apps
+              ? openUnusedApps()
+              : onReview({ suggestion, onChooseCopy: keptCopyState.chooseCopy })
+          }
         />
       </>
     );
@@ -79,6 +86,15 @@ export function SuggestionsScreen({ onReview }: { onReview: (suggestion: Suggest
     >
       <ScrollContent>
         <IndexProgress indexState={indexState} />
+        {isJunkOnly && (
+          <Banner
+            icon="alert-outline"
+            accent="orange"
+            title="Your own files are left out"
+            message="Sparebyte can't read which copies you kept, so it might suggest your only copy. You can still delete in Files."
+            action={{ label: 'Retry', onPress: keptCopyState.reload }}
+          />
+        )}
         {renderSuggestions()}
         {(unusedApps.status === 'usageAccessMissing' || unusedApps.status === 'failed') && (
           <Banner

@@ -1,13 +1,11 @@
 import { useCallback, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { type DuplicateGroup, findDuplicates } from '../../domain/duplicates/findDuplicates';
+import { type Duplicates, findDuplicates } from '../../domain/duplicates/findDuplicates';
 import type { CheckedJunk } from '../../domain/junk/checkedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useAppSelector } from '../../store/hooks';
 import { useAsyncResult } from '../../utils/useAsyncResult';
-
-const NO_GROUPS: DuplicateGroup[] = [];
 
 /** Outlives the screen, so that a second visit reads no file again. */
 const hashCache = new Map<string, string>();
@@ -15,7 +13,7 @@ const hashCache = new Map<string, string>();
 export interface DuplicateSearch {
   status: 'waiting' | 'running' | 'cancelled' | 'finished';
   fraction: number;
-  groups: DuplicateGroup[];
+  duplicates: Duplicates | null;
   setIsCancelled: (isCancelled: boolean) => void;
 }
 
@@ -55,7 +53,6 @@ export function useDuplicateSearch(
     return result.status === 'loading' ? 'running' : 'finished';
   }
 
-  const foundGroups = result.status === 'loaded' ? result.value?.groups : undefined;
-  const groups = foundGroups?.length ? foundGroups : NO_GROUPS;
-  return { status: getStatus(), fraction, groups, setIsCancelled };
+  const duplicates = result.status === 'loaded' ? result.value : null;
+  return { status: getStatus(), fraction, duplicates, setIsCancelled };
 }

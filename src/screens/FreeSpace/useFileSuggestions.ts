@@ -1,6 +1,8 @@
 import { useCallback } from 'react';
 
 import { useDuplicateSearch } from './useDuplicateSearch';
+import { useKeptCopies } from './useKeptCopies';
+import { useStaleCopyCheck } from './useStaleCopyCheck';
 import { useServices } from '../../context/ServicesContext';
 import { findCheckedJunk } from '../../domain/junk/checkedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
@@ -25,25 +27,45 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const junkResult = useAsyncResult(loadJunk);
   const junk = junkResult.status === 'loaded' ? junkResult.value : null;
 
-  const duplicateSearch = useDuplicateSearch(index, junk);
-  const duplicateGroups = duplicateSearch.groups;
+  const keptCopyState = useKeptCopies(index);
+  const isLoadingKeptCopies = keptCopyState.status === 'loading';
+  const keptCopies = keptCopyState.value ?? null;
+  const duplicateSearch = useDuplicateSearch(
+    index,
+    keptCopyState.status === 'failed' ? null : junk,
+  );
+  const { duplicates } = duplicateSearch;
 
   const loadSuggestions = useCallback(
-    async (signal: AbortSignal) =>
-      index &&
-      junk &&
-      findFileSuggestions(index, {
+    async (signal: AbortSignal) => {
+      if (!index || !junk || isLoadingKeptCopies) {
+        return null;
+      }
+      return findFileSuggestions(index, {
         junk,
-        duplicateGroups,
+        duplicates,
+        keptCopies,
         excludedPaths,
         largeFileBytes: largeFileMb * MB,
         mediaCodec,
         savingsCache,
         signal,
-      }),
-    [duplicateGroups, excludedPaths, index, junk, largeFileMb, mediaCodec],
+      });
+    },
+    [
+      duplicates,
+      excludedPaths,
+      index,
+      isLoadingKeptCopies,
+      junk,
+      keptCopies,
+      largeFileMb,
+      mediaCodec,
+    ],
   );
   const { status, value: fileSuggestions } = useAsyncResult(loadSuggestions);
+  useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
+
   const isSearching = status === 'loading' || duplicateSearch.status === 'running';
-  return { fileSuggestions, isSearching, duplicateSearch };
+  return { fileSuggestions, isSearching, duplicateSearch, keptCopyState };
 }

@@ -1,16 +1,20 @@
 import { moveEntries, type MoveOptions, type MoveResult } from './moveEntries';
 import { renameEntry, type RenameResult } from './renameEntry';
 import { scanMovedMedia } from './scanMovedMedia';
+import { moveKeptCopies } from '../../../domain/keptCopies/keptCopyTable';
 import { applyMoves, type EntryMove } from '../../../domain/storage/indexUpdates';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { AppThunk } from '../../../store/createAppStore';
 import { moveExcludedPaths } from '../../../store/settingsSlice';
 import { refreshDiskSpace } from '../../../store/storageStatusSlice';
+import { reportError } from '../../../utils/errors';
 
-/** Updates the excluded paths, the index, MediaStore and the free space. */
+/** Updates the excluded paths, the kept copies, the index, MediaStore and the free space. */
 function recordMoves(moves: EntryMove[], wasScanning: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, indexStore }) => {
+  return async (dispatch, _getState, { services, database, indexStore }) => {
     dispatch(moveExcludedPaths(moves));
+    // If this fails, a moved copy is still recognized by its size and modification time.
+    await moveKeptCopies(database, moves).catch((error) => reportError('moveKeptCopies', error));
     if (wasScanning) {
       // A walk that overlapped the moves can have seen an entry at both paths or at neither.
       indexStore.buildIndex().catch(() => undefined);

@@ -1,14 +1,15 @@
 import type { Dispatch } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isKeptCopy } from './reviewList';
 import type { ReviewAction } from './reviewState';
 import { AppDialog } from '../../../components/AppDialog';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useOpenFile } from '../../../context/useOpenFile';
+import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import type { StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
 import { excludePath } from '../../../store/settingsSlice';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
@@ -20,29 +21,33 @@ import {
   getParentPath,
   getRelativePath,
 } from '../../../utils/paths';
+import type { ChooseCopy } from '../useKeptCopies';
 
 interface Props {
   file: SuggestedFile;
   dispatch: Dispatch<ReviewAction>;
+  onChooseCopy: ChooseCopy;
   onClose: () => void;
 }
 
-export function FilePreviewDialog({ file, dispatch, onClose }: Props) {
+export function FilePreviewDialog({ file, dispatch, onChooseCopy, onClose }: Props) {
   const {
     fileSystem: { rootPath },
     mediaPreview,
   } = useServices();
   const dispatchToStore = useAppDispatch();
   const openFile = useOpenFile();
+  const { keptCopy } = file;
   const name = getBaseName(file.path);
 
-  function keepThisCopy(): void {
+  function keepThisCopy(previousCopy: StorageEntry): void {
+    onChooseCopy(file, previousCopy);
     dispatch({ type: 'keepCopy', file });
     onClose();
   }
 
   function excludeFile(): void {
-    dispatch({ type: 'removeFile', file });
+    dispatch({ type: 'removeFiles', paths: [file.path] });
     dispatchToStore(excludePath(file.path));
     onClose();
   }
@@ -63,12 +68,16 @@ export function FilePreviewDialog({ file, dispatch, onClose }: Props) {
         {formatBytes(file.sizeBytes)} · {formatDate(file.modifiedMs)} ·{' '}
         {formatDirectoryPath(rootPath, getParentPath(file.path))}
       </AppText>
-      {file.keptCopy && !isKeptCopy(file) && (
+      {keptCopy && !isKeptCopy(file) && (
         <>
           <AppText variant="detail" color="secondaryText">
-            Same as {getRelativePath(rootPath, file.keptCopy.path)}
+            Same as {getRelativePath(rootPath, keptCopy.path)}
           </AppText>
-          <PillButton label="Keep this copy instead" variant="secondary" onPress={keepThisCopy} />
+          <PillButton
+            label="Keep this copy instead"
+            variant="secondary"
+            onPress={() => keepThisCopy(keptCopy)}
+          />
         </>
       )}
       <PillButton label="Never show this" variant="secondary" onPress={excludeFile} />

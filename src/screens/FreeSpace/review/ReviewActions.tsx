@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type Dispatch, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ReviewList } from './reviewList';
 import { createDeletionRequest, type DeletionRequest, type ReviewAction } from './reviewState';
 import { DeletionDialog } from '../../../components/DeletionDialog';
 import { PillButton } from '../../../components/PillButton';
@@ -12,6 +13,7 @@ import type { DeletionResult } from '../../../domain/storage/deleteEntries';
 import {
   getSelectedEntries,
   getSelectionTotals,
+  isSelected,
   type Selection,
 } from '../../../domain/storage/selection';
 import type { SuggestedFile, SuggestionKind } from '../../../domain/suggestions/suggestion';
@@ -19,10 +21,9 @@ import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 
-interface Props {
+interface Props extends Pick<ReviewList, 'selectableFiles' | 'selectAllFiles'> {
   kind: SuggestionKind;
-  selection: Selection;
-  selectableFiles: SuggestedFile[];
+  selection: Selection<SuggestedFile>;
   /** True while `selectableFiles` does not yet reflect the last action. */
   isListStale: boolean;
   dispatch: Dispatch<ReviewAction>;
@@ -33,6 +34,7 @@ export function ReviewActions({
   kind,
   selection,
   selectableFiles,
+  selectAllFiles,
   isListStale,
   dispatch,
   onDeleted,
@@ -41,7 +43,7 @@ export function ReviewActions({
   const navigation = useNavigation();
   const [request, setRequest] = useState<DeletionRequest | null>(null);
   const { count, sizeBytes } = getSelectionTotals(selection, selectableFiles);
-  const isAllSelected = count > 0 && count === selectableFiles.length;
+  const isAllSelected = count > 0 && selectAllFiles.every((file) => isSelected(selection, file));
 
   function openCompressor(): void {
     const paths = getSelectedEntries(selection, selectableFiles).map((file) => file.path);
@@ -50,23 +52,21 @@ export function ReviewActions({
     navigation.navigate('Compressor', { paths });
   }
 
-  if (kind === 'duplicates' && count === 0) {
+  if (kind === 'duplicates' && count === 0 && selectAllFiles.length > 0) {
     return (
-      <PillButton
-        label="Select all extra copies"
-        disabled={selectableFiles.length === 0}
-        onPress={() => dispatch({ type: 'selectAll' })}
-      />
+      <PillButton label="Select all extra copies" onPress={() => dispatch({ type: 'selectAll' })} />
     );
   }
 
   const isOverLimit = count > MAX_COMPRESSION_ITEM_COUNT;
   return (
     <View style={styles.actions}>
-      <SelectAllPill
-        isAllSelected={isAllSelected}
-        onPress={() => dispatch({ type: isAllSelected ? 'clearSelection' : 'selectAll' })}
-      />
+      {selectAllFiles.length > 0 && (
+        <SelectAllPill
+          isAllSelected={isAllSelected}
+          onPress={() => dispatch({ type: isAllSelected ? 'clearSelection' : 'selectAll' })}
+        />
+      )}
       {kind === 'compressibleVideos' ? (
         <SelectionButton
           selectedCount={count}

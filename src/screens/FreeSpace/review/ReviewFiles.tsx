@@ -1,18 +1,18 @@
 import type { Dispatch, ReactElement } from 'react';
 
-import { isKeptCopy } from './reviewList';
 import { ReviewRow } from './ReviewRow';
 import type { ReviewAction } from './reviewState';
 import { ReviewTile } from './ReviewTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { VirtualList } from '../../../components/VirtualList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
+import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { useIsFontLarge } from '../../../theme/useIsFontLarge';
 
 interface Props {
   files: SuggestedFile[];
-  selection: Selection;
+  selection: Selection<SuggestedFile>;
   isGrid: boolean;
   header: ReactElement;
   dispatch: Dispatch<ReviewAction>;

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 
-import { isKeptCopy } from './reviewList';
 import { AppText } from '../../../components/AppText';
 import { EntryRow } from '../../../components/EntryRow';
 import { IconButton } from '../../../components/IconButton';
 import { useServices } from '../../../context/ServicesContext';
+import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { formatDate } from '../../../utils/formatDate';
 import { formatDirectoryPath, getBaseName, getParentPath } from '../../../utils/paths';
@@ -45,6 +45,11 @@ export const ReviewRow = memo(function ReviewRow({
       {isKeptCopy(file) && (
         <AppText variant="label" color="success">
           This copy stays
+        </AppText>
+      )}
+      {!isKeptCopy(file) && !isSelectedByAll(file) && (
+        <AppText variant="label" color="secondaryText">
+          May be needed here
         </AppText>
       )}
     </EntryRow>

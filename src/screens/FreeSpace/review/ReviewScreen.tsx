@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useReducer, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FilePreviewDialog } from './FilePreviewDialog';
 import { ReviewActions } from './ReviewActions';
@@ -7,6 +8,7 @@ import { ReviewFiles } from './ReviewFiles';
 import { ReviewFilters } from './ReviewFilters';
 import { createReviewList } from './reviewList';
 import { createReviewState, reduceReview } from './reviewState';
+import { AppText } from '../../../components/AppText';
 import { CleanupResult } from '../../../components/CleanupResult';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
@@ -14,12 +16,22 @@ import { Screen } from '../../../components/Screen';
 import type { DeletionResult } from '../../../domain/storage/deleteEntries';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
+import type { Theme } from '../../../theme/themes';
+import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 import { useAsyncResult } from '../../../utils/useAsyncResult';
 import { getTopicAppearance } from '../topicAppearance';
+import type { ChooseCopy } from '../useKeptCopies';
+import { useStaleCopyCheck } from '../useStaleCopyCheck';
+
+export interface ReviewScreenProps {
+  suggestion: Suggestion;
+  onChooseCopy: ChooseCopy;
+}
 
 /** The one review screen for every suggestion that consists of files. */
-export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
+export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
+  const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const { title, isVisual = false } = getTopicAppearance(suggestion);
   const [{ files, filter, selection }, dispatch] = useReducer(
@@ -33,6 +45,7 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
   const { status, value: list } = useAsyncResult(
     useCallback((signal) => createReviewList(files, filter, signal), [files, filter]),
   );
+  useStaleCopyCheck(suggestion, (paths) => dispatch({ type: 'removeFiles', paths }));
 
   if (deletionResult) {
     return <CleanupResult title={title} result={deletionResult} onDone={navigation.goBack} />;
@@ -45,7 +58,7 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
     );
   }
 
-  const { selectableFiles } = list;
+  const { selectableFiles, selectAllFiles } = list;
   return (
     <Screen
       title={title}
@@ -62,6 +75,7 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
           kind={suggestion.kind}
           selection={selection}
           selectableFiles={selectableFiles}
+          selectAllFiles={selectAllFiles}
           isListStale={status === 'loading'}
           dispatch={dispatch}
           onDeleted={setDeletionResult}
@@ -73,11 +87,19 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
         selection={selection}
         isGrid={isGrid}
         header={
-          <ReviewFilters
-            filter={filter}
-            countsByCategory={list.countsByCategory}
-            dispatch={dispatch}
-          />
+          <>
+            <ReviewFilters
+              filter={filter}
+              countsByCategory={list.countsByCategory}
+              dispatch={dispatch}
+            />
+            {selectAllFiles.length < selectableFiles.length && (
+              <AppText variant="detail" color="secondaryText" style={styles.note}>
+                Select all skips copies that may be needed where they are, such as a ringtone or an
+                album photo. Tap one to select it.
+              </AppText>
+            )}
+          </>
         }
         dispatch={dispatch}
         onPreview={setPreviewedFile}
@@ -86,9 +108,15 @@ export function ReviewScreen({ suggestion }: { suggestion: Suggestion }) {
         <FilePreviewDialog
           file={previewedFile}
           dispatch={dispatch}
+          onChooseCopy={onChooseCopy}
           onClose={() => setPreviewedFile(null)}
         />
       )}
     </Screen>
   );
 }
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    note: { paddingBottom: spacing.sm },
+  });

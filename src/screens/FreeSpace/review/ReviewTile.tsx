@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { isKeptCopy } from './reviewList';
 import type { ReviewItemProps } from './ReviewRow';
 import { AppText } from '../../../components/AppText';
 import { EntryThumbnail } from '../../../components/EntryThumbnail';
 import { Icon } from '../../../components/Icon';
 import { RowSurface } from '../../../components/RowSurface';
 import { Touchable } from '../../../components/Touchable';
+import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes } from '../../../utils/formatNumber';

@@ -1,3 +1,4 @@
+import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import {
   type FileCategory,
@@ -17,16 +18,14 @@ export interface ReviewFilter {
 export const NO_FILTER: ReviewFilter = { category: null, minAgeDays: null };
 
 export interface ReviewList {
-  /** Largest first. The copies of a duplicate group are adjacent. */
+  /** Largest first. A visible duplicate is next to its kept copy, whatever the filter. */
   visibleFiles: SuggestedFile[];
   /** `visibleFiles` without the kept copies. Nothing else can be deleted. */
   selectableFiles: SuggestedFile[];
+  /** The subset of `selectableFiles` that "All" selects. */
+  selectAllFiles: SuggestedFile[];
   /** Counts the selectable files that match the age filter. */
   countsByCategory: Record<FileCategory, number>;
-}
-
-export function isKeptCopy(file: SuggestedFile): boolean {
-  return file.keptCopy?.path === file.path;
 }
 
 export async function createReviewList(
@@ -39,25 +38,31 @@ export async function createReviewList(
   const list: ReviewList = {
     visibleFiles: [],
     selectableFiles: [],
+    selectAllFiles: [],
     countsByCategory: mapFileCategories(() => 0),
   };
   const sortedFiles = [...files].sort((left, right) => right.sizeBytes - left.sizeBytes);
+  const matchingFiles = new Set<SuggestedFile>();
+  const visibleKeptCopies = new Set<SuggestedFile['keptCopy']>();
 
   await slicer.forEach(sortedFiles, (file) => {
-    if (file.modifiedMs > cutoffMs) {
+    if (isKeptCopy(file) || file.modifiedMs > cutoffMs) {
       return;
     }
     const category = getFileCategory(getBaseName(file.path));
-    const isVisible = filter.category === null || filter.category === category;
-    if (isVisible) {
-      list.visibleFiles.push(file);
-    }
-    if (isKeptCopy(file)) {
-      return;
-    }
     list.countsByCategory[category] += 1;
-    if (isVisible) {
+    if (filter.category === null || filter.category === category) {
       list.selectableFiles.push(file);
+      matchingFiles.add(file);
+      visibleKeptCopies.add(file.keptCopy);
+      if (isSelectedByAll(file)) {
+        list.selectAllFiles.push(file);
+      }
+    }
+  });
+  await slicer.forEach(sortedFiles, (file) => {
+    if (isKeptCopy(file) ? visibleKeptCopies.has(file.keptCopy) : matchingFiles.has(file)) {
+      list.visibleFiles.push(file);
     }
   });
   return list;

@@ -15,7 +15,9 @@ function createGroup(contentId, copyCount) {
 const GROUPS = [createGroup('a.jpg', 2), createGroup('b.jpg', 3), createGroup('c.pdf', 4)];
 const INITIAL_STATE = createReviewState({
   kind: 'duplicates',
-  files: GROUPS.flatMap((group) => group.map((file) => ({ ...file, keptCopy: group[0] }))),
+  files: GROUPS.flatMap((group) =>
+    group.map((file) => ({ ...file, keptCopy: group[0], isInInbox: true })),
+  ),
 });
 
 async function deleteSelection(fileSystem, { files, filter, selection }) {
@@ -37,12 +39,29 @@ describe('duplicates review', () => {
     expect(GROUPS.map((group) => countCopies(fileSystem, group))).toEqual([1, 1, 1]);
   });
 
+  it('shows the kept copy of each visible duplicate, whatever its own age', async () => {
+    const filter = { category: null, minAgeDays: 250 };
+
+    const { visibleFiles } = await createReviewList(INITIAL_STATE.files, filter);
+
+    expect(visibleFiles).toMatchObject([GROUPS[2][0], GROUPS[2][3]]);
+  });
+
+  it('does not select the former kept copy when another is chosen', async () => {
+    const fileSystem = createFakeFileSystem(GROUPS.flat());
+    const actions = [{ type: 'selectAll' }, { type: 'keepCopy', file: INITIAL_STATE.files[1] }];
+
+    await deleteSelection(fileSystem, actions.reduce(reduceReview, INITIAL_STATE));
+
+    expect(GROUPS.map((group) => countCopies(fileSystem, group))).toEqual([2, 1, 1]);
+  });
+
   it('never removes every copy, whatever the user and other apps do', async () => {
     const step = fc.record({
       type: fc.constantFrom(
         'toggleFile',
         'keepCopy',
-        'removeFile',
+        'removeFiles',
         'selectAll',
         'clearSelection',
         'setFilter',
@@ -67,7 +86,7 @@ describe('duplicates review', () => {
           if (!file || type === 'delete') {
             await deleteSelection(fileSystem, state);
           } else if (type !== 'deleteInOtherApp') {
-            state = reduceReview(state, { type, file, filter });
+            state = reduceReview(state, { type, file, paths: [file.path], filter });
           } else if (
             countCopies(
               fileSystem,

@@ -1,22 +1,27 @@
 import { NO_FILTER, type ReviewFilter } from './reviewList';
 import {
+  createSelection,
   EMPTY_SELECTION,
-  FULL_SELECTION,
   getSelectedEntries,
   type Selection,
   toggleEntry,
 } from '../../../domain/storage/selection';
+import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
+import { appendToGroup } from '../../../utils/grouping';
+
+const ALL_SELECTION = createSelection(isSelectedByAll);
 
 export interface ReviewState {
   files: SuggestedFile[];
   filter: ReviewFilter;
-  selection: Selection;
+  selection: Selection<SuggestedFile>;
 }
 
 export type ReviewAction =
-  | { type: 'toggleFile' | 'keepCopy' | 'removeFile'; file: SuggestedFile }
+  | { type: 'toggleFile' | 'keepCopy'; file: SuggestedFile }
+  | { type: 'removeFiles'; paths: string[] }
   | { type: 'selectAll' | 'clearSelection' }
   | { type: 'setFilter'; filter: ReviewFilter };
 
@@ -25,7 +30,7 @@ export function createReviewState({ kind, files }: Suggestion): ReviewState {
   return {
     files,
     filter: NO_FILTER,
-    selection: kind === 'junk' ? FULL_SELECTION : EMPTY_SELECTION,
+    selection: kind === 'junk' ? ALL_SELECTION : EMPTY_SELECTION,
   };
 }
 
@@ -39,16 +44,31 @@ function keepCopy(
 }
 
 /** A duplicate group that loses its kept copy gets another, and disappears with its last extra. */
-function removeFile(files: SuggestedFile[], { path, keptCopy }: SuggestedFile): SuggestedFile[] {
-  const remainingFiles = files.filter((file) => file.path !== path);
-  if (!keptCopy) {
-    return remainingFiles;
+function removeFiles(files: SuggestedFile[], paths: string[]): SuggestedFile[] {
+  const removedPaths = new Set(paths);
+  const filesByKeptCopy = new Map<StorageEntry | undefined, SuggestedFile[]>();
+  for (const file of files) {
+    if (!removedPaths.has(file.path)) {
+      appendToGroup(filesByKeptCopy, file.keptCopy, file);
+    }
   }
-  const otherCopies = remainingFiles.filter((file) => file.keptCopy === keptCopy);
-  if (otherCopies.length < 2) {
-    return remainingFiles.filter((file) => file.keptCopy !== keptCopy);
-  }
-  return keptCopy.path === path ? keepCopy(remainingFiles, otherCopies[0]) : remainingFiles;
+  return [...filesByKeptCopy].flatMap(([keptCopy, group]) => {
+    if (!keptCopy) {
+      return group;
+    }
+    if (group.length < 2) {
+      return [];
+    }
+    return removedPaths.has(keptCopy.path) ? keepCopy(group, group[0]) : group;
+  });
+}
+
+/** What "All" selects depends on the kept copies, so this pins the selection to its current files. */
+function replaceFiles(state: ReviewState, files: SuggestedFile[]): ReviewState {
+  const selectedFiles = getSelectedEntries(state.selection, state.files);
+  const selectedPaths = new Set(selectedFiles.map((file) => file.path));
+  files.filter(isKeptCopy).forEach((file) => selectedPaths.delete(file.path));
+  return { ...state, files, selection: createSelection((file) => selectedPaths.has(file.path)) };
 }
 
 export function reduceReview(state: ReviewState, action: ReviewAction): ReviewState {
@@ -56,16 +76,16 @@ export function reduceReview(state: ReviewState, action: ReviewAction): ReviewSt
     case 'toggleFile':
       return { ...state, selection: toggleEntry(state.selection, action.file) };
     case 'selectAll':
-      return { ...state, selection: FULL_SELECTION };
+      return { ...state, selection: ALL_SELECTION };
     case 'clearSelection':
       return { ...state, selection: EMPTY_SELECTION };
     case 'setFilter':
       // Otherwise a wider filter would add files to "all" without the user choosing them.
       return { ...state, filter: action.filter, selection: EMPTY_SELECTION };
     case 'keepCopy':
-      return { ...state, files: keepCopy(state.files, action.file) };
-    case 'removeFile':
-      return { ...state, files: removeFile(state.files, action.file) };
+      return replaceFiles(state, keepCopy(state.files, action.file));
+    case 'removeFiles':
+      return replaceFiles(state, removeFiles(state.files, action.paths));
   }
 }
 
@@ -75,10 +95,10 @@ export interface DeletionRequest {
 }
 
 export function createDeletionRequest(
-  selection: Selection,
+  selection: Selection<SuggestedFile>,
   selectableFiles: SuggestedFile[],
 ): DeletionRequest {
-  const entries = getSelectedEntries<SuggestedFile>(selection, selectableFiles);
+  const entries = getSelectedEntries(selection, selectableFiles);
   const keptCopies = new Map<string, StorageEntry>();
   for (const { path, keptCopy } of entries) {
     if (keptCopy) {

@@ -1,0 +1,69 @@
+import type { StorageEntry } from '../../ports/fileSystem';
+import { createMoveResolver } from '../../utils/paths';
+import type { Database, SqlStatement } from '../database/database';
+import type { EntryMove } from '../storage/indexUpdates';
+
+export interface KeptCopyRow extends Omit<StorageEntry, 'type'> {
+  isChosen: 0 | 1;
+}
+
+export function readKeptCopyRows(database: Database): Promise<KeptCopyRow[]> {
+  return database.queryRows(
+    `SELECT path, size_bytes AS sizeBytes, modified_ms AS modifiedMs, is_chosen AS isChosen
+     FROM kept_copies`,
+  );
+}
+
+/** A copy that the user has chosen stays chosen. */
+function createUpsertStatement(rows: readonly KeptCopyRow[]): SqlStatement {
+  const values = rows.map((row) => [row.path, row.sizeBytes, row.modifiedMs, row.isChosen]);
+  return {
+    // SQLite's parser needs the WHERE clause to tell ON CONFLICT from a join constraint.
+    sql: `INSERT INTO kept_copies (path, size_bytes, modified_ms, is_chosen)
+          SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE true
+          ON CONFLICT (path) DO UPDATE SET
+            size_bytes = excluded.size_bytes,
+            modified_ms = excluded.modified_ms,
+            is_chosen = is_chosen OR excluded.is_chosen`,
+    parameters: [JSON.stringify(values)],
+  };
+}
+
+function createDeleteStatement(paths: readonly string[]): SqlStatement {
+  return {
+    sql: 'DELETE FROM kept_copies WHERE path IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(paths)],
+  };
+}
+
+/** Records that each of `files` takes the role of another file. */
+export function saveKeptCopies(database: Database, files: readonly StorageEntry[]): Promise<void> {
+  const rows = files.map((file): KeptCopyRow => ({ ...file, isChosen: 0 }));
+  return database.runTransaction([createUpsertStatement(rows)]);
+}
+
+/** Records the user's choice of `file`, which takes over any role of `previousCopy`. */
+export function saveChosenCopy(
+  database: Database,
+  file: StorageEntry,
+  previousCopy: StorageEntry,
+): Promise<void> {
+  return database.runTransaction([
+    createDeleteStatement([previousCopy.path]),
+    createUpsertStatement([{ ...file, isChosen: 1 }]),
+  ]);
+}
+
+export function removeKeptCopies(database: Database, paths: readonly string[]): Promise<void> {
+  return database.runTransaction([createDeleteStatement(paths)]);
+}
+
+export async function moveKeptCopies(database: Database, moves: EntryMove[]): Promise<void> {
+  const resolvePath = createMoveResolver(moves);
+  const rows = await readKeptCopyRows(database);
+  const movedRows = rows.filter((row) => resolvePath(row.path) !== row.path);
+  await database.runTransaction([
+    createDeleteStatement(movedRows.map((row) => row.path)),
+    createUpsertStatement(movedRows.map((row) => ({ ...row, path: resolvePath(row.path) }))),
+  ]);
+}

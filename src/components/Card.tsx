@@ -7,8 +7,9 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 
-const HIDDEN = { opacity: 0, translateY: 12 };
-const SHOWN = { opacity: 1, translateY: 0 };
+// A view can keep its initial style if the app pauses, so that style must leave it visible.
+const INITIAL_STYLE = { translateY: 12 };
+const FINAL_STYLE = { translateY: 0 };
 const TRANSITION = { type: 'timing', duration: 250 } as const;
 
 /** Animates when it mounts, so it does not suit the rows of a virtualized list. */
@@ -16,8 +17,8 @@ export function Card({ children, style }: PropsWithChildren<{ style?: StyleProp<
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
   const motion = useMotify({
-    from: isMotionReduced ? SHOWN : HIDDEN,
-    animate: SHOWN,
+    from: isMotionReduced ? FINAL_STYLE : INITIAL_STYLE,
+    animate: FINAL_STYLE,
     transition: TRANSITION,
   });
   return <Animated.View style={[styles.card, style, motion.style]}>{children}</Animated.View>;

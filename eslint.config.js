@@ -46,6 +46,28 @@ const DEVICE_LIBRARIES = [
   'react-native-view-shot',
 ];
 
+const UNGUARDED_PRESSABLES = [
+  'react-native',
+  'react-native-gesture-handler',
+  'react-native-paper',
+].map((name) => ({
+  name,
+  importNames: [
+    'Button',
+    'Chip',
+    'FAB',
+    'IconButton',
+    'Pressable',
+    'RectButton',
+    'TouchableHighlight',
+    'TouchableNativeFeedback',
+    'TouchableOpacity',
+    'TouchableRipple',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use Touchable, which ignores the second tap of a double tap.',
+}));
+
 /** Node, Chromium or the TypeScript library has these, so no test or type check would catch one. */
 const UNSUPPORTED_BUILT_IN_SELECTORS = [
   'MemberExpression[property.name=/^(toSorted|throwIfAborted|isWellFormed|toWellFormed)$/]',
@@ -105,7 +127,10 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: [{ name: 'react-native', importNames: ['Alert', 'Platform'] }],
+          paths: [
+            { name: 'react-native', importNames: ['Alert', 'Platform'] },
+            ...UNGUARDED_PRESSABLES,
+          ],
           patterns: [{ group: DEVICE_LIBRARIES, message: 'Call the device through a port.' }],
         },
       ],

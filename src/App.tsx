@@ -9,6 +9,7 @@ import { MessageSnackbar } from './components/MessageSnackbar';
 import { OverlayHost } from './components/Overlay';
 import { AppThemeProvider } from './context/AppThemeProvider';
 import { DatabaseProvider } from './context/DatabaseContext';
+import { DoubleTapGuardProvider } from './context/DoubleTapGuardContext';
 import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoreProvider } from './context/StorageIndexContext';
@@ -54,14 +55,16 @@ function AppContent() {
 
   return (
     <AppThemeProvider>
-      <FooterHeightProvider>
-        <OverlayHost>
-          <ErrorBoundary>
-            <RootNavigator />
-          </ErrorBoundary>
-        </OverlayHost>
-        <MessageSnackbar />
-      </FooterHeightProvider>
+      <DoubleTapGuardProvider>
+        <FooterHeightProvider>
+          <OverlayHost>
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+          </OverlayHost>
+          <MessageSnackbar />
+        </FooterHeightProvider>
+      </DoubleTapGuardProvider>
     </AppThemeProvider>
   );
 }

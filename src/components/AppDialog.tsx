@@ -5,6 +5,7 @@ import { Dialog } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
+import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
@@ -30,8 +31,9 @@ export function AppDialog({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const guardPress = useDoubleTapGuard();
   const { footerHeight } = useFooterHeight();
-  // Over the footer, a destructive action could take the second tap of a double tap.
+  // Over the footer, a destructive action could take a repeated tap on the footer's button.
   const isDestructive = actions.some((action) => action.variant === 'danger');
   return (
     <Overlay>
@@ -40,7 +42,7 @@ export function AppDialog({
           visible
           dismissable={isDismissable}
           dismissableBackButton={isDismissable}
-          onDismiss={onCancel}
+          onDismiss={guardPress(onCancel)}
           style={[styles.dialog, isDestructive && { marginBottom: footerHeight }]}
         >
           <ScrollView

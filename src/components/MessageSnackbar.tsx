@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { dismissMessage } from '../store/messageSlice';
@@ -15,6 +16,7 @@ export function MessageSnackbar() {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const { sequenceNumber, text } = useAppSelector((state) => state.message);
+  const guardPress = useDoubleTapGuard();
   const { footerHeight } = useFooterHeight();
 
   function closeSnackbar(): void {
@@ -30,7 +32,7 @@ export function MessageSnackbar() {
       visible
       duration={5000}
       onDismiss={closeSnackbar}
-      onIconPress={closeSnackbar}
+      onIconPress={guardPress(closeSnackbar)}
       iconAccessibilityLabel="Hide message"
       wrapperStyle={{ bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }}
       style={styles.snackbar}
@@ -42,5 +44,6 @@ export function MessageSnackbar() {
 
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
-    snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.md },
+    // The opacity overrides Paper's fade, so the text is visible without an animation.
+    snackbar: { opacity: 1, marginHorizontal: spacing.lg, borderRadius: radii.md },
   });

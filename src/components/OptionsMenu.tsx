@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import type { IconName } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
 import type { ButtonAction } from './PillButton';
+import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 
 export interface MenuOption extends ButtonAction {
   icon: IconName;
@@ -17,6 +18,7 @@ interface Props extends Omit<IconButtonProps, 'onPress'> {
 /** An icon button that opens a menu. */
 export function OptionsMenu({ options, ...buttonProps }: Props) {
   const { radii, clampedFontScale } = useTheme();
+  const guardPress = useDoubleTapGuard();
   const [isOpen, setIsOpen] = useState(false);
   const button = <IconButton {...buttonProps} onPress={() => setIsOpen(true)} />;
   if (!isOpen) {
@@ -28,7 +30,7 @@ export function OptionsMenu({ options, ...buttonProps }: Props) {
       anchor={button}
       anchorPosition="bottom"
       contentStyle={{ borderRadius: radii.md }}
-      onDismiss={() => setIsOpen(false)}
+      onDismiss={guardPress(() => setIsOpen(false))}
     >
       {options.map(({ label, icon, onPress }) => (
         <Menu.Item
@@ -36,10 +38,10 @@ export function OptionsMenu({ options, ...buttonProps }: Props) {
           title={label}
           titleMaxFontSizeMultiplier={clampedFontScale}
           leadingIcon={icon}
-          onPress={() => {
+          onPress={guardPress(() => {
             setIsOpen(false);
             onPress();
-          }}
+          })}
         />
       ))}
     </Menu>

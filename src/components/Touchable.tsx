@@ -1,21 +1,36 @@
+// eslint-disable-next-line no-restricted-imports -- This component is the permitted wrapper.
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
+
 interface Props extends Omit<PressableProps, 'style'> {
+  isDimmedOnPress?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A `Pressable` that dims while it is pressed or disabled. Its default role is `button`. */
-export function Touchable({ style, ...pressableProps }: Props) {
+/**
+ * A `Pressable` that ignores the second tap of a double tap, and dims while it is pressed or
+ * disabled. Its default role is `button`.
+ */
+export function Touchable({
+  role = 'button',
+  onPress,
+  isDimmedOnPress = true,
+  style,
+  ...pressableProps
+}: Props) {
   const { pressedOpacity, disabledOpacity } = useTheme();
+  const guardPress = useDoubleTapGuard();
   return (
     <Pressable
-      role="button"
       {...pressableProps}
+      role={role}
+      onPress={onPress && guardPress(onPress, { isCheckbox: role === 'checkbox' })}
       style={({ pressed }) => [
         pressableProps.disabled && { opacity: disabledOpacity },
         style,
-        pressed && { opacity: pressedOpacity },
+        pressed && isDimmedOnPress && { opacity: pressedOpacity },
       ]}
     />
   );

@@ -1,4 +1,5 @@
 import {
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
 import type { TabRoutes } from '../routes';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
@@ -20,6 +22,11 @@ function createTabOptions(icon: IconName, focusedIcon: IconName): BottomTabNavig
   };
 }
 
+/** Omits the link and the ripple of the default button, which has no double-tap guard. */
+function renderTabButton({ href, android_ripple, ...buttonProps }: BottomTabBarButtonProps) {
+  return <Touchable {...buttonProps} />;
+}
+
 export function TabNavigator() {
   const { colors, typography, spacing, minTouchSize } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -30,6 +37,7 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarButton: renderTabButton,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
         tabBarStyle: { height, paddingTop: spacing.xxs },

@@ -1,22 +1,24 @@
 import { expect, test } from '@playwright/test';
 
+import { tapElement } from './tapElement';
+
 const LONG_PRESS = { delay: 800 };
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: /^Files,/ }).click();
+  await tapElement(page.getByRole('button', { name: /^Files,/ }));
 });
 
 test('finds, renames and moves a file', async ({ page }) => {
   await page.getByLabel('Search by name').fill('kart');
-  await page.getByRole('button', { name: /^kart-beta.apk/ }).click(LONG_PRESS);
-  await page.getByRole('button', { name: 'Rename selected' }).click();
+  await tapElement(page.getByRole('button', { name: /^kart-beta.apk/ }), LONG_PRESS);
+  await tapElement(page.getByRole('button', { name: 'Rename selected' }));
   await page.getByLabel('Name', { exact: true }).fill('Kart.apk');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: /^Kart.apk/ }).click(LONG_PRESS);
-  await page.getByRole('button', { name: 'Move selected' }).click();
-  await page.getByRole('button', { name: /^Backups/ }).click();
-  await page.getByRole('button', { name: 'Move here' }).click();
+  await tapElement(page.getByRole('button', { name: 'Save' }));
+  await tapElement(page.getByRole('button', { name: /^Kart.apk/ }), LONG_PRESS);
+  await tapElement(page.getByRole('button', { name: 'Move selected' }));
+  await tapElement(page.getByRole('button', { name: /^Backups/ }));
+  await tapElement(page.getByRole('button', { name: 'Move here' }));
 
   await expect(page.getByRole('button', { name: /^Kart.apk.*Backups$/ })).toBeVisible();
 });
@@ -25,17 +27,17 @@ test('restores the scroll position of the parent directory', async ({ page }) =>
   const lastRow = page.getByRole('button', { name: /^TrailMaps/ });
   await page.getByRole('button', { name: /^Backups/ }).hover();
   await page.mouse.wheel(0, 2000);
-  await lastRow.click();
+  await tapElement(lastRow);
   await page.getByRole('button', { name: /^logs/ }).waitFor();
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tapElement(page.getByRole('button', { name: 'Back', exact: true }));
 
   await expect(lastRow).toBeInViewport();
 });
 
 test('scrolls to the last of 2,020 files', async ({ page }) => {
-  await page.getByRole('button', { name: /^DCIM/ }).click();
-  await page.getByRole('button', { name: /^Camera/ }).click();
+  await tapElement(page.getByRole('button', { name: /^DCIM/ }));
+  await tapElement(page.getByRole('button', { name: /^Camera/ }));
   await page.getByRole('button', { name: /^IMG_/ }).first().hover();
 
   await expect(async () => {

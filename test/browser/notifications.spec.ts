@@ -1,11 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { tapElement } from './tapElement';
+
 test('grants access, dismisses by swipe and finds the notification in History', async ({
   page,
 }) => {
   await page.goto('/?scenario=no-access');
-  await page.getByRole('button', { name: /^Notifications,/ }).click();
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await tapElement(page.getByRole('button', { name: /^Notifications,/ }));
+  await tapElement(page.getByRole('button', { name: 'Open settings' }));
 
   const title = page.getByText('Card payment');
   await title.hover();
@@ -15,7 +17,7 @@ test('grants access, dismisses by swipe and finds the notification in History', 
   await page.mouse.up();
   await expect(title).toHaveCount(0);
 
-  await page.getByRole('radio', { name: 'History' }).click();
+  await tapElement(page.getByRole('radio', { name: 'History' }));
   await page.getByLabel('Search history').fill('bakery');
   await expect(page.getByText(/^Harbor Bank · .* · Dismissed$/)).toBeVisible();
 });

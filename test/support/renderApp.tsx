@@ -1,10 +1,21 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 
-// Unlike a direct call of `userEvent`, an instance lets asynchronous work update state meanwhile.
-export const user = userEvent.setup();
+const TAP_SPACING_DP = 100;
+
+let tapCount = 0;
+
+/** Presses `element` at a position of its own, as a deliberate tap on another control would. */
+async function pressElement(element) {
+  tapCount += 1;
+  const nativeEvent = { pageX: 0, pageY: tapCount * TAP_SPACING_DP, timestamp: Date.now() };
+  await fireEventAsync.press(element, { nativeEvent });
+}
+
+// `userEvent` presses everything at 0,0, so two of its presses in a row are a double tap.
+export const user = { ...userEvent.setup(), press: pressElement };
 
 /** Renders the whole app on fake services, and resolves once Home is on screen. */
 export async function renderApp(serviceOverrides = {}) {
@@ -36,8 +47,6 @@ export function readStoredField(keyValueStorage, sliceName, fieldName) {
   return JSON.parse(JSON.parse(keyValueStorage.rows.get(`persist:${sliceName}`))[fieldName]);
 }
 
-/** Presses an item of an open `OptionsMenu`, which ignores touches until it has a layout. */
 export async function pressMenuItem(name) {
-  const menuItem = await screen.findByRole('menuitem', { name });
-  await act(async () => fireEvent.press(menuItem));
+  await user.press(await screen.findByRole('menuitem', { name }));
 }

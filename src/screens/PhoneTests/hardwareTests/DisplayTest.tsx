@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FullScreenOverlay } from './FullScreenOverlay';
+import { Touchable } from '../../../components/Touchable';
 import type { TestProps } from '../testProcedure';
 
 const TEST_COLORS = [
@@ -30,8 +31,8 @@ export function DisplayTest({ onOutcome }: TestProps) {
   }
   return (
     <FullScreenOverlay>
-      <Pressable
-        role="button"
+      <Touchable
+        isDimmedOnPress={false}
         aria-label={`The screen is ${color.name}. Continue`}
         onPress={showNextColor}
         style={[StyleSheet.absoluteFill, { backgroundColor: color.hexColor }]}

@@ -19,6 +19,7 @@ export function AppIcon({ packageName, label }: Props) {
   const { accents } = useTheme();
   const { installedApps } = useServices();
   const iconUri = useAsyncResult(
+    'getAppIcon',
     useCallback(() => installedApps.getIconUri(packageName), [installedApps, packageName]),
   );
 

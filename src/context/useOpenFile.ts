@@ -1,6 +1,6 @@
 import { useServices } from './ServicesContext';
 import { useAppDispatch } from '../store/hooks';
-import { showMessage } from '../store/messageSlice';
+import { showError, showMessage } from '../store/messageSlice';
 import { getFileCategory } from '../utils/fileCategories';
 import { getBaseName } from '../utils/paths';
 
@@ -19,8 +19,8 @@ export function useOpenFile(): (path: string) => Promise<void> {
       } else if (!(await sharing.openFile(path))) {
         dispatch(showMessage('No app on this phone can open this type of file.'));
       }
-    } catch {
-      dispatch(showMessage("Couldn't open this file."));
+    } catch (error) {
+      dispatch(showError('openFile', error, "Couldn't open this file."));
     }
   };
 }

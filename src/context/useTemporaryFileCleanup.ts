@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from './ServicesContext';
 import { useAppDispatch } from '../store/hooks';
 import { refreshDiskSpace } from '../store/storageStatusSlice';
+import { createErrorHandler } from '../utils/errors';
 
 /** Deletes the temporary files that a killed process left. The next launch retries a failure. */
 export function useTemporaryFileCleanup(): void {
@@ -10,9 +11,8 @@ export function useTemporaryFileCleanup(): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    mediaFiles.deleteAllTemporaryFiles().then(
-      () => dispatch(refreshDiskSpace()),
-      () => undefined,
-    );
+    mediaFiles
+      .deleteAllTemporaryFiles()
+      .then(() => dispatch(refreshDiskSpace()), createErrorHandler('deleteTemporaryFiles'));
   }, [dispatch, mediaFiles]);
 }

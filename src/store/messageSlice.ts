@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { AppThunk } from './createAppStore';
+import { reportError } from '../utils/errors';
+
 interface MessageState {
   /** Differs for each message, so that a repeated text is shown for its full duration. */
   sequenceNumber: number;
@@ -24,3 +27,11 @@ export const messageSlice = createSlice({
 });
 
 export const { showMessage, dismissMessage } = messageSlice.actions;
+
+/** Reports `error` under the name `operation`, and shows `text` to the user. */
+export function showError(operation: string, error: unknown, text: string): AppThunk<void> {
+  return (dispatch) => {
+    reportError(operation, error);
+    dispatch(showMessage(text));
+  };
+}

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
-import { showMessage } from './messageSlice';
+import { showError } from './messageSlice';
 import { checkCollectionLoaded } from './persistence/persistenceFaultsSlice';
 
 export interface AppIdentity {
@@ -40,8 +40,14 @@ function updateMutedApps(update: (apps: MutedApp[]) => MutedApp[]): AppThunk<Pro
       try {
         await services.notifications.setMutedPackages(apps.map((app) => app.packageName));
         dispatch(mutedAppsSlice.actions.setMutedApps(apps));
-      } catch {
-        dispatch(showMessage("Couldn't update your muted apps. Free up some space and try again."));
+      } catch (error) {
+        dispatch(
+          showError(
+            'setMutedPackages',
+            error,
+            "Couldn't update your muted apps. Free up some space and try again.",
+          ),
+        );
       }
     });
 }

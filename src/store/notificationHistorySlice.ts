@@ -6,6 +6,7 @@ import { type PersistenceFault, reportFault } from './persistence/persistenceFau
 import type { NotificationRecord } from '../domain/notifications/notificationRecord';
 import { updateHistory } from '../domain/notifications/updateHistory';
 import type { NotificationPort } from '../ports/notifications';
+import { createErrorHandler } from '../utils/errors';
 
 const EVENT_BATCH_SIZE = 500;
 
@@ -59,7 +60,8 @@ export function syncNotificationHistory(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services, historyPages, historyTasks }) =>
     historyTasks.runTask(async () => {
       const drain = drainQueue(services.notifications, historyPages);
-      dispatch(publishHistory(await drain.catch(() => 'unsaved' as const)));
+      const fault = await drain.catch(createErrorHandler('syncNotificationHistory', 'unsaved'));
+      dispatch(publishHistory(fault));
     });
 }
 

@@ -4,6 +4,15 @@ export function getErrorCode(error: unknown): string | undefined {
   return hasCode ? String(error.code) : undefined;
 }
 
+/** The rejection of an operation that was cancelled through its `AbortSignal`. */
+export class AbortError extends Error {
+  override name = 'AbortError';
+
+  constructor() {
+    super('The operation was aborted through its signal');
+  }
+}
+
 type ErrorListener = (operation: string, error: unknown) => void;
 
 const errorListeners = new Set<ErrorListener>();
@@ -14,7 +23,25 @@ export function addErrorListener(listener: ErrorListener): () => void {
   return () => errorListeners.delete(listener);
 }
 
-/** Passes a caught error to the listeners. `operation` is a fixed name, never user data. */
+/**
+ * Passes a caught error to the listeners, unless it is an `AbortError`. `operation` is a fixed
+ * identifier, never user data.
+ */
 export function reportError(operation: string, error: unknown): void {
-  errorListeners.forEach((listener) => listener(operation, error));
+  if (!(error instanceof AbortError)) {
+    errorListeners.forEach((listener) => listener(operation, error));
+  }
+}
+
+/** Returns a handler for `Promise.catch` that reports the error and returns `fallbackValue`. */
+export function createErrorHandler(operation: string): (error: unknown) => undefined;
+export function createErrorHandler<const Value>(
+  operation: string,
+  fallbackValue: Value,
+): (error: unknown) => Value;
+export function createErrorHandler(operation: string, fallbackValue?: unknown) {
+  return (error: unknown) => {
+    reportError(operation, error);
+    return fallbackValue;
+  };
 }

@@ -8,7 +8,7 @@ export function createSerialQueue(): SerialQueue {
   return {
     runTask(task) {
       const result = lastTask.then(task);
-      lastTask = result.catch(() => undefined);
+      lastTask = Promise.allSettled([result]);
       return result;
     },
   };

@@ -1,34 +1,66 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useReducer, useRef, useState } from 'react';
 
-export type AsyncResult<Value> =
-  | { status: 'loading'; value: Value | undefined }
-  | { status: 'loaded'; value: Value }
-  | { status: 'failed'; value: undefined };
+import { reportError } from './errors';
 
-type Loader<Value> = (signal: AbortSignal) => Promise<Value>;
+type AsyncState<Value> =
+  | { status: 'loading'; value: Value | undefined; error?: undefined }
+  | { status: 'loaded'; value: Value; error?: undefined }
+  | { status: 'failed'; value: undefined; error: unknown };
+
+export type AsyncResult<Value> = AsyncState<Value> & { reload: () => void };
+
+export interface LoadContext<Value> {
+  previousValue: Value | undefined;
+  /** Sets the result's `value` while its status is still `loading`. */
+  setPartialValue(value: Value): void;
+}
+
+type Loader<Value> = (signal: AbortSignal, context: LoadContext<Value>) => Promise<Value>;
 
 /**
- * Calls `load`, which must be memoized, and calls it again whenever it changes; the earlier call is
- * then aborted and ignored. While `loading`, `value` is the result of the previous call.
+ * Calls `load`, which must be memoized, and calls it again when it changes, on `reload`, and when
+ * `isPaused` becomes false. A call that is superseded or paused is aborted and ignored. Until the
+ * next one settles, the status is `loading` and `value` is the previous value.
+ *
+ * A rejection is reported under the name `operation`.
  */
-export function useAsyncResult<Value>(load: Loader<Value>): AsyncResult<Value> {
-  const [settled, setSettled] = useState<{ load: Loader<Value>; result: AsyncResult<Value> }>();
+export function useAsyncResult<Value>(
+  operation: string,
+  load: Loader<Value>,
+  { isPaused = false } = {},
+): AsyncResult<Value> {
+  const [reloadCount, reload] = useReducer((count) => count + 1, 0);
+  const request = useMemo(() => ({ load, isPaused, reloadCount }), [load, isPaused, reloadCount]);
+  const [response, setResponse] = useState<{ request: object; state: AsyncState<Value> }>();
+  const latestValueRef = useRef<Value>(undefined);
 
   useEffect(() => {
-    const controller = new AbortController();
-    function settle(result: AsyncResult<Value>): void {
-      if (!controller.signal.aborted) {
-        setSettled({ load, result });
-      }
+    if (request.isPaused) {
+      return;
     }
-    load(controller.signal).then(
-      (value) => settle({ status: 'loaded', value }),
-      () => settle({ status: 'failed', value: undefined }),
+    const controller = new AbortController();
+    function setState(state: AsyncState<Value>): void {
+      if (controller.signal.aborted) {
+        return;
+      }
+      if (state.status === 'failed') {
+        reportError(operation, state.error);
+      }
+      latestValueRef.current = state.value;
+      setResponse({ request, state });
+    }
+    const context: LoadContext<Value> = {
+      previousValue: latestValueRef.current,
+      setPartialValue: (value) => setState({ status: 'loading', value }),
+    };
+    request.load(controller.signal, context).then(
+      (value) => setState({ status: 'loaded', value }),
+      (error) => setState({ status: 'failed', value: undefined, error }),
     );
     return () => controller.abort();
-  }, [load]);
+  }, [operation, request]);
 
-  return settled?.load === load
-    ? settled.result
-    : { status: 'loading', value: settled?.result.value };
+  return response?.request === request
+    ? { ...response.state, reload }
+    : { status: 'loading', value: response?.state.value, reload };
 }

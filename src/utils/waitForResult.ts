@@ -1,9 +1,9 @@
+import { AbortError } from './errors';
+
 type Subscribe<Result> = (
   resolve: (result: Result) => void,
   reject: (error: unknown) => void,
 ) => () => void;
-
-const ABORT_MESSAGE = 'The wait was aborted through its signal';
 
 /**
  * Keeps a subscription until it settles, until `timeoutMs` has passed, which resolves to null, or
@@ -17,7 +17,7 @@ export function waitForResult<Result>(
 ): Promise<Result | null> {
   return new Promise((resolve, reject) => {
     if (signal.aborted) {
-      throw new Error(ABORT_MESSAGE);
+      throw new AbortError();
     }
     const unsubscribe = subscribe(resolveWait, rejectWait);
     const timer = setTimeout(() => resolveWait(null), timeoutMs);
@@ -41,7 +41,7 @@ export function waitForResult<Result>(
       endSubscription();
     }
     function abortWait(): void {
-      rejectWait(new Error(ABORT_MESSAGE));
+      rejectWait(new AbortError());
     }
   });
 }

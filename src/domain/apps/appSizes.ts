@@ -1,6 +1,7 @@
 import type { UserApp } from './userApps';
 import type { InstalledAppsPort } from '../../ports/installedApps';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
 
 const SIZE_QUERY_CONCURRENCY = 4;
@@ -31,7 +32,9 @@ export async function measureApp(
   installedApps: InstalledAppsPort,
   packageName: string,
 ): Promise<AppSizes | null> {
-  const stats = await installedApps.getStorageStats(packageName).catch(() => null);
+  const stats = await installedApps
+    .getStorageStats(packageName)
+    .catch(createErrorHandler('measureApp', null));
   if (!stats) {
     return null;
   }

@@ -1,5 +1,6 @@
 import type { InstalledApp, InstalledAppsPort } from '../../ports/installedApps';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler } from '../../utils/errors';
 
 const APP_QUERY_CONCURRENCY = 8;
 
@@ -10,7 +11,7 @@ export interface UserApp extends InstalledApp {
 
 /** Resolves to an empty map if the usage history cannot be read. */
 function loadLastUseTimes(installedApps: InstalledAppsPort): Promise<Map<string, number>> {
-  return installedApps.getLastUseTimes().catch(() => new Map());
+  return installedApps.getLastUseTimes().catch(createErrorHandler('getLastUseTimes', new Map()));
 }
 
 /** Resolves to null if `packageName` is not installed. */

@@ -8,25 +8,23 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { ScreenProps } from '../../routes';
 
 export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>) {
-  const { state, sizes, reloadApp } = useAppDetail(route.params.packageName);
+  const { detail, sizes, hasFailed, reloadApp } = useAppDetail(route.params.packageName);
 
-  if (state.status === 'loaded') {
+  if (detail?.app) {
     return (
       <AppDetail
-        app={state.app}
+        app={detail.app}
         sizes={sizes}
-        hasUsageAccess={state.hasUsageAccess}
+        hasUsageAccess={detail.hasUsageAccess}
         onReload={reloadApp}
       />
     );
   }
   return (
     <Screen title="App details">
-      {state.status === 'loading' && <LoadingState label="Reading the app's details…" />}
-      {state.status === 'failed' && (
-        <AppsUnreadable title="Couldn't load this app" onRetry={reloadApp} />
-      )}
-      {state.status === 'removed' && (
+      {!detail && !hasFailed && <LoadingState label="Reading the app's details…" />}
+      {hasFailed && <AppsUnreadable title="Couldn't load this app" onRetry={reloadApp} />}
+      {detail?.app === null && (
         <ScrollContent>
           <EmptyState
             icon="delete-outline"

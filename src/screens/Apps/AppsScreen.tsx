@@ -6,14 +6,14 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../routes';
 
 export function AppsScreen({ route }: ScreenProps<'Apps'>) {
-  const { state, sizesByPackage, reloadApps } = useAppList();
+  const { appList, sizesByPackage, hasFailed, reloadApps } = useAppList();
 
-  if (state.status === 'loaded') {
+  if (appList) {
     return (
       <AppList
-        appsByLabel={state.appsByLabel}
+        appsByLabel={appList.appsByLabel}
         sizesByPackage={sizesByPackage}
-        hasUsageAccess={state.hasUsageAccess}
+        hasUsageAccess={appList.hasUsageAccess}
         initialFilter={route.params?.filter ?? 'all'}
         onReload={reloadApps}
       />
@@ -21,10 +21,10 @@ export function AppsScreen({ route }: ScreenProps<'Apps'>) {
   }
   return (
     <Screen title="Apps">
-      {state.status === 'loading' ? (
-        <LoadingState label="Finding your apps…" />
-      ) : (
+      {hasFailed ? (
         <AppsUnreadable title="Couldn't list your apps" onRetry={reloadApps} />
+      ) : (
+        <LoadingState label="Finding your apps…" />
       )}
     </Screen>
   );

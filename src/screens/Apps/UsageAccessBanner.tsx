@@ -1,7 +1,7 @@
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 /** `onReturn` is called when the user is back from the settings page. */
@@ -11,8 +11,14 @@ export function UsageAccessBanner({ onReturn }: { onReturn: () => void }) {
   const { runTask } = useExclusiveTask();
 
   function requestUsageAccess(): void {
-    runTask(() => installedApps.requestUsageAccess().then(onReturn)).catch(() => {
-      dispatch(showMessage('Open Android Settings and search for "Usage access".'));
+    runTask(() => installedApps.requestUsageAccess().then(onReturn)).catch((error) => {
+      dispatch(
+        showError(
+          'requestUsageAccess',
+          error,
+          'Open Android Settings and search for "Usage access".',
+        ),
+      );
     });
   }
 

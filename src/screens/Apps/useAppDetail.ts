@@ -1,45 +1,42 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 
-import { useReloadTask } from './useReloadTask';
 import { useServices } from '../../context/ServicesContext';
-import { type AppSizes, measureApp } from '../../domain/apps/appSizes';
-import { loadUserApp, type UserApp } from '../../domain/apps/userApps';
-import type { InstalledAppsPort } from '../../ports/installedApps';
+import { useIsScreenVisible } from '../../context/useIsScreenVisible';
+import { measureApp } from '../../domain/apps/appSizes';
+import { loadUserApp } from '../../domain/apps/userApps';
+import { useAsyncResult } from '../../utils/useAsyncResult';
 
-type AppDetailState =
-  | { status: 'loading' | 'failed' | 'removed' }
-  | { status: 'loaded'; app: UserApp; hasUsageAccess: boolean };
-
-async function loadAppDetail(
-  installedApps: InstalledAppsPort,
-  packageName: string,
-): Promise<AppDetailState> {
-  try {
-    const hasUsageAccess = await installedApps.hasUsageAccess();
-    const app = await loadUserApp(installedApps, packageName);
-    return app ? { status: 'loaded', app, hasUsageAccess } : { status: 'removed' };
-  } catch {
-    return { status: 'failed' };
-  }
-}
-
-/** Loads the app and then its sizes, which are undefined until then and null if unavailable. */
+/**
+ * Loads the app and then its sizes each time the screen becomes visible. `detail.app` is null if the
+ * app is not installed. `sizes` is undefined until measured, and null if unavailable.
+ */
 export function useAppDetail(packageName: string) {
   const { installedApps } = useServices();
-  const [state, setState] = useState<AppDetailState>({ status: 'loading' });
-  const [sizes, setSizes] = useState<AppSizes | null>();
+  const isScreenVisible = useIsScreenVisible();
 
-  const reloadApp = useReloadTask(async (signal) => {
-    const nextState = await loadAppDetail(installedApps, packageName);
-    if (signal.aborted) {
-      return;
-    }
-    setState(nextState);
-    const nextSizes = await measureApp(installedApps, packageName);
-    if (!signal.aborted) {
-      setSizes(nextSizes);
-    }
+  const loadDetail = useCallback(
+    async () => ({
+      hasUsageAccess: await installedApps.hasUsageAccess(),
+      app: await loadUserApp(installedApps, packageName),
+    }),
+    [installedApps, packageName],
+  );
+  const detailResult = useAsyncResult('loadApp', loadDetail, { isPaused: !isScreenVisible });
+  const detail = detailResult.value;
+
+  const loadSizes = useCallback(
+    async () =>
+      detail?.app && detail.hasUsageAccess ? measureApp(installedApps, packageName) : null,
+    [detail, installedApps, packageName],
+  );
+  const { value: sizes } = useAsyncResult('measureApp', loadSizes, {
+    isPaused: detailResult.status !== 'loaded',
   });
 
-  return { state, sizes, reloadApp };
+  return {
+    detail,
+    sizes,
+    hasFailed: detailResult.status === 'failed',
+    reloadApp: detailResult.reload,
+  };
 }

@@ -1,59 +1,65 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 
 import { sortByLabel } from './appListQuery';
-import { useReloadTask } from './useReloadTask';
 import { useServices } from '../../context/ServicesContext';
+import { useIsScreenVisible } from '../../context/useIsScreenVisible';
 import { measureApps, type SizesByPackage } from '../../domain/apps/appSizes';
 import { listUserApps, type UserApp } from '../../domain/apps/userApps';
 import type { InstalledAppsPort } from '../../ports/installedApps';
+import { type LoadContext, useAsyncResult } from '../../utils/useAsyncResult';
 
-type AppListState =
-  | { status: 'loading' | 'failed' }
-  | { status: 'loaded'; appsByLabel: UserApp[]; hasUsageAccess: boolean };
+const NO_SIZES: SizesByPackage = new Map();
 
-async function loadAppList(
+/** Measures the apps without a size first, and keeps each earlier size until it has a new one. */
+async function updateSizes(
   installedApps: InstalledAppsPort,
+  apps: UserApp[],
   signal: AbortSignal,
-): Promise<AppListState> {
-  try {
-    const hasUsageAccess = await installedApps.hasUsageAccess();
-    const appsByLabel = sortByLabel(await listUserApps(installedApps, signal));
-    return { status: 'loaded', appsByLabel, hasUsageAccess };
-  } catch {
-    return { status: 'failed' };
-  }
+  { previousValue: previousSizes = NO_SIZES, setPartialValue }: LoadContext<SizesByPackage>,
+): Promise<SizesByPackage> {
+  const mergeSizes = (sizes: SizesByPackage) => new Map([...previousSizes, ...sizes]);
+  const unmeasuredApps = apps.filter((app) => !previousSizes.has(app.packageName));
+  const measuredApps = apps.filter((app) => previousSizes.has(app.packageName));
+  const sizes = await measureApps(installedApps, [...unmeasuredApps, ...measuredApps], {
+    signal,
+    onProgress: (partialSizes) => setPartialValue(mergeSizes(partialSizes)),
+  });
+  return mergeSizes(sizes);
 }
 
-/** Loads the list and then its sizes. A reload keeps each earlier size until it is measured again. */
+/**
+ * Loads the list and then its sizes each time the screen becomes visible, because apps and usage
+ * access change outside it.
+ */
 export function useAppList() {
   const { installedApps } = useServices();
-  const [state, setState] = useState<AppListState>({ status: 'loading' });
-  const [sizesByPackage, setSizesByPackage] = useState<SizesByPackage>(new Map());
+  const isScreenVisible = useIsScreenVisible();
 
-  async function loadSizes(apps: UserApp[], signal: AbortSignal): Promise<void> {
-    function mergeSizes(measuredSizes: SizesByPackage): void {
-      if (!signal.aborted) {
-        setSizesByPackage((previousSizes) => new Map([...previousSizes, ...measuredSizes]));
-      }
-    }
-    const unmeasuredApps = apps.filter((app) => !sizesByPackage.has(app.packageName));
-    const measuredApps = apps.filter((app) => sizesByPackage.has(app.packageName));
-    const options = { signal, onProgress: mergeSizes };
-    mergeSizes(await measureApps(installedApps, [...unmeasuredApps, ...measuredApps], options));
-  }
+  const loadList = useCallback(
+    async (signal: AbortSignal) => ({
+      hasUsageAccess: await installedApps.hasUsageAccess(),
+      appsByLabel: sortByLabel(await listUserApps(installedApps, signal)),
+    }),
+    [installedApps],
+  );
+  const listResult = useAsyncResult('listApps', loadList, { isPaused: !isScreenVisible });
+  const appList = listResult.value;
 
-  const reloadApps = useReloadTask(async (signal) => {
-    const nextState = await loadAppList(installedApps, signal);
-    if (signal.aborted) {
-      return;
-    }
-    setState(nextState);
-    if (nextState.status === 'loaded' && nextState.hasUsageAccess) {
-      await loadSizes(nextState.appsByLabel, signal);
-    } else {
-      setSizesByPackage(new Map());
-    }
+  const loadSizes = useCallback(
+    async (signal: AbortSignal, context: LoadContext<SizesByPackage>) =>
+      appList?.hasUsageAccess
+        ? updateSizes(installedApps, appList.appsByLabel, signal, context)
+        : NO_SIZES,
+    [appList, installedApps],
+  );
+  const sizesResult = useAsyncResult('measureApps', loadSizes, {
+    isPaused: listResult.status !== 'loaded',
   });
 
-  return { state, sizesByPackage, reloadApps };
+  return {
+    appList,
+    sizesByPackage: sizesResult.value ?? NO_SIZES,
+    hasFailed: listResult.status === 'failed',
+    reloadApps: listResult.reload,
+  };
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError, showMessage } from '../../store/messageSlice';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 
 export function DeviceInfoScreen() {
@@ -35,7 +35,7 @@ export function DeviceInfoScreen() {
   function copySections(): void {
     sharing.copyText(formatSectionsAsText(sections)).then(
       () => dispatch(showMessage('Device info copied.')),
-      () => dispatch(showMessage("Couldn't copy. Try again.")),
+      (error) => dispatch(showError('copyText', error, "Couldn't copy. Try again.")),
     );
   }
 

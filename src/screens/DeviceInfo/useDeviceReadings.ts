@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import type { DeviceReadings } from './deviceSections';
 import { useServices } from '../../context/ServicesContext';
 import { useIsScreenVisible } from '../../context/useIsScreenVisible';
-import type { BatteryStatus, MemoryStatus } from '../../ports/deviceInfo';
 import { useAsyncResult } from '../../utils/useAsyncResult';
 
 export const POLL_INTERVAL_MS = 2000;
@@ -12,24 +11,29 @@ export const POLL_INTERVAL_MS = 2000;
 export function useDeviceReadings(): DeviceReadings | null {
   const { deviceInfo } = useServices();
   const isScreenVisible = useIsScreenVisible();
-  const [memory, setMemory] = useState<MemoryStatus>();
-  const [battery, setBattery] = useState<BatteryStatus>();
-  const { value: details } = useAsyncResult(
-    useCallback(() => deviceInfo.getDeviceDetails(), [deviceInfo]),
-  );
 
+  const loadDetails = useCallback(() => deviceInfo.getDeviceDetails(), [deviceInfo]);
+  const { value: details } = useAsyncResult('getDeviceDetails', loadDetails);
+
+  const loadLiveReadings = useCallback(
+    async () => ({
+      memory: await deviceInfo.getMemoryStatus(),
+      battery: await deviceInfo.getBatteryStatus(),
+    }),
+    [deviceInfo],
+  );
+  const { value: liveReadings, reload } = useAsyncResult('getDeviceStatus', loadLiveReadings, {
+    isPaused: !isScreenVisible,
+  });
+
+  // The interval starts at each result, so that a reload never aborts a slow reading.
   useEffect(() => {
-    if (!isScreenVisible) {
+    if (!liveReadings) {
       return;
     }
-    function pollStatus(): void {
-      deviceInfo.getMemoryStatus().then(setMemory);
-      deviceInfo.getBatteryStatus().then(setBattery);
-    }
-    pollStatus();
-    const intervalId = setInterval(pollStatus, POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [deviceInfo, isScreenVisible]);
+    const timeout = setTimeout(reload, POLL_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [liveReadings, reload]);
 
-  return details && memory && battery ? { details, memory, battery } : null;
+  return details && liveReadings ? { details, ...liveReadings } : null;
 }

@@ -41,7 +41,7 @@ export function useDuplicateSearch(
       }),
     [excludedPaths, fileSystem, index, isCancelled, junk],
   );
-  const result = useAsyncResult(loadDuplicates);
+  const result = useAsyncResult('findDuplicates', loadDuplicates);
 
   function getStatus(): DuplicateSearch['status'] {
     if (!junk) {

@@ -24,7 +24,7 @@ export function useFileSuggestions(index: StorageIndex | null) {
       index && findCheckedJunk(index, installedApps, { excludedPaths, signal }),
     [excludedPaths, index, installedApps],
   );
-  const junkResult = useAsyncResult(loadJunk);
+  const junkResult = useAsyncResult('findJunk', loadJunk);
   const junk = junkResult.status === 'loaded' ? junkResult.value : null;
 
   const keptCopyState = useKeptCopies(index);
@@ -63,7 +63,7 @@ export function useFileSuggestions(index: StorageIndex | null) {
       mediaCodec,
     ],
   );
-  const { status, value: fileSuggestions } = useAsyncResult(loadSuggestions);
+  const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions);
   useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
 
   const isSearching = status === 'loading' || duplicateSearch.status === 'running';

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useDatabase } from '../../context/DatabaseContext';
 import { findKeptCopies } from '../../domain/keptCopies/findKeptCopies';
@@ -6,8 +6,7 @@ import { saveChosenCopy } from '../../domain/keptCopies/keptCopyTable';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
-import { reportError } from '../../utils/errors';
+import { showError } from '../../store/messageSlice';
 import { useAsyncResult } from '../../utils/useAsyncResult';
 
 /** Stores that the user keeps `file` instead of `previousCopy`. */
@@ -17,27 +16,25 @@ export type ChooseCopy = (file: StorageEntry, previousCopy: StorageEntry) => voi
 export function useKeptCopies(index: StorageIndex | null) {
   const database = useDatabase();
   const dispatch = useAppDispatch();
-  // Each new request object reads the table again.
-  const [request, setRequest] = useState({ database });
-  const result = useAsyncResult(
-    useCallback(
-      async (signal: AbortSignal) => index && findKeptCopies(request.database, index, signal),
-      [index, request],
-    ),
+  const loadKeptCopies = useCallback(
+    async (signal: AbortSignal) => index && findKeptCopies(database, index, signal),
+    [database, index],
   );
-
-  function reload(): void {
-    setRequest({ database });
-  }
+  const result = useAsyncResult('findKeptCopies', loadKeptCopies);
 
   const chooseCopy: ChooseCopy = (file, previousCopy) => {
     saveChosenCopy(database, file, previousCopy).catch((error) => {
-      reportError('saveChosenCopy', error);
-      dispatch(showMessage("Couldn't save your choice. It holds until you leave this list."));
+      dispatch(
+        showError(
+          'saveChosenCopy',
+          error,
+          "Couldn't save your choice. It holds until you leave this list.",
+        ),
+      );
     });
     // The database runs its calls in order, so this read follows the write.
-    reload();
+    result.reload();
   };
 
-  return { ...result, reload, chooseCopy };
+  return { ...result, chooseCopy };
 }

@@ -1,23 +1,23 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsScreenVisible } from '../../context/useIsScreenVisible';
 import { findUnusedApps, type UnusedAppsResult } from '../../domain/apps/unusedApps';
 import type { Suggestion } from '../../domain/suggestions/suggestion';
+import { useAsyncResult } from '../../utils/useAsyncResult';
 
 type UnusedAppsState = UnusedAppsResult | { status: 'loading' | 'failed' };
 
-/** Reads the apps each time the screen gains focus, which follows a visit to the Apps tool. */
+/** Reads the apps each time the screen becomes visible, as after a visit to the Apps tool. */
 export function useUnusedApps(): { status: UnusedAppsState['status']; suggestion: Suggestion } {
   const { installedApps } = useServices();
-  const [state, setState] = useState<UnusedAppsState>({ status: 'loading' });
+  const isScreenVisible = useIsScreenVisible();
+  const loadApps = useCallback(() => findUnusedApps(installedApps), [installedApps]);
+  const result = useAsyncResult('findUnusedApps', loadApps, { isPaused: !isScreenVisible });
 
-  useFocusEffect(
-    useCallback(() => {
-      findUnusedApps(installedApps).then(setState, () => setState({ status: 'failed' }));
-    }, [installedApps]),
-  );
-
+  const state: UnusedAppsState = result.value ?? {
+    status: result.status === 'failed' ? 'failed' : 'loading',
+  };
   const { apps, totalBytes } = state.status === 'loaded' ? state : { apps: [], totalBytes: 0 };
   return {
     status: state.status,

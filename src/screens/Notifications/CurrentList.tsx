@@ -9,7 +9,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../context/ServicesContext';
 import type { PostedNotification } from '../../ports/notifications';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 
 interface Props {
   groups: AppGroup[];
@@ -28,8 +28,10 @@ export function CurrentList({ groups, activeNotifications }: Props) {
     try {
       await notifications.dismissNotifications(getKeysToDismiss(targets, activeNotifications));
       return true;
-    } catch {
-      dispatch(showMessage("Couldn't dismiss. Try again in a moment."));
+    } catch (error) {
+      dispatch(
+        showError('dismissNotifications', error, "Couldn't dismiss. Try again in a moment."),
+      );
       return false;
     }
   }

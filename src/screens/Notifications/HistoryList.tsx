@@ -37,6 +37,7 @@ export function HistoryList() {
   const [query, setQuery] = useState('');
   const [appToMute, setAppToMute] = useState<AppIdentity | null>(null);
   const { value: rows } = useAsyncResult(
+    'listHistoryRows',
     useCallback(
       async (signal: AbortSignal) => records && listHistoryRows(records, query, signal),
       [records, query],

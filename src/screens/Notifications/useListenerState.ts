@@ -1,13 +1,14 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useForegroundEffect } from '../../context/useForegroundEffect';
 import type { ListenerState } from '../../ports/notifications';
 import { useAppDispatch } from '../../store/hooks';
 import { syncNotificationHistory } from '../../store/notificationHistorySlice';
+import { createErrorHandler } from '../../utils/errors';
+import { useAsyncResult } from '../../utils/useAsyncResult';
 
-/** A burst of changes, such as after Clear all, causes one refresh. */
-const REFRESH_DELAY_MS = 150;
+/** A burst of changes, such as after Clear all, causes one reload. */
+const RELOAD_DELAY_MS = 150;
 const DISCONNECTED: ListenerState = { status: 'disconnected' };
 
 /**
@@ -15,43 +16,47 @@ const DISCONNECTED: ListenerState = { status: 'disconnected' };
  * also keeps the history current, and requests a rebind whenever it finds the listener disconnected.
  */
 export function useListenerState(): ListenerState | null {
-  const { notifications } = useServices();
+  const { lifecycle, notifications } = useServices();
   const dispatch = useAppDispatch();
-  const [listenerState, setListenerState] = useState<ListenerState | null>(null);
-  const requestCountRef = useRef(0);
 
-  async function refreshState(): Promise<void> {
+  const loadState = useCallback(async () => {
     dispatch(syncNotificationHistory());
-    requestCountRef.current += 1;
-    const requestNumber = requestCountRef.current;
-    const state = await notifications.getListenerState().catch(() => DISCONNECTED);
-    if (requestNumber === requestCountRef.current) {
-      setListenerState(state);
-    }
+    const state = await notifications
+      .getListenerState()
+      .catch(createErrorHandler('getListenerState', DISCONNECTED));
     if (state.status === 'disconnected') {
       // After a rejection the disconnected state stays on screen, with the manual steps.
-      await notifications.requestRebind().catch(() => undefined);
+      notifications.requestRebind().catch(createErrorHandler('rebindListener'));
     }
-  }
+    return state;
+  }, [dispatch, notifications]);
+  const { value: listenerState, reload } = useAsyncResult('getListenerState', loadState);
 
-  useForegroundEffect(refreshState);
+  useEffect(
+    () =>
+      lifecycle.addForegroundListener((isForeground) => {
+        if (isForeground) {
+          reload();
+        }
+      }),
+    [lifecycle, reload],
+  );
 
-  const refreshAfterChange = useEffectEvent(refreshState);
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = notifications.addChangeListener(() => {
       if (timeout === undefined) {
         timeout = setTimeout(() => {
           timeout = undefined;
-          refreshAfterChange();
-        }, REFRESH_DELAY_MS);
+          reload();
+        }, RELOAD_DELAY_MS);
       }
     });
     return () => {
       unsubscribe();
       clearTimeout(timeout);
     };
-  }, [notifications]);
+  }, [notifications, reload]);
 
-  return listenerState;
+  return listenerState ?? null;
 }

@@ -1,6 +1,6 @@
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 
 /** Each function opens a page of Android's Settings, or tells the user how to reach it. */
 export function useSystemPages() {
@@ -8,13 +8,19 @@ export function useSystemPages() {
   const dispatch = useAppDispatch();
   return {
     openAccessSettings(): void {
-      notifications.openAccessSettings().catch(() => {
-        dispatch(showMessage('Open Android Settings and search for "notification access".'));
+      notifications.openAccessSettings().catch((error) => {
+        dispatch(
+          showError(
+            'openNotificationAccess',
+            error,
+            'Open Android Settings and search for "notification access".',
+          ),
+        );
       });
     },
     openAppInfo(): void {
-      notifications.openAppInfo().catch(() => {
-        dispatch(showMessage('Open Android Settings, then Apps, Sparebyte.'));
+      notifications.openAppInfo().catch((error) => {
+        dispatch(showError('openAppInfo', error, 'Open Android Settings, then Apps, Sparebyte.'));
       });
     },
   };

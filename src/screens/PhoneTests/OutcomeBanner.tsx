@@ -4,7 +4,7 @@ import type { ButtonAction } from '../../components/PillButton';
 import { useServices } from '../../context/ServicesContext';
 import type { HardwarePermission, SettingsPage } from '../../ports/hardware';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 
 /** As Android's settings name them. */
 const PERMISSION_NAMES: Record<HardwarePermission, string> = {
@@ -24,7 +24,11 @@ export function OutcomeBanner({ state }: { state: AttemptState }) {
       onPress: () =>
         hardware
           .openSettings(page)
-          .catch(() => dispatch(showMessage("Couldn't open that page. Use the Settings app."))),
+          .catch((error) =>
+            dispatch(
+              showError('openSettings', error, "Couldn't open that page. Use the Settings app."),
+            ),
+          ),
     };
   }
 

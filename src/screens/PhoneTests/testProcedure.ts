@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { SettingsPage } from '../../ports/hardware';
+import { createErrorHandler } from '../../utils/errors';
 
 /** What one attempt found. Only `verified` becomes a result without the user's answer. */
 export type TestOutcome =
@@ -43,7 +44,7 @@ export function useTestProcedure(
   useEffect(() => {
     const controller = new AbortController();
     runProcedure(controller.signal)
-      .catch(() => SOFTWARE_ERROR_OUTCOME)
+      .catch(createErrorHandler('runPhoneTest', SOFTWARE_ERROR_OUTCOME))
       .then((outcome) => {
         if (!controller.signal.aborted) {
           reportOutcome(outcome);

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { INTERRUPTED_OUTCOME, SOFTWARE_ERROR_OUTCOME, type TestOutcome } from './testProcedure';
 import { useServices } from '../../context/ServicesContext';
 import type { HardwarePermission } from '../../ports/hardware';
+import { reportError } from '../../utils/errors';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type AttemptState =
@@ -49,7 +50,11 @@ export function useTestAttempt(permission: HardwarePermission | undefined, isSup
     state,
     attemptCount,
     isActive,
-    startAttempt: () => runTask(activateTest).catch(() => setState(SOFTWARE_ERROR_OUTCOME)),
+    startAttempt: () =>
+      runTask(activateTest).catch((error) => {
+        reportError('startPhoneTest', error);
+        setState(SOFTWARE_ERROR_OUTCOME);
+      }),
     reportOutcome(outcome: TestOutcome) {
       if (outcome.status !== 'completed' || !outcome.keepsRunning) {
         setIsActive(false);

@@ -14,6 +14,6 @@ export function useUnsupportedTestIds(): TestId[] | undefined {
       missingFeatures.some((feature) => feature === TEST_DEFINITIONS[testId].feature),
     );
   }, [hardware]);
-  const { status, value } = useAsyncResult(loadTestIds);
+  const { status, value } = useAsyncResult('listMissingFeatures', loadTestIds);
   return status === 'failed' ? [] : value;
 }

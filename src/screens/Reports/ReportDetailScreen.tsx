@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 import { deleteTestSession } from '../../store/testSessionsSlice';
 import { formatDateTime } from '../../utils/formatDate';
 import { useAsyncResult } from '../../utils/useAsyncResult';
@@ -23,7 +23,8 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
   const session = useAppSelector((state) =>
     state.testSessions.sessions.find(({ id }) => id === sessionId),
   );
-  const device = useAsyncResult(useCallback(() => deviceInfo.getDeviceDetails(), [deviceInfo]));
+  const loadDevice = useCallback(() => deviceInfo.getDeviceDetails(), [deviceInfo]);
+  const device = useAsyncResult('getDeviceDetails', loadDevice);
   const { runTask } = useExclusiveTask();
   const documentRef = useRef<View>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -37,8 +38,14 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
   function shareImage(): void {
     runTask(async () => {
       await sharing.shareFiles([await viewCapture.captureView(documentRef, fileName)]);
-    }).catch(() =>
-      dispatch(showMessage("Couldn't share the report. Check that the phone has free space.")),
+    }).catch((error) =>
+      dispatch(
+        showError(
+          'shareReport',
+          error,
+          "Couldn't share the report. Check that the phone has free space.",
+        ),
+      ),
     );
   }
 

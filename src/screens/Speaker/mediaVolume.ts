@@ -1,4 +1,5 @@
 import type { SpeakerPort } from '../../ports/speaker';
+import { reportError } from '../../utils/errors';
 
 export type VolumeProblem = 'volumeRefused' | 'volumeNotRestored';
 
@@ -6,8 +7,8 @@ export type VolumeProblem = 'volumeRefused' | 'volumeNotRestored';
 function trySetVolume(speaker: SpeakerPort, volumeIndex: number): boolean {
   try {
     speaker.setMediaVolume(volumeIndex);
-  } catch {
-    // The comparison below reports the refusal.
+  } catch (error) {
+    reportError('setMediaVolume', error);
   }
   return speaker.getMediaVolume().index === volumeIndex;
 }

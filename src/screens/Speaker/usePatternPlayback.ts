@@ -10,6 +10,7 @@ import {
 import { type SoundPattern, synthesizePattern } from '../../domain/audio/synthesis';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showMessage } from '../../store/messageSlice';
+import { reportError } from '../../utils/errors';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type PlaybackNotice = PlaybackEndReason | 'muted' | 'failed';
@@ -71,9 +72,10 @@ export function usePatternPlayback(pattern: SoundPattern, durationSeconds: numbe
 
   function startPlayback(): Promise<void> {
     return runTask(async (signal) => {
-      const notice = await playPattern(signal).catch(() =>
-        signal.aborted ? undefined : ('failed' as const),
-      );
+      const notice = await playPattern(signal).catch((error) => {
+        reportError('playPattern', error);
+        return signal.aborted ? undefined : ('failed' as const);
+      });
       setState({ status: 'idle', notice });
     });
   }

@@ -55,6 +55,7 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
   const directoryPath = chosenPath ?? rootPath;
   const { listing, hasFailed, reloadListing } = useDirectoryListing(directoryPath);
   const { value: list } = useAsyncResult(
+    'listDestinations',
     useCallback(async () => {
       const view = { directoryPath, query: '', order: NAME_ORDER, showsHidden };
       return listing && listDirectoryEntries(view, { ...listing, fileNames: [] }, null);

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useAsyncResult } from '../../../utils/useAsyncResult';
@@ -6,18 +6,15 @@ import { useAsyncResult } from '../../../utils/useAsyncResult';
 /** `listing` is null until `path` has been listed, and keeps its value during a reload. */
 export function useDirectoryListing(path: string) {
   const { fileSystem } = useServices();
-  const [revision, setRevision] = useState(0);
-  const { status, value } = useAsyncResult(
-    useCallback(
-      async () => ({ path, revision, listing: await fileSystem.listDirectory(path) }),
-      [fileSystem, path, revision],
-    ),
+  const loadListing = useCallback(
+    async () => ({ path, listing: await fileSystem.listDirectory(path) }),
+    [fileSystem, path],
   );
-  const reloadListing = useCallback(() => setRevision((current) => current + 1), []);
+  const { status, value, reload } = useAsyncResult('listDirectory', loadListing);
 
   return {
     listing: value?.path === path ? value.listing : null,
     hasFailed: status === 'failed',
-    reloadListing,
+    reloadListing: reload,
   };
 }

@@ -41,6 +41,7 @@ export function useEntryList(view: BrowserView, index: StorageIndex | null) {
   const sourceListing = view.category ? null : listing;
   const sourceIndex = isFilteredView(view) || view.order.key === 'size' ? index : null;
   const { value } = useAsyncResult(
+    'listEntries',
     useCallback(
       async (signal: AbortSignal) =>
         isFilteredView(view)

@@ -43,6 +43,7 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
   const [previewedFile, setPreviewedFile] = useState<SuggestedFile | null>(null);
   const [deletionResult, setDeletionResult] = useState<DeletionResult | null>(null);
   const { status, value: list } = useAsyncResult(
+    'buildReviewList',
     useCallback((signal) => createReviewList(files, filter, signal), [files, filter]),
   );
   useStaleCopyCheck(suggestion, (paths) => dispatch({ type: 'removeFiles', paths }));

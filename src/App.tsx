@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -23,7 +23,11 @@ import { useAppDispatch } from './store/hooks';
 import { refreshDiskSpace, refreshStorageAccess } from './store/storageStatusSlice';
 
 export function App({ services }: { services: Services }) {
-  const [{ store, persistor, database, indexStore }] = useState(() => createAppStore(services));
+  const [{ store, persistor, database, indexStore, diagnosticsLog }] = useState(() =>
+    createAppStore(services),
+  );
+  // A layout effect runs before the first read of the stored records can fail.
+  useLayoutEffect(() => diagnosticsLog.startRecording(), [diagnosticsLog]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

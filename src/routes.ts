@@ -30,6 +30,7 @@ export type StackRoutes = {
   ExcludedPaths: undefined;
   CleanupHistory: undefined;
   About: undefined;
+  Diagnostics: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -19,6 +19,7 @@ import { TestRunnerScreen } from '../screens/PhoneTests/TestRunnerScreen';
 import { ReportDetailScreen } from '../screens/Reports/ReportDetailScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { CleanupHistoryScreen } from '../screens/Settings/CleanupHistoryScreen';
+import { DiagnosticsScreen } from '../screens/Settings/DiagnosticsScreen';
 import { ExcludedPathsScreen } from '../screens/Settings/ExcludedPathsScreen';
 import { SpeakerScreen } from '../screens/Speaker/SpeakerScreen';
 import { StorageScreen } from '../screens/Storage/StorageScreen';
@@ -50,6 +51,7 @@ export function RootNavigator() {
         <Stack.Screen name="ExcludedPaths" component={ExcludedPathsScreen} />
         <Stack.Screen name="CleanupHistory" component={CleanupHistoryScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

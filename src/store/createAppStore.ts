@@ -8,6 +8,7 @@ import {
 import { persistStore } from 'redux-persist';
 
 import { cleanupLogSlice } from './cleanupLogSlice';
+import { createDiagnosticsLog, type DiagnosticsLog } from './diagnosticsLog';
 import { messageSlice } from './messageSlice';
 import { mutedAppsSlice } from './mutedAppsSlice';
 import { notificationHistorySlice } from './notificationHistorySlice';
@@ -34,6 +35,7 @@ interface ThunkDependencies {
   historyTasks: SerialQueue;
   /** Serializes the thunks that read and then write the muted apps. */
   muteTasks: SerialQueue;
+  diagnosticsLog: DiagnosticsLog;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
@@ -67,6 +69,7 @@ export function createAppStore(services: Services) {
     historyPages: createHistoryPages(services.keyValueStorage),
     historyTasks: createSerialQueue(),
     muteTasks: createSerialQueue(),
+    diagnosticsLog: createDiagnosticsLog(services),
   };
   const persistence = createSlicePersistence(services.keyValueStorage, (name, fault): void => {
     store.dispatch(reportFault(name, fault));
@@ -89,5 +92,5 @@ export function createAppStore(services: Services) {
     persistor.flush();
     persistence.retryFailedWrites();
   });
-  return { store, database, indexStore, persistor };
+  return { store, database, indexStore, persistor, diagnosticsLog: dependencies.diagnosticsLog };
 }

@@ -41,7 +41,7 @@ export function RecordsCard() {
         icon="delete-clock-outline"
         accent="red"
         title="Clear history"
-        description="Notifications and cleanups"
+        description="Notifications, cleanups and error log"
         onPress={() => setDialogName('clearHistory')}
       />
       <ListRow
@@ -54,7 +54,7 @@ export function RecordsCard() {
       {dialogName === 'clearHistory' && (
         <AppDialog
           title="Clear history?"
-          message={`This removes your notification history (${formatCount(recordCount, 'notification')}) and your cleanup history (${formatCount(entries.length, 'cleanup')}) with its total. Your files and muted apps stay. This can't be undone.`}
+          message={`This removes your notification history (${formatCount(recordCount, 'notification')}), your cleanup history (${formatCount(entries.length, 'cleanup')}) with its total, and the error log. Your files and muted apps stay. This can't be undone.`}
           actions={[
             { label: 'Clear', variant: 'danger', onPress: () => confirmRemoval(clearHistory()) },
           ]}

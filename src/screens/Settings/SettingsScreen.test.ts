@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
+import { createCodedError } from '../../../test/fakes/codedError';
 import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import version1Rows from '../../../test/fixtures/storedFormatV1.json';
@@ -12,6 +13,7 @@ import {
   user,
 } from '../../../test/support/renderApp';
 import { lightTheme } from '../../theme/themes';
+import { reportError } from '../../utils/errors';
 
 /** Opens Settings with the slices of the version 1 fixture and one notification in the history. */
 async function openSettings() {
@@ -100,6 +102,37 @@ describe('Cleanup history', () => {
     await pressButton('Show 1 not deleted');
 
     expect(screen.getByText('App/cache/locked.tmp')).toBeOnTheScreen();
+  });
+});
+
+describe('Error log', () => {
+  async function openErrorLog() {
+    await pressButton(/^About/);
+    await pressButton(/^Error log/);
+  }
+
+  it('shares the operation and code of an error, without its path', async () => {
+    const { sharing } = await openSettings();
+    jest.spyOn(sharing, 'shareText');
+    reportError('deleteEntry', createCodedError('EACCES', '/Download/passport.pdf'));
+    await openErrorLog();
+
+    await pressButton('Share log');
+
+    expect(sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/^Sparebyte [\d.]+\n\S+Z deleteEntry EACCES count=1 first=\S+Z$/),
+    );
+  });
+
+  it('is empty after Clear history', async () => {
+    await openSettings();
+    reportError('deleteEntry', new Error());
+    await pressButton(/^Clear history/);
+    await pressButton('Clear');
+
+    await openErrorLog();
+
+    expect(await screen.findByText('No errors')).toBeOnTheScreen();
   });
 });
 

@@ -50,7 +50,7 @@ export function SettingsScreen() {
           <ListRow
             icon="information-outline"
             title="About"
-            description="Privacy and permissions"
+            description="Privacy, permissions and error log"
             onPress={() => navigation.navigate('About')}
           />
         </Card>

@@ -13,6 +13,7 @@ import {
 
 import { type BatteryExtras, deviceModule } from '../../modules/sparebyte/src/DeviceModule';
 import type { BatteryHealth, ChargingState, DeviceInfoPort } from '../ports/deviceInfo';
+import { reportError } from '../utils/errors';
 
 /** Keyed by `BatteryManager.BATTERY_HEALTH_*`. */
 const HEALTH_BY_CODE = new Map<number | null, BatteryHealth>([
@@ -49,7 +50,8 @@ async function readField<Value>(getValue: () => Value | Promise<Value>): Promise
   try {
     const value = await getValue();
     return isSentinel(value) ? null : value;
-  } catch {
+  } catch (error) {
+    reportError('readDeviceField', error);
     return null;
   }
 }

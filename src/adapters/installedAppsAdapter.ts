@@ -6,6 +6,7 @@ import {
 } from '../../modules/sparebyte/src/ActivitiesModule';
 import { appsModule } from '../../modules/sparebyte/src/AppsModule';
 import type { InstalledAppsPort } from '../ports/installedApps';
+import { reportError } from '../utils/errors';
 
 const ACTION_CLEAR_APP_CACHE = 'android.os.storage.action.CLEAR_APP_CACHE';
 const ACTION_UNINSTALL_PACKAGE = 'android.intent.action.UNINSTALL_PACKAGE';
@@ -50,7 +51,10 @@ export function createInstalledAppsAdapter(): InstalledAppsPort {
     },
     async requestUsageAccess() {
       // Some phones have no page for a single app, only the list of all apps.
-      await openOwnSettingsPage(ACTION_USAGE_ACCESS).catch(() => runActivity(ACTION_USAGE_ACCESS));
+      await openOwnSettingsPage(ACTION_USAGE_ACCESS).catch((error) => {
+        reportError('openOwnUsageAccessPage', error);
+        return runActivity(ACTION_USAGE_ACCESS);
+      });
     },
     getStorageStats: (packageName) => appsModule.getStorageStats(packageName),
     getLastUseTimes,

@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import type { LifecyclePort } from '../ports/lifecycle';
+import { createErrorHandler } from '../utils/errors';
 
 export function createLifecycleAdapter(): LifecyclePort {
   let requestCount = 0;
@@ -16,9 +17,9 @@ export function createLifecycleAdapter(): LifecyclePort {
       requestCount += 1;
       const tag = `sparebyte-${requestCount}`;
       // Both calls reject only when there is no activity, and so no window to keep on.
-      activateKeepAwakeAsync(tag).catch(() => undefined);
+      activateKeepAwakeAsync(tag).catch(createErrorHandler('activateKeepAwake'));
       return () => {
-        deactivateKeepAwake(tag).catch(() => undefined);
+        deactivateKeepAwake(tag).catch(createErrorHandler('deactivateKeepAwake'));
       };
     },
   };

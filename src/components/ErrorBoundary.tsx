@@ -6,6 +6,7 @@ import { EmptyState } from './EmptyState';
 import { ScrollContent } from './ScrollContent';
 import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
+import { reportError } from '../utils/errors';
 
 /** Replaces a subtree that failed to render with a screen that can mount it again. */
 export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    reportError('renderScreen', error);
   }
 
   override render() {

@@ -6,6 +6,7 @@ import { attachFailureReason, getFailureReason, MediaError } from './mediaError'
 import { MIN_SOURCE_BYTES } from './presets';
 import { createVideoSteps } from './videoSteps';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import { createErrorHandler, reportError } from '../../utils/errors';
 import { getBaseName } from '../../utils/paths';
 
 /** A job holds the output twice, in the cache and in the album. */
@@ -30,7 +31,7 @@ async function saveVerifiedCopy(
   const savedPath = await mediaLibrary.saveToAlbum(output.path, fileName);
   const savedHash = await fileSystem
     .hashFileRange(savedPath, 0, output.sizeBytes)
-    .catch(() => null);
+    .catch(createErrorHandler('hashSavedCopy', null));
   if (savedHash !== expectedHash) {
     // The file is not deleted: with other bytes, it may be an earlier copy and not this job's.
     throw new MediaError('savedCopyDiffers');
@@ -48,7 +49,8 @@ async function copyModifiedTime(
     await fileSystem.setModifiedTime(savedPath, source.modifiedMs);
     await fileSystem.scanMedia([savedPath]);
     return [];
-  } catch {
+  } catch (error) {
+    reportError('copyModifiedTime', error);
     return ['date'];
   }
 }
@@ -109,11 +111,13 @@ export async function compressMedia(
   try {
     return await runSteps(services, source, options);
   } catch (error) {
-    return options.signal.aborted
-      ? { state: 'cancelled' }
-      : { state: 'failed', reason: getFailureReason(error, 'encodingFailed') };
+    if (options.signal.aborted) {
+      return { state: 'cancelled' };
+    }
+    reportError('compressMedia', error);
+    return { state: 'failed', reason: getFailureReason(error, 'encodingFailed') };
   } finally {
     // The next job and the next launch retry a failed deletion.
-    await services.mediaFiles.deleteEncoderFiles().catch(() => undefined);
+    await services.mediaFiles.deleteEncoderFiles().catch(createErrorHandler('deleteEncoderFiles'));
   }
 }

@@ -1,5 +1,6 @@
 import type { MediaFile } from './inspectMedia';
 import type { FileSystemPort } from '../../ports/fileSystem';
+import { createErrorHandler } from '../../utils/errors';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
 
@@ -23,7 +24,9 @@ async function hasSameMediaData(
   for (const { offsetBytes, lengthBytes } of pickedCopy.dataRanges) {
     const [expectedHash, candidateHash] = await Promise.all([
       fileSystem.hashFileRange(pickedCopy.entry.path, offsetBytes, lengthBytes),
-      fileSystem.hashFileRange(candidatePath, offsetBytes, lengthBytes).catch(() => null),
+      fileSystem
+        .hashFileRange(candidatePath, offsetBytes, lengthBytes)
+        .catch(createErrorHandler('hashOriginal', null)),
     ]);
     if (candidateHash !== expectedHash) {
       return false;

@@ -5,6 +5,7 @@ import { addExifToWebp, parseWebp } from './formats/webp';
 import type { ImageFile, MediaServices } from './inspectMedia';
 import { MediaError } from './mediaError';
 import { fitDimensions, PRESETS } from './presets';
+import { reportError } from '../../utils/errors';
 
 /** Android's decoder rounds twice when it scales. */
 const DIMENSION_TOLERANCE_PIXELS = 2;
@@ -37,7 +38,8 @@ export function createImageSteps(
   function addSourceExif(outputBytes: Uint8Array, sourceExif: Uint8Array): Uint8Array | null {
     try {
       return addExif(outputBytes, createOutputExif(sourceExif, expectedDimensions));
-    } catch {
+    } catch (error) {
+      reportError('copyExif', error);
       return null;
     }
   }

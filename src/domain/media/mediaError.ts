@@ -1,3 +1,5 @@
+import { getErrorCode } from '../../utils/errors';
+
 export type FailureReason =
   | 'missing'
   | 'changed'
@@ -22,10 +24,13 @@ export type FailureReason =
 
 export class MediaError extends Error {
   readonly reason: FailureReason;
+  /** For the diagnostics log: the code of the underlying error, or `reason` if there is none. */
+  readonly code: string;
 
-  constructor(reason: FailureReason) {
+  constructor(reason: FailureReason, code: string = reason) {
     super(`Compression failed with reason ${reason}`);
     this.reason = reason;
+    this.code = code;
   }
 }
 
@@ -39,6 +44,6 @@ export function attachFailureReason<Value>(
   reason: FailureReason,
 ): Promise<Value> {
   return step.catch((error) => {
-    throw new MediaError(getFailureReason(error, reason));
+    throw new MediaError(getFailureReason(error, reason), getErrorCode(error));
   });
 }

@@ -2,6 +2,7 @@ import type { JobInput, PreparedBatch, SkippedFile } from './compressionJob';
 import { findOriginals } from './findOriginals';
 import { inspectMedia, type MediaServices } from './inspectMedia';
 import { getFailureReason } from './mediaError';
+import { createErrorHandler, reportError } from '../../utils/errors';
 import type { StorageIndex } from '../storage/storageIndex';
 
 /** Paths of shared storage, or paths of the picker's copies with an index to find originals in. */
@@ -16,7 +17,9 @@ export async function prepareBatch(
   signal: AbortSignal,
 ): Promise<PreparedBatch> {
   // The grant decides what the following reads return, so it must come first.
-  const hasLocationAccess = await services.mediaLibrary.requestLocationAccess().catch(() => false);
+  const hasLocationAccess = await services.mediaLibrary
+    .requestLocationAccess()
+    .catch(createErrorHandler('requestLocationAccess', false));
 
   async function prepareOriginal(path: string): Promise<JobInput> {
     const source = await inspectMedia(services, path);
@@ -46,10 +49,13 @@ export async function prepareBatch(
         : prepareOriginal(path));
       inputsByPath.set(input.source.entry.path, input);
     } catch (error) {
+      reportError('inspectMedia', error);
       skippedFiles.push({ path, reason: getFailureReason(error, 'unreadable') });
     }
   }
 
-  await services.mediaFiles.deletePickedFiles([...inputsByPath.keys()]).catch(() => undefined);
+  await services.mediaFiles
+    .deletePickedFiles([...inputsByPath.keys()])
+    .catch(createErrorHandler('deletePickedFiles'));
   return { inputs: [...inputsByPath.values()], skippedFiles };
 }

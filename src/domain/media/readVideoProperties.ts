@@ -1,4 +1,5 @@
 import type { MediaCodecPort, VideoProperties } from '../../ports/mediaCodec';
+import { createErrorHandler } from '../../utils/errors';
 import { getBaseName, getExtension } from '../../utils/paths';
 
 /** The containers whose tracks can be validated after compression. */
@@ -10,5 +11,7 @@ export async function readVideoProperties(
   path: string,
 ): Promise<VideoProperties | null> {
   const isCompressible = COMPRESSIBLE_EXTENSIONS.includes(getExtension(getBaseName(path)));
-  return isCompressible ? mediaCodec.probeVideo(path).catch(() => null) : null;
+  return isCompressible
+    ? mediaCodec.probeVideo(path).catch(createErrorHandler('probeVideo', null))
+    : null;
 }

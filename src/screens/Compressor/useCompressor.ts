@@ -9,6 +9,7 @@ import { MAX_COMPRESSION_ITEM_COUNT, type PresetName } from '../../domain/media/
 import { addFile } from '../../domain/storage/indexUpdates';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
+import { createErrorHandler } from '../../utils/errors';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type SelectionError = 'tooManyItems' | 'pickerFailed';
@@ -40,7 +41,7 @@ export function useCompressor(initialPaths: string[]) {
   }
 
   async function deletePickedCopies(): Promise<void> {
-    await services.mediaFiles.deletePickedFiles([]).catch(() => undefined);
+    await services.mediaFiles.deletePickedFiles([]).catch(createErrorHandler('deletePickedFiles'));
     await dispatch(refreshDiskSpace());
   }
 
@@ -49,13 +50,15 @@ export function useCompressor(initialPaths: string[]) {
     runTask(async (signal) => {
       setState({ status: 'preparing' });
       // Only a fresh and complete index shows that a picked item has exactly one original.
-      const indexing = indexStore.buildIndex({ signal }).then(
-        ({ index, outcome }) => (outcome === 'complete' ? index : null),
-        () => null,
-      );
+      const indexing = indexStore
+        .buildIndex({ signal })
+        .then(
+          ({ index, outcome }) => (outcome === 'complete' ? index : null),
+          createErrorHandler('findOriginals', null),
+        );
       const paths = await services.mediaLibrary
         .pickMedia(MAX_COMPRESSION_ITEM_COUNT)
-        .catch(() => null);
+        .catch(createErrorHandler('pickMedia', null));
       if (paths === null || signal.aborted) {
         await deletePickedCopies();
         setState({ status: 'choosing', error: 'pickerFailed' });

@@ -25,7 +25,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
   const index = indexState.status === 'ready' ? indexState.index : null;
-  const { fileSuggestions, isSearching, duplicateSearch, keptCopyState } =
+  const { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState } =
     useFileSuggestions(index);
   const unusedApps = useUnusedApps();
   const target = useSpaceTarget();
@@ -38,7 +38,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
   }
 
   function renderSuggestions() {
-    if (indexState.status === 'failed') {
+    if (indexState.status === 'failed' || hasFailed) {
       return <StorageUnreadable onRetry={indexStore.startScan} />;
     }
     const mayFindMore = isSearching || unusedApps.status === 'loading';

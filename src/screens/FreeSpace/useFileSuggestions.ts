@@ -67,5 +67,6 @@ export function useFileSuggestions(index: StorageIndex | null) {
   useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
 
   const isSearching = status === 'loading' || duplicateSearch.status === 'running';
-  return { fileSuggestions, isSearching, duplicateSearch, keptCopyState };
+  const hasFailed = junkResult.status === 'failed' || status === 'failed';
+  return { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState };
 }

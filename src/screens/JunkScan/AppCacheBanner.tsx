@@ -1,15 +1,21 @@
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError } from '../../store/messageSlice';
 
 export function AppCacheBanner() {
   const { installedApps } = useServices();
   const dispatch = useAppDispatch();
 
   function requestCacheClear(): void {
-    installedApps.requestCacheClear().catch(() => {
-      dispatch(showMessage("Android didn't open that dialog. Use each app's App info page."));
+    installedApps.requestCacheClear().catch((error) => {
+      dispatch(
+        showError(
+          'requestCacheClear',
+          error,
+          "Android didn't open that dialog. Use each app's App info page.",
+        ),
+      );
     });
   }
 

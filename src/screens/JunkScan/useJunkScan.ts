@@ -5,6 +5,7 @@ import { useIndexStore } from '../../context/StorageIndexContext';
 import { type JunkScanProgress, type JunkScanResult, scanJunk } from '../../domain/junk/scanJunk';
 import type { DeletionResult } from '../../domain/storage/deleteEntries';
 import { useAppSelector } from '../../store/hooks';
+import { reportError } from '../../utils/errors';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 type JunkScanState =
@@ -32,7 +33,8 @@ export function useJunkScan() {
         const options = { excludedPaths, signal, onProgress: showProgress };
         const scanResult = await scanJunk(indexStore, installedApps, options);
         setState({ status: 'reviewing', scanResult });
-      } catch {
+      } catch (error) {
+        reportError('scanJunk', error);
         setState({ status: 'failed' });
       }
     });

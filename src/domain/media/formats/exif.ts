@@ -1,5 +1,6 @@
 import { type Block, createView, findBlockContent, readLatin1 } from './bytes';
 import type { Dimensions } from '../../../ports/mediaCodec';
+import { reportError } from '../../../utils/errors';
 
 /** Starts the EXIF segment of a JPEG. Some writers also put it in PNG and WebP files. */
 export const EXIF_HEADER = 'Exif\0\0';
@@ -71,7 +72,8 @@ function openDirectory(exif: Uint8Array, directoryOffset?: number) {
 function readExifTag(exif: Uint8Array | undefined, tag: number, directoryOffset?: number): number {
   try {
     return exif ? openDirectory(exif, directoryOffset).readTag(tag) : 0;
-  } catch {
+  } catch (error) {
+    reportError('readExifTag', error);
     return 0;
   }
 }

@@ -124,6 +124,17 @@ describe('Error log', () => {
     );
   });
 
+  it('lists a read that failed during the launch', async () => {
+    const keyValueStorage = createFakeKeyValueStorage();
+    keyValueStorage.unreadableKeys.add('persist:testSessions');
+    await renderApp({ keyValueStorage });
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+
+    await openErrorLog();
+
+    expect(await screen.findByText('readStoredRow')).toBeOnTheScreen();
+  });
+
   it('is empty after Clear history', async () => {
     await openSettings();
     reportError('deleteEntry', new Error());

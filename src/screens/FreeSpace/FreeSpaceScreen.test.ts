@@ -42,6 +42,18 @@ describe('Free up space', () => {
     expect(await screen.findByText('Nothing to suggest')).toBeOnTheScreen();
   });
 
+  it('offers Try again when the suggestions cannot be computed', async () => {
+    const suggestionsModule = jest.requireActual('../../domain/suggestions/findFileSuggestions');
+    const spy = jest.spyOn(suggestionsModule, 'findFileSuggestions').mockRejectedValue(new Error());
+    await openFreeSpace([oldArchive]);
+    await screen.findByText("Couldn't read your storage");
+    spy.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: /^Old downloads/ })).toBeOnTheScreen();
+  });
+
   it('preselects no personal file', async () => {
     await openFreeSpace([oldArchive]);
 

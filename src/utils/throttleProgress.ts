@@ -6,7 +6,7 @@ export function throttleProgress<Progress>(
 ): (progress: Progress) => void {
   let lastCallMs = -Infinity;
   return (progress) => {
-    const nowMs = Date.now();
+    const nowMs = performance.now();
     if (nowMs - lastCallMs >= PROGRESS_INTERVAL_MS) {
       lastCallMs = nowMs;
       onProgress?.(progress);

@@ -31,6 +31,16 @@ describe('subscribeToIndex', () => {
     expect(listener).toHaveBeenCalledTimes(2);
   });
 
+  it('keeps reporting progress after the clock is set back', () => {
+    const { listener, publishStatus } = subscribeDuringWalk();
+
+    jest.setSystemTime(0);
+    jest.advanceTimersByTime(SCAN_REFRESH_INTERVAL_MS);
+    publishStatus('scanning');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('reports the end of a walk at once', () => {
     const { listener, publishStatus } = subscribeDuringWalk();
 

@@ -18,8 +18,11 @@ export function subscribeToIndex(
 
   function reportState(): void {
     const state = indexStore.getState();
-    if (state.status !== 'scanning' || Date.now() - lastReportMs >= SCAN_REFRESH_INTERVAL_MS) {
-      lastReportMs = Date.now();
+    if (
+      state.status !== 'scanning' ||
+      performance.now() - lastReportMs >= SCAN_REFRESH_INTERVAL_MS
+    ) {
+      lastReportMs = performance.now();
       listener(state);
     }
   }

@@ -22,7 +22,7 @@ type Props = TestProps & Pick<CameraPreviewProps, 'facing' | 'isTorchEnabled'>;
 function CameraTest({ facing, isTorchEnabled, onOutcome }: Props) {
   const styles = useThemedStyles(createStyles);
   const { CameraPreview } = useServices().camera;
-  const [startMs] = useState(Date.now);
+  const [startMs] = useState(() => performance.now());
   const [isOpen, setIsOpen] = useState(false);
 
   const reportTimeout = useEffectEvent(() => onOutcome(UNAVAILABLE_OUTCOME));
@@ -37,7 +37,7 @@ function CameraTest({ facing, isTorchEnabled, onOutcome }: Props) {
   function reportFirstOpen(): void {
     if (!isOpen) {
       setIsOpen(true);
-      const measured = `camera opened in ${((Date.now() - startMs) / 1000).toFixed(1)} s`;
+      const measured = `camera opened in ${((performance.now() - startMs) / 1000).toFixed(1)} s`;
       onOutcome({ status: 'completed', measured, keepsRunning: true });
     }
   }

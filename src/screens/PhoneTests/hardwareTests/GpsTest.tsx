@@ -23,7 +23,7 @@ async function testGps(hardware: HardwarePort, signal: AbortSignal): Promise<Tes
   if (!(await hardware.isGpsEnabled())) {
     return DISABLED_OUTCOME;
   }
-  const startMs = Date.now();
+  const startMs = performance.now();
   const receiverFix = await waitForResult<GpsFix>(
     (resolve) =>
       hardware.addGpsFixListener((fix) => {
@@ -37,7 +37,7 @@ async function testGps(hardware: HardwarePort, signal: AbortSignal): Promise<Tes
     return TIMEOUT_OUTCOME;
   }
   const accuracyMeters = Math.round(receiverFix.accuracyMeters);
-  const elapsedSeconds = ((Date.now() - startMs) / 1000).toFixed(1);
+  const elapsedSeconds = ((performance.now() - startMs) / 1000).toFixed(1);
   return {
     status: 'completed',
     measured: `accuracy: ${accuracyMeters} m, time to fix: ${elapsedSeconds} s`,

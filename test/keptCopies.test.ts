@@ -4,7 +4,7 @@ import { createFakeServices } from './fakes/createFakeServices';
 import { createFakeFileSystem } from './fakes/fakeFileSystem';
 import { createDirectoryEntry, createFileEntry, toAbsolutePath } from './fakes/fileTree';
 import { findDuplicates } from '../src/domain/duplicates/findDuplicates';
-import { findCheckedJunk } from '../src/domain/junk/checkedJunk';
+import { findSelectedJunk } from '../src/domain/junk/selectedJunk';
 import { findKeptCopies } from '../src/domain/keptCopies/findKeptCopies';
 import { saveChosenCopy, saveKeptCopies } from '../src/domain/keptCopies/keptCopyTable';
 import { isSelectedByAll } from '../src/domain/suggestions/duplicatePolicy';
@@ -39,7 +39,7 @@ async function launchFreeSpace(services) {
 
   async function listSuggestions(searchStatus = 'finished') {
     const { index } = indexStore.getState();
-    const junk = await findCheckedJunk(index, services.installedApps, { excludedPaths: [] });
+    const junk = await findSelectedJunk(index, services.installedApps, { excludedPaths: [] });
     const searchOptions = { junkPaths: junk.paths, isCacheOnly: searchStatus === 'cancelled' };
     const suggestions = await findFileSuggestions(index, {
       junk,

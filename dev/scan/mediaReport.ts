@@ -1,23 +1,18 @@
 import { inspectMedia, type InspectionServices } from '../../src/domain/media/inspectMedia';
 import { predictLosses } from '../../src/domain/media/losses';
 import { getFailureReason } from '../../src/domain/media/mediaError';
-import {
-  getFileEntry,
-  listSubtree,
-  type StorageIndex,
-} from '../../src/domain/storage/storageIndex';
+import { findFilesBySize } from '../../src/domain/storage/indexQueries';
+import type { StorageIndex } from '../../src/domain/storage/storageIndex';
 import type { FileSystemPort } from '../../src/ports/fileSystem';
-import { getFileCategory } from '../../src/utils/fileCategories';
+import { getFileCategory, isVisualCategory } from '../../src/utils/fileCategories';
 import { getBaseName } from '../../src/utils/paths';
 import { createFakeMediaCodec } from '../../test/fakes/fakeMediaCodec';
 import { nodeMediaReader } from '../../test/fakes/nodeMedia';
 
 function listMediaPaths(index: StorageIndex): string[] {
-  return listSubtree(index.root)
-    .flatMap((directory) =>
-      directory.fileNames.map((_, fileIndex) => getFileEntry(directory, fileIndex).path),
-    )
-    .filter((path) => ['images', 'videos'].includes(getFileCategory(getBaseName(path))))
+  return findFilesBySize(index, 0)
+    .map((file) => file.path)
+    .filter((path) => isVisualCategory(getFileCategory(getBaseName(path))))
     .sort();
 }
 

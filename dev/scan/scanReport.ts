@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { JUNK_REASONS } from './junkReasons';
 import type { JunkScanResult } from '../../src/domain/junk/scanJunk';
 import { sumSizes } from '../../src/domain/storage/storageIndex';
 import {
@@ -30,7 +31,7 @@ export function createScanReport(scan: JunkScanResult, diskSpace: DiskSpace, sta
         ...formatEntry(item),
         group: item.group,
         selected: item.selected,
-        reason: item.reason,
+        reason: JUNK_REASONS[item.reason],
       })),
       totalBytes: sumSizes(items),
     },

@@ -2,8 +2,8 @@ import { statSync } from 'node:fs';
 
 import type { Database } from '../../src/domain/database/database';
 import { findDuplicates } from '../../src/domain/duplicates/findDuplicates';
-import { findCheckedJunk } from '../../src/domain/junk/checkedJunk';
 import type { PackageSource } from '../../src/domain/junk/junkFiles';
+import { findSelectedJunk } from '../../src/domain/junk/selectedJunk';
 import { findKeptCopies } from '../../src/domain/keptCopies/findKeptCopies';
 import { readMp4 } from '../../src/domain/media/formats/mp4';
 import type { StorageIndex } from '../../src/domain/storage/storageIndex';
@@ -30,7 +30,7 @@ export async function findSuggestionInputs(
   index: StorageIndex,
 ) {
   const keptCopies = await findKeptCopies(database, index);
-  const junk = await findCheckedJunk(index, packages, { excludedPaths: [] });
+  const junk = await findSelectedJunk(index, packages, { excludedPaths: [] });
   const duplicates = await findDuplicates(fileSystem, index, { junkPaths: junk.paths });
   return { index, keptCopies, junk, duplicates };
 }

@@ -1,22 +1,19 @@
+import { AbortError } from './errors';
+
 const SLICE_DURATION_MS = 16;
 const ITEMS_PER_CLOCK_READ = 500;
 
 /**
  * On Android a timer waits for the next frame and stops in the background, whereas an idle callback
- * runs right after the pending touches and renders. Node has only the timer.
+ * runs right after the pending touches and renders. Node has no idle callback.
  */
 function scheduleTask(task: () => void): void {
-  (globalThis.requestIdleCallback ?? setTimeout)(task);
+  (globalThis.requestIdleCallback ?? globalThis.setImmediate ?? setTimeout)(task);
 }
-
-/** `endIndex` is exclusive. */
-type RangeVisitor = (startIndex: number, endIndex: number) => void;
 
 export interface TimeSlicer {
   /** Like `Array.forEach`, but yields to the event loop whenever the current slice has expired. */
   forEach<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void>;
-  /** Like `forEach`, with one call for each range of indexes. */
-  forEachRange(count: number, visitRange: RangeVisitor): Promise<void>;
   map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result): Promise<Result[]>;
   /** For a loop whose steps are promises that may resolve without leaving the current task. */
   yieldIfExpired(): Promise<void>;
@@ -27,45 +24,44 @@ export interface TimeSlicer {
  * of the computation share one slicer. A loop rejects at its next yield once `signal` is aborted.
  */
 export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
-  let deadlineMs = Date.now() + SLICE_DURATION_MS;
+  let sliceStartMs = performance.now();
+
+  function hasSliceExpired(): boolean {
+    return performance.now() - sliceStartMs >= SLICE_DURATION_MS;
+  }
 
   async function startNextSlice(): Promise<void> {
     await new Promise<void>((resolve) => scheduleTask(() => resolve()));
     if (signal?.aborted) {
-      throw new Error('The computation was aborted through its signal');
+      throw new AbortError();
     }
-    deadlineMs = Date.now() + SLICE_DURATION_MS;
-  }
-
-  async function forEachRange(count: number, visitRange: RangeVisitor): Promise<void> {
-    for (let startIndex = 0; startIndex < count; startIndex += ITEMS_PER_CLOCK_READ) {
-      if (Date.now() >= deadlineMs) {
-        await startNextSlice();
-      }
-      visitRange(startIndex, Math.min(startIndex + ITEMS_PER_CLOCK_READ, count));
-    }
+    sliceStartMs = performance.now();
   }
 
   return {
+    async forEach(items, visit) {
+      for (let index = 0; index < items.length; index += 1) {
+        if (index % ITEMS_PER_CLOCK_READ === 0 && hasSliceExpired()) {
+          await startNextSlice();
+        }
+        visit(items[index], index);
+      }
+    },
+    async map(items, transform) {
+      const results = [];
+      for (let index = 0; index < items.length; index += ITEMS_PER_CLOCK_READ) {
+        if (hasSliceExpired()) {
+          await startNextSlice();
+        }
+        results.push(...items.slice(index, index + ITEMS_PER_CLOCK_READ).map(transform));
+      }
+      return results;
+    },
     async yieldIfExpired() {
-      if (Date.now() >= deadlineMs) {
+      if (hasSliceExpired()) {
         await startNextSlice();
       }
     },
-    forEachRange,
-    async map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result) {
-      const results: Result[] = [];
-      await forEachRange(items.length, (startIndex, endIndex) => {
-        results.push(...items.slice(startIndex, endIndex).map(transform));
-      });
-      return results;
-    },
-    forEach: (items, visit) =>
-      forEachRange(items.length, (startIndex, endIndex) => {
-        for (let index = startIndex; index < endIndex; index += 1) {
-          visit(items[index], index);
-        }
-      }),
   };
 }
 

@@ -1,9 +1,10 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import { appendToGroup } from '../../utils/grouping';
-import { createTimeSlicer } from '../../utils/timeSlicer';
 import { KB } from '../../utils/units';
-import { isSuggestableName, listSuggestableDirectories } from '../junk/suggestableFiles';
-import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
+import { createScopeResolver } from '../junk/directoryScope';
+import { forEachUnprotectedFile, isSuggestableName } from '../junk/suggestableFiles';
+import type { IndexedFile } from '../storage/indexQueries';
+import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
 const MIN_DUPLICATE_BYTES = 100 * KB;
 
@@ -11,6 +12,10 @@ export interface CandidateOptions {
   excludedPaths?: readonly string[];
   junkPaths: ReadonlySet<string>;
   signal?: AbortSignal;
+}
+
+function isEligibleFile({ name, category, sizeBytes }: IndexedFile): boolean {
+  return sizeBytes >= MIN_DUPLICATE_BYTES && category !== 'other' && isSuggestableName(name);
 }
 
 /**
@@ -21,35 +26,20 @@ export async function groupCandidatesBySize(
   index: StorageIndex,
   { excludedPaths = [], junkPaths, signal }: CandidateOptions,
 ): Promise<StorageEntry[][]> {
-  const slicer = createTimeSlicer(signal);
+  const getScope = createScopeResolver();
   const filesBySize = new Map<number, StorageEntry[]>();
   const groups: StorageEntry[][] = [];
 
-  function addCandidate(file: StorageEntry): void {
-    const files = appendToGroup(filesBySize, file.sizeBytes, file);
-    if (files.length === 2) {
-      groups.push(files);
+  function addIfCandidate(file: IndexedFile, directory: IndexedDirectory): void {
+    const { isInTemp, isInThumbnails } = getScope(directory);
+    if (!isInTemp && !isInThumbnails && isEligibleFile(file) && !junkPaths.has(file.path)) {
+      const files = appendToGroup(filesBySize, file.sizeBytes, file);
+      if (files.length === 2) {
+        groups.push(files);
+      }
     }
   }
 
-  for (const { directory, scope } of await listSuggestableDirectories(
-    index,
-    excludedPaths,
-    slicer,
-  )) {
-    if (scope.isInTemp || scope.isInThumbnails) {
-      continue;
-    }
-    const { fileNames, fileSizes, fileCategories } = directory;
-    await slicer.forEach(fileNames, (name, fileIndex) => {
-      const isEligible =
-        fileSizes[fileIndex] >= MIN_DUPLICATE_BYTES && fileCategories[fileIndex] !== 'other';
-      const file =
-        isEligible && isSuggestableName(scope, name) && getFileEntry(directory, fileIndex);
-      if (file && !junkPaths.has(file.path)) {
-        addCandidate(file);
-      }
-    });
-  }
+  await forEachUnprotectedFile(index, excludedPaths, addIfCandidate, signal);
   return groups;
 }

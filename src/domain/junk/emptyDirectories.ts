@@ -1,7 +1,9 @@
 import type { DirectoryScope, ScopeResolver } from './directoryScope';
 import type { JunkClassification, JunkItem } from './junkItem';
+import type { Protection } from './protection';
 import type { StorageEntry } from '../../ports/fileSystem';
-import { createTimeSlicer } from '../../utils/timeSlicer';
+import { memoize } from '../../utils/memoize';
+import { filterDirectories } from '../storage/indexQueries';
 import { isStandardDirectory } from '../storage/standardDirectories';
 import {
   getDirectoryEntry,
@@ -12,44 +14,41 @@ import {
 
 function isRemovable({ depth, name }: IndexedDirectory, scope: DirectoryScope): boolean {
   const isReserved = depth === 0 || (depth === 1 && isStandardDirectory(name));
-  return !isReserved && !scope.isProtected && !scope.isInDocuments && !scope.isInAndroid;
+  return !isReserved && !scope.isInDocuments && !scope.isInAndroid;
 }
 
 function classifyEmptyDirectory(scope: DirectoryScope): JunkClassification {
   return scope.isInTemp || scope.isInLogs || scope.isInThumbnails
-    ? { group: 'emptyDir', selected: true, reason: 'Empty cache, log or preview folder' }
-    : { group: 'emptyDir', selected: false, reason: 'Empty, but you or an app may want it' };
+    ? { group: 'emptyDir', selected: true, reason: 'emptyJunkDirectory' }
+    : { group: 'emptyDir', selected: false, reason: 'emptyDirectory' };
 }
 
 /** Finds the top of each tree that holds nothing but removable directories. */
 export async function findEmptyDirectories(
   index: StorageIndex,
   getScope: ScopeResolver,
+  protection: Protection,
 ): Promise<JunkItem[]> {
-  const cachedResults = new Map<IndexedDirectory, boolean>();
-
+  const isRemovableTree = memoize(
+    (directory: IndexedDirectory): boolean =>
+      directory.status === 'listed' &&
+      directory.skippedEntryCount === 0 &&
+      isRemovable(directory, getScope(directory)) &&
+      !protection.isProtectedDirectory(directory) &&
+      directory.subdirectories.every(isRemovableTree),
+  );
   function isEmptyTree(directory: IndexedDirectory | null): boolean {
-    if (!directory || directory.totalFileCount > 0) {
-      return false;
-    }
-    const isEmpty =
-      cachedResults.get(directory) ??
-      (directory.status === 'listed' &&
-        directory.skippedEntryCount === 0 &&
-        isRemovable(directory, getScope(directory)) &&
-        directory.subdirectories.every(isEmptyTree));
-    cachedResults.set(directory, isEmpty);
-    return isEmpty;
+    return directory?.totalFileCount === 0 && isRemovableTree(directory);
   }
 
-  const items: JunkItem[] = [];
-  await createTimeSlicer().forEach([...index.directoriesByPath.values()], (directory) => {
-    if (isEmptyTree(directory) && !isEmptyTree(directory.parent)) {
-      const classification = classifyEmptyDirectory(getScope(directory));
-      items.push({ ...getDirectoryEntry(directory), ...classification });
-    }
-  });
-  return items;
+  const directories = await filterDirectories(
+    index,
+    (directory) => isEmptyTree(directory) && !isEmptyTree(directory.parent),
+  );
+  return directories.map((directory) => ({
+    ...getDirectoryEntry(directory),
+    ...classifyEmptyDirectory(getScope(directory)),
+  }));
 }
 
 /**

@@ -1,10 +1,11 @@
-import { type DirectoryScope, isExcludedName } from './directoryScope';
-import { FILE_RULES, type FileRule, isProtectedFileName } from './fileRules';
+import type { DirectoryScope, ScopeResolver } from './directoryScope';
+import { FILE_RULES, type FileRule } from './fileRules';
 import type { JunkGroup, JunkItem } from './junkItem';
+import { isProtectedFileName, type Protection } from './protection';
 import type { InstalledAppsPort } from '../../ports/installedApps';
-import type { FileCategory } from '../../utils/fileCategories';
-import { joinPath } from '../../utils/paths';
-import { createTimeSlicer, isShortLoop } from '../../utils/timeSlicer';
+import { createErrorHandler } from '../../utils/errors';
+import { memoize } from '../../utils/memoize';
+import { forEachFile } from '../storage/indexQueries';
 import type { IndexedDirectory } from '../storage/storageIndex';
 
 export type PackageSource = Pick<InstalledAppsPort, 'getApkIdentity' | 'getInstalledVersionCode'>;
@@ -18,24 +19,12 @@ async function isObsoleteApk(packages: PackageSource, path: string): Promise<boo
   return installedVersionCode !== null && installedVersionCode >= identity.versionCode;
 }
 
-function findRule(
-  rules: FileRule[],
-  category: FileCategory,
-  name: string,
-  sizeBytes: number,
-  ageMs: number,
-): FileRule | null {
-  for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex += 1) {
-    const rule = rules[ruleIndex];
-    if (rule.category === category && rule.matches(name, sizeBytes, ageMs)) {
-      return rule;
-    }
-  }
-  return null;
+function listApplicableRules(scope: DirectoryScope): FileRule[] {
+  return scope.isInDocuments ? [] : FILE_RULES.filter((rule) => rule.appliesTo(scope));
 }
 
 /** Applies the junk rules to the files of one directory after another. */
-export function createJunkCollector() {
+export function createJunkCollector(getScope: ScopeResolver, protection: Protection) {
   const nowMs = Date.now();
   const itemsByGroup: Record<JunkGroup, JunkItem[]> = {
     temp: [],
@@ -44,39 +33,18 @@ export function createJunkCollector() {
     apk: [],
     log: [],
   };
-  const rulesByScope = new Map<DirectoryScope, FileRule[]>();
+  const getRules = memoize(listApplicableRules);
   let totalBytes = 0;
 
-  function getRules(scope: DirectoryScope): FileRule[] {
-    let rules = rulesByScope.get(scope);
-    if (!rules) {
-      rules =
-        scope.isProtected || scope.isInDocuments
-          ? []
-          : FILE_RULES.filter((rule) => rule.appliesTo(scope));
-      rulesByScope.set(scope, rules);
-    }
-    return rules;
-  }
-
-  function addFiles(
-    directory: IndexedDirectory,
-    scope: DirectoryScope,
-    startIndex: number,
-    endIndex: number,
-  ): void {
-    const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
-    const pathPrefix = joinPath(directory.path, '');
-    const rules = getRules(scope);
-    let addedBytes = 0;
-    for (let fileIndex = startIndex; fileIndex < endIndex; fileIndex += 1) {
-      const name = fileNames[fileIndex];
-      const sizeBytes = fileSizes[fileIndex];
-      const modifiedMs = fileModifiedTimes[fileIndex];
-      const rule = findRule(rules, fileCategories[fileIndex], name, sizeBytes, nowMs - modifiedMs);
-      if (rule && !isProtectedFileName(name) && !isExcludedName(scope, name)) {
+  function addFiles(directory: IndexedDirectory, rules: FileRule[]): Promise<void> {
+    return forEachFile([directory], (file) => {
+      const { path, sizeBytes, modifiedMs, name, category } = file;
+      const ageMs = nowMs - modifiedMs;
+      const rule = rules.find(
+        (candidate) => candidate.category === category && candidate.matches(file, ageMs),
+      );
+      if (rule && !isProtectedFileName(name) && !protection.isExcludedPath(path)) {
         const { group, selected, reason } = rule;
-        const path = pathPrefix + name;
         itemsByGroup[group].push({
           path,
           type: 'file',
@@ -86,33 +54,30 @@ export function createJunkCollector() {
           selected,
           reason,
         });
-        addedBytes += group === 'apk' ? 0 : sizeBytes;
+        totalBytes += group === 'apk' ? 0 : sizeBytes;
       }
-    }
-    totalBytes += addedBytes;
+    });
   }
 
   return {
-    addDirectory(directory: IndexedDirectory, scope: DirectoryScope): Promise<void> | void {
-      const fileCount = directory.fileNames.length;
-      if (getRules(scope).length === 0) {
-        return;
+    addDirectory(directory: IndexedDirectory): Promise<void> | void {
+      const rules = getRules(getScope(directory));
+      if (rules.length > 0 && !protection.isProtectedDirectory(directory)) {
+        return addFiles(directory, rules);
       }
-      return isShortLoop(fileCount)
-        ? addFiles(directory, scope, 0, fileCount)
-        : createTimeSlicer().forEachRange(fileCount, (startIndex, endIndex) =>
-            addFiles(directory, scope, startIndex, endIndex),
-          );
     },
 
     /** Leaves out APKs, which are only candidates until `finishCollection`. */
     getTotalBytes: () => totalBytes,
 
-    /** Compares APK versions, which is slow. An APK left unchecked by `signal` is not junk. */
+    /** Compares APK versions, which is slow. After an abort, the remaining APKs are not junk. */
     async finishCollection(packages: PackageSource, signal?: AbortSignal) {
       const apk: JunkItem[] = [];
       for (const item of itemsByGroup.apk) {
-        if (!signal?.aborted && (await isObsoleteApk(packages, item.path).catch(() => false))) {
+        if (signal?.aborted) {
+          break;
+        }
+        if (await isObsoleteApk(packages, item.path).catch(createErrorHandler('readApk', false))) {
           apk.push(item);
         }
       }

@@ -2,6 +2,7 @@ import { createScopeResolver } from './directoryScope';
 import { findEmptyDirectories } from './emptyDirectories';
 import { createJunkCollector, type PackageSource } from './junkFiles';
 import type { JunkGroup, JunkItem } from './junkItem';
+import { createProtection } from './protection';
 import type { StorageIndexStore, WalkResult } from '../storage/storageIndexStore';
 import type { WalkProgress } from '../storage/walkStorage';
 
@@ -28,14 +29,15 @@ export async function scanJunk(
   packages: PackageSource,
   { excludedPaths = [], signal, onProgress }: JunkScanOptions = {},
 ): Promise<JunkScanResult> {
-  const getScope = createScopeResolver(excludedPaths);
-  const collector = createJunkCollector();
+  const getScope = createScopeResolver();
+  const protection = createProtection(excludedPaths);
+  const collector = createJunkCollector(getScope, protection);
   const { index, outcome } = await indexStore.buildIndex({
     signal,
     onProgress: (progress) => onProgress?.({ ...progress, junkBytes: collector.getTotalBytes() }),
-    onDirectory: (directory) => collector.addDirectory(directory, getScope(directory)),
+    onDirectory: collector.addDirectory,
   });
   const itemsByGroup = await collector.finishCollection(packages, signal);
-  itemsByGroup.emptyDir = await findEmptyDirectories(index, getScope);
+  itemsByGroup.emptyDir = await findEmptyDirectories(index, getScope, protection);
   return { index, outcome, itemsByGroup };
 }

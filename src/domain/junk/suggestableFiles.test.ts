@@ -1,16 +1,17 @@
-import { listSuggestableDirectories } from './suggestableFiles';
+import { forEachUnprotectedFile } from './suggestableFiles';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFileEntry } from '../../../test/fakes/fileTree';
 import { buildIndex } from '../../../test/support/buildIndex';
-import { createTimeSlicer } from '../../utils/timeSlicer';
 
-async function countSuggestableDirectories(paths) {
+async function countUnprotectedFiles(paths) {
   const fileSystem = createFakeFileSystem(paths.map((path) => createFileEntry({ path })));
   const index = await buildIndex(fileSystem);
-  return (await listSuggestableDirectories(index, [], createTimeSlicer())).length;
+  const files = [];
+  await forEachUnprotectedFile(index, [], (file) => files.push(file));
+  return files.length;
 }
 
-describe('listSuggestableDirectories', () => {
+describe('forEachUnprotectedFile', () => {
   it.each([
     'MIUI/Gallery/cloud/secretAlbum',
     'MIUI/Gallery/cloud/secretAlbum/2026',
@@ -23,19 +24,19 @@ describe('listSuggestableDirectories', () => {
     'FileSafe',
     'Lockbox',
   ])('omits the private album %s', async (directoryPath) => {
-    expect(await countSuggestableDirectories([`${directoryPath}/a.mp4`])).toBe(0);
+    expect(await countUnprotectedFiles([`${directoryPath}/a.mp4`])).toBe(0);
   });
 
   it.each(['WhatsApp/Media/WhatsApp Video/Private', 'Movies/The Secret Garden'])(
-    'lists the ordinary directory %s',
+    'visits the ordinary directory %s',
     async (directoryPath) => {
-      expect(await countSuggestableDirectories([`${directoryPath}/a.mp4`])).toBe(1);
+      expect(await countUnprotectedFiles([`${directoryPath}/a.mp4`])).toBe(1);
     },
   );
 
   it('omits everything in a project', async () => {
     const paths = ['Download/site/.git', 'Download/site/assets/a.mp4'];
 
-    expect(await countSuggestableDirectories(paths)).toBe(0);
+    expect(await countUnprotectedFiles(paths)).toBe(0);
   });
 });

@@ -1,38 +1,37 @@
-import { createScopeResolver, type DirectoryScope, isExcludedName } from './directoryScope';
-import { BACKUP_APK_PATTERN, isProtectedFileName } from './fileRules';
-import type { TimeSlicer } from '../../utils/timeSlicer';
+import { BACKUP_APK_PATTERN } from './fileRules';
+import { createProtection, isProtectedFileName } from './protection';
+import { filterDirectories, forEachFile, type IndexedFile } from '../storage/indexQueries';
 import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
 const HIDDEN_OR_BACKUP_PATTERN = /^\.|backup|vault|\.(bak|ab)$/i;
 
-export interface ScopedDirectory {
-  directory: IndexedDirectory;
-  scope: DirectoryScope;
-}
-
-/** Lists the directories whose files may be offered for deletion at all. */
-export async function listSuggestableDirectories(
+/** Visits each file that is neither in a protected directory nor excluded by the user. */
+export async function forEachUnprotectedFile(
   index: StorageIndex,
   excludedPaths: readonly string[],
-  slicer: TimeSlicer,
-): Promise<ScopedDirectory[]> {
-  const getScope = createScopeResolver(excludedPaths);
-  const directories: ScopedDirectory[] = [];
-  await slicer.forEach([...index.directoriesByPath.values()], (directory) => {
-    const scope = directory.fileNames.length > 0 && getScope(directory);
-    if (scope && !scope.isProtected) {
-      directories.push({ directory, scope });
+  visit: (file: IndexedFile, directory: IndexedDirectory) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { isProtectedDirectory, isExcludedPath } = createProtection(excludedPaths);
+  const directories = await filterDirectories(
+    index,
+    (directory) => directory.status === 'listed' && !isProtectedDirectory(directory),
+    signal,
+  );
+
+  function visitUnlessExcluded(file: IndexedFile, directory: IndexedDirectory): void {
+    if (!isExcludedPath(file.path)) {
+      visit(file, directory);
     }
-  });
-  return directories;
+  }
+  await forEachFile(directories, visitUnlessExcluded, signal);
 }
 
-/** False for hidden files, backups, databases, key stores, and files that the user excluded. */
-export function isSuggestableName(scope: DirectoryScope, name: string): boolean {
+/** False for hidden files, backups, databases and key stores. */
+export function isSuggestableName(name: string): boolean {
   return (
     !HIDDEN_OR_BACKUP_PATTERN.test(name) &&
     !BACKUP_APK_PATTERN.test(name) &&
-    !isProtectedFileName(name) &&
-    !isExcludedName(scope, name)
+    !isProtectedFileName(name)
   );
 }

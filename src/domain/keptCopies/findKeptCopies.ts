@@ -1,10 +1,12 @@
 import { type KeptCopyRow, readKeptCopyRows } from './keptCopyTable';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { appendToGroup } from '../../utils/grouping';
+import { memoize } from '../../utils/memoize';
 import { getParentPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
+import { forEachFile } from '../storage/indexQueries';
+import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
 /** The files that no suggestion may offer. Each path is spelled as in the index. */
 export interface KeptCopies {
@@ -39,16 +41,16 @@ export async function findKeptCopies(
 
   const filesByLowercasePath = new Map<string, StorageEntry>();
   const filesByAttributes = new Map<string, StorageEntry[]>();
-  for (const directory of index.directoriesByPath.values()) {
-    const isStoredParent = storedParentPaths.has(directory.path.toLowerCase());
-    await slicer.forEach(directory.fileSizes, (sizeBytes, fileIndex) => {
-      if (isStoredParent || storedSizes.has(sizeBytes)) {
-        const file = getFileEntry(directory, fileIndex);
-        filesByLowercasePath.set(file.path.toLowerCase(), file);
-        appendToGroup(filesByAttributes, getAttributesKey(file), file);
-      }
-    });
+  const isStoredParent = memoize(({ path }: IndexedDirectory) =>
+    storedParentPaths.has(path.toLowerCase()),
+  );
+  function addIfCandidate(file: StorageEntry, directory: IndexedDirectory): void {
+    if (isStoredParent(directory) || storedSizes.has(file.sizeBytes)) {
+      filesByLowercasePath.set(file.path.toLowerCase(), file);
+      appendToGroup(filesByAttributes, getAttributesKey(file), file);
+    }
   }
+  await forEachFile([...index.directoriesByPath.values()], addIfCandidate, signal);
 
   function locateRow(row: KeptCopyRow): StorageEntry[] {
     const fileAtPath = filesByLowercasePath.get(row.path.toLowerCase());

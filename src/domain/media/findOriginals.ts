@@ -1,20 +1,8 @@
 import type { MediaFile } from './inspectMedia';
 import type { FileSystemPort } from '../../ports/fileSystem';
 import { createErrorHandler } from '../../utils/errors';
-import { createTimeSlicer } from '../../utils/timeSlicer';
-import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
-
-async function listPathsOfSize(index: StorageIndex, sizeBytes: number): Promise<string[]> {
-  const paths: string[] = [];
-  await createTimeSlicer().forEach([...index.directoriesByPath.values()], (directory) => {
-    let fileIndex = directory.fileSizes.indexOf(sizeBytes);
-    while (fileIndex >= 0) {
-      paths.push(getFileEntry(directory, fileIndex).path);
-      fileIndex = directory.fileSizes.indexOf(sizeBytes, fileIndex + 1);
-    }
-  });
-  return paths;
-}
+import { findFilesBySize } from '../storage/indexQueries';
+import type { StorageIndex } from '../storage/storageIndex';
 
 async function hasSameMediaData(
   fileSystem: FileSystemPort,
@@ -45,7 +33,8 @@ export async function findOriginals(
   pickedCopy: MediaFile,
 ): Promise<string[]> {
   const originalPaths: string[] = [];
-  for (const path of await listPathsOfSize(index, pickedCopy.entry.sizeBytes)) {
+  const { sizeBytes } = pickedCopy.entry;
+  for (const { path } of findFilesBySize(index, sizeBytes, sizeBytes)) {
     if (await hasSameMediaData(fileSystem, pickedCopy, path)) {
       originalPaths.push(path);
     }

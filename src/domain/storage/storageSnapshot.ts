@@ -1,4 +1,5 @@
-import { getFileEntry, type StorageIndex } from './storageIndex';
+import { findFilesBySize } from './indexQueries';
+import type { StorageIndex } from './storageIndex';
 import type { DiskSpace, StorageEntry } from '../../ports/fileSystem';
 import {
   type FileCategory,
@@ -24,30 +25,10 @@ export function getUsedFraction(diskSpace: DiskSpace): number {
   return diskSpace.totalBytes > 0 ? getUsedBytes(diskSpace) / diskSpace.totalBytes : 0;
 }
 
-function keepLargest(files: StorageEntry[]): StorageEntry[] {
-  return files.sort((left, right) => right.sizeBytes - left.sizeBytes).slice(0, LARGEST_FILE_COUNT);
-}
-
-function findLargestFiles(index: StorageIndex, thresholdBytes: number): StorageEntry[] {
-  let candidates: StorageEntry[] = [];
-  let minimumBytes = thresholdBytes;
-  for (const directory of index.directoriesByPath.values()) {
-    if (directory.totalBytes < minimumBytes) {
-      continue;
-    }
-    const { fileSizes } = directory;
-    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
-      if (fileSizes[fileIndex] < minimumBytes) {
-        continue;
-      }
-      candidates.push(getFileEntry(directory, fileIndex));
-      if (candidates.length === 2 * LARGEST_FILE_COUNT) {
-        candidates = keepLargest(candidates);
-        minimumBytes = candidates[LARGEST_FILE_COUNT - 1].sizeBytes + 1;
-      }
-    }
-  }
-  return keepLargest(candidates);
+function findLargestFiles(index: StorageIndex, minBytes: number): StorageEntry[] {
+  return findFilesBySize(index, minBytes)
+    .sort((left, right) => right.sizeBytes - left.sizeBytes)
+    .slice(0, LARGEST_FILE_COUNT);
 }
 
 export function createStorageSnapshot(

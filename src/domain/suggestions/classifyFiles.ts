@@ -2,15 +2,14 @@ import { getChatTopics } from './chatMedia';
 import { DOWNLOADS_PATTERN, SCREENSHOTS_PATTERN } from './locations';
 import type { SuggestionTopic } from './suggestion';
 import type { StorageEntry } from '../../ports/fileSystem';
-import type { FileCategory } from '../../utils/fileCategories';
 import { appendToGroup } from '../../utils/grouping';
+import { memoize } from '../../utils/memoize';
 import { getRelativePath } from '../../utils/paths';
-import { createTimeSlicer } from '../../utils/timeSlicer';
 import { DAY_MS } from '../../utils/units';
-import { type DirectoryScope, isExcludedName } from '../junk/directoryScope';
 import { isAbandonedDownload } from '../junk/fileRules';
-import { isSuggestableName, listSuggestableDirectories } from '../junk/suggestableFiles';
-import { getFileEntry, type StorageIndex } from '../storage/storageIndex';
+import { forEachUnprotectedFile, isSuggestableName } from '../junk/suggestableFiles';
+import type { IndexedFile } from '../storage/indexQueries';
+import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
 export const OLD_FILE_AGE_MS = 90 * DAY_MS;
 
@@ -31,14 +30,14 @@ export interface ClassificationOptions {
 }
 
 /** Returns the rules for the files of one directory. The first rule that matches decides. */
-function createClassifier(relativePath: string, scope: DirectoryScope, largeFileBytes: number) {
+function createClassifier(relativePath: string, largeFileBytes: number) {
   const chatTopics = getChatTopics(relativePath);
   const isInScreenshots = SCREENSHOTS_PATTERN.test(relativePath);
   const isInDownloads = DOWNLOADS_PATTERN.test(relativePath);
 
-  return (name: string, category: FileCategory, sizeBytes: number, ageMs: number) => {
-    if (!isSuggestableName(scope, name)) {
-      return TRASHED_NAME_PATTERN.test(name) && !isExcludedName(scope, name) ? TRASH_TOPIC : null;
+  return ({ name, category, sizeBytes }: IndexedFile, ageMs: number) => {
+    if (!isSuggestableName(name)) {
+      return TRASHED_NAME_PATTERN.test(name) ? TRASH_TOPIC : null;
     }
     if (category === 'other' && isAbandonedDownload(name, ageMs)) {
       return UNFINISHED_DOWNLOADS_TOPIC;
@@ -58,23 +57,20 @@ export async function classifyFiles(
   index: StorageIndex,
   { excludedPaths, isClaimed, largeFileBytes, signal }: ClassificationOptions,
 ): Promise<Map<SuggestionTopic, StorageEntry[]>> {
-  const slicer = createTimeSlicer(signal);
   const nowMs = Date.now();
   const filesByTopic = new Map<SuggestionTopic, StorageEntry[]>();
-  const directories = await listSuggestableDirectories(index, excludedPaths, slicer);
+  const getClassifier = memoize(({ path }: IndexedDirectory) =>
+    createClassifier(getRelativePath(index.root.path, path).toLowerCase(), largeFileBytes),
+  );
 
-  for (const { directory, scope } of directories) {
-    const relativePath = getRelativePath(index.root.path, directory.path).toLowerCase();
-    const classifyFile = createClassifier(relativePath, scope, largeFileBytes);
-    const { fileNames, fileCategories, fileSizes, fileModifiedTimes } = directory;
-    await slicer.forEach(fileNames, (name, fileIndex) => {
-      const ageMs = nowMs - fileModifiedTimes[fileIndex];
-      const topic = classifyFile(name, fileCategories[fileIndex], fileSizes[fileIndex], ageMs);
-      const file = topic && getFileEntry(directory, fileIndex);
-      if (file && !isClaimed(file.path)) {
-        appendToGroup(filesByTopic, topic, file);
-      }
-    });
+  function addFile(file: IndexedFile, directory: IndexedDirectory): void {
+    const classifyFile = getClassifier(directory);
+    const topic = classifyFile(file, nowMs - file.modifiedMs);
+    if (topic && !isClaimed(file.path)) {
+      appendToGroup(filesByTopic, topic, file);
+    }
   }
+
+  await forEachUnprotectedFile(index, excludedPaths, addFile, signal);
   return filesByTopic;
 }

@@ -6,7 +6,7 @@ import { createFileEntry, toAbsolutePath } from '../../../test/fakes/fileTree';
 import { buildIndex } from '../../../test/support/buildIndex';
 import { MB } from '../../utils/units';
 import { findDuplicates } from '../duplicates/findDuplicates';
-import { findCheckedJunk } from '../junk/checkedJunk';
+import { findSelectedJunk } from '../junk/selectedJunk';
 
 const WHATSAPP = 'Android/media/com.whatsapp/WhatsApp';
 const BUSINESS = 'Android/media/com.whatsapp.w4b/WhatsApp Business';
@@ -22,7 +22,7 @@ const mediaCodec = {
 async function findSuggestions(entries, { excludedPaths = [], keptPaths = [] } = {}) {
   const fileSystem = createFakeFileSystem(entries);
   const index = await buildIndex(fileSystem);
-  const junk = await findCheckedJunk(index, createFakeInstalledApps(), { excludedPaths });
+  const junk = await findSelectedJunk(index, createFakeInstalledApps(), { excludedPaths });
   const duplicates = await findDuplicates(fileSystem, index, {
     junkPaths: junk.paths,
     excludedPaths,

@@ -5,12 +5,12 @@ import { estimateVideoSavings, type VideoSavingsOptions } from './videoSavings';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { groupCandidatesBySize } from '../duplicates/duplicateCandidates';
 import type { Duplicates } from '../duplicates/findDuplicates';
-import type { CheckedJunk } from '../junk/checkedJunk';
+import type { SelectedJunk } from '../junk/selectedJunk';
 import type { KeptCopies } from '../keptCopies/findKeptCopies';
 import { type StorageIndex, sumSizes } from '../storage/storageIndex';
 
 interface Options extends VideoSavingsOptions {
-  junk: CheckedJunk;
+  junk: SelectedJunk;
   /** Null until the duplicate search has a result. */
   duplicates: Duplicates | null;
   /** Null if they are unreadable. */

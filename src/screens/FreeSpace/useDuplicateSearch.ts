@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { type Duplicates, findDuplicates } from '../../domain/duplicates/findDuplicates';
-import type { CheckedJunk } from '../../domain/junk/checkedJunk';
+import type { SelectedJunk } from '../../domain/junk/selectedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useAppSelector } from '../../store/hooks';
 import { useAsyncResult } from '../../utils/useAsyncResult';
@@ -20,7 +20,7 @@ export interface DuplicateSearch {
 /** Starts once `junk` is known. After a cancel, the groups that were already proven remain. */
 export function useDuplicateSearch(
   index: StorageIndex | null,
-  junk: CheckedJunk | null,
+  junk: SelectedJunk | null,
 ): DuplicateSearch {
   const { fileSystem } = useServices();
   const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);

@@ -4,7 +4,7 @@ import { useDuplicateSearch } from './useDuplicateSearch';
 import { useKeptCopies } from './useKeptCopies';
 import { useStaleCopyCheck } from './useStaleCopyCheck';
 import { useServices } from '../../context/ServicesContext';
-import { findCheckedJunk } from '../../domain/junk/checkedJunk';
+import { findSelectedJunk } from '../../domain/junk/selectedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { findFileSuggestions } from '../../domain/suggestions/findFileSuggestions';
 import { useAppSelector } from '../../store/hooks';
@@ -21,7 +21,7 @@ export function useFileSuggestions(index: StorageIndex | null) {
 
   const loadJunk = useCallback(
     async (signal: AbortSignal) =>
-      index && findCheckedJunk(index, installedApps, { excludedPaths, signal }),
+      index && findSelectedJunk(index, installedApps, { excludedPaths, signal }),
     [excludedPaths, index, installedApps],
   );
   const junkResult = useAsyncResult('findJunk', loadJunk);

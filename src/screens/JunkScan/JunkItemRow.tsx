@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { REASON_TEXTS } from './reasonTexts';
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/EntryRow';
 import { OptionsMenu } from '../../components/OptionsMenu';
@@ -39,7 +40,7 @@ export const JunkItemRow = memo(function JunkItemRow({
       }
     >
       <AppText variant="caption" color="secondaryText">
-        {item.reason}
+        {REASON_TEXTS[item.reason]}
       </AppText>
     </EntryRow>
   );

@@ -1,15 +1,18 @@
-import { type BrowserView, isHiddenName, isSearchView } from './browserView';
+import { type BrowserView, isSearchView } from './browserView';
 import { createEntrySorter } from './entrySorter';
-import { forEachListedEntry } from './forEachListedEntry';
+import {
+  forEachDescendant,
+  forEachListedEntry,
+  type IndexedFile,
+} from '../../../domain/storage/indexQueries';
 import {
   getDirectoryEntry,
-  getFileEntry,
+  type IndexedDirectory,
   type StorageIndex,
 } from '../../../domain/storage/storageIndex';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import { joinPath } from '../../../utils/paths';
 import { normalizeSearchText } from '../../../utils/searchText';
-import { createTimeSlicer } from '../../../utils/timeSlicer';
 
 /** Keeps the sort that follows each keystroke short. */
 export const MAX_SEARCH_RESULT_COUNT = 1000;
@@ -23,14 +26,19 @@ export interface EntryList {
   hiddenCount: number;
 }
 
+/** True if a name of `path` below `directoryPath` starts with a dot. */
+function isHiddenBelow(directoryPath: string, path: string): boolean {
+  return path.includes('/.', directoryPath.length);
+}
+
 function createListBuilder(view: BrowserView, index: StorageIndex | null) {
   const maxCount = isSearchView(view) ? MAX_SEARCH_RESULT_COUNT : Infinity;
   const sorter = createEntrySorter(view.order, index, maxCount);
   let matchCount = 0;
   let hiddenCount = 0;
   return {
-    addEntry(entry: StorageEntry, name: string, hasHiddenAncestor = false): void {
-      if (!view.showsHidden && (hasHiddenAncestor || isHiddenName(name))) {
+    addEntry(entry: StorageEntry, name: string): void {
+      if (!view.showsHidden && isHiddenBelow(view.directoryPath, entry.path)) {
         hiddenCount += 1;
       } else {
         matchCount += 1;
@@ -51,7 +59,7 @@ export async function listDirectoryEntries(
   signal?: AbortSignal,
 ): Promise<EntryList> {
   const { addEntry, buildList } = createListBuilder(view, index);
-  await forEachListedEntry(view.directoryPath, listing, createTimeSlicer(signal), addEntry);
+  await forEachListedEntry(view.directoryPath, listing, addEntry, signal);
   return buildList();
 }
 
@@ -66,44 +74,31 @@ export async function listFilteredEntries(
   signal?: AbortSignal,
 ): Promise<EntryList> {
   const { addEntry, buildList } = createListBuilder(view, index);
-  const slicer = createTimeSlicer(signal);
   const query = normalizeSearchText(view.query.trim());
-  const { category } = view;
+  const { category, directoryPath } = view;
 
-  function matchesQuery(name: string): boolean {
-    return query === '' || normalizeSearchText(name).includes(query);
-  }
-
-  async function visitDirectory(path: string, isHidden: boolean): Promise<void> {
-    const directory = index.directoriesByPath.get(path);
-    if (!directory) {
-      return;
-    }
-    await slicer.yieldIfExpired();
-    await slicer.forEach(directory.fileNames, (name, fileIndex) => {
-      if ((!category || directory.fileCategories[fileIndex] === category) && matchesQuery(name)) {
-        addEntry(getFileEntry(directory, fileIndex), name, isHidden);
-      }
-    });
-    for (const subdirectory of directory.subdirectories) {
-      if (!category && matchesQuery(subdirectory.name)) {
-        addEntry(getDirectoryEntry(subdirectory), subdirectory.name, isHidden);
-      }
-      await visitDirectory(subdirectory.path, isHidden || isHiddenName(subdirectory.name));
-    }
-  }
-
-  if (!listing || category) {
-    await visitDirectory(view.directoryPath, false);
-    return buildList();
-  }
-  await forEachListedEntry(view.directoryPath, listing, slicer, (entry, name) => {
-    if (matchesQuery(name)) {
+  function addIfMatching(entry: StorageEntry, name: string): void {
+    if (query === '' || normalizeSearchText(name).includes(query)) {
       addEntry(entry, name);
     }
-  });
-  for (const name of listing.directoryNames) {
-    await visitDirectory(joinPath(view.directoryPath, name), isHiddenName(name));
   }
+  function visitFile(file: IndexedFile): void {
+    if (!category || file.category === category) {
+      addIfMatching(file, file.name);
+    }
+  }
+  function visitDirectory(directory: IndexedDirectory): void {
+    if (!category) {
+      addIfMatching(getDirectoryEntry(directory), directory.name);
+    }
+  }
+
+  let indexedPaths = [directoryPath];
+  if (listing && !category) {
+    await forEachListedEntry(directoryPath, listing, addIfMatching, signal);
+    indexedPaths = listing.directoryNames.map((name) => joinPath(directoryPath, name));
+  }
+  const directories = indexedPaths.flatMap((path) => index.directoriesByPath.get(path) ?? []);
+  await forEachDescendant(directories, { visitFile, visitDirectory }, signal);
   return buildList();
 }

@@ -70,6 +70,7 @@ export function createEntrySorter(
       if (!lastKeptItem || compareItems(item, lastKeptItem) < 0) {
         items.push(item);
       }
+      // Many short sorts, because one sort of every match of a search would block touches.
       if (items.length === 2 * maxCount) {
         sortAndTruncate();
       }

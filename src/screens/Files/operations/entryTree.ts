@@ -1,9 +1,8 @@
+import { forEachListedEntry } from '../../../domain/storage/indexQueries';
 import { LISTING_CONCURRENCY } from '../../../domain/storage/walkStorage';
 import type { FileSystemPort, StorageEntry } from '../../../ports/fileSystem';
 import { forEachConcurrently } from '../../../utils/concurrency';
 import { getParentPath } from '../../../utils/paths';
-import { createTimeSlicer } from '../../../utils/timeSlicer';
-import { forEachListedEntry } from '../listing/forEachListedEntry';
 
 interface Descendants {
   entries: StorageEntry[];
@@ -27,7 +26,7 @@ export async function listDescendants(
       descendants.unreadablePaths.add(path);
       return;
     }
-    await forEachListedEntry(path, listing, createTimeSlicer(), (entry) => {
+    await forEachListedEntry(path, listing, (entry) => {
       descendants.entries.push(entry);
       if (entry.type === 'directory') {
         pendingPaths.push(entry.path);

@@ -1,0 +1,81 @@
+import { isJunkDirectoryName } from './directoryScope';
+import { memoize } from '../../utils/memoize';
+import { filterEntryNames } from '../storage/indexQueries';
+import type { IndexedDirectory } from '../storage/storageIndex';
+
+/** Returns a pattern that matches what any of `patterns` does, in any letter case. */
+function joinPatterns(patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
+}
+
+const PROTECTED_DIRECTORY_PATTERN = joinPatterns([
+  /^\.|^twrp$|backup|trash|recycle|vault/i,
+  // Private albums and safes. "Private" alone is also a directory of WhatsApp's ordinary media.
+  /(secret|private|privacy|hidden|locked|secure|safe)[ _-]?(album|gallery|photo|picture|video|folder|box|safe|space)/i,
+  /lockbox|file[ _-]?safe|私密|隐私|隐藏相册|保密柜|保险箱/i,
+]);
+const APP_PRIVATE_PATH_PATTERN = /\/android\/(data|obb)$/i;
+const PROJECT_MARKER = /^\.(git|obsidian)$/i;
+const LEVEL_DB_MARKERS = [/^current$/i, /^manifest-/i];
+const MARKER_PATTERN = joinPatterns([PROJECT_MARKER, ...LEVEL_DB_MARKERS]);
+
+/** Markers, the system trash, and files that MediaStore is still writing. */
+const SYSTEM_NAME_PATTERN = /^\.(nomedia$|database_uuid$|trashed-|pending-)/i;
+
+const PROTECTED_SUFFIXES = [
+  // Databases and their journals.
+  /\.(db3?|sqlite3?|sqlitedb|realm|mdb|ldb|sst|crypt\d{0,2})|[.-](wal|shm|journal)/,
+  // Key stores.
+  /\.(jks|jceks|keystore|bks|p12|pfx|pem|key|ppk|gpg|kdbx?|wallet)/,
+  // Encrypted photos and videos of Xiaomi's private album.
+  /\.lsav?/,
+  // Volumes of a split archive.
+  /\.((7z|zip|rar|tar)\.\d{1,4}|[rz]\d\d)/,
+];
+const PROTECTED_SUFFIX_PATTERN = new RegExp(`(${joinPatterns(PROTECTED_SUFFIXES).source})$`, 'i');
+
+export function isProtectedFileName(name: string): boolean {
+  return SYSTEM_NAME_PATTERN.test(name) || PROTECTED_SUFFIX_PATTERN.test(name);
+}
+
+function hasProtectedName({ name }: IndexedDirectory): boolean {
+  return PROTECTED_DIRECTORY_PATTERN.test(name) && !isJunkDirectoryName(name);
+}
+
+function isAppPrivateDirectory({ depth, path }: IndexedDirectory): boolean {
+  return depth === 2 && APP_PRIVATE_PATH_PATTERN.test(path);
+}
+
+/** True for a project or a LevelDB database. In a Git submodule or work tree, `.git` is a file. */
+function hasProtectingMarker(directory: IndexedDirectory): boolean {
+  const markerNames = filterEntryNames(directory, MARKER_PATTERN);
+  const hasMarker = (pattern: RegExp) => markerNames.some((name) => pattern.test(name));
+  const isProject = directory.depth > 0 && hasMarker(PROJECT_MARKER);
+  return isProject || LEVEL_DB_MARKERS.every(hasMarker);
+}
+
+/** What no cleaner may offer, whatever its rules say. */
+export interface Protection {
+  /** True at and below a protected or excluded directory. `directory` must have been listed. */
+  isProtectedDirectory(directory: IndexedDirectory): boolean;
+  /** True if the user excluded exactly this path. */
+  isExcludedPath(path: string): boolean;
+}
+
+export function createProtection(excludedPaths: readonly string[]): Protection {
+  const lowercasePaths = new Set(excludedPaths.map((path) => path.toLowerCase()));
+
+  function isExcludedPath(path: string): boolean {
+    return lowercasePaths.size > 0 && lowercasePaths.has(path.toLowerCase());
+  }
+
+  const isProtectedDirectory = memoize(
+    (directory: IndexedDirectory): boolean =>
+      (directory.parent !== null && isProtectedDirectory(directory.parent)) ||
+      isExcludedPath(directory.path) ||
+      hasProtectedName(directory) ||
+      isAppPrivateDirectory(directory) ||
+      hasProtectingMarker(directory),
+  );
+  return { isProtectedDirectory, isExcludedPath };
+}

@@ -40,13 +40,16 @@ async function launchFreeSpace(services) {
   async function listSuggestions(searchStatus = 'finished') {
     const { index } = indexStore.getState();
     const junk = await findSelectedJunk(index, services.installedApps, { excludedPaths: [] });
-    const searchOptions = { junkPaths: junk.paths, isCacheOnly: searchStatus === 'cancelled' };
+    const searchOptions = {
+      junkPaths: junk.paths,
+      stopSignal: { aborted: searchStatus === 'cancelled' },
+    };
     const suggestions = await findFileSuggestions(index, {
       junk,
       duplicates:
         searchStatus === 'running'
           ? null
-          : await findDuplicates(services.fileSystem, index, searchOptions),
+          : await findDuplicates({ ...services, database }, index, searchOptions),
       keptCopies: await findKeptCopies(database, index),
       excludedPaths: [],
       largeFileBytes: 10 * MB,

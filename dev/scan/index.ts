@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runWithDatabase } from './databaseFile';
 import { createMediaReport } from './mediaReport';
 import { loadPackageSource } from './packagesFile';
 import { createScanReport } from './scanReport';
@@ -10,17 +11,15 @@ import {
   createSuggestionsReport,
   findSuggestionInputs,
 } from './suggestionsReport';
-import { createDatabase } from '../../src/domain/database/database';
 import { scanJunk } from '../../src/domain/junk/scanJunk';
 import { describeWalkOutcome } from '../../src/domain/storage/describeWalkOutcome';
 import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
 import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
 import { formatCount } from '../../src/utils/formatNumber';
-import { createFakeDatabase } from '../../test/fakes/fakeDatabase';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
 const USAGE =
-  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--duplicates] [--suggestions] [--media]';
+  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--database <file>] [--duplicates] [--suggestions] [--media]';
 
 /** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
@@ -32,6 +31,7 @@ async function runScanCommand(): Promise<void> {
     allowPositionals: true,
     options: {
       packages: { type: 'string' },
+      database: { type: 'string' },
       duplicates: { type: 'boolean' },
       suggestions: { type: 'boolean' },
       media: { type: 'boolean' },
@@ -52,8 +52,10 @@ async function runScanCommand(): Promise<void> {
   const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
   const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
   if (values.duplicates || values.suggestions) {
-    const database = createDatabase(createFakeDatabase());
-    const inputs = await findSuggestionInputs({ fileSystem, packages, database }, scan.index);
+    const databasePath = values.database && resolveArgumentPath(values.database);
+    const inputs = await runWithDatabase(databasePath, (database) =>
+      findSuggestionInputs({ fileSystem, packages, database }, scan.index),
+    );
     Object.assign(
       report,
       values.duplicates && createDuplicatesReport(inputs),

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 
@@ -80,5 +80,40 @@ describe('scan command', () => {
       stdout: '',
       stderr: 'root_directory must be an existing directory, got /missing/root\n',
     });
+  });
+});
+
+describe('scan command with --database', () => {
+  const content = Buffer.alloc(100_000, 'photo');
+  let rootPath;
+  let databasePath;
+
+  beforeEach(() => {
+    rootPath = createTemporaryDirectory({ 'a.jpg': content, 'b.jpg': content });
+    databasePath = `${rootPath}/hashes.db`;
+  });
+
+  function findDuplicates() {
+    const { stdout, stderr } = runScan(rootPath, '--duplicates', '--database', databasePath);
+    return { ...JSON.parse(stdout), stderr };
+  }
+
+  it('reads no file on its second run', () => {
+    findDuplicates();
+
+    expect(findDuplicates()).toMatchObject({
+      hashedBytes: 0,
+      duplicateGroups: [expect.any(Array)],
+    });
+  });
+
+  it('names a corrupt file, leaves it unchanged and still finds the duplicates', () => {
+    writeFileSync(databasePath, 'Not a database');
+
+    expect(findDuplicates()).toMatchObject({
+      stderr: expect.stringContaining(`${databasePath} is corrupt`),
+      duplicateGroups: [expect.any(Array)],
+    });
+    expect(readFileSync(databasePath, 'utf8')).toBe('Not a database');
   });
 });

@@ -4,7 +4,7 @@ import type { Database } from '../../src/domain/database/database';
 import { findDuplicates } from '../../src/domain/duplicates/findDuplicates';
 import type { PackageSource } from '../../src/domain/junk/junkFiles';
 import { findSelectedJunk } from '../../src/domain/junk/selectedJunk';
-import { findKeptCopies } from '../../src/domain/keptCopies/findKeptCopies';
+import { findKeptCopies, type KeptCopies } from '../../src/domain/keptCopies/findKeptCopies';
 import { readMp4 } from '../../src/domain/media/formats/mp4';
 import type { StorageIndex } from '../../src/domain/storage/storageIndex';
 import { DEFAULT_LARGE_FILE_MB } from '../../src/domain/storage/storageSnapshot';
@@ -13,8 +13,11 @@ import { findFileSuggestions } from '../../src/domain/suggestions/findFileSugges
 import { rankSuggestions, type Suggestion } from '../../src/domain/suggestions/suggestion';
 import type { FileSystemPort } from '../../src/ports/fileSystem';
 import type { VideoProperties } from '../../src/ports/mediaCodec';
+import { createErrorHandler } from '../../src/utils/errors';
 import { MB } from '../../src/utils/units';
 import { nodeMediaReader } from '../../test/fakes/nodeMedia';
+
+const NO_KEPT_COPIES: KeptCopies = { paths: new Set(), chosenPaths: new Set() };
 
 interface Dependencies {
   fileSystem: FileSystemPort;
@@ -29,15 +32,21 @@ export async function findSuggestionInputs(
   { fileSystem, packages, database }: Dependencies,
   index: StorageIndex,
 ) {
-  const keptCopies = await findKeptCopies(database, index);
+  const keptCopies = await findKeptCopies(database, index).catch(
+    createErrorHandler('findKeptCopies', null),
+  );
   const junk = await findSelectedJunk(index, packages, { excludedPaths: [] });
-  const duplicates = await findDuplicates(fileSystem, index, { junkPaths: junk.paths });
+  const duplicates = await findDuplicates({ fileSystem, database }, index, {
+    junkPaths: junk.paths,
+  });
   return { index, keptCopies, junk, duplicates };
 }
 
 export function createDuplicatesReport({ index, keptCopies, duplicates }: SuggestionInputs) {
   const duplicateGroups = duplicates.groups.map((group) =>
-    sortByKeepPriority(group, index.root.path, keptCopies).map((file) => file.path),
+    sortByKeepPriority(group, index.root.path, keptCopies ?? NO_KEPT_COPIES).map(
+      (file) => file.path,
+    ),
   );
   return { duplicateGroups, hashedBytes: duplicates.hashedBytes };
 }

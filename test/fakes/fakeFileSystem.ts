@@ -20,6 +20,15 @@ interface FakeFileSystemOptions {
   getAccess?: () => StorageAccess;
 }
 
+/** Unique to `content`. As with a real hash, its first characters depend on all of `content`. */
+function createFakeHash(content: string): string {
+  const checksum = [...content].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0,
+    0,
+  );
+  return `${checksum.toString(16)}:${encodeURIComponent(content)}`;
+}
+
 export type FakeFileSystem = ReturnType<typeof createFakeFileSystem>;
 
 export function createFakeFileSystem(
@@ -125,7 +134,7 @@ export function createFakeFileSystem(
       if (offsetBytes + lengthBytes > node.sizeBytes) {
         throw createCodedError('EIO', path);
       }
-      return `${node.contentId}:${offsetBytes}:${lengthBytes}`;
+      return createFakeHash(`${node.contentId}:${offsetBytes}:${lengthBytes}`);
     },
   };
 

@@ -11,4 +11,12 @@ export const MIGRATIONS: string[][] = [
       is_chosen INTEGER NOT NULL
     ) WITHOUT ROWID`,
   ],
+  [
+    `CREATE TABLE content_hashes (
+      path TEXT PRIMARY KEY,
+      size_bytes INTEGER NOT NULL,
+      modified_ms INTEGER NOT NULL,
+      hashes TEXT NOT NULL
+    ) WITHOUT ROWID`,
+  ],
 ];

@@ -1,9 +1,13 @@
 import { findDuplicates } from './findDuplicates';
+import { clearHashes, moveHashes } from './hashCache';
+import { delay } from '../../../test/fakes/delay';
+import { createFakeDatabase } from '../../../test/fakes/fakeDatabase';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
-import { createFileEntry } from '../../../test/fakes/fileTree';
+import { createFileEntry, toAbsolutePath } from '../../../test/fakes/fileTree';
 import { createNodeFileSystem } from '../../../test/fakes/nodeFileSystem';
 import { buildIndex } from '../../../test/support/buildIndex';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
+import { createDatabase } from '../database/database';
 
 const SIZE_BYTES = 200_000;
 
@@ -11,8 +15,20 @@ function createCopy(path, overrides) {
   return createFileEntry({ path, sizeBytes: SIZE_BYTES, contentId: 'photo', ...overrides });
 }
 
+function createCopies(count) {
+  return Array.from({ length: count }, (_, index) => createCopy(`Ålbum 📷/${index}.jpg`));
+}
+
+let databasePort;
+let database;
+
+beforeEach(() => {
+  databasePort = createFakeDatabase();
+  database = createDatabase(databasePort);
+});
+
 async function runSearch(fileSystem, options) {
-  return findDuplicates(fileSystem, await buildIndex(fileSystem), {
+  return findDuplicates({ fileSystem, database }, await buildIndex(fileSystem), {
     junkPaths: new Set(),
     ...options,
   });
@@ -107,24 +123,109 @@ describe('findDuplicates', () => {
     expect(await findGroupPaths(fileSystem)).toEqual([]);
   });
 
-  it('reuses the hashes of unchanged files', async () => {
-    const fileSystem = createFakeFileSystem(copies);
-    const hashCache = new Map();
-    await runSearch(fileSystem, { hashCache });
+  it('hashes eight files of one size at a time', async () => {
+    const fileSystem = createFakeFileSystem(createCopies(20));
+    const pendingCounts = [];
+    let pendingCount = 0;
+    fileSystem.hashFileRange = async () => {
+      pendingCount += 1;
+      pendingCounts.push(pendingCount);
+      await delay(0);
+      pendingCount -= 1;
+      return 'equal';
+    };
 
-    expect(await runSearch(fileSystem, { hashCache })).toMatchObject({
+    await runSearch(fileSystem);
+
+    expect(Math.max(...pendingCounts)).toBe(8);
+  });
+
+  it('reports progress within one size group', async () => {
+    const fileSystem = createFakeFileSystem(copies, { latencyMs: 110 });
+    const onProgress = jest.fn();
+
+    await runSearch(fileSystem, { onProgress });
+
+    expect(onProgress).toHaveBeenCalledWith(0.5);
+  });
+
+  it('does not fail on a file that has gone since the walk', async () => {
+    const fileSystem = createFakeFileSystem(copies);
+    const index = await buildIndex(fileSystem);
+    fileSystem.removeEntry(copies[0].path);
+
+    const result = await findDuplicates({ fileSystem, database }, index, { junkPaths: new Set() });
+
+    expect(result).toMatchObject({ hasReadFailure: false, groups: [] });
+  });
+});
+
+describe('stored hashes', () => {
+  const copies = createCopies(2);
+  let fileSystem;
+
+  beforeEach(async () => {
+    fileSystem = createFakeFileSystem(copies);
+    await runSearch(fileSystem);
+  });
+
+  it('spare a later search every read', async () => {
+    expect(await runSearch(fileSystem)).toMatchObject({ hashedBytes: 0, groups: [[{}, {}]] });
+  });
+
+  it('cover more files than one database call holds', async () => {
+    fileSystem = createFakeFileSystem(createCopies(1100));
+    fileSystem.hashFileRange = async (path) => path.slice(-8);
+    await runSearch(fileSystem);
+
+    expect(await runSearch(fileSystem)).toMatchObject({ hashedBytes: 0 });
+  });
+
+  it('are not used for a modified file', async () => {
+    fileSystem.writeEntry({ ...copies[1], modifiedMs: 0, contentId: 'edited' });
+
+    expect(await findGroupPaths(fileSystem)).toEqual([]);
+  });
+
+  it('still prove their group in a stopped search', async () => {
+    fileSystem.writeEntry(createCopy('new.jpg'));
+
+    expect(await runSearch(fileSystem, { stopSignal: { aborted: true } })).toMatchObject({
       hashedBytes: 0,
       groups: [[{}, {}]],
+      uncomparedGroups: [[{}, {}, {}]],
     });
   });
 
-  it('hashes a modified file again', async () => {
-    const fileSystem = createFakeFileSystem(copies);
-    const hashCache = new Map();
-    await runSearch(fileSystem, { hashCache });
+  it.each([
+    ['Ålbum 📷/0.jpg', 'moved.jpg'],
+    ['Ålbum 📷', 'Renamed'],
+  ])('follow the move of %s to %s', async (source, target) => {
+    const [sourcePath, path] = [source, target].map(toAbsolutePath);
+    await fileSystem.moveEntry(sourcePath, path);
 
-    fileSystem.writeEntry(createCopy('b.jpg', { ageDays: 0, contentId: 'edited' }));
+    await moveHashes(database, [{ sourcePath, target: { path } }]);
 
-    expect(await findGroupPaths(fileSystem, { hashCache })).toEqual([]);
+    expect(await runSearch(fileSystem)).toMatchObject({ hashedBytes: 0, groups: [[{}, {}]] });
+  });
+
+  it('are pruned once their files need no comparison', async () => {
+    fileSystem.removeEntry(copies[0].path);
+
+    await runSearch(fileSystem);
+
+    expect(await database.queryRows('SELECT path FROM content_hashes')).toEqual([]);
+  });
+
+  it.each([
+    ['are cleared', () => clearHashes(database)],
+    ['are unreadable', () => databasePort.setFailure('database is locked')],
+  ])('are computed again when they %s', async (_state, discardHashes) => {
+    await discardHashes();
+
+    const { groups, hashedBytes } = await runSearch(fileSystem);
+
+    expect(groups).toHaveLength(1);
+    expect(hashedBytes).toBeGreaterThan(2 * SIZE_BYTES);
   });
 });

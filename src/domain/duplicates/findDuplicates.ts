@@ -1,116 +1,142 @@
 import { type CandidateOptions, groupCandidatesBySize } from './duplicateCandidates';
+import { createHashCache, type HashedFile } from './hashCache';
+import { createRangeHasher, getCoveredBytes } from './rangeHasher';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { appendToGroup } from '../../utils/grouping';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { createTimeSlicer } from '../../utils/timeSlicer';
-import { MB } from '../../utils/units';
-import { getVersionKey, type StorageIndex, sumSizes } from '../storage/storageIndex';
+import type { Database } from '../database/database';
+import { type StorageIndex, sumSizes } from '../storage/storageIndex';
 
-const SAMPLE_BYTES = 512;
-/** Bounds the delay of a cancel, and lets files that differ early stop early. */
-const CHUNK_BYTES = 32 * MB;
 const HASH_CONCURRENCY = 8;
-
-type ByteRange = [offsetBytes: number, lengthBytes: number];
+/** Only the hashes of one batch are in memory at a time. */
+const BATCH_FILE_COUNT = 500;
 
 /** Two or more files with identical content. */
 export type DuplicateGroup = StorageEntry[];
 
 export interface Duplicates {
+  /** Largest files first. */
   groups: DuplicateGroup[];
   /** Sets of files that may be identical: their comparison lacks a hash of at least one. */
   uncomparedGroups: StorageEntry[][];
+}
+
+export interface DuplicateSearchResult extends Duplicates {
   hashedBytes: number;
+  hasReadFailure: boolean;
+}
+
+interface Dependencies {
+  fileSystem: Pick<FileSystemPort, 'hashFileRange'>;
+  database: Database;
 }
 
 interface DuplicateOptions extends CandidateOptions {
-  /** Keeps hashes between calls. A hash is reused while path, size and modification time match. */
-  hashCache?: Map<string, string>;
-  /** Reads no file, and so finds only the groups that `hashCache` already proves. */
-  isCacheOnly?: boolean;
+  /** Once aborted, no further file is read, and the result has what the known hashes prove. */
+  stopSignal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
 
-/** Three samples, then the whole file. The middle is first, because headers are often equal. */
-function listRanges(sizeBytes: number): ByteRange[] {
-  const sampleOffsets = [Math.floor(sizeBytes / 2), 0, sizeBytes - SAMPLE_BYTES];
-  const ranges = sampleOffsets.map((offsetBytes): ByteRange => [offsetBytes, SAMPLE_BYTES]);
-  for (let offsetBytes = 0; offsetBytes < sizeBytes; offsetBytes += CHUNK_BYTES) {
-    ranges.push([offsetBytes, Math.min(CHUNK_BYTES, sizeBytes - offsetBytes)]);
+/** A group is never split, so a batch can exceed `BATCH_FILE_COUNT`. */
+function* listBatches(sizeGroups: StorageEntry[][]): Generator<HashedFile[][]> {
+  let batch: HashedFile[][] = [];
+  let fileCount = 0;
+  for (const files of sizeGroups) {
+    if (fileCount > 0 && fileCount + files.length > BATCH_FILE_COUNT) {
+      yield batch;
+      batch = [];
+      fileCount = 0;
+    }
+    batch.push(files.map((file) => ({ file, hashes: [] })));
+    fileCount += files.length;
   }
-  return ranges;
+  yield batch;
 }
 
 /**
  * Splits each set of equal-sized files by the SHA-256 of one byte range after another, so a group
- * remains only if every byte was compared. Largest files come first.
+ * remains only if every byte was compared. It reads no range whose hash is in the database.
  */
 export async function findDuplicates(
-  fileSystem: Pick<FileSystemPort, 'hashFileRange'>,
+  { fileSystem, database }: Dependencies,
   index: StorageIndex,
   options: DuplicateOptions,
-): Promise<Duplicates> {
-  const { hashCache = new Map<string, string>(), isCacheOnly, signal } = options;
+): Promise<DuplicateSearchResult> {
+  const { signal, stopSignal } = options;
   const reportProgress = throttleProgress(options.onProgress);
   const sizeGroups = await groupCandidatesBySize(index, options);
-  const candidateBytes = sizeGroups.reduce((total, files) => total + sumSizes(files), 0);
   const slicer = createTimeSlicer(signal);
+  const hashCache = createHashCache(database, slicer);
+  const hasher = createRangeHasher(fileSystem, hashCache);
   const groups: DuplicateGroup[] = [];
   const uncomparedGroups: StorageEntry[][] = [];
-  let hashedBytes = 0;
+  const candidatePaths = new Set<string>();
+  let candidateBytes = 0;
   let comparedBytes = 0;
 
-  async function hashRange(file: StorageEntry, [offsetBytes, lengthBytes]: ByteRange) {
-    const cacheKey = `${offsetBytes}:${lengthBytes}:${getVersionKey(file)}`;
-    if (hashCache.has(cacheKey) || isCacheOnly || signal?.aborted) {
+  async function ensureHash(hashedFile: HashedFile, rangeIndex: number): Promise<void> {
+    if (hashedFile.hashes.length === rangeIndex && !stopSignal?.aborted) {
+      await hasher.hashNextRange(hashedFile);
+    } else {
       await slicer.yieldIfExpired();
-      return hashCache.get(cacheKey);
     }
-    const hash = await fileSystem
-      .hashFileRange(file.path, offsetBytes, lengthBytes)
-      .catch(() => undefined);
-    if (hash) {
-      hashCache.set(cacheKey, hash);
-      hashedBytes += lengthBytes;
-    }
-    return hash;
+    const { file } = hashedFile;
+    comparedBytes += getCoveredBytes(file, rangeIndex + 1) - getCoveredBytes(file, rangeIndex);
+    reportProgress(comparedBytes / candidateBytes);
   }
 
-  async function splitByRanges(
-    files: StorageEntry[],
-    [range, ...laterRanges]: ByteRange[],
-  ): Promise<void> {
-    if (!range) {
-      groups.push(files);
-      return;
+  /** Records what the hashes at `rangeIndex` decide, and returns the sets that need another range. */
+  async function splitByHash(files: HashedFile[], rangeIndex: number): Promise<HashedFile[][]> {
+    const filesByHash = new Map<string | undefined, HashedFile[]>();
+    await slicer.forEach(files, (file) =>
+      appendToGroup(filesByHash, file.hashes[rangeIndex], file),
+    );
+    if (filesByHash.has(undefined)) {
+      uncomparedGroups.push(files.map(({ file }) => file));
     }
-    const filesByHash = new Map<string | undefined, StorageEntry[]>();
-    for (const file of files) {
-      appendToGroup(filesByHash, await hashRange(file, range), file);
-    }
-    if (filesByHash.delete(undefined)) {
-      uncomparedGroups.push(files);
-    }
-    for (const matchingFiles of filesByHash.values()) {
-      if (matchingFiles.length > 1) {
-        await splitByRanges(matchingFiles, laterRanges);
+
+    const remainingBytes = files[0].file.sizeBytes - getCoveredBytes(files[0].file, rangeIndex + 1);
+    const undecidedSets: HashedFile[][] = [];
+    await slicer.forEach([...filesByHash], ([hash, matchingFiles]) => {
+      if (hash === undefined || matchingFiles.length === 1) {
+        comparedBytes += remainingBytes * matchingFiles.length;
+      } else if (remainingBytes > 0) {
+        undecidedSets.push(matchingFiles);
+      } else {
+        groups.push(matchingFiles.map(({ file }) => file));
       }
+    });
+    return undecidedSets;
+  }
+
+  async function compareBatch(batch: HashedFile[][]): Promise<void> {
+    await hashCache.loadHashes(batch.flat());
+    let sets = batch;
+    for (let rangeIndex = 0; sets.length > 0; rangeIndex += 1) {
+      await forEachConcurrently(sets.flat(), { concurrency: HASH_CONCURRENCY, signal }, (file) =>
+        ensureHash(file, rangeIndex),
+      );
+      const splitSets: HashedFile[][][] = [];
+      for (const files of sets) {
+        splitSets.push(await splitByHash(files, rangeIndex));
+      }
+      sets = splitSets.flat();
     }
   }
 
-  await forEachConcurrently(
-    sizeGroups,
-    { concurrency: HASH_CONCURRENCY, signal },
-    async (files) => {
-      await splitByRanges(files, listRanges(files[0].sizeBytes));
-      comparedBytes += sumSizes(files);
-      reportProgress(comparedBytes / candidateBytes);
-    },
-  );
+  await slicer.forEach(sizeGroups, (files) => {
+    files.forEach((file) => candidatePaths.add(file.path));
+    candidateBytes += sumSizes(files);
+  });
+  await hashCache.pruneHashes(index.root.path, candidatePaths);
+  for (const batch of listBatches(sizeGroups)) {
+    await compareBatch(batch).finally(hasher.saveNewHashes);
+  }
 
   groups.sort(
     ([left], [right]) => right.sizeBytes - left.sizeBytes || (left.path < right.path ? -1 : 1),
   );
-  return { groups, uncomparedGroups, hashedBytes };
+  return { groups, uncomparedGroups, ...hasher.getStatistics() };
 }

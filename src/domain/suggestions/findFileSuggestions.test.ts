@@ -1,10 +1,12 @@
 import { findFileSuggestions } from './findFileSuggestions';
 import { countSuggestionsToReach, rankSuggestions } from './suggestion';
+import { createFakeDatabase } from '../../../test/fakes/fakeDatabase';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
 import { createFileEntry, toAbsolutePath } from '../../../test/fakes/fileTree';
 import { buildIndex } from '../../../test/support/buildIndex';
 import { MB } from '../../utils/units';
+import { createDatabase } from '../database/database';
 import { findDuplicates } from '../duplicates/findDuplicates';
 import { findSelectedJunk } from '../junk/selectedJunk';
 
@@ -23,7 +25,8 @@ async function findSuggestions(entries, { excludedPaths = [], keptPaths = [] } =
   const fileSystem = createFakeFileSystem(entries);
   const index = await buildIndex(fileSystem);
   const junk = await findSelectedJunk(index, createFakeInstalledApps(), { excludedPaths });
-  const duplicates = await findDuplicates(fileSystem, index, {
+  const database = createDatabase(createFakeDatabase());
+  const duplicates = await findDuplicates({ fileSystem, database }, index, {
     junkPaths: junk.paths,
     excludedPaths,
   });

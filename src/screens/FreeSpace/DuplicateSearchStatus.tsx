@@ -7,27 +7,38 @@ import { ProgressBar } from '../../components/ProgressBar';
 import type { Theme } from '../../theme/themes';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 
+const STATUS_TEXTS = {
+  running: { message: 'Looking for duplicates…', actionLabel: 'Cancel' },
+  cancelled: {
+    message: 'Stopped looking for duplicates. Files that may have a copy are left out.',
+    actionLabel: 'Resume',
+  },
+  failed: {
+    message: "Couldn't finish looking for duplicates. Files that may have a copy are left out.",
+    actionLabel: 'Retry',
+  },
+};
+
 /** Sits below the list, so the suggestions do not move when it disappears. */
 export function DuplicateSearchStatus({ search }: { search: DuplicateSearch }) {
   const styles = useThemedStyles(createStyles);
   if (search.status === 'waiting' || search.status === 'finished') {
     return null;
   }
+  const { message, actionLabel } = STATUS_TEXTS[search.status];
   const isRunning = search.status === 'running';
   return (
     <View style={styles.bar}>
       <View style={styles.progress}>
         <AppText variant="detail" color="secondaryText">
-          {isRunning
-            ? 'Looking for duplicates…'
-            : 'Stopped looking for duplicates. Files that may have a copy are left out.'}
+          {message}
         </AppText>
         {isRunning && <ProgressBar label="Looking for duplicates" fraction={search.fraction} />}
       </View>
       <PillButton
-        label={isRunning ? 'Cancel' : 'Resume'}
+        label={actionLabel}
         variant="text"
-        onPress={() => search.setIsCancelled(isRunning)}
+        onPress={isRunning ? search.cancelSearch : search.restartSearch}
       />
     </View>
   );

@@ -32,6 +32,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
   const suggestions =
     fileSuggestions && rankSuggestions([...fileSuggestions, unusedApps.suggestion]);
   const isJunkOnly = keptCopyState.status === 'failed';
+  const isSearchIncomplete = ['cancelled', 'failed'].includes(duplicateSearch.status);
 
   function openUnusedApps(): void {
     navigation.navigate('Apps', { filter: 'unused' });
@@ -44,6 +45,15 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
     const mayFindMore = isSearching || unusedApps.status === 'loading';
     if (!suggestions || (suggestions.length === 0 && mayFindMore)) {
       return <LoadingState label="Looking for space to free…" />;
+    }
+    if (suggestions.length === 0 && isSearchIncomplete) {
+      return (
+        <EmptyState
+          icon="content-copy"
+          title="No suggestions so far"
+          description="Some files have not been checked for duplicates."
+        />
+      );
     }
     if (suggestions.length === 0) {
       return isJunkOnly ? null : (

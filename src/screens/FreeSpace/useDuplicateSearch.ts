@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { useDatabase } from '../../context/DatabaseContext';
 import { useServices } from '../../context/ServicesContext';
 import { type Duplicates, findDuplicates } from '../../domain/duplicates/findDuplicates';
 import type { SelectedJunk } from '../../domain/junk/selectedJunk';
@@ -7,14 +8,13 @@ import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useAppSelector } from '../../store/hooks';
 import { useAsyncResult } from '../../utils/useAsyncResult';
 
-/** Outlives the screen, so that a second visit reads no file again. */
-const hashCache = new Map<string, string>();
-
 export interface DuplicateSearch {
-  status: 'waiting' | 'running' | 'cancelled' | 'finished';
+  status: 'waiting' | 'running' | 'cancelled' | 'failed' | 'finished';
   fraction: number;
   duplicates: Duplicates | null;
-  setIsCancelled: (isCancelled: boolean) => void;
+  cancelSearch: () => void;
+  /** Continues from the stored hashes after a cancel or a failure. */
+  restartSearch: () => void;
 }
 
 /** Starts once `junk` is known. After a cancel, the groups that were already proven remain. */
@@ -23,7 +23,9 @@ export function useDuplicateSearch(
   junk: SelectedJunk | null,
 ): DuplicateSearch {
   const { fileSystem } = useServices();
+  const database = useDatabase();
   const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
+  const [stopController, setStopController] = useState(() => new AbortController());
   const [isCancelled, setIsCancelled] = useState(false);
   const [fraction, setFraction] = useState(0);
 
@@ -31,15 +33,14 @@ export function useDuplicateSearch(
     async (signal: AbortSignal) =>
       index &&
       junk &&
-      findDuplicates(fileSystem, index, {
+      findDuplicates({ fileSystem, database }, index, {
         junkPaths: junk.paths,
         excludedPaths,
-        hashCache,
-        isCacheOnly: isCancelled,
         signal,
+        stopSignal: stopController.signal,
         onProgress: setFraction,
       }),
-    [excludedPaths, fileSystem, index, isCancelled, junk],
+    [database, excludedPaths, fileSystem, index, junk, stopController],
   );
   const result = useAsyncResult('findDuplicates', loadDuplicates);
 
@@ -50,9 +51,23 @@ export function useDuplicateSearch(
     if (isCancelled) {
       return 'cancelled';
     }
-    return result.status === 'loading' ? 'running' : 'finished';
+    if (result.status === 'loading') {
+      return 'running';
+    }
+    return result.status === 'failed' || result.value?.hasReadFailure ? 'failed' : 'finished';
+  }
+
+  function cancelSearch(): void {
+    stopController.abort();
+    setIsCancelled(true);
+  }
+
+  function restartSearch(): void {
+    setStopController(new AbortController());
+    setIsCancelled(false);
+    setFraction(0);
   }
 
   const duplicates = result.status === 'loaded' ? result.value : null;
-  return { status: getStatus(), fraction, duplicates, setIsCancelled };
+  return { status: getStatus(), fraction, duplicates, cancelSearch, restartSearch };
 }

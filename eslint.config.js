@@ -81,6 +81,9 @@ const UNSUPPORTED_BUILT_IN_SELECTORS = [
   'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
 ];
 
+/** The functions of `FileSystemPort` that change shared storage. */
+const WRITING_FUNCTIONS = ['deleteEntry', 'moveEntry', 'setModifiedTime'];
+
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 module.exports = defineConfig([
@@ -117,6 +120,25 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...toolZones, ...boundaryZones] },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [
+      'src/adapters/**',
+      'src/domain/operations/**',
+      'src/store/applyStorageChanges.ts',
+      ...TEST_FILES,
+    ],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...WRITING_FUNCTIONS.map((property) => ({
+          property,
+          message: 'Only src/domain/operations changes shared storage.',
+        })),
+        { property: 'applyChanges', message: 'Dispatch applyStorageChanges.' },
       ],
     },
   },

@@ -12,10 +12,11 @@ import { DatabaseProvider } from './context/DatabaseContext';
 import { DoubleTapGuardProvider } from './context/DoubleTapGuardContext';
 import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
-import { IndexStoreProvider } from './context/StorageIndexContext';
+import { IndexStoresProvider } from './context/StorageIndexContext';
 import { useForegroundEffect } from './context/useForegroundEffect';
 import { useNotificationSync } from './context/useNotificationSync';
 import { useTemporaryFileCleanup } from './context/useTemporaryFileCleanup';
+import { VolumeProvider } from './context/VolumeContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
@@ -23,7 +24,7 @@ import { useAppDispatch } from './store/hooks';
 import { refreshDiskSpace, refreshStorageAccess } from './store/storageStatusSlice';
 
 export function App({ services }: { services: Services }) {
-  const [{ store, persistor, database, indexStore, diagnosticsLog }] = useState(() =>
+  const [{ store, persistor, database, indexStores, diagnosticsLog }] = useState(() =>
     createAppStore(services),
   );
   // A layout effect runs before the first read of the stored records can fail.
@@ -33,13 +34,15 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <ServicesProvider value={services}>
           <DatabaseProvider value={database}>
-            <IndexStoreProvider value={indexStore}>
+            <IndexStoresProvider value={indexStores}>
               <StoreProvider store={store}>
                 <PersistGate persistor={persistor}>
-                  <AppContent />
+                  <VolumeProvider value={services.fileSystem.internalVolume}>
+                    <AppContent />
+                  </VolumeProvider>
                 </PersistGate>
               </StoreProvider>
-            </IndexStoreProvider>
+            </IndexStoresProvider>
           </DatabaseProvider>
         </ServicesProvider>
       </SafeAreaProvider>

@@ -10,7 +10,6 @@ import { saveChosenCopy, saveKeptCopies } from '../src/domain/keptCopies/keptCop
 import { isSelectedByAll } from '../src/domain/suggestions/duplicatePolicy';
 import { findFileSuggestions } from '../src/domain/suggestions/findFileSuggestions';
 import { rankSuggestions } from '../src/domain/suggestions/suggestion';
-import { runMove, runRename } from '../src/screens/Files/operations/moveThunks';
 import {
   createDeletionRequest,
   createReviewState,
@@ -18,7 +17,7 @@ import {
 } from '../src/screens/FreeSpace/review/reviewState';
 import { createAppStore } from '../src/store/createAppStore';
 import { replaceStaleCopies } from '../src/store/replaceStaleCopies';
-import { runCleanup } from '../src/store/runCleanup';
+import { runCleanup, runMove, runRename } from '../src/store/storageOperations';
 import { refreshStorageAccess } from '../src/store/storageStatusSlice';
 import { MB } from '../src/utils/units';
 
@@ -33,7 +32,8 @@ function createServices(entries) {
 
 /** Free up space without its screens. A second call with the same services is a restart. */
 async function launchFreeSpace(services) {
-  const { store, database, indexStore } = createAppStore(services);
+  const { store, database, indexStores } = createAppStore(services);
+  const indexStore = indexStores.getStore(services.fileSystem.internalVolume);
   await store.dispatch(refreshStorageAccess());
   await indexStore.buildIndex();
 
@@ -69,7 +69,7 @@ async function launchFreeSpace(services) {
   function deleteAll(suggestion) {
     const { selection, files } = reduceReview(createReviewState(suggestion), { type: 'selectAll' });
     const { entries, keptCopies } = createDeletionRequest(selection, files);
-    return store.dispatch(runCleanup(entries, { keptCopies }));
+    return store.dispatch(runCleanup('freeSpace', entries, { keptCopies }));
   }
 
   return { dispatch: store.dispatch, database, listSuggestions, listOfferedPaths, deleteAll };
@@ -125,7 +125,7 @@ describe('a kept copy', () => {
   });
 
   it('does not protect a new file at its path once the user has deleted it', async () => {
-    await app.dispatch(runCleanup([keptCopy], {}));
+    await app.dispatch(runCleanup('freeSpace', [keptCopy], {}));
     services.fileSystem.writeEntry({ ...keptCopy, sizeBytes: 21 * MB });
 
     expect(await listOfferedPathsAfterRestart(services)).toEqual([keptCopy.path]);
@@ -174,7 +174,7 @@ describe('two copies', () => {
   it('both remain if the kept one cannot be recorded', async () => {
     services.database.setFailure('database or disk is full');
 
-    const { failures } = await app.dispatch(runCleanup([extraCopy], { keptCopies }));
+    const { failures } = await app.dispatch(runCleanup('freeSpace', [extraCopy], { keptCopies }));
 
     expect(failures).toEqual([{ path: extraCopy.path, reason: 'unrecordedCopy' }]);
     expect(services.fileSystem.hasEntry(extraCopy.path)).toBe(true);
@@ -183,7 +183,7 @@ describe('two copies', () => {
   it('can be deleted as plain files while the database fails', async () => {
     services.database.setFailure('file is not a database');
 
-    const { deletedPaths } = await app.dispatch(runCleanup([extraCopy], {}));
+    const { deletedPaths } = await app.dispatch(runCleanup('freeSpace', [extraCopy], {}));
 
     expect(deletedPaths).toEqual([extraCopy.path]);
   });
@@ -198,7 +198,9 @@ describe('a chosen copy', () => {
     const app = await launchFreeSpace(services);
     await saveChosenCopy(app.database, chosen, keptCopy);
 
-    await app.dispatch(runCleanup([second], { keptCopies: new Map([[second.path, chosen]]) }));
+    await app.dispatch(
+      runCleanup('freeSpace', [second], { keptCopies: new Map([[second.path, chosen]]) }),
+    );
     const [duplicates] = await (await launchFreeSpace(services)).listSuggestions();
 
     expect(duplicates.files[0].keptCopy.path).toBe(chosen.path);

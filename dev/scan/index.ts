@@ -12,9 +12,9 @@ import {
   findSuggestionInputs,
 } from './suggestionsReport';
 import { scanJunk } from '../../src/domain/junk/scanJunk';
-import { describeWalkOutcome } from '../../src/domain/storage/describeWalkOutcome';
 import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
 import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
+import { MAX_DEPTH, MAX_ENTRY_COUNT } from '../../src/domain/storage/walkStorage';
 import { formatCount } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
@@ -49,8 +49,8 @@ async function runScanCommand(): Promise<void> {
   const fileSystem = createNodeFileSystem(rootPath);
   const packagesPath = values.packages && resolveArgumentPath(values.packages);
   const packages = await loadPackageSource(rootPath, packagesPath);
-  const scan = await scanJunk(createStorageIndexStore(fileSystem), packages);
-  const report = createScanReport(scan, await fileSystem.getDiskSpace(), startedAt);
+  const scan = await scanJunk(createStorageIndexStore(fileSystem, { rootPath }), packages);
+  const report = createScanReport(scan, await fileSystem.getDiskSpace({ rootPath }), startedAt);
   if (values.duplicates || values.suggestions) {
     const databasePath = values.database && resolveArgumentPath(values.database);
     const inputs = await runWithDatabase(databasePath, (database) =>
@@ -72,7 +72,11 @@ async function runScanCommand(): Promise<void> {
     );
   }
   if (scan.outcome !== 'complete') {
-    console.error(describeWalkOutcome(scan.outcome));
+    const limit =
+      scan.outcome === 'depthLimit'
+        ? `${MAX_DEPTH} folder levels`
+        : `${MAX_ENTRY_COUNT.toLocaleString('en-US')} files and folders`;
+    console.error(`The scan stopped at its limit of ${limit}.`);
   }
 }
 

@@ -16,7 +16,10 @@ describe('createMediaReport', () => {
     });
     const fileSystem = createNodeFileSystem(rootPath);
     const packages = await loadPackageSource(rootPath);
-    const { index } = await scanJunk(createStorageIndexStore(fileSystem), packages);
+    const { index } = await scanJunk(
+      createStorageIndexStore(fileSystem, fileSystem.internalVolume),
+      packages,
+    );
 
     const { media } = await createMediaReport(fileSystem, index);
 

@@ -55,7 +55,7 @@ async function deleteEntry(path: string): Promise<void> {
 
 export function createFileSystemAdapter(): FileSystemPort {
   return {
-    rootPath: filesModule.getRootPath(),
+    internalVolume: { rootPath: filesModule.getRootPath() },
     getDiskSpace: () => filesModule.getDiskSpace(),
     listDirectory: (path) => filesModule.listDirectory(path),
     getEntryInfo: (path) => filesModule.getEntryInfo(path),

@@ -2,14 +2,14 @@ import type { PropsWithChildren } from 'react';
 
 import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
+import { DELETION_FAILURE_LABELS } from './failureMessages';
 import { FailureRow } from './FailureRow';
 import { PillButton } from './PillButton';
 import { Screen } from './Screen';
 import { StatCards } from './StatCards';
 import { VirtualList } from './VirtualList';
-import type { DeletionResult } from '../domain/storage/deleteEntries';
-import { DELETION_FAILURE_LABELS } from '../domain/storage/deletionChecks';
-import { useAppSelector } from '../store/hooks';
+import { useDiskSpace } from '../context/VolumeContext';
+import type { DeletionResult } from '../domain/operations/deleteEntries';
 import { formatBytes, formatCount, formatInteger, UNAVAILABLE_TEXT } from '../utils/formatNumber';
 
 interface Props extends PropsWithChildren {
@@ -30,7 +30,7 @@ function describeResult({ failures, cancelledCount }: DeletionResult): string {
 
 /** The screen after a deletion. Deleted bytes and measured free space are separate figures. */
 export function CleanupResult({ title, result, onDone, children }: Props) {
-  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+  const diskSpace = useDiskSpace();
   const hasDeleted = result.deletedPaths.length > 0;
 
   const summary = (

@@ -6,15 +6,17 @@ import type {
   DeletionOptions,
   DeletionProgress,
   DeletionResult,
-} from '../domain/storage/deleteEntries';
+} from '../domain/operations/deleteEntries';
 import { sumSizes } from '../domain/storage/storageIndex';
 import type { StorageEntry } from '../ports/fileSystem';
+import type { CleanupTool } from '../store/cleanupLogSlice';
 import { useAppDispatch } from '../store/hooks';
-import { runCleanup } from '../store/runCleanup';
+import { runCleanup } from '../store/storageOperations';
 import { formatBytes, formatCount, formatInteger } from '../utils/formatNumber';
 import { useExclusiveTask } from '../utils/useExclusiveTask';
 
 interface Props {
+  tool: CleanupTool;
   /** Exactly what will be deleted: each directory is already expanded into its entries. */
   entries: readonly StorageEntry[];
   /** A sentence that precedes the warning. */
@@ -36,7 +38,7 @@ function formatEntryCounts(entries: readonly StorageEntry[]): string {
 }
 
 /** The only way to `deleteEntries`: confirms the count and size, then shows the progress. */
-export function DeletionDialog({ entries, note, options, onCancel, onFinished }: Props) {
+export function DeletionDialog({ tool, entries, note, options, onCancel, onFinished }: Props) {
   const dispatch = useAppDispatch();
   const { runTask, abortTask } = useExclusiveTask();
   const [progress, setProgress] = useState<DeletionProgress | null>(null);
@@ -44,7 +46,7 @@ export function DeletionDialog({ entries, note, options, onCancel, onFinished }:
   function startDeletion(): void {
     runTask(async (signal) => {
       setProgress({ processedCount: 0, freedBytes: 0 });
-      const cleanup = runCleanup(entries, { ...options, signal, onProgress: setProgress });
+      const cleanup = runCleanup(tool, entries, { ...options, signal, onProgress: setProgress });
       onFinished(await dispatch(cleanup));
     });
   }

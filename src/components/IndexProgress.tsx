@@ -8,20 +8,22 @@ import type { Theme } from '../theme/themes';
 import { useThemedStyles } from '../theme/useThemedStyles';
 import { formatCount } from '../utils/formatNumber';
 
-/** Shows that the index is still filling or ended up partial, and nothing once it is complete. */
+/** Shows that the index is filling, is being replaced or ended up partial, and nothing once it is complete. */
 export function IndexProgress({ indexState }: { indexState: StorageIndexState }) {
   const styles = useThemedStyles(createStyles);
   if (indexState.status === 'ready') {
     return <PartialResultsBanner outcome={indexState.outcome} />;
   }
-  if (indexState.status !== 'scanning') {
+  if (!('progress' in indexState)) {
     return null;
   }
   return (
     <View style={styles.progress}>
       <ProgressBar label="Scanning" fraction={indexState.progress.fraction} />
       <AppText variant="caption" color="secondaryText" align="center">
-        Scanning… {formatCount(indexState.index.root.totalFileCount, 'file')} so far
+        {indexState.status === 'updating'
+          ? 'Updating… These figures are from the last scan.'
+          : `Scanning… ${formatCount(indexState.index.root.totalFileCount, 'file')} so far`}
       </AppText>
     </View>
   );

@@ -1,18 +1,40 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { createRequiredContext } from './createRequiredContext';
-import type { StorageIndexState, StorageIndexStore } from '../domain/storage/storageIndexStore';
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useVolume } from './VolumeContext';
+import type {
+  IndexStores,
+  StorageIndexState,
+  StorageIndexStore,
+} from '../domain/storage/storageIndexStore';
+import { useAppDispatch } from '../store/hooks';
+import { refreshDiskSpace } from '../store/storageStatusSlice';
 
-export const [IndexStoreProvider, useIndexStore] =
-  createRequiredContext<StorageIndexStore>('IndexStoreProvider');
+export const [IndexStoresProvider, useIndexStores] =
+  createRequiredContext<IndexStores>('IndexStoresProvider');
 
-/**
- * Subscribes to the storage index, and builds it if it is absent or partial when the screen gains
- * focus. Call it below `StorageAccessGate`.
- */
+/** The index store of the volume of `useVolume`. */
+export function useIndexStore(): StorageIndexStore {
+  return useIndexStores().getStore(useVolume());
+}
+
+/** Makes the index and the free space current each time the screen becomes visible. */
+export function useIndexRefresh(): void {
+  const dispatch = useAppDispatch();
+  const indexStore = useIndexStore();
+  const isVisible = useIsScreenVisible();
+  useEffect(() => {
+    if (isVisible) {
+      indexStore.ensureIndex();
+      dispatch(refreshDiskSpace());
+    }
+  }, [dispatch, indexStore, isVisible]);
+}
+
+/** Subscribes to the storage index and keeps it current. Call it below `StorageAccessGate`. */
 export function useStorageIndex(): StorageIndexState {
   const indexStore = useIndexStore();
-  useFocusEffect(indexStore.ensureIndex);
+  useIndexRefresh();
   return useSyncExternalStore(indexStore.subscribe, indexStore.getState);
 }

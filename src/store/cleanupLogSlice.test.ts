@@ -1,31 +1,42 @@
-import { addCleanupLog, cleanupLogSlice } from './cleanupLogSlice';
+import { cleanupLogSlice, extendCleanupLog } from './cleanupLogSlice';
+
+function reduceOutcomes(outcomes) {
+  return outcomes
+    .map((outcome) => extendCleanupLog(outcome))
+    .reduce(cleanupLogSlice.reducer, undefined);
+}
+
+function createOutcomes(cleanupCount) {
+  return Array.from({ length: cleanupCount }, (_, id) => ({
+    cleanup: { id },
+    journalEntries: [{ freedBytes: 2 }],
+  }));
+}
 
 describe('cleanup log', () => {
   it('keeps the latest 100 entries, newest first', () => {
-    const actions = Array.from({ length: 101 }, (_, freedBytes) =>
-      addCleanupLog({ deletedPaths: [], failures: [], freedBytes }),
-    );
+    const { entries } = reduceOutcomes(createOutcomes(101));
 
-    const { entries } = actions.reduce(cleanupLogSlice.reducer, undefined);
-
-    expect(entries.map((entry) => entry.freedBytes)).toEqual(
+    expect(entries.map((entry) => entry.id)).toEqual(
       Array.from({ length: 100 }, (_, index) => 100 - index),
     );
   });
 
   it('includes evicted entries in totalFreedBytes', () => {
-    const action = addCleanupLog({ deletedPaths: [], failures: [], freedBytes: 2 });
+    expect(reduceOutcomes(createOutcomes(150)).totalFreedBytes).toBe(300);
+  });
 
-    const state = Array(150).fill(action).reduce(cleanupLogSlice.reducer, undefined);
+  it('adds the outcomes of one cleanup to one entry', () => {
+    const { entries } = reduceOutcomes([...createOutcomes(1), ...createOutcomes(1)]);
 
-    expect(state.totalFreedBytes).toBe(300);
+    expect(entries).toMatchObject([{ itemCount: 2, freedBytes: 4 }]);
   });
 
   it('stores the count of all failures and the first 20 paths', () => {
     const failures = Array(5000).fill({ path: '/a', reason: 'locked' });
 
-    const { payload } = addCleanupLog({ deletedPaths: [], failures, freedBytes: 0 });
+    const { entries } = reduceOutcomes([{ cleanup: { id: 1 }, failures }]);
 
-    expect(payload).toMatchObject({ failedCount: 5000, failedPaths: Array(20).fill('/a') });
+    expect(entries).toMatchObject([{ failedCount: 5000, failedPaths: Array(20).fill('/a') }]);
   });
 });

@@ -1,14 +1,24 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DeletionResult } from '../domain/storage/deleteEntries';
+import { type JournalEntry, MAX_CLEANUP_COUNT } from '../domain/journal/journal';
 
-const MAX_LOG_COUNT = 100;
 /** Keeps a full log far below the storage limit of one row. */
 const MAX_FAILED_PATH_COUNT = 20;
 
-export interface CleanupLog {
+export const CLEANUP_TOOLS = ['junkScan', 'files', 'freeSpace', 'compressor'] as const;
+
+export type CleanupTool = (typeof CLEANUP_TOOLS)[number];
+
+export interface Cleanup {
+  /** Also the key of its entries in the journal. */
   id: string;
   at: string;
+  /** Absent from the logs of release 1.0.0. */
+  tool?: CleanupTool;
+}
+
+/** The totals of a cleanup's journal entries, which stay available if the database fails. */
+export interface CleanupLog extends Cleanup {
   itemCount: number;
   freedBytes: number;
   failedCount: number;
@@ -23,30 +33,36 @@ interface CleanupLogState {
   totalFreedBytes: number;
 }
 
+interface CleanupOutcomes {
+  cleanup: Cleanup;
+  journalEntries?: JournalEntry[];
+  failures?: { path: string }[];
+}
+
 const initialState: CleanupLogState = { entries: [], totalFreedBytes: 0 };
 
 export const cleanupLogSlice = createSlice({
   name: 'cleanupLog',
   initialState,
   reducers: {
-    addCleanupLog: {
-      prepare: ({ deletedPaths, freedBytes, failures }: DeletionResult) => ({
-        payload: {
-          id: nanoid(),
-          at: new Date().toISOString(),
-          itemCount: deletedPaths.length,
-          freedBytes,
-          failedCount: failures.length,
-          failedPaths: failures.slice(0, MAX_FAILED_PATH_COUNT).map((failure) => failure.path),
-        },
-      }),
-      reducer(state, action: PayloadAction<CleanupLog>) {
-        state.entries = [action.payload, ...state.entries].slice(0, MAX_LOG_COUNT);
-        state.totalFreedBytes += action.payload.freedBytes;
-      },
+    /** Adds outcomes to the log of `cleanup`, which its first outcomes create. */
+    extendCleanupLog(state, action: PayloadAction<CleanupOutcomes>) {
+      const { cleanup, journalEntries = [], failures = [] } = action.payload;
+      let log = state.entries.find(({ id }) => id === cleanup.id);
+      if (!log) {
+        log = { ...cleanup, itemCount: 0, freedBytes: 0, failedCount: 0, failedPaths: [] };
+        state.entries = [log, ...state.entries].slice(0, MAX_CLEANUP_COUNT);
+      }
+      const freedBytes = journalEntries.reduce((total, entry) => total + entry.freedBytes, 0);
+      const failedPaths = log.failedPaths.concat(failures.map((failure) => failure.path));
+      log.itemCount += journalEntries.length;
+      log.freedBytes += freedBytes;
+      log.failedCount += failures.length;
+      log.failedPaths = failedPaths.slice(0, MAX_FAILED_PATH_COUNT);
+      state.totalFreedBytes += freedBytes;
     },
     clearCleanupLog: () => initialState,
   },
 });
 
-export const { addCleanupLog, clearCleanupLog } = cleanupLogSlice.actions;
+export const { extendCleanupLog, clearCleanupLog } = cleanupLogSlice.actions;

@@ -16,20 +16,17 @@ import { createHistoryPages, type HistoryPages } from './persistence/historyPage
 import { persistenceFaultsSlice, reportFault } from './persistence/persistenceFaultsSlice';
 import { createSlicePersistence, type SlicePersistence } from './persistence/slicePersistence';
 import { settingsSlice } from './settingsSlice';
-import { setDatabaseFault, storageStatusSlice } from './storageStatusSlice';
+import { setDatabaseFault, setVolumes, storageStatusSlice } from './storageStatusSlice';
 import { testSessionsSlice } from './testSessionsSlice';
 import { createDatabase, type Database } from '../domain/database/database';
-import {
-  createStorageIndexStore,
-  type StorageIndexStore,
-} from '../domain/storage/storageIndexStore';
+import { createIndexStores, type IndexStores } from '../domain/storage/storageIndexStore';
 import type { Services } from '../ports/services';
 import { createSerialQueue, type SerialQueue } from '../utils/serialQueue';
 
 interface ThunkDependencies {
   services: Services;
   database: Database;
-  indexStore: StorageIndexStore;
+  indexStores: IndexStores;
   historyPages: HistoryPages;
   /** Serializes the thunks that use `historyPages`. */
   historyTasks: SerialQueue;
@@ -56,7 +53,7 @@ function createRootReducer({ persistSlice }: SlicePersistence) {
 }
 
 export function createAppStore(services: Services) {
-  const indexStore = createStorageIndexStore(services.fileSystem);
+  const indexStores = createIndexStores(services.fileSystem);
   const database = createDatabase(services.database, {
     onFaultChange(fault): void {
       store.dispatch(setDatabaseFault(fault));
@@ -65,7 +62,7 @@ export function createAppStore(services: Services) {
   const dependencies: ThunkDependencies = {
     services,
     database,
-    indexStore,
+    indexStores,
     historyPages: createHistoryPages(services.keyValueStorage),
     historyTasks: createSerialQueue(),
     muteTasks: createSerialQueue(),
@@ -85,6 +82,7 @@ export function createAppStore(services: Services) {
         immutableCheck: false,
       }),
   });
+  store.dispatch(setVolumes([services.fileSystem.internalVolume]));
   const persistor = persistStore(store);
 
   services.lifecycle.addForegroundListener(() => {
@@ -92,5 +90,5 @@ export function createAppStore(services: Services) {
     persistor.flush();
     persistence.retryFailedWrites();
   });
-  return { store, database, indexStore, persistor, diagnosticsLog: dependencies.diagnosticsLog };
+  return { store, database, indexStores, persistor, diagnosticsLog: dependencies.diagnosticsLog };
 }

@@ -1,6 +1,6 @@
+import { applyStorageChanges } from './applyStorageChanges';
 import type { AppThunk } from './createAppStore';
 import { saveKeptCopies } from '../domain/keptCopies/keptCopyTable';
-import { addFile, removePaths } from '../domain/storage/indexUpdates';
 import { findStaleCopies } from '../domain/suggestions/staleCopies';
 import type { SuggestedFile } from '../domain/suggestions/suggestion';
 
@@ -12,17 +12,19 @@ export function replaceStaleCopies(
   files: readonly SuggestedFile[],
   signal?: AbortSignal,
 ): AppThunk<Promise<string[]>> {
-  return async (_dispatch, _getState, { services, database, indexStore }) => {
+  return async (dispatch, _getState, { services, database }) => {
     const staleCopies = await findStaleCopies(services.fileSystem, files, signal);
     const { missingPaths, changedFiles, successors } = staleCopies;
     const stalePaths = [...missingPaths, ...changedFiles.map((file) => file.path)];
     if (stalePaths.length > 0) {
       // In the corrected index a successor is no duplicate, so it needs its record first.
       await saveKeptCopies(database, successors);
-      indexStore.updateIndex((index) => {
-        removePaths(index, missingPaths);
-        changedFiles.forEach((file) => addFile(index, file));
-      });
+      await dispatch(
+        applyStorageChanges([
+          ...missingPaths.map((path) => ({ type: 'vanished' as const, path })),
+          ...changedFiles.map((entry) => ({ type: 'added' as const, entry })),
+        ]),
+      );
     }
     return stalePaths;
   };

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
-import type { EntryMove } from '../domain/storage/indexUpdates';
+import type { EntryMove } from '../domain/storage/storageChange';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
 import { createMoveResolver } from '../utils/paths';
 

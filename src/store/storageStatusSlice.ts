@@ -3,18 +3,26 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
 import type { DatabaseFault } from '../domain/database/database';
-import type { DiskSpace } from '../ports/fileSystem';
+import type { DiskSpace, Volume } from '../ports/fileSystem';
 import type { StorageAccess } from '../ports/permissions';
+import { createErrorHandler } from '../utils/errors';
 
 interface StorageStatus {
   /** Null until it has been read. */
   access: StorageAccess | null;
-  /** Null until it has been read. */
-  diskSpace: DiskSpace | null;
+  /** The mounted volumes, with the internal one first. */
+  volumes: Volume[];
+  /** Lacks a volume whose figures are unread or unreadable. */
+  diskSpaceByRootPath: Record<string, DiskSpace | undefined>;
   databaseFault: DatabaseFault | null;
 }
 
-const initialState: StorageStatus = { access: null, diskSpace: null, databaseFault: null };
+const initialState: StorageStatus = {
+  access: null,
+  volumes: [],
+  diskSpaceByRootPath: {},
+  databaseFault: null,
+};
 
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
@@ -23,8 +31,11 @@ export const storageStatusSlice = createSlice({
     setAccess(state, action: PayloadAction<StorageAccess>) {
       state.access = action.payload;
     },
-    setDiskSpace(state, action: PayloadAction<DiskSpace | null>) {
-      state.diskSpace = action.payload;
+    setVolumes(state, action: PayloadAction<Volume[]>) {
+      state.volumes = action.payload;
+    },
+    setDiskSpace(state, action: PayloadAction<{ volume: Volume; diskSpace?: DiskSpace }>) {
+      state.diskSpaceByRootPath[action.payload.volume.rootPath] = action.payload.diskSpace;
     },
     setDatabaseFault(state, action: PayloadAction<DatabaseFault | null>) {
       state.databaseFault = action.payload;
@@ -32,21 +43,26 @@ export const storageStatusSlice = createSlice({
   },
 });
 
-export const { setDatabaseFault } = storageStatusSlice.actions;
+export const { setDatabaseFault, setVolumes } = storageStatusSlice.actions;
 const { setAccess, setDiskSpace } = storageStatusSlice.actions;
 
 export function refreshDiskSpace(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    dispatch(setDiskSpace(await services.fileSystem.getDiskSpace().catch(() => null)));
+  return async (dispatch, getState, { services: { fileSystem } }) => {
+    for (const volume of getState().storageStatus.volumes) {
+      const diskSpace = await fileSystem
+        .getDiskSpace(volume)
+        .catch(createErrorHandler('getDiskSpace'));
+      dispatch(setDiskSpace({ volume, diskSpace }));
+    }
   };
 }
 
-/** Reads the access level. A change discards the index, which was built under the old level. */
+/** Reads the access level. A change discards the indexes, which were built under the old level. */
 export function refreshStorageAccess(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, indexStore }) => {
+  return async (dispatch, getState, { services, indexStores }) => {
     const access = await services.permissions.getStorageAccess().catch(() => 'none' as const);
     if (access !== getState().storageStatus.access) {
-      indexStore.discardIndex();
+      indexStores.listStores().forEach((store) => store.discardIndex());
       dispatch(setAccess(access));
     }
   };

@@ -26,11 +26,6 @@ export function isDescendantPath(ancestorPath: string, path: string): boolean {
   return path.toLowerCase().startsWith(joinPath(ancestorPath, '').toLowerCase());
 }
 
-/** Names a directory for the user: "DCIM/Camera", or "Internal storage" for the root. */
-export function formatDirectoryPath(rootPath: string, directoryPath: string): string {
-  return getRelativePath(rootPath, directoryPath) || 'Internal storage';
-}
-
 /** Maps each parent path to the base names that `paths` has in it. */
 export function groupNamesByParent(paths: readonly string[]): Map<string, Set<string>> {
   const namesByParentPath = new Map<string, Set<string>>();

@@ -14,7 +14,6 @@ function scheduleTask(task: () => void): void {
 export interface TimeSlicer {
   /** Like `Array.forEach`, but yields to the event loop whenever the current slice has expired. */
   forEach<Item>(items: readonly Item[], visit: (item: Item, index: number) => void): Promise<void>;
-  map<Item, Result>(items: readonly Item[], transform: (item: Item) => Result): Promise<Result[]>;
   /** For a loop whose steps are promises that may resolve without leaving the current task. */
   yieldIfExpired(): Promise<void>;
 }
@@ -47,25 +46,10 @@ export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
         visit(items[index], index);
       }
     },
-    async map(items, transform) {
-      const results = [];
-      for (let index = 0; index < items.length; index += ITEMS_PER_CLOCK_READ) {
-        if (hasSliceExpired()) {
-          await startNextSlice();
-        }
-        results.push(...items.slice(index, index + ITEMS_PER_CLOCK_READ).map(transform));
-      }
-      return results;
-    },
     async yieldIfExpired() {
       if (hasSliceExpired()) {
         await startNextSlice();
       }
     },
   };
-}
-
-/** The walk runs a loop this short at once: for most directories, an await would cost more. */
-export function isShortLoop(count: number): boolean {
-  return count <= ITEMS_PER_CLOCK_READ;
 }

@@ -80,7 +80,7 @@ export function createFakeFileSystem(
 
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
-    rootPath: ROOT_PATH,
+    internalVolume: { rootPath: ROOT_PATH },
     getDiskSpace: async () => ({ totalBytes: diskSpace.totalBytes, freeBytes }),
     async listDirectory(path) {
       listedPaths.push(path);

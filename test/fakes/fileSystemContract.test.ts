@@ -35,7 +35,7 @@ describe.each([
 
   beforeEach(() => {
     fileSystem = createImplementation();
-    root = fileSystem.rootPath;
+    root = fileSystem.internalVolume.rootPath;
   });
 
   it('lists the names and sizes of files', async () => {

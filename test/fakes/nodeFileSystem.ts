@@ -58,7 +58,7 @@ export function createNodeFileSystem(rootPath: string) {
   const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore();
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
-    rootPath,
+    internalVolume: { rootPath },
     getEntryInfo,
     hashFileRange,
     async getDiskSpace() {

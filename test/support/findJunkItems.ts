@@ -6,6 +6,10 @@ export async function findJunkItems(
   fileSystem,
   { packages = createFakeInstalledApps(), ...scanOptions } = {},
 ) {
-  const result = await scanJunk(createStorageIndexStore(fileSystem), packages, scanOptions);
+  const result = await scanJunk(
+    createStorageIndexStore(fileSystem, fileSystem.internalVolume),
+    packages,
+    scanOptions,
+  );
   return Object.values(result.itemsByGroup).flat();
 }

@@ -19,4 +19,16 @@ export const MIGRATIONS: string[][] = [
       hashes TEXT NOT NULL
     ) WITHOUT ROWID`,
   ],
+  [
+    `CREATE TABLE journal (
+      id INTEGER PRIMARY KEY,
+      cleanup_id TEXT NOT NULL,
+      action TEXT NOT NULL,
+      path TEXT NOT NULL,
+      size_bytes INTEGER NOT NULL,
+      freed_bytes INTEGER NOT NULL,
+      kept_copy_path TEXT
+    )`,
+    'CREATE INDEX journal_by_cleanup ON journal (cleanup_id)',
+  ],
 ];

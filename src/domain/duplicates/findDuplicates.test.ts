@@ -37,7 +37,7 @@ async function runSearch(fileSystem, options) {
 async function findGroupPaths(fileSystem, options) {
   const { groups } = await runSearch(fileSystem, options);
   return groups.map((group) =>
-    group.map(({ path }) => path.slice(fileSystem.rootPath.length + 1)).sort(),
+    group.map(({ path }) => path.slice(fileSystem.internalVolume.rootPath.length + 1)).sort(),
   );
 }
 

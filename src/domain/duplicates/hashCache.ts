@@ -3,7 +3,7 @@ import { reportError } from '../../utils/errors';
 import { isDescendantPath } from '../../utils/paths';
 import type { TimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import type { EntryMove } from '../storage/indexUpdates';
+import type { EntryMove } from '../storage/storageChange';
 
 /** Keeps the work of one database call well within a time slice. */
 const ROWS_PER_CALL = 500;

@@ -4,13 +4,13 @@ import type { Protection } from './protection';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { memoize } from '../../utils/memoize';
 import { filterDirectories } from '../storage/indexQueries';
-import { isStandardDirectory } from '../storage/standardDirectories';
 import {
   getDirectoryEntry,
   type IndexedDirectory,
   listSubtree,
   type StorageIndex,
 } from '../storage/storageIndex';
+import { isStandardDirectory } from '../storage/volumes';
 
 function isRemovable({ depth, name }: IndexedDirectory, scope: DirectoryScope): boolean {
   const isReserved = depth === 0 || (depth === 1 && isStandardDirectory(name));

@@ -1,7 +1,7 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import { createMoveResolver } from '../../utils/paths';
 import type { Database, SqlStatement } from '../database/database';
-import type { EntryMove } from '../storage/indexUpdates';
+import type { EntryMove } from '../storage/storageChange';
 
 export interface KeptCopyRow extends Omit<StorageEntry, 'type'> {
   isChosen: 0 | 1;

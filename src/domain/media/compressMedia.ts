@@ -1,13 +1,14 @@
 import type { JobOptions, JobStatus } from './compressionJob';
 import { createImageSteps } from './imageSteps';
 import { type MediaFile, type MediaServices, readFileEntry } from './inspectMedia';
-import { type Loss, predictLosses } from './losses';
+import { predictLosses } from './losses';
 import { attachFailureReason, getFailureReason, MediaError } from './mediaError';
 import { MIN_SOURCE_BYTES } from './presets';
 import { createVideoSteps } from './videoSteps';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { getBaseName } from '../../utils/paths';
+import { copyModifiedTime } from '../operations/copyModifiedTime';
 
 /** A job holds the output twice, in the cache and in the album. */
 export function getRequiredFreeBytes(source: MediaFile): number {
@@ -39,22 +40,6 @@ async function saveVerifiedCopy(
   return savedPath;
 }
 
-/** Galleries sort by this time when a file has no capture time. */
-async function copyModifiedTime(
-  fileSystem: FileSystemPort,
-  source: StorageEntry,
-  savedPath: string,
-): Promise<Loss[]> {
-  try {
-    await fileSystem.setModifiedTime(savedPath, source.modifiedMs);
-    await fileSystem.scanMedia([savedPath]);
-    return [];
-  } catch (error) {
-    reportError('copyModifiedTime', error);
-    return ['date'];
-  }
-}
-
 async function runSteps(
   services: MediaServices,
   source: MediaFile,
@@ -65,7 +50,8 @@ async function runSteps(
   if (source.entry.sizeBytes < MIN_SOURCE_BYTES) {
     return { state: 'alreadyOptimized' };
   }
-  if ((await fileSystem.getDiskSpace()).freeBytes < getRequiredFreeBytes(source)) {
+  const { freeBytes } = await fileSystem.getDiskSpace(fileSystem.internalVolume);
+  if (freeBytes < getRequiredFreeBytes(source)) {
     throw new MediaError('lowSpace');
   }
 
@@ -93,11 +79,10 @@ async function runSteps(
   const stem = getBaseName(source.entry.path).replace(/\.\w+$/, '');
   const saving = saveVerifiedCopy(services, output, `${stem}.${steps.outputExtension}`);
   const savedPath = await attachFailureReason(saving, 'saveFailed');
-  const losses = new Set([
-    ...predictLosses(source, options.presetName),
-    ...metadataLosses,
-    ...(await copyModifiedTime(fileSystem, source.entry, savedPath)),
-  ]);
+  const losses = new Set([...predictLosses(source, options.presetName), ...metadataLosses]);
+  if (!(await copyModifiedTime(fileSystem, source.entry, savedPath))) {
+    losses.add('date');
+  }
   const savedCopy = await readFileEntry(fileSystem, savedPath, 'saveFailed');
   return { state: 'done', output: savedCopy, losses: [...losses] };
 }

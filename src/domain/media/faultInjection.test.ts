@@ -5,7 +5,8 @@ import { prepareBatch } from './prepareBatch';
 import { buildIndex } from '../../../test/support/buildIndex';
 import { createMediaDevice } from '../../../test/support/mediaDevice';
 import { createPhoto, createVideo } from '../../../test/support/mediaSamples';
-import { deleteEntries } from '../storage/deleteEntries';
+import { createOperationContext } from '../../../test/support/operationContext';
+import { deleteEntries } from '../operations/deleteEntries';
 
 /** Calls `onCall` with the function's name before each call of a port. */
 function interceptCalls(services, onCall) {
@@ -42,7 +43,7 @@ async function replaceWithFault(content, faultIndex, injectFault) {
   if (job?.state === 'done' && !job.keepOnlyReason) {
     const keptCopies = new Map([[job.source.entry.path, job.output]]);
     const options = { needsSystemConsent: true, keptCopies, signal };
-    await deleteEntries(services.fileSystem, [job.source.entry], options);
+    await deleteEntries(createOperationContext(services.fileSystem), [job.source.entry], options);
   }
   return { device, callNames, copy: job?.output && fs.readFileSync(job.output.path) };
 }

@@ -21,6 +21,8 @@ export interface IndexedDirectory extends FileColumns {
   subdirectories: IndexedDirectory[];
   /** The content of a directory is known only when it is `listed`. */
   status: 'pending' | 'listed' | 'unreadable';
+  /** Grows with each change of its entries, which makes a listing that is in flight stale. */
+  revision: number;
   skippedEntryCount: number;
   /** Includes all descendants. */
   totalBytes: number;
@@ -34,7 +36,7 @@ export interface Totals {
 }
 
 /**
- * The result of one walk. Only the functions in indexUpdates.ts modify it, and they do so in place:
+ * The result of one walk. Afterwards only `updateIndex` modifies it, and it does so in place:
  * a component derives values from the whole index, because its parts keep their identity.
  */
 export interface StorageIndex {
@@ -57,6 +59,7 @@ export function createIndexedDirectory(
     modifiedMs,
     subdirectories: [],
     status: 'pending',
+    revision: 0,
     skippedEntryCount: 0,
     totalBytes: 0,
     totalFileCount: 0,

@@ -1,9 +1,8 @@
-import { addListing, markUnreadable } from './indexUpdates';
+import { setListing } from './directoryUpdates';
 import type { IndexedDirectory, StorageIndex } from './storageIndex';
 import type { DirectoryListing, FileSystemPort } from '../../ports/fileSystem';
-import { getFileCategory } from '../../utils/fileCategories';
+import { reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
-import { createTimeSlicer, isShortLoop } from '../../utils/timeSlicer';
 
 export const LISTING_CONCURRENCY = 8;
 export const MAX_ENTRY_COUNT = 2_000_000;
@@ -28,16 +27,17 @@ export interface WalkOptions {
 }
 
 /**
- * Fills the empty `index` breadth first. An unreadable directory is marked and skipped; the walk
- * rejects if that directory is the root.
+ * Lists the pending `startDirectories` and everything below them, breadth first. An unreadable
+ * directory is marked and skipped; the walk rejects if that directory is the root.
  */
 export async function walkStorage(
   fileSystem: Pick<FileSystemPort, 'listDirectory'>,
   index: StorageIndex,
+  startDirectories: readonly IndexedDirectory[],
   { signal, onProgress, onDirectory }: WalkOptions = {},
 ): Promise<WalkOutcome> {
   const reportProgress = throttleProgress(onProgress);
-  const queue = [index.root];
+  const queue = [...startDirectories];
   const workers: Promise<void>[] = [];
   let nextQueueIndex = 0;
   let activeWorkerCount = 0;
@@ -50,28 +50,31 @@ export async function walkStorage(
   }
 
   async function visitDirectory(directory: IndexedDirectory): Promise<void> {
+    const { revision } = directory;
     let listing: DirectoryListing;
     try {
       listing = await fileSystem.listDirectory(directory.path);
-    } catch {
-      markUnreadable(directory);
+    } catch (error) {
+      if (directory === index.root) {
+        throw error;
+      }
+      reportError('listDirectory', error);
+      directory.status = 'unreadable';
       return;
     }
-    const { fileNames } = listing;
-    const fileCategories = isShortLoop(fileNames.length)
-      ? fileNames.map(getFileCategory)
-      : await createTimeSlicer().map(fileNames, getFileCategory);
     const wasRemovedMeanwhile = index.directoriesByPath.get(directory.path) !== directory;
     if (wasRemovedMeanwhile) {
       return;
     }
-    addListing(index, directory, listing, fileCategories);
-    const pendingVisit = onDirectory?.(directory);
-    if (pendingVisit) {
-      await pendingVisit;
+    if (directory.revision !== revision) {
+      // The listing may or may not include the change, so only a new one is certain to.
+      queue.push(directory);
+      return;
     }
+    const subdirectories = setListing(index, directory, listing);
+    await onDirectory?.(directory);
 
-    directory.subdirectories.forEach((subdirectory) => queue.push(subdirectory));
+    subdirectories.forEach((subdirectory) => queue.push(subdirectory));
     const entryCount = index.root.totalFileCount + queue.length - 1;
     if (entryCount > MAX_ENTRY_COUNT) {
       exceededLimit = 'entryLimit';
@@ -103,8 +106,5 @@ export async function walkStorage(
     await worker;
   }
 
-  if (index.root.status === 'unreadable') {
-    throw new Error(`Cannot list the root directory ${index.root.path}`);
-  }
   return exceededLimit ?? (signal?.aborted ? 'cancelled' : 'complete');
 }

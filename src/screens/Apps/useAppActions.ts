@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIndexStore } from '../../context/StorageIndexContext';
-import { removePaths } from '../../domain/storage/indexUpdates';
 import type { InstalledApp } from '../../ports/installedApps';
-import { useAppDispatch } from '../../store/hooks';
+import { applyStorageChanges } from '../../store/applyStorageChanges';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showMessage } from '../../store/messageSlice';
-import { refreshDiskSpace } from '../../store/storageStatusSlice';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export function useAppActions({ packageName, label }: InstalledApp) {
-  const { fileSystem, installedApps, sharing } = useServices();
-  const indexStore = useIndexStore();
+  const { installedApps, sharing } = useServices();
+  const volumes = useAppSelector((state) => state.storageStatus.volumes);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { runTask } = useExclusiveTask();
@@ -26,10 +24,9 @@ export function useAppActions({ packageName, label }: InstalledApp) {
       dispatch(showMessage(`${label} wasn't uninstalled. You can also try from App info.`));
     } else if (outcome === 'uninstalled') {
       dispatch(showMessage(`${label} was uninstalled.`));
-      dispatch(refreshDiskSpace());
-      // Android deletes this directory with the app.
-      const mediaDirectoryPath = `${fileSystem.rootPath}/Android/media/${packageName}`;
-      indexStore.updateIndex((index) => removePaths(index, [mediaDirectoryPath]));
+      // Android deletes these directories with the app.
+      const paths = volumes.map(({ rootPath }) => `${rootPath}/Android/media/${packageName}`);
+      dispatch(applyStorageChanges(paths.map((path) => ({ type: 'vanished', path }))));
       // The user can go back before Android's dialog appears.
       if (navigation.isFocused()) {
         navigation.goBack();

@@ -6,10 +6,10 @@ import { PhotoComparison } from './PhotoComparison';
 import type { Replacement } from './useReplacement';
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/EntryRow';
+import { DELETION_FAILURE_LABELS } from '../../components/failureMessages';
 import { IconButton, type IconButtonProps } from '../../components/IconButton';
 import { useOpenFile } from '../../context/useOpenFile';
 import type { DoneJob } from '../../domain/media/compressionJob';
-import { DELETION_FAILURE_LABELS } from '../../domain/storage/deletionChecks';
 import { formatBytes } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 

@@ -1,7 +1,7 @@
 import { describeLosses } from './messages';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import type { DoneJob } from '../../domain/media/compressionJob';
-import type { DeletionResult } from '../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../domain/operations/deleteEntries';
 
 interface Props {
   jobs: DoneJob[];
@@ -16,10 +16,11 @@ export function ReplaceDialog({ jobs, ...dialogProps }: Props) {
   const lossNote = losses.length > 0 ? ` You will lose: ${describeLosses(losses)}.` : '';
   return (
     <DeletionDialog
+      tool="compressor"
       {...dialogProps}
       entries={jobs.map((job) => job.source.entry)}
       note={`The smaller copies stay in the Compressed album.${lossNote}`}
-      options={{ needsSystemConsent: true, keptCopies }}
+      options={{ needsSystemConsent: true, keptCopies, isReplacement: true }}
     />
   );
 }

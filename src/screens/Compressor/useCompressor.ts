@@ -6,7 +6,7 @@ import { compressBatch } from '../../domain/media/compressBatch';
 import type { CompressionJob, PreparedBatch } from '../../domain/media/compressionJob';
 import { type MediaSelection, prepareBatch } from '../../domain/media/prepareBatch';
 import { MAX_COMPRESSION_ITEM_COUNT, type PresetName } from '../../domain/media/presets';
-import { addFile } from '../../domain/storage/indexUpdates';
+import { applyStorageChanges } from '../../store/applyStorageChanges';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 import { createErrorHandler } from '../../utils/errors';
@@ -78,8 +78,9 @@ export function useCompressor(initialPaths: string[]) {
         onProgress: (currentJobs) => setState({ status: 'running', jobs: currentJobs }),
       });
       const doneJobs = jobs.filter((job) => job.state === 'done');
-      indexStore.updateIndex((index) => doneJobs.forEach((job) => addFile(index, job.output)));
-      await dispatch(refreshDiskSpace());
+      await dispatch(
+        applyStorageChanges(doneJobs.map((job) => ({ type: 'added', entry: job.output }))),
+      );
       setState({ status: 'finished', batch, jobs });
     });
   }

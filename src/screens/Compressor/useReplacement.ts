@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { DoneJob } from '../../domain/media/compressionJob';
-import type { DeletionFailure, DeletionResult } from '../../domain/storage/deleteEntries';
+import type { DeletionFailure, DeletionResult } from '../../domain/operations/deleteEntries';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showMessage } from '../../store/messageSlice';
 

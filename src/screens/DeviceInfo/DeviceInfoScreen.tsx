@@ -8,7 +8,8 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useDiskSpace } from '../../context/VolumeContext';
+import { useAppDispatch } from '../../store/hooks';
 import { showError, showMessage } from '../../store/messageSlice';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 
@@ -16,7 +17,7 @@ export function DeviceInfoScreen() {
   const { sharing } = useServices();
   const dispatch = useAppDispatch();
   const readings = useDeviceReadings();
-  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+  const diskSpace = useDiskSpace();
 
   useEffect(() => {
     dispatch(refreshDiskSpace());

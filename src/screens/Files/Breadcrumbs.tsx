@@ -5,15 +5,11 @@ import { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useServices } from '../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
+import { useVolume } from '../../context/VolumeContext';
 import type { Theme } from '../../theme/themes';
 import { useThemedStyles } from '../../theme/useThemedStyles';
-import {
-  formatDirectoryPath,
-  getBaseName,
-  getParentPath,
-  isDescendantPath,
-} from '../../utils/paths';
+import { getBaseName, getParentPath, isDescendantPath } from '../../utils/paths';
 
 interface Props {
   directoryPath: string;
@@ -30,7 +26,8 @@ function listPathChain(rootPath: string, path: string): string[] {
 export function Breadcrumbs({ directoryPath, onSelect }: Props) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
+  const { rootPath } = useVolume();
   const scrollViewRef = useRef<ScrollView>(null);
   return (
     <View>
@@ -43,7 +40,7 @@ export function Breadcrumbs({ directoryPath, onSelect }: Props) {
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
       >
         {listPathChain(rootPath, directoryPath).map((path) => {
-          const name = getBaseName(formatDirectoryPath(rootPath, path));
+          const name = getBaseName(formatDirectory(path));
           return (
             <Fragment key={path}>
               {path !== rootPath && (

@@ -5,12 +5,12 @@ import { type BrowserView, isFilteredView } from './listing/browserView';
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/EntryRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useServices } from '../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
-import { formatDirectoryPath, getParentPath } from '../../utils/paths';
+import { getParentPath } from '../../utils/paths';
 
 interface Props {
   entry: StorageEntry;
@@ -41,7 +41,7 @@ export const BrowserRow = memo(function BrowserRow({
   onOpen,
   onToggle,
 }: Props) {
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   const totals = getDirectoryTotals(index, entry.path);
   const isFiltered = isFilteredView(view);
   return (
@@ -59,7 +59,7 @@ export const BrowserRow = memo(function BrowserRow({
     >
       {isFiltered && (
         <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="head">
-          {formatDirectoryPath(rootPath, getParentPath(entry.path))}
+          {formatDirectory(getParentPath(entry.path))}
         </AppText>
       )}
       {!isFiltered && totals && (

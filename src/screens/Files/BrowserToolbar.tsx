@@ -13,7 +13,7 @@ import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { FilterBar } from '../../components/FilterBar';
 import { SearchField } from '../../components/SearchField';
 import { SortMenu } from '../../components/SortMenu';
-import { useServices } from '../../context/ServicesContext';
+import { useVolume } from '../../context/VolumeContext';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import type { Theme } from '../../theme/themes';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -35,7 +35,7 @@ interface Props {
 
 export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { rootPath } = useServices().fileSystem;
+  const { rootPath } = useVolume();
 
   useEffect(() => {
     if (disabled) {

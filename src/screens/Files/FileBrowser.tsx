@@ -26,9 +26,9 @@ import { CleanupResult } from '../../components/CleanupResult';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SelectAllPill } from '../../components/SelectAllPill';
-import { useServices } from '../../context/ServicesContext';
 import { useIndexStore } from '../../context/StorageIndexContext';
 import { useOpenFile } from '../../context/useOpenFile';
+import { useVolume } from '../../context/VolumeContext';
 import type { StorageEntry } from '../../ports/fileSystem';
 
 interface Props {
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function FileBrowser({ view, onViewChange }: Props) {
-  const { rootPath } = useServices().fileSystem;
+  const { rootPath } = useVolume();
   const openFile = useOpenFile();
   const indexStore = useIndexStore();
   const indexState = useThrottledIndex();

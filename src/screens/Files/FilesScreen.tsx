@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { FileBrowser } from './FileBrowser';
 import { createInitialView } from './listing/browserView';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
-import { useServices } from '../../context/ServicesContext';
+import { useVolume } from '../../context/VolumeContext';
 import type { ScreenProps } from '../../routes';
 
 export function FilesScreen({ route }: ScreenProps<'Files'>) {
-  const { rootPath } = useServices().fileSystem;
+  const { rootPath } = useVolume();
   // Held above the gate, so that a change of access keeps the user's directory.
   const [view, setView] = useState(() => createInitialView(rootPath, route.params));
   return (

@@ -4,7 +4,7 @@ import { sumEntryBytes } from './listing/entrySizes';
 import { getOutermostEntries, type ListSelection } from './listing/listSelection';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
-import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
+import { isWalking, type StorageIndexState } from '../../domain/storage/storageIndexStore';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 
@@ -35,7 +35,7 @@ export function describeList(
   }
   const count = formatCount(list.entries.length, view.category ? 'file' : 'item');
   if (indexState.status !== 'ready') {
-    return { title, subtitle: indexState.status === 'scanning' ? `${count} · Scanning…` : count };
+    return { title, subtitle: isWalking(indexState) ? `${count} · Scanning…` : count };
   }
   const totalBytes = sumEntryBytes(list.entries, indexState.index);
   return { title, subtitle: `${formatBytes(totalBytes)} · ${count}` };

@@ -8,6 +8,7 @@ import { useFileSuggestions } from './useFileSuggestions';
 import { useSpaceTarget } from './useSpaceTarget';
 import { useUnusedApps } from './useUnusedApps';
 import { Banner } from '../../components/Banner';
+import { DatabaseFaultBanner } from '../../components/DatabaseFaultBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { IndexProgress } from '../../components/IndexProgress';
@@ -17,6 +18,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StorageUnreadable } from '../../components/StorageUnreadable';
 import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
 import { sumSizes } from '../../domain/storage/storageIndex';
+import { getFinishedIndex, isWalking } from '../../domain/storage/storageIndexStore';
 import { rankSuggestions } from '../../domain/suggestions/suggestion';
 import { formatBytes } from '../../utils/formatNumber';
 
@@ -24,7 +26,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
   const navigation = useNavigation();
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
-  const index = indexState.status === 'ready' ? indexState.index : null;
+  const index = getFinishedIndex(indexState);
   const { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState } =
     useFileSuggestions(index);
   const unusedApps = useUnusedApps();
@@ -89,7 +91,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
         <IconButton
           icon="refresh"
           label="Rescan"
-          disabled={indexState.status === 'scanning'}
+          disabled={isWalking(indexState)}
           onPress={indexStore.startScan}
         />
       }
@@ -97,13 +99,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
       <ScrollContent>
         <IndexProgress indexState={indexState} />
         {isJunkOnly && (
-          <Banner
-            icon="alert-outline"
-            accent="orange"
-            title="Your own files are left out"
-            message="Sparebyte can't read which copies you kept, so it might suggest your only copy. You can still delete in Files."
-            action={{ label: 'Retry', onPress: keptCopyState.reload }}
-          />
+          <DatabaseFaultBanner title="Your own files are left out" onRetry={keptCopyState.reload} />
         )}
         {renderSuggestions()}
         {(unusedApps.status === 'usageAccessMissing' || unusedApps.status === 'failed') && (

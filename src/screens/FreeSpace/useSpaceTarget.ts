@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppSelector } from '../../store/hooks';
+import { useDiskSpace } from '../../context/VolumeContext';
 
 export interface SpaceTarget {
   targetBytes: number | null;
@@ -12,7 +12,7 @@ export interface SpaceTarget {
 }
 
 export function useSpaceTarget(): SpaceTarget {
-  const freeBytes = useAppSelector((state) => state.storageStatus.diskSpace?.freeBytes);
+  const freeBytes = useDiskSpace()?.freeBytes;
   const [initialFreeBytes] = useState(freeBytes);
   const [targetBytes, setTargetBytes] = useState<number | null>(null);
   const isMeasured = freeBytes !== undefined && initialFreeBytes !== undefined;

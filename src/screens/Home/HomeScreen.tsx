@@ -6,15 +6,15 @@ import { Banner } from '../../components/Banner';
 import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useDiskSpace } from '../../context/VolumeContext';
 import { getUsedFraction } from '../../domain/storage/storageSnapshot';
-import { useAppSelector } from '../../store/hooks';
 import { formatBytes } from '../../utils/formatNumber';
 
 const LOW_STORAGE_FRACTION = 0.9;
 
 export function HomeScreen() {
   const navigation = useNavigation();
-  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+  const diskSpace = useDiskSpace();
 
   return (
     <Screen title="Sparebyte">

@@ -1,4 +1,5 @@
 import type { Appearance } from '../../components/categoryAppearance';
+import { useDiskSpace } from '../../context/VolumeContext';
 import { useAppSelector } from '../../store/hooks';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
 
@@ -18,8 +19,10 @@ interface ToolTile extends Appearance {
 }
 
 export function useToolTiles(): ToolTile[] {
-  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
-  const lastCleanup = useAppSelector((state) => state.cleanupLog.entries.at(0));
+  const diskSpace = useDiskSpace();
+  const lastCleanup = useAppSelector((state) =>
+    state.cleanupLog.entries.find((log) => log.tool === 'junkScan'),
+  );
   const reportCount = useAppSelector((state) => state.testSessions.sessions.length);
 
   return [

@@ -4,9 +4,9 @@ import { REASON_TEXTS } from './reasonTexts';
 import { AppText } from '../../components/AppText';
 import { EntryRow } from '../../components/EntryRow';
 import { OptionsMenu } from '../../components/OptionsMenu';
-import { useServices } from '../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import type { JunkItem } from '../../domain/junk/junkItem';
-import { formatDirectoryPath, getBaseName, getParentPath } from '../../utils/paths';
+import { getBaseName, getParentPath } from '../../utils/paths';
 
 interface Props {
   item: JunkItem;
@@ -21,11 +21,11 @@ export const JunkItemRow = memo(function JunkItemRow({
   onToggle,
   onExclude,
 }: Props) {
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   return (
     <EntryRow
       entry={item}
-      detail={formatDirectoryPath(rootPath, getParentPath(item.path))}
+      detail={formatDirectory(getParentPath(item.path))}
       isSelected={isSelected}
       onPress={() => onToggle(item)}
       trailing={

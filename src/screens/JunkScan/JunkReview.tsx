@@ -23,7 +23,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { expandJunkItems } from '../../domain/junk/emptyDirectories';
 import { JUNK_GROUPS, type JunkGroup, type JunkItem } from '../../domain/junk/junkItem';
 import type { JunkScanResult } from '../../domain/junk/scanJunk';
-import type { DeletionResult } from '../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import { getSelectedEntries, isSelected } from '../../domain/storage/selection';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
@@ -144,6 +144,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
       />
       {entriesToDelete && (
         <DeletionDialog
+          tool="junkScan"
           entries={entriesToDelete}
           onCancel={() => setEntriesToDelete(null)}
           onFinished={onCleaned}

@@ -4,11 +4,10 @@ import { PillButton } from '../../components/PillButton';
 import { RingChart } from '../../components/RingChart';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useServices } from '../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import { useScreenAwake } from '../../context/useScreenAwake';
 import type { JunkScanProgress } from '../../domain/junk/scanJunk';
 import { formatBytes, formatPercent } from '../../utils/formatNumber';
-import { formatDirectoryPath } from '../../utils/paths';
 
 interface Props {
   progress: JunkScanProgress;
@@ -17,7 +16,7 @@ interface Props {
 
 /** Cancel is not in the footer, where the second tap of a double tap on Start would hit it. */
 export function RunningScan({ progress: { fraction, currentPath, junkBytes }, onCancel }: Props) {
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   useScreenAwake();
 
   return (
@@ -35,7 +34,7 @@ export function RunningScan({ progress: { fraction, currentPath, junkBytes }, on
             numberOfLines={1}
             ellipsizeMode="middle"
           >
-            {formatDirectoryPath(rootPath, currentPath)}
+            {formatDirectory(currentPath)}
           </AppText>
           <PillButton label="Cancel" variant="secondary" onPress={onCancel} />
         </Card>

@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useIndexStore } from '../../context/StorageIndexContext';
+import { useVolume } from '../../context/VolumeContext';
 import { type JunkScanProgress, type JunkScanResult, scanJunk } from '../../domain/junk/scanJunk';
-import type { DeletionResult } from '../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import { useAppSelector } from '../../store/hooks';
 import { reportError } from '../../utils/errors';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
@@ -16,7 +17,8 @@ type JunkScanState =
   | { status: 'failed' };
 
 export function useJunkScan() {
-  const { fileSystem, installedApps } = useServices();
+  const { installedApps } = useServices();
+  const { rootPath } = useVolume();
   const indexStore = useIndexStore();
   const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
   const { runTask, abortTask } = useExclusiveTask();
@@ -28,7 +30,7 @@ export function useJunkScan() {
 
   function startScan(): void {
     runTask(async (signal) => {
-      showProgress({ fraction: 0, currentPath: fileSystem.rootPath, junkBytes: 0 });
+      showProgress({ fraction: 0, currentPath: rootPath, junkBytes: 0 });
       try {
         const options = { excludedPaths, signal, onProgress: showProgress };
         const scanResult = await scanJunk(indexStore, installedApps, options);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { CleanupLogRow } from './CleanupLogRow';
+import { DatabaseFaultBanner } from '../../components/DatabaseFaultBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner';
 import { Screen } from '../../components/Screen';
@@ -12,10 +13,12 @@ import { formatBytes } from '../../utils/formatNumber';
 export function CleanupHistoryScreen() {
   const navigation = useNavigation();
   const { entries, totalFreedBytes } = useAppSelector((state) => state.cleanupLog);
+  const databaseFault = useAppSelector((state) => state.storageStatus.databaseFault);
 
   const header = (
     <>
       <PersistenceFaultBanner collectionName="cleanupLog" />
+      {databaseFault && <DatabaseFaultBanner title="Some details are not recorded" />}
       {entries.length > 0 && (
         <StatCards
           statistics={[

@@ -3,14 +3,14 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { RecordRow } from './RecordRow';
 import { AppText } from '../../components/AppText';
 import { PillButton } from '../../components/PillButton';
-import { useServices } from '../../context/ServicesContext';
+import { useVolume } from '../../context/VolumeContext';
 import type { CleanupLog } from '../../store/cleanupLogSlice';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 import { getRelativePath } from '../../utils/paths';
 
 export function CleanupLogRow({ log }: { log: CleanupLog }) {
-  const { rootPath } = useServices().fileSystem;
+  const { rootPath } = useVolume();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [log.id]);
   const hasFailures = log.failedCount > 0;
   const unlistedCount = log.failedCount - log.failedPaths.length;

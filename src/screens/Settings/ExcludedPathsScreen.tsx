@@ -4,14 +4,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import { VirtualList } from '../../components/VirtualList';
-import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removeExcludedPath } from '../../store/settingsSlice';
-import { formatDirectoryPath, getBaseName, getParentPath } from '../../utils/paths';
+import { getBaseName, getParentPath } from '../../utils/paths';
 
 export function ExcludedPathsScreen() {
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   const dispatch = useAppDispatch();
   const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
 
@@ -21,7 +21,7 @@ export function ExcludedPathsScreen() {
         icon="eye-off-outline"
         accent="amber"
         title={getBaseName(path)}
-        description={formatDirectoryPath(rootPath, getParentPath(path))}
+        description={formatDirectory(getParentPath(path))}
         trailing={
           <IconButton
             icon="close"

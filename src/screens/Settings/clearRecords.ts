@@ -1,3 +1,4 @@
+import { clearJournal } from '../../domain/journal/journal';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
 import type { AppThunk } from '../../store/createAppStore';
 import { showError, showMessage } from '../../store/messageSlice';
@@ -7,20 +8,21 @@ import { getSliceKey } from '../../store/persistence/slicePersistence';
 import { getBackupKey } from '../../store/persistence/storedRow';
 import { clearTestSessions } from '../../store/testSessionsSlice';
 
-/** Removes the notification history with its queue, the cleanup log and the diagnostics log. */
+/** Removes the notification history, the cleanup log with its journal, and the diagnostics log. */
 export function clearHistory(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, diagnosticsLog }) => {
+  return async (dispatch, _getState, { services, database, diagnosticsLog }) => {
     try {
       await dispatch(clearNotificationHistory());
       await services.keyValueStorage.removeItem(getBackupKey(getSliceKey('cleanupLog')));
       await diagnosticsLog.clearEntries();
+      if (dispatch(checkCollectionLoaded('cleanupLog'))) {
+        dispatch(clearCleanupLog());
+        // Last, so that a failing database keeps nothing else from being cleared.
+        await clearJournal(database);
+        dispatch(showMessage('History cleared.'));
+      }
     } catch (error) {
       dispatch(showError('clearHistory', error, "Couldn't clear all of your history. Try again."));
-      return;
-    }
-    if (dispatch(checkCollectionLoaded('cleanupLog'))) {
-      dispatch(clearCleanupLog());
-      dispatch(showMessage('History cleared.'));
     }
   };
 }

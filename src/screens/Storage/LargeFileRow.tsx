@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EntryRow } from '../../components/EntryRow';
 import { IconButton } from '../../components/IconButton';
-import { useServices } from '../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import { useOpenFile } from '../../context/useOpenFile';
 import type { StorageEntry } from '../../ports/fileSystem';
-import { formatDirectoryPath, getBaseName, getParentPath } from '../../utils/paths';
+import { getBaseName, getParentPath } from '../../utils/paths';
 
 export function LargeFileRow({ file }: { file: StorageEntry }) {
   const navigation = useNavigation();
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   const openFile = useOpenFile();
 
   return (
     <EntryRow
       entry={file}
-      detail={formatDirectoryPath(rootPath, getParentPath(file.path))}
+      detail={formatDirectory(getParentPath(file.path))}
       onPress={() => openFile(file.path)}
       trailing={
         <IconButton

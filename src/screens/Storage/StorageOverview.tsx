@@ -16,7 +16,7 @@ import { formatBytes } from '../../utils/formatNumber';
 import { MB } from '../../utils/units';
 
 interface Props {
-  indexState: Extract<StorageIndexState, { status: 'scanning' | 'ready' }>;
+  indexState: Extract<StorageIndexState, { index: unknown }>;
   diskSpace: DiskSpace;
 }
 
@@ -25,7 +25,7 @@ export function StorageOverview({ indexState, diskSpace }: Props) {
   const { index } = indexState;
   const snapshot = createStorageSnapshot(index, diskSpace, thresholdBytes);
   const isScanning = indexState.status === 'scanning';
-  const isComplete = !isScanning && indexState.outcome === 'complete';
+  const isComplete = indexState.status === 'ready' && indexState.outcome === 'complete';
   const threshold = `${formatBytes(thresholdBytes)} or more`;
 
   const header = (

@@ -6,7 +6,9 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StorageAccessGate } from '../../components/StorageAccessGate';
 import { StorageUnreadable } from '../../components/StorageUnreadable';
 import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useDiskSpace } from '../../context/VolumeContext';
+import { isWalking } from '../../domain/storage/storageIndexStore';
+import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 
 export function StorageScreen() {
@@ -25,7 +27,7 @@ function StorageContent() {
   const dispatch = useAppDispatch();
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
-  const diskSpace = useAppSelector((state) => state.storageStatus.diskSpace);
+  const diskSpace = useDiskSpace();
 
   function rescanStorage(): void {
     dispatch(refreshDiskSpace());
@@ -54,7 +56,7 @@ function StorageContent() {
         <IconButton
           icon="refresh"
           label="Rescan"
-          disabled={indexState.status === 'scanning'}
+          disabled={isWalking(indexState)}
           onPress={rescanStorage}
         />
       }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { RowFormat } from './storedRow';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import type { TestSession } from '../../domain/phoneTests/testSession';
-import type { CleanupLog } from '../cleanupLogSlice';
+import { CLEANUP_TOOLS, type CleanupLog } from '../cleanupLogSlice';
 import type { MutedApp } from '../mutedAppsSlice';
 import { MAX_LARGE_FILE_MB, MIN_LARGE_FILE_MB, type Settings } from '../settingsSlice';
 
@@ -22,6 +22,7 @@ const settingsSchema = z.object({
 const cleanupLogSchema = z.object({
   id: z.string(),
   at: timeSchema,
+  tool: z.enum(CLEANUP_TOOLS).optional(),
   itemCount: z.number(),
   freedBytes: z.number(),
   failedCount: z.number(),

@@ -27,6 +27,7 @@ export function ActionDialog({
     case 'deleting':
       return (
         <DeletionDialog
+          tool="files"
           entries={state.plan.entries}
           note={describeDeletionPlan(entries, state.plan)}
           onCancel={cancelAction}

@@ -5,12 +5,14 @@ import { describeEntries } from './actionMessages';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { EntryRow } from '../../../components/EntryRow';
+import { MOVE_FAILURE_LABELS } from '../../../components/failureMessages';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
-import { useServices } from '../../../context/ServicesContext';
+import { useVolume } from '../../../context/VolumeContext';
+import { isMoveIntoItself } from '../../../domain/operations/moveEntries';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
@@ -22,8 +24,6 @@ import { DirectoryUnreadable } from '../DirectoryUnreadable';
 import { NAME_ORDER } from '../listing/browserView';
 import { listDirectoryEntries } from '../listing/entryList';
 import { useDirectoryListing } from '../listing/useDirectoryListing';
-import { isMoveIntoItself } from '../operations/moveEntries';
-import { MOVE_FAILURE_LABELS } from '../operations/moveFailures';
 import { useBackAction } from '../useBackAction';
 
 interface Props {
@@ -49,7 +49,7 @@ function describeInvalidDestination(
 
 export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { rootPath } = useServices().fileSystem;
+  const { rootPath } = useVolume();
   // "Move here" appears where Move was, so with a default a double tap would start the move.
   const [chosenPath, setChosenPath] = useState<string | null>(null);
   const directoryPath = chosenPath ?? rootPath;

@@ -1,12 +1,12 @@
 import { describeMove } from './actionMessages';
 import { EmptyState } from '../../../components/EmptyState';
+import { MOVE_FAILURE_LABELS } from '../../../components/failureMessages';
 import { FailureRow } from '../../../components/FailureRow';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { VirtualList } from '../../../components/VirtualList';
+import type { MoveResult } from '../../../domain/operations/moveEntries';
 import { formatCount } from '../../../utils/formatNumber';
-import type { MoveResult } from '../operations/moveEntries';
-import { MOVE_FAILURE_LABELS } from '../operations/moveFailures';
 import { useBackAction } from '../useBackAction';
 
 export function MoveFailureReport({ result, onDone }: { result: MoveResult; onDone: () => void }) {

@@ -5,12 +5,16 @@ import { DestinationPicker } from './DestinationPicker';
 import { MoveFailureReport } from './MoveFailureReport';
 import { AppDialog } from '../../../components/AppDialog';
 import { ProgressBar } from '../../../components/ProgressBar';
+import {
+  type ConflictPolicy,
+  findNameConflicts,
+  type MoveResult,
+} from '../../../domain/operations/moveEntries';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
+import { runMove } from '../../../store/storageOperations';
 import { formatInteger } from '../../../utils/formatNumber';
 import { useExclusiveTask } from '../../../utils/useExclusiveTask';
-import { type ConflictPolicy, findNameConflicts, type MoveResult } from '../operations/moveEntries';
-import { runMove } from '../operations/moveThunks';
 
 type MoveState =
   | { status: 'choosing' }

@@ -2,14 +2,16 @@ import { useState } from 'react';
 
 import { AppDialog } from '../../../components/AppDialog';
 import { AppText } from '../../../components/AppText';
+import { describeNameFault, MOVE_FAILURE_LABELS } from '../../../components/failureMessages';
 import { TextField } from '../../../components/TextField';
+import { getStem, validateName } from '../../../domain/operations/entryNames';
+import type { RenameResult } from '../../../domain/operations/renameEntry';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
+import { runRename } from '../../../store/storageOperations';
 import { getBaseName, getExtension } from '../../../utils/paths';
 import { useExclusiveTask } from '../../../utils/useExclusiveTask';
 import { isHiddenName } from '../listing/browserView';
-import { getStem, validateName } from '../operations/entryNames';
-import { runRename } from '../operations/moveThunks';
 
 interface Props {
   entry: StorageEntry;
@@ -28,6 +30,21 @@ function describeSideEffect(entry: StorageEntry, name: string): string | null {
   return changesExtension ? 'With a different ending, the file may no longer open.' : null;
 }
 
+function describeFailure({ path, failureReason }: RenameResult): string | null {
+  switch (failureReason) {
+    // The field already says what is wrong with an invalid name.
+    case 'invalidName':
+    case null:
+      return null;
+    case 'interrupted':
+      return `Renaming stopped halfway. It is now named “${getBaseName(path)}”.`;
+    case 'ignored':
+      return 'Android kept the old name.';
+    default:
+      return MOVE_FAILURE_LABELS[failureReason];
+  }
+}
+
 export function RenameDialog({ entry, onCancel, onFinished }: Props) {
   const dispatch = useAppDispatch();
   const { runTask } = useExclusiveTask();
@@ -36,7 +53,8 @@ export function RenameDialog({ entry, onCancel, onFinished }: Props) {
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const name = text.trim();
-  const errorMessage = failureMessage ?? validateName(name);
+  const nameFault = validateName(name);
+  const errorMessage = nameFault ? describeNameFault(nameFault) : failureMessage;
   const sideEffectMessage = errorMessage ? null : describeSideEffect(entry, name);
 
   function changeText(nextText: string): void {
@@ -49,9 +67,9 @@ export function RenameDialog({ entry, onCancel, onFinished }: Props) {
     runTask(async () => {
       const result = await dispatch(runRename(entry, name));
       if (result.path !== entry.path) {
-        onFinished(result.errorMessage ?? `Renamed to “${name}”.`);
-      } else if (result.errorMessage) {
-        setFailureMessage(result.errorMessage);
+        onFinished(describeFailure(result) ?? `Renamed to “${name}”.`);
+      } else if (result.failureReason) {
+        setFailureMessage(describeFailure(result));
       } else {
         onCancel();
       }

@@ -1,9 +1,9 @@
-import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../../domain/operations/deleteEntries';
+import type { MoveResult } from '../../../domain/operations/moveEntries';
+import type { DeletionPlan } from '../../../domain/operations/planDeletion';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 import { getBaseName } from '../../../utils/paths';
-import type { MoveResult } from '../operations/moveEntries';
-import type { DeletionPlan } from '../operations/planDeletion';
 
 function joinSentences(...sentences: (string | false)[]): string {
   return sentences.filter(Boolean).join(' ');

@@ -1,6 +1,6 @@
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
-import { isReservedPath } from '../../../domain/storage/deletionChecks';
-import type { StorageEntry } from '../../../ports/fileSystem';
+import { isReservedPath } from '../../../domain/storage/volumes';
+import type { StorageEntry, Volume } from '../../../ports/fileSystem';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
 import { getBaseName } from '../../../utils/paths';
 
@@ -41,9 +41,12 @@ export function describeUnavailability(
 }
 
 /** Tells the user which of `entries` must not be changed, or returns null. */
-export function describeReservedEntry(rootPath: string, entries: StorageEntry[]): string | null {
+export function describeReservedEntry(
+  volumes: readonly Volume[],
+  entries: StorageEntry[],
+): string | null {
   const reservedEntry = entries.find(
-    (entry) => !isFile(entry) && isReservedPath(rootPath, entry.path),
+    (entry) => !isFile(entry) && isReservedPath(volumes, entry.path),
   );
   return reservedEntry
     ? `Android needs the ${getBaseName(reservedEntry.path)} folder. Open it to manage what's inside.`

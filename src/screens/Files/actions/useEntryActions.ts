@@ -9,14 +9,13 @@ import {
   needsAllFilesAccess,
 } from './actionRules';
 import { useServices } from '../../../context/ServicesContext';
-import { useIndexStore } from '../../../context/StorageIndexContext';
-import type { DeletionResult } from '../../../domain/storage/deleteEntries';
-import { removePaths } from '../../../domain/storage/indexUpdates';
+import type { DeletionResult } from '../../../domain/operations/deleteEntries';
+import { type DeletionPlan, planDeletion } from '../../../domain/operations/planDeletion';
 import type { StorageEntry } from '../../../ports/fileSystem';
+import { applyStorageChanges } from '../../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { showMessage } from '../../../store/messageSlice';
 import { useExclusiveTask } from '../../../utils/useExclusiveTask';
-import { type DeletionPlan, planDeletion } from '../operations/planDeletion';
 
 type ActionState =
   | { status: 'idle' | 'renaming' | 'moving' | 'planningDeletion' }
@@ -38,7 +37,7 @@ export function useEntryActions(
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { fileSystem, sharing } = useServices();
-  const indexStore = useIndexStore();
+  const volumes = useAppSelector((state) => state.storageStatus.volumes);
   const hasAllFilesAccess = useAppSelector((state) => state.storageStatus.access === 'all');
   const { runTask, abortTask } = useExclusiveTask();
   const [state, setState] = useState<ActionState>({ status: 'idle' });
@@ -80,7 +79,7 @@ export function useEntryActions(
       return;
     }
     if (plan.missingPaths.length > 0) {
-      indexStore.updateIndex((index) => removePaths(index, plan.missingPaths));
+      dispatch(applyStorageChanges(plan.missingPaths.map((path) => ({ type: 'vanished', path }))));
     }
     if (plan.entries.length > 0) {
       setState({ status: 'deleting', plan });
@@ -92,7 +91,7 @@ export function useEntryActions(
   }
 
   function startChange(action: 'move' | 'rename' | 'delete'): void {
-    const reservedMessage = describeReservedEntry(fileSystem.rootPath, entries);
+    const reservedMessage = describeReservedEntry(volumes, entries);
     if (reservedMessage) {
       dispatch(showMessage(reservedMessage));
     } else if (!hasAllFilesAccess && needsAllFilesAccess(action, entries)) {

@@ -1,5 +1,6 @@
 import { isSearchView } from './browserView';
 import type { EntryList } from './entryList';
+import { removeNestedEntries } from '../../../domain/storage/entryTree';
 import {
   EMPTY_SELECTION,
   FULL_SELECTION,
@@ -8,7 +9,6 @@ import {
   toggleEntry,
 } from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
-import { removeNestedEntries } from '../operations/entryTree';
 
 /** A selection that is bound to one list, so it cannot cover an entry that arrives later. */
 export interface ListSelection {

@@ -1,6 +1,7 @@
-import type {
-  StorageIndexState,
-  StorageIndexStore,
+import {
+  isWalking,
+  type StorageIndexState,
+  type StorageIndexStore,
 } from '../../../domain/storage/storageIndexStore';
 import type { Unsubscribe } from '../../../ports/lifecycle';
 
@@ -18,10 +19,7 @@ export function subscribeToIndex(
 
   function reportState(): void {
     const state = indexStore.getState();
-    if (
-      state.status !== 'scanning' ||
-      performance.now() - lastReportMs >= SCAN_REFRESH_INTERVAL_MS
-    ) {
+    if (!isWalking(state) || performance.now() - lastReportMs >= SCAN_REFRESH_INTERVAL_MS) {
       lastReportMs = performance.now();
       listener(state);
     }

@@ -5,8 +5,10 @@ import type { ReviewAction } from './reviewState';
 import { AppDialog } from '../../../components/AppDialog';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
+import { useDirectoryFormatter } from '../../../components/useDirectoryFormatter';
 import { useServices } from '../../../context/ServicesContext';
 import { useOpenFile } from '../../../context/useOpenFile';
+import { useVolume } from '../../../context/VolumeContext';
 import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
@@ -15,12 +17,7 @@ import { excludePath } from '../../../store/settingsSlice';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
 import { formatDate } from '../../../utils/formatDate';
 import { formatBytes } from '../../../utils/formatNumber';
-import {
-  formatDirectoryPath,
-  getBaseName,
-  getParentPath,
-  getRelativePath,
-} from '../../../utils/paths';
+import { getBaseName, getParentPath, getRelativePath } from '../../../utils/paths';
 import type { ChooseCopy } from '../useKeptCopies';
 
 interface Props {
@@ -31,10 +28,9 @@ interface Props {
 }
 
 export function FilePreviewDialog({ file, dispatch, onChooseCopy, onClose }: Props) {
-  const {
-    fileSystem: { rootPath },
-    mediaPreview,
-  } = useServices();
+  const { mediaPreview } = useServices();
+  const { rootPath } = useVolume();
+  const formatDirectory = useDirectoryFormatter();
   const dispatchToStore = useAppDispatch();
   const openFile = useOpenFile();
   const { keptCopy } = file;
@@ -66,7 +62,7 @@ export function FilePreviewDialog({ file, dispatch, onChooseCopy, onClose }: Pro
       )}
       <AppText variant="detail" color="secondaryText">
         {formatBytes(file.sizeBytes)} · {formatDate(file.modifiedMs)} ·{' '}
-        {formatDirectoryPath(rootPath, getParentPath(file.path))}
+        {formatDirectory(getParentPath(file.path))}
       </AppText>
       {keptCopy && !isKeptCopy(file) && (
         <>

@@ -9,7 +9,7 @@ import { PillButton } from '../../../components/PillButton';
 import { SelectAllPill } from '../../../components/SelectAllPill';
 import { SelectionButton } from '../../../components/SelectionButton';
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
-import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import {
   getSelectedEntries,
   getSelectionTotals,
@@ -94,6 +94,7 @@ export function ReviewActions({
       )}
       {request && (
         <DeletionDialog
+          tool="freeSpace"
           entries={request.entries}
           note={request.keptCopies && 'One copy of each file stays.'}
           options={{ keptCopies: request.keptCopies }}

@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { AppText } from '../../../components/AppText';
 import { EntryRow } from '../../../components/EntryRow';
 import { IconButton } from '../../../components/IconButton';
-import { useServices } from '../../../context/ServicesContext';
+import { useDirectoryFormatter } from '../../../components/useDirectoryFormatter';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { formatDate } from '../../../utils/formatDate';
-import { formatDirectoryPath, getBaseName, getParentPath } from '../../../utils/paths';
+import { getBaseName, getParentPath } from '../../../utils/paths';
 
 export interface ReviewItemProps {
   file: SuggestedFile;
@@ -23,7 +23,7 @@ export const ReviewRow = memo(function ReviewRow({
   onPress,
   onPreview,
 }: ReviewItemProps) {
-  const { rootPath } = useServices().fileSystem;
+  const formatDirectory = useDirectoryFormatter();
   return (
     <EntryRow
       entry={file}
@@ -40,7 +40,7 @@ export const ReviewRow = memo(function ReviewRow({
       }
     >
       <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="head">
-        {formatDirectoryPath(rootPath, getParentPath(file.path))}
+        {formatDirectory(getParentPath(file.path))}
       </AppText>
       {isKeptCopy(file) && (
         <AppText variant="label" color="success">

@@ -13,7 +13,7 @@ import { CleanupResult } from '../../../components/CleanupResult';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
-import type { DeletionResult } from '../../../domain/storage/deleteEntries';
+import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import type { Theme } from '../../../theme/themes';

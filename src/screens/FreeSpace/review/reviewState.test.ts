@@ -4,7 +4,8 @@ import { createReviewList } from './reviewList';
 import { createDeletionRequest, createReviewState, reduceReview } from './reviewState';
 import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
 import { createFileEntry } from '../../../../test/fakes/fileTree';
-import { deleteEntries } from '../../../domain/storage/deleteEntries';
+import { createOperationContext } from '../../../../test/support/operationContext';
+import { deleteEntries } from '../../../domain/operations/deleteEntries';
 
 function createGroup(contentId, copyCount) {
   return Array.from({ length: copyCount }, (_, copyIndex) =>
@@ -23,7 +24,7 @@ const INITIAL_STATE = createReviewState({
 async function deleteSelection(fileSystem, { files, filter, selection }) {
   const { selectableFiles } = await createReviewList(files, filter);
   const { entries, keptCopies } = createDeletionRequest(selection, selectableFiles);
-  await deleteEntries(fileSystem, entries, { keptCopies });
+  await deleteEntries(createOperationContext(fileSystem), entries, { keptCopies });
 }
 
 function countCopies(fileSystem, group) {

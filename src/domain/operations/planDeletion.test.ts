@@ -1,10 +1,10 @@
 import { planDeletion } from './planDeletion';
-import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import {
   createDirectoryEntry,
   createFileEntry,
   toAbsolutePath,
-} from '../../../../test/fakes/fileTree';
+} from '../../../test/fakes/fileTree';
 
 const directory = createDirectoryEntry({ path: 'Trip' });
 const video = createFileEntry({ path: 'Trip/.raw/a.mp4', sizeBytes: 460 });

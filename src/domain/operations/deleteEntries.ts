@@ -1,8 +1,10 @@
 import { checkEntry, type DeletionFailureReason, toFailureReason } from './deletionChecks';
-import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import type { OperationContext } from './operationContext';
+import type { StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
+import { getFreedBytes, type StorageChange } from '../storage/storageChange';
 
 const DELETION_CONCURRENCY = 4;
 
@@ -34,6 +36,8 @@ export interface DeletionOptions {
    * that copy is unchanged and is not itself among the entries.
    */
   keptCopies?: ReadonlyMap<string, StorageEntry>;
+  /** The kept copies were created for this deletion, so their size is not freed. */
+  isReplacement?: boolean;
 }
 
 /**
@@ -42,10 +46,17 @@ export interface DeletionOptions {
  * once it is empty. It never rejects.
  */
 export async function deleteEntries(
-  fileSystem: FileSystemPort,
+  context: OperationContext,
   entries: readonly StorageEntry[],
-  { signal, onProgress, needsSystemConsent = false, keptCopies }: DeletionOptions = {},
+  {
+    signal,
+    onProgress,
+    needsSystemConsent = false,
+    keptCopies,
+    isReplacement,
+  }: DeletionOptions = {},
 ): Promise<DeletionResult> {
+  const { fileSystem, recordChange } = context;
   const reportProgress = throttleProgress(onProgress);
   const poolOptions = { concurrency: DELETION_CONCURRENCY, signal };
   const confirmedPaths = new Set(keptCopies ? entries.map((entry) => entry.path) : []);
@@ -53,25 +64,34 @@ export async function deleteEntries(
   const failures: DeletionFailure[] = [];
   let freedBytes = 0;
 
+  function toChange(entry: StorageEntry): StorageChange {
+    const keptCopy = keptCopies?.get(entry.path);
+    return keptCopy && isReplacement
+      ? { type: 'replaced', entry, keptCopy }
+      : { type: 'deleted', entry, keptCopy };
+  }
+
   function recordOutcome(entry: StorageEntry, reason: DeletionFailureReason | null): void {
+    if (reason === 'missing') {
+      recordChange({ type: 'vanished', path: entry.path });
+    }
     if (reason) {
       failures.push({ path: entry.path, reason });
     } else {
+      const change = toChange(entry);
+      recordChange(change);
       deletedPaths.push(entry.path);
-      freedBytes += entry.sizeBytes;
+      freedBytes += getFreedBytes(change);
     }
     reportProgress({ processedCount: deletedPaths.length + failures.length, freedBytes });
   }
 
   async function checkEntryAndKeptCopy(entry: StorageEntry): Promise<DeletionFailureReason | null> {
     const keptCopy = keptCopies?.get(entry.path);
-    if (
-      keptCopy &&
-      (confirmedPaths.has(keptCopy.path) || (await checkEntry(fileSystem, keptCopy)))
-    ) {
+    if (keptCopy && (confirmedPaths.has(keptCopy.path) || (await checkEntry(context, keptCopy)))) {
       return 'lastCopy';
     }
-    return checkEntry(fileSystem, entry);
+    return checkEntry(context, entry);
   }
 
   async function checkAndDeleteEntry(entry: StorageEntry): Promise<void> {
@@ -116,9 +136,6 @@ export async function deleteEntries(
       .sort((left, right) => right.path.length - left.path.length);
     await forEachConcurrently(directories, { concurrency: 1, signal }, checkAndDeleteEntry);
   }
-
-  // The scan is slow and cannot change the result, so it finishes in the background.
-  fileSystem.scanMedia(deletedPaths).catch((error) => reportError('scanMedia', error));
 
   const cancelledCount = entries.length - deletedPaths.length - failures.length;
   return { deletedPaths, failures, freedBytes, cancelledCount };

@@ -1,7 +1,8 @@
-import { listDescendants } from './entryTree';
-import { LISTING_CONCURRENCY } from '../../../domain/storage/walkStorage';
-import type { FileSystemPort, StorageEntry } from '../../../ports/fileSystem';
-import { forEachConcurrently } from '../../../utils/concurrency';
+import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler } from '../../utils/errors';
+import { listDescendants } from '../storage/entryTree';
+import { LISTING_CONCURRENCY } from '../storage/walkStorage';
 
 export interface DeletionPlan {
   /** The selected entries and their descendants, without the directories that are unreadable. */
@@ -24,7 +25,9 @@ export async function planDeletion(
   const poolOptions = { concurrency: LISTING_CONCURRENCY, signal };
   await forEachConcurrently(selectedEntries, poolOptions, async (entry) => {
     // After a failed read, deleteEntries checks the entry again and reports the cause.
-    const info = await fileSystem.getEntryInfo(entry.path).catch(() => entry);
+    const info = await fileSystem
+      .getEntryInfo(entry.path)
+      .catch(createErrorHandler('getEntryInfo', entry));
     if (info?.type === entry.type) {
       currentEntries.push({ ...info, path: entry.path });
     } else {

@@ -1,8 +1,9 @@
-import { forEachListedEntry } from '../../../domain/storage/indexQueries';
-import { LISTING_CONCURRENCY } from '../../../domain/storage/walkStorage';
-import type { FileSystemPort, StorageEntry } from '../../../ports/fileSystem';
-import { forEachConcurrently } from '../../../utils/concurrency';
-import { getParentPath } from '../../../utils/paths';
+import { forEachListedEntry } from './indexQueries';
+import { LISTING_CONCURRENCY } from './walkStorage';
+import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler } from '../../utils/errors';
+import { getParentPath } from '../../utils/paths';
 
 interface Descendants {
   entries: StorageEntry[];
@@ -21,7 +22,7 @@ export async function listDescendants(
   const pendingPaths = [...directoryPaths];
 
   async function visitDirectory(path: string): Promise<void> {
-    const listing = await fileSystem.listDirectory(path).catch(() => null);
+    const listing = await fileSystem.listDirectory(path).catch(createErrorHandler('listDirectory'));
     if (!listing) {
       descendants.unreadablePaths.add(path);
       return;

@@ -1,29 +1,32 @@
-import type { StorageEntry } from '../../../ports/fileSystem';
-import { countUtf8Bytes } from '../../../utils/utf8';
+import type { StorageEntry } from '../../ports/fileSystem';
+import { countUtf8Bytes } from '../../utils/utf8';
 
-const MAX_NAME_BYTES = 255;
+export const MAX_NAME_BYTES = 255;
 const FORBIDDEN_CHARACTER_PATTERN = /["*/:<>?\\|]/;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f]/;
 
-/** Tells the user why shared storage would reject `name`. Returns null for a valid name. */
-export function validateName(name: string): string | null {
+export type NameFault =
+  | { code: 'empty' | 'onlyDots' | 'controlCharacter' }
+  | { code: 'forbiddenCharacter'; character: string }
+  | { code: 'tooLong'; byteCount: number };
+
+/** Returns why shared storage would reject `name`, or null for a valid name. */
+export function validateName(name: string): NameFault | null {
   if (name === '') {
-    return 'Enter a name.';
+    return { code: 'empty' };
   }
   if (name === '.' || name === '..') {
-    return "A name can't be just one or two dots.";
+    return { code: 'onlyDots' };
   }
-  const forbiddenCharacter = FORBIDDEN_CHARACTER_PATTERN.exec(name)?.[0];
-  if (forbiddenCharacter) {
-    return `A name can't contain “${forbiddenCharacter}”.`;
+  const character = FORBIDDEN_CHARACTER_PATTERN.exec(name)?.[0];
+  if (character) {
+    return { code: 'forbiddenCharacter', character };
   }
   if (CONTROL_CHARACTER_PATTERN.test(name)) {
-    return "A name can't contain a line break, a tab or another invisible character.";
+    return { code: 'controlCharacter' };
   }
   const byteCount = countUtf8Bytes(name);
-  return byteCount > MAX_NAME_BYTES
-    ? `This name is too long: it takes ${byteCount} bytes, and Android allows ${MAX_NAME_BYTES}.`
-    : null;
+  return byteCount > MAX_NAME_BYTES ? { code: 'tooLong', byteCount } : null;
 }
 
 /** Returns `name` without its extension. A directory has no extension. */

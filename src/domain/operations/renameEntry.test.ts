@@ -1,16 +1,17 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { renameEntry } from './renameEntry';
-import { createCodedError } from '../../../../test/fakes/codedError';
-import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
+import { createCodedError } from '../../../test/fakes/codedError';
+import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import {
   createDirectoryEntry,
   createFileEntry,
   ROOT_PATH,
   toAbsolutePath,
-} from '../../../../test/fakes/fileTree';
-import { createNodeFileSystem } from '../../../../test/fakes/nodeFileSystem';
-import { createTemporaryDirectory } from '../../../../test/support/temporaryDirectory';
+} from '../../../test/fakes/fileTree';
+import { createNodeFileSystem } from '../../../test/fakes/nodeFileSystem';
+import { createOperationContext } from '../../../test/support/operationContext';
+import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 
 const notes = createFileEntry({ path: 'Notes.md' });
 
@@ -33,18 +34,18 @@ function failMoveCalls(fileSystem, callNumbers) {
 
 describe('renameEntry', () => {
   it.each([
-    ['an empty name', '', 'Enter a name.'],
-    ['a forbidden character', 'why?.md', '“?”'],
-    ['278 characters', 'a'.repeat(278), '278 bytes'],
-    ['86 three-byte characters', '字'.repeat(86), '258 bytes'],
-    ['a name in use', 'todo.md', 'already has that name'],
-    ['a name in use in another letter case', 'TODO.md', 'already has that name'],
-  ])('names the cause and keeps the source for %s', async (_description, name, expectedText) => {
+    ['an empty name', '', 'invalidName'],
+    ['a forbidden character', 'why?.md', 'invalidName'],
+    ['278 characters', 'a'.repeat(278), 'invalidName'],
+    ['86 three-byte characters', '字'.repeat(86), 'invalidName'],
+    ['a name in use', 'todo.md', 'nameInUse'],
+    ['a name in use in another letter case', 'TODO.md', 'nameInUse'],
+  ])('names the cause and keeps the source for %s', async (_description, name, expectedReason) => {
     const fileSystem = createFakeFileSystem([notes, createFileEntry({ path: 'todo.md' })]);
 
-    const result = await renameEntry(fileSystem, notes, name);
+    const result = await renameEntry(createOperationContext(fileSystem), notes, name);
 
-    expect(result.errorMessage).toContain(expectedText);
+    expect(result.failureReason).toBe(expectedReason);
     expect(await listNames(fileSystem)).toEqual(['Notes.md', 'todo.md']);
   });
 
@@ -52,7 +53,7 @@ describe('renameEntry', () => {
     const directory = createDirectoryEntry({ path: 'DCIM' });
     const fileSystem = createFakeFileSystem([directory]);
 
-    await renameEntry(fileSystem, directory, 'Photos');
+    await renameEntry(createOperationContext(fileSystem), directory, 'Photos');
 
     expect(await listNames(fileSystem)).toEqual(['DCIM']);
   });
@@ -65,7 +66,7 @@ describe('renameEntry', () => {
     );
 
     await renameEntry(
-      createNodeFileSystem(rootPath),
+      createOperationContext(createNodeFileSystem(rootPath)),
       { ...notes, path: `${rootPath}/${name}` },
       'a%23.mp3',
     );
@@ -84,16 +85,16 @@ describe('renameEntry of letter case alone', () => {
   ])('leaves only the new name, case %#', async (name, entry) => {
     const fileSystem = createFakeFileSystem([entry]);
 
-    const result = await renameEntry(fileSystem, entry, name);
+    const result = await renameEntry(createOperationContext(fileSystem), entry, name);
 
-    expect(result).toEqual({ path: toAbsolutePath(name), errorMessage: null });
+    expect(result).toEqual({ path: toAbsolutePath(name), failureReason: null });
     expect(await listNames(fileSystem)).toEqual([name]);
   });
 
   it('keeps a file that has the first temporary name', async () => {
     const fileSystem = createFakeFileSystem([notes, createFileEntry({ path: 'notes (1).md' })]);
 
-    await renameEntry(fileSystem, notes, 'notes.md');
+    await renameEntry(createOperationContext(fileSystem), notes, 'notes.md');
 
     expect(await listNames(fileSystem)).toEqual(['notes (1).md', 'notes.md']);
   });
@@ -102,9 +103,9 @@ describe('renameEntry of letter case alone', () => {
     const fileSystem = createFakeFileSystem([notes]);
     failMoveCalls(fileSystem, [2]);
 
-    const result = await renameEntry(fileSystem, notes, 'notes.md');
+    const result = await renameEntry(createOperationContext(fileSystem), notes, 'notes.md');
 
-    expect(result).toEqual({ path: notes.path, errorMessage: expect.stringContaining('in use') });
+    expect(result).toEqual({ path: notes.path, failureReason: 'locked' });
     expect(await listNames(fileSystem)).toEqual(['Notes.md']);
   });
 
@@ -112,11 +113,11 @@ describe('renameEntry of letter case alone', () => {
     const fileSystem = createFakeFileSystem([notes]);
     failMoveCalls(fileSystem, [2, 3]);
 
-    const result = await renameEntry(fileSystem, notes, 'notes.md');
+    const result = await renameEntry(createOperationContext(fileSystem), notes, 'notes.md');
 
     expect(result).toEqual({
       path: toAbsolutePath('notes (1).md'),
-      errorMessage: expect.stringContaining('“notes (1).md”'),
+      failureReason: 'interrupted',
     });
     expect(await listNames(fileSystem)).toEqual(['notes (1).md']);
   });
@@ -124,8 +125,8 @@ describe('renameEntry of letter case alone', () => {
   it('reports a failure when the listing still has the old name', async () => {
     const fileSystem = { ...createFakeFileSystem([notes]), moveEntry: async () => undefined };
 
-    const result = await renameEntry(fileSystem, notes, 'notes.md');
+    const result = await renameEntry(createOperationContext(fileSystem), notes, 'notes.md');
 
-    expect(result.errorMessage).toBe('Android kept the old name.');
+    expect(result.failureReason).toBe('ignored');
   });
 });

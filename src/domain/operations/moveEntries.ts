@@ -1,12 +1,14 @@
 import { createNumberedName } from './entryNames';
-import { type MoveFailureReason, toMoveFailureReason } from './moveFailures';
-import { isReservedPath } from '../../../domain/storage/deletionChecks';
-import type { EntryMove } from '../../../domain/storage/indexUpdates';
-import type { DirectoryListing, FileSystemPort, StorageEntry } from '../../../ports/fileSystem';
-import { forEachConcurrently } from '../../../utils/concurrency';
-import { getErrorCode } from '../../../utils/errors';
-import { getBaseName, getParentPath, isDescendantPath, joinPath } from '../../../utils/paths';
-import { throttleProgress } from '../../../utils/throttleProgress';
+import type { OperationContext } from './operationContext';
+import type { DirectoryListing, FileSystemPort, StorageEntry } from '../../ports/fileSystem';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { getErrorCode, reportError } from '../../utils/errors';
+import { getBaseName, getParentPath, isDescendantPath, joinPath } from '../../utils/paths';
+import { throttleProgress } from '../../utils/throttleProgress';
+import type { EntryMove } from '../storage/storageChange';
+import { isReservedPath } from '../storage/volumes';
+
+export type MoveFailureReason = 'missing' | 'nameInUse' | 'ownDescendant' | 'reserved' | 'locked';
 
 export type ConflictPolicy = 'skip' | 'keepBoth';
 
@@ -22,6 +24,18 @@ export interface MoveResult {
   /** Entries that were in the target directory already, or whose name was in use there. */
   skippedCount: number;
   cancelledCount: number;
+}
+
+export function toMoveFailureReason(error: unknown): MoveFailureReason {
+  switch (getErrorCode(error)) {
+    case 'ENOENT':
+      return 'missing';
+    case 'EEXIST':
+      return 'nameInUse';
+    default:
+      reportError('moveEntry', error);
+      return 'locked';
+  }
 }
 
 export function isMoveIntoItself(entry: StorageEntry, targetDirectoryPath: string): boolean {
@@ -73,7 +87,7 @@ export async function moveToNumberedPath(
 
 /** Never replaces an entry and never rejects. An entry that fails stays at its source path. */
 export async function moveEntries(
-  fileSystem: FileSystemPort,
+  { fileSystem, volumes, recordChange }: OperationContext,
   entries: readonly StorageEntry[],
   targetDirectoryPath: string,
   { conflictPolicy, signal, onProgress }: MoveOptions,
@@ -108,7 +122,7 @@ export async function moveEntries(
   }
 
   async function processEntry(entry: StorageEntry): Promise<void> {
-    if (isReservedPath(fileSystem.rootPath, entry.path)) {
+    if (isReservedPath(volumes, entry.path)) {
       failures.push({ path: entry.path, reason: 'reserved' });
     } else if (isMoveIntoItself(entry, targetDirectoryPath)) {
       failures.push({ path: entry.path, reason: 'ownDescendant' });
@@ -116,7 +130,9 @@ export async function moveEntries(
       try {
         const path = await moveToTarget(entry);
         if (path !== null) {
-          moves.push({ sourcePath: entry.path, target: { ...entry, path } });
+          const move = { sourcePath: entry.path, target: { ...entry, path } };
+          recordChange({ type: 'moved', ...move });
+          moves.push(move);
         }
       } catch (error) {
         failures.push({ path: entry.path, reason: toMoveFailureReason(error) });

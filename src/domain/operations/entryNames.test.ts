@@ -8,7 +8,7 @@ describe('validateName', () => {
   });
 
   it.each([...'"*/:<>?\\|'])('names the forbidden character %s', (character) => {
-    expect(validateName(`why${character}.md`)).toBe(`A name can't contain “${character}”.`);
+    expect(validateName(`why${character}.md`)).toEqual({ code: 'forbiddenCharacter', character });
   });
 
   it.each(['旅行 ✈️ [final].docx', "it's 100% #1.txt", '.nomedia', '字'.repeat(85)])(

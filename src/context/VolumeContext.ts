@@ -1,0 +1,12 @@
+import { createRequiredContext } from './createRequiredContext';
+import type { DiskSpace, Volume } from '../ports/fileSystem';
+import { useAppSelector } from '../store/hooks';
+
+/** The volume that the surrounding tool shows. */
+export const [VolumeProvider, useVolume] = createRequiredContext<Volume>('VolumeProvider');
+
+/** The figures of the volume of `useVolume`, or null until they have been read. */
+export function useDiskSpace(): DiskSpace | null {
+  const { rootPath } = useVolume();
+  return useAppSelector((state) => state.storageStatus.diskSpaceByRootPath[rootPath] ?? null);
+}

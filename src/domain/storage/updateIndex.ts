@@ -1,0 +1,44 @@
+import { applyPathUpdates, matchesListing, setListing } from './directoryUpdates';
+import { listPathUpdates, type StorageChange } from './storageChange';
+import type { IndexedDirectory, StorageIndex } from './storageIndex';
+import { walkStorage } from './walkStorage';
+import type { FileSystemPort } from '../../ports/fileSystem';
+import { joinPath } from '../../utils/paths';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+
+const CHANGES_PER_STEP = 2000;
+
+/**
+ * Makes `index` follow those `changes` that concern its volume, and walks the directories that they
+ * add to it. Resolves to false if the index stays as it was.
+ */
+export async function updateIndex(
+  fileSystem: Pick<FileSystemPort, 'listDirectory'>,
+  index: StorageIndex,
+  changes: readonly StorageChange[],
+): Promise<boolean> {
+  const slicer = createTimeSlicer();
+  const rootPrefix = joinPath(index.root.path, '');
+  const newDirectoriesByStep: IndexedDirectory[][] = [];
+
+  for (let startIndex = 0; startIndex < changes.length; startIndex += CHANGES_PER_STEP) {
+    await slicer.yieldIfExpired();
+    const updates = changes
+      .slice(startIndex, startIndex + CHANGES_PER_STEP)
+      .flatMap(listPathUpdates)
+      .filter(([path]) => path.startsWith(rootPrefix));
+    if (updates.length > 0) {
+      newDirectoriesByStep.push(applyPathUpdates(index, updates));
+    }
+  }
+
+  for (const { path, listing } of changes.filter((change) => change.type === 'listed')) {
+    const directory = index.directoriesByPath.get(path);
+    if (directory?.status === 'listed' && !matchesListing(directory, listing)) {
+      newDirectoriesByStep.push(setListing(index, directory, listing));
+    }
+  }
+
+  await walkStorage(fileSystem, index, newDirectoriesByStep.flat());
+  return newDirectoriesByStep.length > 0;
+}

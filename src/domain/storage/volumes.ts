@@ -1,0 +1,42 @@
+import type { Volume } from '../../ports/fileSystem';
+import { getRelativePath, isDescendantPath } from '../../utils/paths';
+
+const STANDARD_DIRECTORY_NAMES = new Set([
+  'alarms',
+  'android',
+  'audiobooks',
+  'dcim',
+  'documents',
+  'download',
+  'movies',
+  'music',
+  'notifications',
+  'pictures',
+  'podcasts',
+  'recordings',
+  'ringtones',
+]);
+
+/** True for the top-level directories that Android creates and other apps rely on. */
+export function isStandardDirectory(relativePath: string): boolean {
+  return STANDARD_DIRECTORY_NAMES.has(relativePath.toLowerCase());
+}
+
+/** Matches a path with an empty, `.` or `..` segment. */
+const IRREGULAR_SEGMENT_PATTERN = /\/\.{0,2}(\/|$)/;
+
+/** Returns the volume whose root is `path` or an ancestor of it. */
+export function findVolume(volumes: readonly Volume[], path: string): Volume | undefined {
+  return volumes.find(({ rootPath }) => path === rootPath || isDescendantPath(rootPath, path));
+}
+
+/** True for a volume's root, its standard directories, and anything outside `volumes`. */
+export function isReservedPath(volumes: readonly Volume[], path: string): boolean {
+  const volume = findVolume(volumes, path);
+  return (
+    !volume ||
+    path === volume.rootPath ||
+    IRREGULAR_SEGMENT_PATTERN.test(path) ||
+    isStandardDirectory(getRelativePath(volume.rootPath, path))
+  );
+}

@@ -1,0 +1,92 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { type Cleanup, type CleanupTool, extendCleanupLog } from './cleanupLogSlice';
+import type { AppThunk } from './createAppStore';
+import { moveExcludedPaths } from './settingsSlice';
+import { refreshDiskSpace } from './storageStatusSlice';
+import { appendToJournal, pruneJournal, toJournalEntries } from '../domain/journal/journal';
+import { moveKeptCopies, removeKeptCopies } from '../domain/keptCopies/keptCopyTable';
+import type { OperationContext } from '../domain/operations/operationContext';
+import { scanChangedMedia } from '../domain/storage/scanChangedMedia';
+import type { StorageChange } from '../domain/storage/storageChange';
+import { createBatcher } from '../utils/batcher';
+import { createErrorHandler } from '../utils/errors';
+
+export function createCleanup(tool: CleanupTool): Cleanup {
+  return { id: nanoid(), at: new Date().toISOString(), tool };
+}
+
+/** Updates what outlasts the process: exclusions, kept copies, journal, log and MediaStore. */
+function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services, database }) => {
+    const moves = changes.filter((change) => change.type === 'moved');
+    if (moves.length > 0) {
+      dispatch(moveExcludedPaths(moves));
+      // If this fails, a moved copy is still recognized by its size and modification time.
+      await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
+    }
+
+    // The rest is not awaited, so that neither a failing database nor MediaStore delays a deletion.
+    const journalEntries = toJournalEntries(changes);
+    if (journalEntries.length > 0) {
+      const removedPaths = journalEntries.map((entry) => entry.path);
+      removeKeptCopies(database, removedPaths).catch(createErrorHandler('removeKeptCopies'));
+    }
+    if (cleanup && journalEntries.length > 0) {
+      dispatch(extendCleanupLog({ cleanup, journalEntries }));
+      appendToJournal(database, cleanup.id, journalEntries).catch(
+        createErrorHandler('writeJournal'),
+      );
+    }
+    scanChangedMedia(services.fileSystem, changes).catch(createErrorHandler('scanMedia'));
+  };
+}
+
+/** Updates what the screens show: the index and the free space of each volume. */
+function updateLiveState(changes: StorageChange[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { indexStores }) => {
+    await Promise.all(indexStores.listStores().map((store) => store.applyChanges(changes)));
+    await dispatch(refreshDiskSpace());
+  };
+}
+
+/** Makes everything that the app knows about storage follow `changes`. It never rejects. */
+export function applyStorageChanges(changes: StorageChange[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(updateRecords(changes));
+    await dispatch(updateLiveState(changes));
+  };
+}
+
+/**
+ * Runs `operation` and applies its changes as `applyStorageChanges` does. The records follow while
+ * it runs, so they stay true if the process dies; the screens follow once, at its end. With
+ * `cleanup`, the changes also enter the journal and the cleanup log.
+ */
+export function runOperation<Result>(
+  operation: (context: OperationContext) => Promise<Result>,
+  cleanup?: Cleanup,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, getState, { services, database }) => {
+    const changes: StorageChange[] = [];
+    const batcher = createBatcher<StorageChange>((batch) =>
+      dispatch(updateRecords(batch, cleanup)),
+    );
+    try {
+      return await operation({
+        fileSystem: services.fileSystem,
+        volumes: getState().storageStatus.volumes,
+        recordChange(change) {
+          changes.push(change);
+          batcher.addItem(change);
+        },
+      });
+    } finally {
+      await batcher.flushItems();
+      if (cleanup) {
+        pruneJournal(database).catch(createErrorHandler('pruneJournal'));
+      }
+      await dispatch(updateLiveState(changes));
+    }
+  };
+}

@@ -1,6 +1,7 @@
 import { AbortError } from './errors';
 
-const SLICE_DURATION_MS = 16;
+/** Half a frame, because the last slice of one computation and the first of the next share a task. */
+const SLICE_DURATION_MS = 8;
 const ITEMS_PER_CLOCK_READ = 500;
 
 /**

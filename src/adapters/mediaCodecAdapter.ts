@@ -9,6 +9,7 @@ import type {
   MediaCodecPort,
   VideoEncodingOptions,
 } from '../ports/mediaCodec';
+import { AbortError } from '../utils/errors';
 import { toFilePath, toFileUri } from '../utils/fileUri';
 
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
@@ -63,7 +64,7 @@ function compressVideo(
     // The library's promise never settles after a cancellation outside its frame loop.
     function cancelEncoding(): void {
       Video.cancelCompression(cancellationId);
-      reject(new Error('Video encoding was aborted through its signal'));
+      reject(new AbortError());
     }
 
     signal.addEventListener('abort', cancelEncoding);

@@ -1,6 +1,7 @@
 import { AudioModule } from 'expo-audio';
 
 import type { MicrophonePort } from '../ports/microphone';
+import { createErrorHandler } from '../utils/errors';
 
 /** The one configuration that Android guarantees on every phone. */
 const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: 'int16' };
@@ -23,7 +24,7 @@ export function createMicrophoneAdapter(): MicrophonePort {
             stream.stop();
             stream.release();
           })
-          .catch(onError);
+          .catch(createErrorHandler('stopRecording'));
       };
     },
   };

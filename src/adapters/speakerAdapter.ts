@@ -5,6 +5,7 @@ import { getTemporaryDirectory } from './cacheDirectory';
 import { speakerModule, TYPE_BUILTIN_EARPIECE } from '../../modules/sparebyte/src/SpeakerModule';
 import type { Unsubscribe } from '../ports/lifecycle';
 import type { EarpieceListener, PlaybackListener, SpeakerPort } from '../ports/speaker';
+import { createErrorHandler } from '../utils/errors';
 import { toFilePath } from '../utils/fileUri';
 
 const STATUS_INTERVAL_MS = 250;
@@ -69,7 +70,7 @@ function playEarpieceFile(fileUri: string, listener: EarpieceListener): Unsubscr
   const timer = setInterval(() => reportRoute().catch(listener.onError), STATUS_INTERVAL_MS);
   return () => {
     clearInterval(timer);
-    speakerModule.stopEarpiecePlayback().catch(listener.onError);
+    speakerModule.stopEarpiecePlayback().catch(createErrorHandler('stopEarpiecePlayback'));
   };
 }
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
-import { showMessage } from './messageSlice';
+import { showError } from './messageSlice';
 import type { DatabaseFault } from '../domain/database/database';
 import type { DiskSpace, Volume } from '../ports/fileSystem';
 import type { StorageAccess } from '../ports/permissions';
@@ -60,7 +60,9 @@ export function refreshDiskSpace(): AppThunk<Promise<void>> {
 /** Reads the access level. A change discards the indexes, which were built under the old level. */
 export function refreshStorageAccess(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, indexStores }) => {
-    const access = await services.permissions.getStorageAccess().catch(() => 'none' as const);
+    const access = await services.permissions
+      .getStorageAccess()
+      .catch(createErrorHandler('getStorageAccess', 'none'));
     if (access !== getState().storageStatus.access) {
       indexStores.listStores().forEach((store) => store.discardIndex());
       dispatch(setAccess(access));
@@ -72,8 +74,14 @@ export function requestStorageAccess(access: 'all' | 'media'): AppThunk<Promise<
   return async (dispatch, _getState, { services: { permissions } }) => {
     const request =
       access === 'all' ? permissions.requestAllFilesAccess() : permissions.requestMediaAccess();
-    await request.catch(() => {
-      dispatch(showMessage('Open Android Settings, then Apps, Sparebyte, Permissions.'));
+    await request.catch((error) => {
+      dispatch(
+        showError(
+          'requestStorageAccess',
+          error,
+          'Open Android Settings, then Apps, Sparebyte, Permissions.',
+        ),
+      );
     });
     await dispatch(refreshStorageAccess());
   };

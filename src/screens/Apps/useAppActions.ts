@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { InstalledApp } from '../../ports/installedApps';
 import { applyStorageChanges } from '../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { showMessage } from '../../store/messageSlice';
+import { showError, showMessage } from '../../store/messageSlice';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export function useAppActions({ packageName, label }: InstalledApp) {
@@ -14,8 +14,8 @@ export function useAppActions({ packageName, label }: InstalledApp) {
   const navigation = useNavigation();
   const { runTask } = useExclusiveTask();
 
-  function runAction(action: () => Promise<void>, failureMessage: string): void {
-    runTask(action).catch(() => dispatch(showMessage(failureMessage)));
+  function runAction(operation: string, action: () => Promise<void>, failureMessage: string): void {
+    runTask(action).catch((error) => dispatch(showError(operation, error, failureMessage)));
   }
 
   async function uninstallApp(): Promise<void> {
@@ -35,15 +35,25 @@ export function useAppActions({ packageName, label }: InstalledApp) {
   }
 
   return {
-    openApp: () => runAction(() => installedApps.openApp(packageName), `Couldn't open ${label}.`),
+    openApp: () =>
+      runAction('openApp', () => installedApps.openApp(packageName), `Couldn't open ${label}.`),
     openAppInfo: () =>
       runAction(
+        'openAppInfo',
         () => installedApps.openAppInfo(packageName),
         `Open Android Settings, then Apps, ${label}.`,
       ),
     sharePackageName: () =>
-      runAction(() => sharing.shareText(packageName), "Couldn't share the package name."),
+      runAction(
+        'sharePackageName',
+        () => sharing.shareText(packageName),
+        "Couldn't share the package name.",
+      ),
     uninstallApp: () =>
-      runAction(uninstallApp, "Android didn't open that dialog. Uninstall from App info."),
+      runAction(
+        'uninstallApp',
+        uninstallApp,
+        "Android didn't open that dialog. Uninstall from App info.",
+      ),
   };
 }

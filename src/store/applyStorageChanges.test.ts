@@ -7,7 +7,9 @@ import { refreshStorageAccess } from './storageStatusSlice';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createDirectoryEntry, createFileEntry, toAbsolutePath } from '../../test/fakes/fileTree';
+import { createHashCache } from '../domain/duplicates/hashCache';
 import { MAX_CLEANUP_COUNT, readJournalEntries } from '../domain/journal/journal';
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { MB } from '../utils/units';
 
 const file = createFileEntry({ path: 'Old/a.mp4', sizeBytes: 420 * MB });
@@ -47,6 +49,25 @@ describe('an excluded path', () => {
     await store.dispatch(action);
 
     expect(store.getState().settings.excludedPaths).toEqual([toAbsolutePath(expectedPath)]);
+  });
+});
+
+describe('the stored hashes', () => {
+  it.each([
+    ['a deletion', runCleanup('files', [file]), ['Old/a']],
+    [
+      'a rename of a file whose path is a prefix',
+      runRename(otherFile, 'b'),
+      ['Old/a.mp4', 'Old/b'],
+    ],
+  ])('follow %s', async (_, action, expectedPaths) => {
+    const hashedFiles = [file, otherFile].map((entry) => ({ file: entry, hashes: ['hash'] }));
+    await createHashCache(database, createTimeSlicer()).saveHashes(hashedFiles);
+
+    await store.dispatch(action);
+
+    const rows = await database.queryRows('SELECT path FROM content_hashes ORDER BY path');
+    expect(rows.map((row) => row.path)).toEqual(expectedPaths.map(toAbsolutePath));
   });
 });
 

@@ -4,6 +4,7 @@ import { type Cleanup, type CleanupTool, extendCleanupLog } from './cleanupLogSl
 import type { AppThunk } from './createAppStore';
 import { moveExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
+import { moveHashes, removeHashes } from '../domain/duplicates/hashCache';
 import { appendToJournal, pruneJournal, toJournalEntries } from '../domain/journal/journal';
 import { moveKeptCopies, removeKeptCopies } from '../domain/keptCopies/keptCopyTable';
 import type { OperationContext } from '../domain/operations/operationContext';
@@ -16,7 +17,7 @@ export function createCleanup(tool: CleanupTool): Cleanup {
   return { id: nanoid(), at: new Date().toISOString(), tool };
 }
 
-/** Updates what outlasts the process: exclusions, kept copies, journal, log and MediaStore. */
+/** Updates what outlasts the process: exclusions, kept copies, hashes, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database }) => {
     const moves = changes.filter((change) => change.type === 'moved');
@@ -24,6 +25,7 @@ function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Pr
       dispatch(moveExcludedPaths(moves));
       // If this fails, a moved copy is still recognized by its size and modification time.
       await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
+      moveHashes(database, moves).catch(createErrorHandler('moveHashes'));
     }
 
     // The rest is not awaited, so that neither a failing database nor MediaStore delays a deletion.
@@ -31,6 +33,7 @@ function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Pr
     if (journalEntries.length > 0) {
       const removedPaths = journalEntries.map((entry) => entry.path);
       removeKeptCopies(database, removedPaths).catch(createErrorHandler('removeKeptCopies'));
+      removeHashes(database, removedPaths).catch(createErrorHandler('removeHashes'));
     }
     if (cleanup && journalEntries.length > 0) {
       dispatch(extendCleanupLog({ cleanup, journalEntries }));

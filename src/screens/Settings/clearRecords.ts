@@ -1,3 +1,4 @@
+import { clearHashes } from '../../domain/duplicates/hashCache';
 import { clearJournal } from '../../domain/journal/journal';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
 import type { AppThunk } from '../../store/createAppStore';
@@ -8,7 +9,7 @@ import { getSliceKey } from '../../store/persistence/slicePersistence';
 import { getBackupKey } from '../../store/persistence/storedRow';
 import { clearTestSessions } from '../../store/testSessionsSlice';
 
-/** Removes the notification history, the cleanup log with its journal, and the diagnostics log. */
+/** Removes the notification history, the cleanup log, its journal, the diagnostics and the hashes. */
 export function clearHistory(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database, diagnosticsLog }) => {
     try {
@@ -19,6 +20,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
         dispatch(clearCleanupLog());
         // Last, so that a failing database keeps nothing else from being cleared.
         await clearJournal(database);
+        await clearHashes(database);
         dispatch(showMessage('History cleared.'));
       }
     } catch (error) {

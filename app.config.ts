@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import LANGUAGE_NAMES from './src/domain/locale/languageNames.json';
 
 const FONT_PATHS = ['400Regular', '600SemiBold', '700Bold'].map(
   (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
@@ -69,6 +70,7 @@ const config: ExpoConfig = {
     // The option takes effect only because package.json has expo-camera built from source.
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-font', { fonts: FONT_PATHS }],
+    ['expo-localization', { supportedLocales: Object.keys(LANGUAGE_NAMES), supportsRTL: false }],
     ['expo-media-library', { isAccessMediaLocationEnabled: true }],
     // With enforced contrast, the bar follows the system theme and not the Theme setting.
     ['expo-navigation-bar', { enforceContrast: false }],

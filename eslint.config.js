@@ -10,6 +10,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['context'],
+  ['i18n'],
   ['store'],
   ['domain'],
   ['ports', 'theme', 'utils', 'routes.ts'],
@@ -32,6 +33,11 @@ const boundaryZones = [
   { target: [...LAYERS.flat(), './src/App.tsx'], from: ['./src/adapters', './modules'] },
   { target: './src/adapters', from: LAYERS.slice(0, -1).flat() },
   { target: ['./src', './index.ts'], from: ['./dev', './test', './bench'] },
+  {
+    target: ['./src/store', './src/domain', './src/utils', './src/ports', './src/adapters'],
+    from: './node_modules/@lingui',
+    message: 'Return a code. The scan command and the benchmarks run without Babel macros.',
+  },
 ];
 
 const DEVICE_LIBRARIES = [
@@ -117,6 +123,7 @@ module.exports = defineConfig([
       ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.po$'] }],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...toolZones, ...boundaryZones] },

@@ -26,8 +26,12 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/android/'],
-      transform: { ...androidPreset.transform, '\\.[jt]sx?$': babelTransform },
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(android|messages)/'],
+      transform: {
+        ...androidPreset.transform,
+        '\\.[jt]sx?$': babelTransform,
+        '\\.po$': '<rootDir>/test/support/poTransformer.js',
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
         '/node_modules/@react-native/babel-preset/',
@@ -37,6 +41,10 @@ module.exports = {
     {
       displayName: 'android',
       testMatch: ['<rootDir>/test/android/*.test.ts'],
+    },
+    {
+      displayName: 'messages',
+      testMatch: ['<rootDir>/test/messages/*.test.ts'],
     },
   ],
 };

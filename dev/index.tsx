@@ -9,8 +9,13 @@ import { useFonts } from 'expo-font';
 import { createDevServices } from './createDevServices';
 import { parseScenario } from './scenario';
 import { App } from '../src/App';
+import { createFakeLocalization } from '../test/fakes/fakeLocalization';
 
-const services = createDevServices(parseScenario(window.location.search));
+const languageTags = new URLSearchParams(window.location.search).get('language')?.split(',');
+const services = {
+  ...createDevServices(parseScenario(window.location.search)),
+  localization: createFakeLocalization(languageTags && { languageTags }),
+};
 
 function DevApp() {
   // The Android build embeds these fonts instead: see app.config.ts.

@@ -14,6 +14,7 @@ import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoresProvider } from './context/StorageIndexContext';
 import { useForegroundEffect } from './context/useForegroundEffect';
+import { useLocaleSync } from './context/useLocaleSync';
 import { useNotificationSync } from './context/useNotificationSync';
 import { useTemporaryFileCleanup } from './context/useTemporaryFileCleanup';
 import { VolumeProvider } from './context/VolumeContext';
@@ -53,6 +54,7 @@ export function App({ services }: { services: Services }) {
 /** Mounts once the stored records have loaded. */
 function AppContent() {
   const dispatch = useAppDispatch();
+  const localeKey = useLocaleSync();
   useNotificationSync();
   useTemporaryFileCleanup();
   useForegroundEffect(() => {
@@ -60,16 +62,19 @@ function AppContent() {
     dispatch(refreshDiskSpace());
   });
 
+  if (localeKey === null) {
+    return null;
+  }
   return (
     <AppThemeProvider>
       <DoubleTapGuardProvider>
         <FooterHeightProvider>
           <OverlayHost>
             <ErrorBoundary>
-              <RootNavigator />
+              <RootNavigator localeKey={localeKey} />
             </ErrorBoundary>
           </OverlayHost>
-          <MessageSnackbar />
+          <MessageSnackbar key={localeKey} />
         </FooterHeightProvider>
       </DoubleTapGuardProvider>
     </AppThemeProvider>

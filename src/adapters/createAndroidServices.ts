@@ -7,6 +7,7 @@ import { createFileSystemAdapter } from './fileSystemAdapter';
 import { createHardwareAdapter } from './hardwareAdapter';
 import { createInstalledAppsAdapter } from './installedAppsAdapter';
 import { createLifecycleAdapter } from './lifecycleAdapter';
+import { createLocalizationAdapter } from './localizationAdapter';
 import { createMediaCodecAdapter } from './mediaCodecAdapter';
 import { createMediaFilesAdapter } from './mediaFilesAdapter';
 import { createMediaLibraryAdapter } from './mediaLibraryAdapter';
@@ -30,6 +31,7 @@ export function createAndroidServices(): Services {
     installedApps: createInstalledAppsAdapter(),
     keyValueStorage: AsyncStorage,
     lifecycle: createLifecycleAdapter(),
+    localization: createLocalizationAdapter(),
     mediaCodec: createMediaCodecAdapter(),
     mediaFiles: createMediaFilesAdapter(),
     mediaLibrary: createMediaLibraryAdapter(),

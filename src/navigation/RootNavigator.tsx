@@ -1,5 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
@@ -27,11 +28,26 @@ import { createNavigationTheme } from '../theme/libraryThemes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function RootNavigator() {
+/** Omits the inner routes of each tool, because they depend on state that a remount discards. */
+function getRestorableState(state: InitialState): InitialState {
+  const routes = state.routes.map((route) =>
+    route.name === 'Tabs' ? route : { ...route, state: undefined },
+  );
+  return { ...state, routes };
+}
+
+/** A new `localeKey` remounts every screen, and keeps the selected tab and the open tools. */
+export function RootNavigator({ localeKey }: { localeKey: string }) {
+  const [navigationState, setNavigationState] = useState<InitialState>();
   const theme = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={createNavigationTheme(theme)}>
+    <NavigationContainer
+      key={localeKey}
+      initialState={navigationState && getRestorableState(navigationState)}
+      onStateChange={setNavigationState}
+      theme={createNavigationTheme(theme)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />

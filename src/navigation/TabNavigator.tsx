@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
@@ -16,8 +17,13 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-function createTabOptions(icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+function createTabOptions(
+  title: string,
+  icon: IconName,
+  focusedIcon: IconName,
+): BottomTabNavigationOptions {
   return {
+    title,
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? focusedIcon : icon} color={color} />,
   };
 }
@@ -46,17 +52,17 @@ export function TabNavigator() {
       <Tab.Screen
         name="Home"
         component={HomeScreen}
-        options={createTabOptions('home-variant-outline', 'home-variant')}
+        options={createTabOptions(t`Home`, 'home-variant-outline', 'home-variant')}
       />
       <Tab.Screen
         name="Reports"
         component={ReportsScreen}
-        options={createTabOptions('clipboard-text-outline', 'clipboard-text')}
+        options={createTabOptions(t`Reports`, 'clipboard-text-outline', 'clipboard-text')}
       />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={createTabOptions('cog-outline', 'cog')}
+        options={createTabOptions(t`Settings`, 'cog-outline', 'cog')}
       />
     </Tab.Navigator>
   );

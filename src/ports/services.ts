@@ -6,6 +6,7 @@ import type { HardwarePort } from './hardware';
 import type { InstalledAppsPort } from './installedApps';
 import type { KeyValueStoragePort } from './keyValueStorage';
 import type { LifecyclePort } from './lifecycle';
+import type { LocalizationPort } from './localization';
 import type { MediaCodecPort } from './mediaCodec';
 import type { MediaFilesPort } from './mediaFiles';
 import type { MediaLibraryPort } from './mediaLibrary';
@@ -28,6 +29,7 @@ export interface Services {
   installedApps: InstalledAppsPort;
   keyValueStorage: KeyValueStoragePort;
   lifecycle: LifecyclePort;
+  localization: LocalizationPort;
   mediaCodec: MediaCodecPort;
   mediaFiles: MediaFilesPort;
   mediaLibrary: MediaLibraryPort;

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
+import type { LanguageSetting } from '../domain/locale/resolveLocale';
 import type { EntryMove } from '../domain/storage/storageChange';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
 import { createMoveResolver } from '../utils/paths';
@@ -11,6 +12,7 @@ export const MAX_LARGE_FILE_MB = 500;
 
 export interface Settings {
   theme: 'system' | 'light' | 'dark';
+  language: LanguageSetting;
   /** An integer from `MIN_LARGE_FILE_MB` to `MAX_LARGE_FILE_MB`. */
   largeFileMb: number;
   keepOriginalDefault: boolean;
@@ -23,6 +25,7 @@ export interface Settings {
 
 const initialState: Settings = {
   theme: 'system',
+  language: 'system',
   largeFileMb: DEFAULT_LARGE_FILE_MB,
   keepOriginalDefault: true,
   speakerMaxVolumeConsent: false,

@@ -1,8 +1,9 @@
+import { getNumberFormat } from './formatLocale';
+
 /** Stands for a value that the system does not supply. */
 export const UNAVAILABLE_TEXT = '—';
 
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
-const integerFormat = new Intl.NumberFormat('en-US');
 
 /** Formats in decimal units, with one fraction digit below 100: "5.2 MB", "119 GB". */
 export function formatBytes(sizeBytes: number): string {
@@ -12,11 +13,20 @@ export function formatBytes(sizeBytes: number): string {
     value /= 1000;
     unitIndex += 1;
   }
-  return `${Number(value.toFixed(value < 100 ? 1 : 0))} ${SIZE_UNITS[unitIndex]}`;
+  const numberFormat = getNumberFormat({ maximumFractionDigits: value < 100 ? 1 : 0 });
+  return `${numberFormat.format(value)} ${SIZE_UNITS[unitIndex]}`;
 }
 
 export function formatInteger(value: number): string {
-  return integerFormat.format(value);
+  return getNumberFormat({}).format(value);
+}
+
+/** Formats with exactly `fractionDigitCount` fraction digits: "31.0". */
+export function formatDecimal(value: number, fractionDigitCount: number): string {
+  return getNumberFormat({
+    minimumFractionDigits: fractionDigitCount,
+    maximumFractionDigits: fractionDigitCount,
+  }).format(value);
 }
 
 /** "1 file", "1,200 files". */
@@ -25,5 +35,5 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  return getNumberFormat({ style: 'percent' }).format(fraction);
 }

@@ -30,6 +30,10 @@ describe('release bundle', () => {
     expect(sourcePaths).toContain('/src/adapters/createAndroidServices.ts');
   });
 
+  it.each(['en', 'es', 'pt-BR', 'hi', 'id'])('contains the %s catalog', (language) => {
+    expect(sourcePaths).toContain(`/src/i18n/locales/${language}.po`);
+  });
+
   it('contains no fake, fixture or benchmark', () => {
     expect(sourcePaths.filter((sourcePath) => /^\/(dev|test|bench)\//.test(sourcePath))).toEqual(
       [],

@@ -56,7 +56,7 @@ function getReleasePermissions() {
 // Prebuild runs in a copy, so that a contributor's own android/ stays as it is.
 beforeAll(async () => {
   projectCopy = fs.mkdtempSync(path.join(os.tmpdir(), 'sparebyte-prebuild-'));
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins', 'src/domain/locale']) {
     fs.cpSync(path.join(PROJECT_ROOT, name), path.join(projectCopy, name), { recursive: true });
   }
   fs.symlinkSync(`${PROJECT_ROOT}/node_modules`, `${projectCopy}/node_modules`, 'junction');
@@ -67,6 +67,15 @@ beforeAll(async () => {
 });
 
 afterAll(() => fs.rmSync(projectCopy, { recursive: true }));
+
+describe('per-app language setting', () => {
+  it('lists each bundled language', () => {
+    const localesConfig = readGeneratedFile('app/src/main/res/xml/locales_config.xml');
+
+    expect(mainManifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+    expect(localesConfig.match(/(?<=name=")[^"]+/g)).toEqual(['en', 'es', 'pt-BR', 'hi', 'id']);
+  });
+});
 
 describe('release configuration', () => {
   it('holds exactly the permissions that docs/privacy.md lists', () => {

@@ -6,6 +6,7 @@ import { createFakeHardware } from './fakeHardware';
 import { createFakeInstalledApps } from './fakeInstalledApps';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLifecycle } from './fakeLifecycle';
+import { createFakeLocalization } from './fakeLocalization';
 import { createFakeMediaCodec } from './fakeMediaCodec';
 import { createFakeMediaFiles } from './fakeMediaFiles';
 import { createFakeMediaLibrary } from './fakeMediaLibrary';
@@ -29,6 +30,7 @@ export function createFakeServices() {
     installedApps: createFakeInstalledApps(),
     keyValueStorage: createFakeKeyValueStorage(),
     lifecycle: createFakeLifecycle(),
+    localization: createFakeLocalization(),
     mediaCodec: createFakeMediaCodec(),
     mediaFiles: createFakeMediaFiles(),
     mediaLibrary: createFakeMediaLibrary(),

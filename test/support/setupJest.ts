@@ -3,7 +3,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 
+import { activatePhoneLocale } from './activatePhoneLocale';
+
 configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => activatePhoneLocale());
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

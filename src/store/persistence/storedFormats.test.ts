@@ -7,6 +7,7 @@ const STORED_AT = '2027-01-04T09:30:00.000Z';
 const EXPECTED_STATE = {
   settings: {
     theme: 'dark',
+    language: 'system',
     largeFileMb: 120,
     keepOriginalDefault: false,
     speakerMaxVolumeConsent: true,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { RowFormat } from './storedRow';
+import { LANGUAGES } from '../../domain/locale/resolveLocale';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import type { TestSession } from '../../domain/phoneTests/testSession';
 import { CLEANUP_TOOLS, type CleanupLog } from '../cleanupLogSlice';
@@ -12,6 +13,7 @@ const versionedSchema = z.looseObject({ version: z.int().positive() });
 
 const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', ...LANGUAGES]),
   largeFileMb: z.int().min(MIN_LARGE_FILE_MB).max(MAX_LARGE_FILE_MB),
   keepOriginalDefault: z.boolean(),
   speakerMaxVolumeConsent: z.boolean(),

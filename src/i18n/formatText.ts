@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+
+/** "45 s", "3 min 5 s", "3 min", "1 h 5 min". Seconds are omitted from one hour on. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = totalSeconds % 60;
+  if (hours > 0) {
+    return minutes > 0 ? t`${hours} h ${minutes} min` : t`${hours} h`;
+  }
+  if (minutes > 0) {
+    return seconds > 0 ? t`${minutes} min ${seconds} s` : t`${minutes} min`;
+  }
+  return t`${seconds} s`;
+}
+
+/** "12 photos, 3 documents". */
+export function formatList([firstItem = '', ...otherItems]: readonly string[]): string {
+  return otherItems.reduce(
+    (list, item) => t({ message: `${list}, ${item}`, comment: 'Appends an item to a list' }),
+    firstItem,
+  );
+}

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
+import { describeNotice } from '../i18n/describeNotice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { dismissMessage } from '../store/messageSlice';
 import type { Theme } from '../theme/themes';
@@ -15,7 +17,7 @@ const MIN_BOTTOM_OFFSET = 80;
 export function MessageSnackbar() {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { sequenceNumber, text } = useAppSelector((state) => state.message);
+  const { sequenceNumber, content } = useAppSelector((state) => state.message);
   const guardPress = useDoubleTapGuard();
   const { footerHeight } = useFooterHeight();
 
@@ -23,7 +25,7 @@ export function MessageSnackbar() {
     dispatch(dismissMessage());
   }
 
-  if (text === null) {
+  if (content === null) {
     return null;
   }
   return (
@@ -33,11 +35,11 @@ export function MessageSnackbar() {
       duration={5000}
       onDismiss={closeSnackbar}
       onIconPress={guardPress(closeSnackbar)}
-      iconAccessibilityLabel="Hide message"
+      iconAccessibilityLabel={t`Hide message`}
       wrapperStyle={{ bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }}
       style={styles.snackbar}
     >
-      {text}
+      {typeof content === 'string' ? content : describeNotice(content)}
     </Snackbar>
   );
 }

@@ -1,6 +1,6 @@
 import { Banner } from './Banner';
+import { describeNotice } from '../i18n/describeNotice';
 import { useAppSelector } from '../store/hooks';
-import { describeFault } from '../store/persistence/persistenceFaultsSlice';
 import type { CollectionName } from '../store/persistence/storedFormats';
 
 /** Renders nothing unless the collection has a fault. */
@@ -10,6 +10,10 @@ export function PersistenceFaultBanner({ collectionName }: { collectionName: Col
     return null;
   }
   return (
-    <Banner icon="alert-outline" accent="orange" message={describeFault(collectionName, fault)} />
+    <Banner
+      icon="alert-outline"
+      accent="orange"
+      message={describeNotice({ code: 'persistenceFault', collectionName, fault })}
+    />
   );
 }

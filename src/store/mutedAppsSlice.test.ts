@@ -32,6 +32,6 @@ describe('muted apps', () => {
     await dispatchAndFlush(unmuteApp(CHAT.packageName));
 
     expect(getState().mutedApps.apps).toMatchObject([CHAT]);
-    expect(getState().message.text).toMatch(/^Couldn't update your muted apps/);
+    expect(getState().message.content).toEqual({ code: 'mutedAppsUnsaved' });
   });
 });

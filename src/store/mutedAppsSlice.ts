@@ -41,13 +41,7 @@ function updateMutedApps(update: (apps: MutedApp[]) => MutedApp[]): AppThunk<Pro
         await services.notifications.setMutedPackages(apps.map((app) => app.packageName));
         dispatch(mutedAppsSlice.actions.setMutedApps(apps));
       } catch (error) {
-        dispatch(
-          showError(
-            'setMutedPackages',
-            error,
-            "Couldn't update your muted apps. Free up some space and try again.",
-          ),
-        );
+        dispatch(showError('setMutedPackages', error, { code: 'mutedAppsUnsaved' }));
       }
     });
 }

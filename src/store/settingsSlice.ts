@@ -67,6 +67,6 @@ export const {
 export function excludePath(path: string): AppThunk<void> {
   return (dispatch) => {
     dispatch(settingsSlice.actions.addExcludedPath(path));
-    dispatch(showMessage("It won't be shown again. You can change this in Settings."));
+    dispatch(showMessage({ code: 'pathExcluded' }));
   };
 }

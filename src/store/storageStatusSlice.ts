@@ -75,13 +75,7 @@ export function requestStorageAccess(access: 'all' | 'media'): AppThunk<Promise<
     const request =
       access === 'all' ? permissions.requestAllFilesAccess() : permissions.requestMediaAccess();
     await request.catch((error) => {
-      dispatch(
-        showError(
-          'requestStorageAccess',
-          error,
-          'Open Android Settings, then Apps, Sparebyte, Permissions.',
-        ),
-      );
+      dispatch(showError('requestStorageAccess', error, { code: 'accessPageUnavailable' }));
     });
     await dispatch(refreshStorageAccess());
   };

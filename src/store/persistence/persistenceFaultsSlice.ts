@@ -6,14 +6,6 @@ import { showMessage } from '../messageSlice';
 
 export type PersistenceFault = 'unreadable' | 'newerVersion' | 'corrupt' | 'unsaved';
 
-const COLLECTION_LABELS: Record<CollectionName, string> = {
-  settings: 'settings',
-  cleanupLog: 'cleanup history',
-  testSessions: 'test reports',
-  mutedApps: 'muted apps',
-  notificationHistory: 'notification history',
-};
-
 const initialState: Record<CollectionName, PersistenceFault | null> = {
   settings: null,
   cleanupLog: null,
@@ -33,26 +25,12 @@ export const persistenceFaultsSlice = createSlice({
   },
 });
 
-export function describeFault(name: CollectionName, fault: PersistenceFault): string {
-  const label = COLLECTION_LABELS[name];
-  switch (fault) {
-    case 'unreadable':
-      return `Couldn't load your ${label}. Nothing was erased, but changes aren't saved until you reopen Sparebyte.`;
-    case 'newerVersion':
-      return `A newer Sparebyte saved your ${label}. Nothing was erased, but changes aren't saved until you update.`;
-    case 'corrupt':
-      return `Sparebyte found damage in your ${label} and kept what it could read.`;
-    case 'unsaved':
-      return `Couldn't save your ${label}. Free up some space and Sparebyte will try again.`;
-  }
-}
-
 /** Records `fault` for the banners in Settings and shows it as a message. Null clears the fault. */
 export function reportFault(name: CollectionName, fault: PersistenceFault | null): AppThunk<void> {
   return (dispatch) => {
     dispatch(persistenceFaultsSlice.actions.setFaults({ [name]: fault }));
     if (fault) {
-      dispatch(showMessage(describeFault(name, fault)));
+      dispatch(showMessage({ code: 'persistenceFault', collectionName: name, fault }));
     }
   };
 }

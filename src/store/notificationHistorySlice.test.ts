@@ -67,7 +67,7 @@ describe('notification history volume', () => {
     postNotifications(3000, '\u0001'.repeat(5000));
     const { dispatchAndFlush } = await launchStore(services);
 
-    await dispatchAndFlush(excludePath('x'.repeat(1.9 * MB)));
+    await dispatchAndFlush(excludePath('/'.padEnd(1.9 * MB, 'x')));
 
     const { getState } = await launchStore(services);
     expect(getState().settings.excludedPaths).toHaveLength(1);

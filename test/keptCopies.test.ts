@@ -10,6 +10,7 @@ import { saveChosenCopy, saveKeptCopies } from '../src/domain/keptCopies/keptCop
 import { isSelectedByAll } from '../src/domain/suggestions/duplicatePolicy';
 import { findFileSuggestions } from '../src/domain/suggestions/findFileSuggestions';
 import { rankSuggestions } from '../src/domain/suggestions/suggestion';
+import { createReviewList, NO_FILTER } from '../src/screens/FreeSpace/review/reviewList';
 import {
   createDeletionRequest,
   createReviewState,
@@ -66,9 +67,11 @@ async function launchFreeSpace(services) {
     );
   }
 
-  function deleteAll(suggestion) {
-    const { selection, files } = reduceReview(createReviewState(suggestion), { type: 'selectAll' });
-    const { entries, keptCopies } = createDeletionRequest(selection, files);
+  async function deleteAll(suggestion) {
+    const list = await createReviewList(suggestion.files, NO_FILTER);
+    const actions = [{ type: 'setList', list }, { type: 'selectAll' }];
+    const { selection } = actions.reduce(reduceReview, createReviewState(suggestion));
+    const { entries, keptCopies } = createDeletionRequest(selection);
     return store.dispatch(runCleanup('freeSpace', entries, { keptCopies }));
   }
 

@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 
-export type CheckedState = boolean | 'mixed';
+import type { SelectionState } from '../domain/storage/selection';
 
 /** Only draws a checkbox. The touchable around it has the `checkbox` role and handles the press. */
-export function CheckboxMark({ checked }: { checked: CheckedState }) {
+export function CheckboxMark({ selectionState }: { selectionState: SelectionState }) {
   const { colors } = useTheme();
-  const twoStateStatus = checked ? 'checked' : 'unchecked';
+  const twoStateStatus = selectionState ? 'checked' : 'unchecked';
   return (
     <View aria-hidden style={styles.mark}>
       <Checkbox.Android
-        status={checked === 'mixed' ? 'indeterminate' : twoStateStatus}
-        uncheckedColor={checked ? colors.primary : colors.secondaryText}
+        status={selectionState === 'mixed' ? 'indeterminate' : twoStateStatus}
+        uncheckedColor={selectionState ? colors.primary : colors.secondaryText}
       />
     </View>
   );

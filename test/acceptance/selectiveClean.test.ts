@@ -13,7 +13,7 @@ import {
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
 describe('Selective clean', () => {
-  it('deletes only the checked group, and logs the freed bytes', async () => {
+  it('deletes only the selected group, and logs the freed bytes', async () => {
     const rootPath = createTemporaryDirectory({
       'Notepad/cache/render.tmp': Buffer.alloc(5_242_880),
       'DCIM/.thumbnails/1.jpg': 'thumbnail',

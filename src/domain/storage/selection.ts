@@ -1,64 +1,168 @@
-import type { Totals } from './storageIndex';
+import { sumSizes, type Totals } from './storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
+import { appendToGroup } from '../../utils/grouping';
+
+type SelectionRule<Entry> = (entry: Entry) => boolean;
+
+/** Whether none, all or some of the entries are selected, as `aria-checked` takes it. */
+export type SelectionState = boolean | 'mixed';
+
+/** The entries that match `rule` are selected, except that `toggledEntries` are inverted. */
+interface SelectionGroup<Entry> {
+  entries: readonly Entry[];
+  rule: SelectionRule<Entry>;
+  matchingEntries: readonly Entry[];
+  toggledEntries: ReadonlySet<Entry>;
+  selectedTotals: Totals;
+}
 
 /**
- * A rule plus the paths that the user toggled against it, so selecting all of a large list copies
- * nothing. The rule also covers entries that appear later: reset it when the list gains entries.
+ * An immutable selection within a fixed list, so it never covers an entry that arrives later.
+ * Entries are compared by identity. A function with an optional `groupKey` applies to that group,
+ * or else to the whole list.
  */
 export interface Selection<Entry extends StorageEntry = StorageEntry> {
-  isSelectedByDefault: (entry: Entry) => boolean;
-  /** Maps each toggled path to the size of its entry. */
-  toggledPaths: ReadonlyMap<string, number>;
+  groups: ReadonlyMap<string, SelectionGroup<Entry>>;
+  getGroupKey: (entry: Entry) => string;
 }
 
-export function createSelection<Entry extends StorageEntry>(
-  isSelectedByDefault: (entry: Entry) => boolean,
+export const SELECT_ALL = () => true;
+export const SELECT_NONE = () => false;
+
+function createGroup<Entry extends StorageEntry>(
+  entries: readonly Entry[],
+  rule: SelectionRule<Entry>,
+): SelectionGroup<Entry> {
+  const matchingEntries = entries.filter(rule);
+  const selectedTotals = { count: matchingEntries.length, sizeBytes: sumSizes(matchingEntries) };
+  return { entries, rule, matchingEntries, toggledEntries: new Set(), selectedTotals };
+}
+
+function listGroups<Entry extends StorageEntry>({ groups }: Selection<Entry>, groupKey?: string) {
+  return [...groups].filter(([key]) => groupKey === undefined || key === groupKey);
+}
+
+function updateGroups<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  groupKey: string | undefined,
+  update: (group: SelectionGroup<Entry>) => SelectionGroup<Entry>,
 ): Selection<Entry> {
-  return { isSelectedByDefault, toggledPaths: new Map() };
+  const groups = new Map(selection.groups);
+  for (const [key, group] of listGroups(selection, groupKey)) {
+    groups.set(key, update(group));
+  }
+  return { ...selection, groups };
 }
 
-export const EMPTY_SELECTION = createSelection(() => false);
-export const FULL_SELECTION = createSelection(() => true);
-
-export function isSelected<Entry extends StorageEntry>(
-  { isSelectedByDefault, toggledPaths }: Selection<Entry>,
-  entry: Entry,
-): boolean {
-  const isToggled = toggledPaths.size > 0 && toggledPaths.has(entry.path);
-  return isSelectedByDefault(entry) !== isToggled;
+/** Starts with the `entries` that match `rule` selected. Without `getGroupKey` they are one group. */
+export function createSelection<Entry extends StorageEntry>(
+  entries: readonly Entry[],
+  rule: SelectionRule<Entry>,
+  getGroupKey: (entry: Entry) => string = () => '',
+): Selection<Entry> {
+  const entriesByKey = new Map<string, Entry[]>();
+  entries.forEach((entry) => appendToGroup(entriesByKey, getGroupKey(entry), entry));
+  const groups = new Map<string, SelectionGroup<Entry>>();
+  for (const [key, groupEntries] of entriesByKey) {
+    groups.set(key, createGroup(groupEntries, rule));
+  }
+  return { groups, getGroupKey };
 }
 
+/** Selects the entries that match `rule`, and deselects the others. */
+export function selectEntries<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  rule: SelectionRule<Entry>,
+  groupKey?: string,
+): Selection<Entry> {
+  return updateGroups(selection, groupKey, ({ entries }) => createGroup(entries, rule));
+}
+
+/** `entry` must be in the list. The cost does not depend on the length of the list. */
 export function toggleEntry<Entry extends StorageEntry>(
   selection: Selection<Entry>,
-  { path, sizeBytes }: Entry,
+  entry: Entry,
 ): Selection<Entry> {
-  const toggledPaths = new Map(selection.toggledPaths);
-  if (!toggledPaths.delete(path)) {
-    toggledPaths.set(path, sizeBytes);
-  }
-  return { ...selection, toggledPaths };
+  const sign = isSelected(selection, entry) ? -1 : 1;
+  return updateGroups(selection, selection.getGroupKey(entry), (group) => {
+    const toggledEntries = new Set(group.toggledEntries);
+    if (!toggledEntries.delete(entry)) {
+      toggledEntries.add(entry);
+    }
+    const selectedTotals = {
+      count: group.selectedTotals.count + sign,
+      sizeBytes: group.selectedTotals.sizeBytes + sign * entry.sizeBytes,
+    };
+    return { ...group, toggledEntries, selectedTotals };
+  });
+}
+
+/** Removes `entry` from the list. */
+export function removeEntry<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  entry: Entry,
+): Selection<Entry> {
+  const remainingSelection = isSelected(selection, entry)
+    ? toggleEntry(selection, entry)
+    : selection;
+  return updateGroups(remainingSelection, selection.getGroupKey(entry), (group) => ({
+    ...group,
+    entries: group.entries.filter((otherEntry) => otherEntry !== entry),
+  }));
+}
+
+/** Moves the selection to another list, in which exactly the same paths stay selected. */
+export function replaceEntries<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  entries: readonly Entry[],
+): Selection<Entry> {
+  const selectedPaths = new Set(getSelectedEntries(selection).map((entry) => entry.path));
+  return createSelection(entries, (entry) => selectedPaths.has(entry.path), selection.getGroupKey);
+}
+
+export function isSelected<Entry extends StorageEntry>(
+  { groups, getGroupKey }: Selection<Entry>,
+  entry: Entry,
+): boolean {
+  const group = groups.get(getGroupKey(entry));
+  return group !== undefined && group.rule(entry) !== group.toggledEntries.has(entry);
 }
 
 export function getSelectedEntries<Entry extends StorageEntry>(
   selection: Selection<Entry>,
-  entries: readonly Entry[],
+  groupKey?: string,
 ): Entry[] {
-  return entries.filter((entry) => isSelected(selection, entry));
+  let selectedEntries: Entry[] = [];
+  for (const [, { rule, matchingEntries, toggledEntries }] of listGroups(selection, groupKey)) {
+    selectedEntries = selectedEntries.concat(
+      matchingEntries.filter((entry) => !toggledEntries.has(entry)),
+      [...toggledEntries].filter((entry) => !rule(entry)),
+    );
+  }
+  return selectedEntries;
 }
 
 export function getSelectionTotals<Entry extends StorageEntry>(
   selection: Selection<Entry>,
-  entries: readonly Entry[],
+  groupKey?: string,
 ): Totals {
   const totals = { count: 0, sizeBytes: 0 };
-  // Only an entry of a toggled size can be toggled, and a size is much cheaper to hash than a path.
-  const toggledSizes = new Set(selection.toggledPaths.values());
-  for (const entry of entries) {
-    const mayBeToggled = toggledSizes.has(entry.sizeBytes);
-    if (mayBeToggled ? isSelected(selection, entry) : selection.isSelectedByDefault(entry)) {
-      totals.count += 1;
-      totals.sizeBytes += entry.sizeBytes;
-    }
+  for (const [, { selectedTotals }] of listGroups(selection, groupKey)) {
+    totals.count += selectedTotals.count;
+    totals.sizeBytes += selectedTotals.sizeBytes;
   }
   return totals;
+}
+
+export function getSelectionState<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  groupKey?: string,
+): SelectionState {
+  if (getSelectionTotals(selection, groupKey).count === 0) {
+    return false;
+  }
+  const isAllSelected = listGroups(selection, groupKey).every(
+    ([, { entries, selectedTotals }]) => selectedTotals.count === entries.length,
+  );
+  return isAllSelected || 'mixed';
 }

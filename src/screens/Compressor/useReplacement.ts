@@ -10,7 +10,7 @@ export function useReplacement(doneJobs: DoneJob[]) {
   const dispatch = useAppDispatch();
   const keepOriginalDefault = useAppSelector((state) => state.settings.keepOriginalDefault);
   const [isReplaceChosen, setIsReplaceChosen] = useState(!keepOriginalDefault);
-  const [checkedJobs, setCheckedJobs] = useState(() =>
+  const [requestedJobs, setRequestedJobs] = useState(() =>
     doneJobs.filter((job) => job.losses.length === 0),
   );
   const [deletedPaths, setDeletedPaths] = useState<string[]>([]);
@@ -22,8 +22,8 @@ export function useReplacement(doneJobs: DoneJob[]) {
   );
 
   function toggleJob(job: DoneJob): void {
-    setCheckedJobs((jobs) =>
-      jobs.includes(job) ? jobs.filter((checkedJob) => checkedJob !== job) : [...jobs, job],
+    setRequestedJobs((jobs) =>
+      jobs.includes(job) ? jobs.filter((requestedJob) => requestedJob !== job) : [...jobs, job],
     );
   }
 
@@ -39,7 +39,7 @@ export function useReplacement(doneJobs: DoneJob[]) {
   return {
     isReplacing: isReplaceChosen && replaceableJobs.length > 0,
     replaceableJobs,
-    selectedJobs: replaceableJobs.filter((job) => checkedJobs.includes(job)),
+    selectedJobs: replaceableJobs.filter((job) => requestedJobs.includes(job)),
     replacedJobs,
     failures,
     setIsReplaceChosen,

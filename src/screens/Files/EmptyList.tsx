@@ -3,18 +3,29 @@ import type { EntryList } from './listing/entryList';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
+import { useAppSelector } from '../../store/hooks';
 
 export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: boolean }) {
-  const { view, hiddenCount } = list;
+  const { view, hiddenEntries } = list;
+  const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
   if (isScanning && isFilteredView(view)) {
     return <LoadingState label="Files appear here as the scan finds them." />;
   }
-  if (hiddenCount > 0) {
+  if (hiddenEntries.length > 0) {
     return (
       <EmptyState
         icon="eye-off-outline"
         title="Only hidden items"
         description="Files and folders are hidden when their name starts with a dot."
+      />
+    );
+  }
+  if (isMediaOnly) {
+    return (
+      <EmptyState
+        icon="folder-lock-outline"
+        title="No media found"
+        description="Documents and other files need all-files access to show up here."
       />
     );
   }

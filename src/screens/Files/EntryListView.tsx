@@ -4,8 +4,9 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { BrowserRow } from './BrowserRow';
 import { EmptyList } from './EmptyList';
-import { isFilteredView } from './listing/browserView';
+import { isFilteredView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
+import { sumEntryBytes } from './listing/entrySizes';
 import { Banner } from '../../components/Banner';
 import { IndexProgress } from '../../components/IndexProgress';
 import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
@@ -14,7 +15,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { useStorageIndex } from '../../context/StorageIndexContext';
 import { isSelected, type Selection } from '../../domain/storage/selection';
 import type { StorageEntry } from '../../ports/fileSystem';
-import { formatCount, formatInteger } from '../../utils/formatNumber';
+import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 
 interface Props {
   list: EntryList;
@@ -37,7 +38,7 @@ export function EntryListView({
   onToggle,
   onShowHidden,
 }: Props) {
-  const { view, entries, matchCount, hiddenCount } = list;
+  const { view, entries, matchCount, hiddenEntries } = list;
   const indexState = useStorageIndex();
   const index = 'index' in indexState ? indexState.index : null;
   const isScanning = indexState.status === 'scanning';
@@ -74,9 +75,12 @@ export function EntryListView({
       )}
     </>
   );
-  const footer = hiddenCount > 0 && !selection && (
+  // A search has no total size, because it lists a directory together with its content.
+  const hiddenBytes = isSearchView(view) ? 0 : sumEntryBytes(hiddenEntries, index);
+  const footer = hiddenEntries.length > 0 && !selection && (
     <PillButton
-      label={`Show ${formatCount(hiddenCount, 'hidden item')}`}
+      label={`Show ${formatCount(hiddenEntries.length, 'hidden item')}`}
+      detail={hiddenBytes > 0 ? formatBytes(hiddenBytes) : undefined}
       variant="text"
       onPress={onShowHidden}
     />
@@ -100,7 +104,6 @@ export function EntryListView({
       getItemType={(entry) => entry.type}
       initialScrollIndex={initialTopIndex > 0 ? initialTopIndex : undefined}
       onScroll={reportTopPath}
-
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyList list={list} isScanning={isScanning} />}
       ListFooterComponent={footer || null}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { ActionDialog } from './actions/ActionDialog';
 import { MoveFlow } from './actions/MoveFlow';
@@ -17,7 +17,6 @@ import {
   isFilteredView,
   isSearchView,
 } from './listing/browserView';
-import { getOutermostEntries, isAllSelected } from './listing/listSelection';
 import { canRepresentView, useEntryList } from './listing/useEntryList';
 import { useListSelection } from './listing/useListSelection';
 import { useThrottledIndex } from './listing/useThrottledIndex';
@@ -43,16 +42,15 @@ export function FileBrowser({ view, onViewChange }: Props) {
   const indexState = useThrottledIndex();
   const index = 'index' in indexState ? indexState.index : null;
   const { latestList, hasListingFailed, reloadListing } = useEntryList(view, index);
-  const { listSelection, toggleEntry, toggleAll, clearSelection } = useListSelection(latestList);
-  const actionEntries = useMemo(() => getOutermostEntries(listSelection), [listSelection]);
-  const actions = useEntryActions(actionEntries, { clearSelection, reloadListing });
+  const { shownList, selection, selectionState, toggleEntry, toggleAll, clearSelection } =
+    useListSelection(latestList);
+  const actions = useEntryActions({ clearSelection, reloadListing });
   const [topPathByScrollKey] = useState(() => new Map<string, string>());
 
-  const isSelecting = actionEntries.length > 0;
+  const isSelecting = selectionState !== false;
   const backView = getBackView(view, rootPath);
   const hasFailed = isFilteredView(view) ? indexState.status === 'failed' : hasListingFailed;
-  const list =
-    listSelection.list && canRepresentView(listSelection.list, view) ? listSelection.list : null;
+  const list = shownList && canRepresentView(shownList, view) ? shownList : null;
 
   // MoveFlow handles the back button itself.
   const { status: actionStatus } = actions.state;
@@ -98,7 +96,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
       <EntryListView
         key={scrollKey}
         list={list}
-        selection={isSelecting ? listSelection.selection : null}
+        selection={isSelecting ? selection : null}
         getInitialTopPath={() => topPathByScrollKey.get(scrollKey) ?? view.revealedPath}
         onTopPathChange={(path) => topPathByScrollKey.set(scrollKey, path)}
         onOpen={openEntry}
@@ -111,7 +109,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
   if (actions.state.status === 'moving') {
     return (
       <MoveFlow
-        entries={actionEntries}
+        entries={actions.state.entries}
         showsHidden={view.showsHidden}
         onCancel={actions.cancelAction}
         onFinished={actions.finishAction}
@@ -126,22 +124,27 @@ export function FileBrowser({ view, onViewChange }: Props) {
   return (
     <Screen
       {...(isSelecting
-        ? describeSelection(listSelection, index)
+        ? describeSelection(shownList?.view ?? view, selection, index)
         : describeList(view, list, indexState, rootPath))}
       headerActions={
         isSelecting ? (
-          <SelectAllPill isAllSelected={isAllSelected(listSelection)} onPress={toggleAll} />
+          <SelectAllPill isAllSelected={selectionState === true} onPress={toggleAll} />
         ) : (
           <BrowserMenu view={view} onViewChange={changeView} onRescan={rescanStorage} />
         )
       }
       footer={
-        isSelecting && <SelectionActions entries={actionEntries} onAction={actions.startAction} />
+        isSelecting && (
+          <SelectionActions
+            selection={selection}
+            onAction={(action) => actions.startAction(action, selection)}
+          />
+        )
       }
     >
       <BrowserToolbar view={view} index={index} disabled={isSelecting} onViewChange={changeView} />
       {renderBody()}
-      <ActionDialog actions={actions} entries={actionEntries} />
+      <ActionDialog actions={actions} />
     </Screen>
   );
 }

@@ -98,6 +98,24 @@ describe('Files', () => {
     expect(await screen.findByText('.secret')).toBeOnTheScreen();
   });
 
+  it('keeps the size of a directory when it is opened, and names its hidden part', async () => {
+    await openFiles([video, createFileEntry({ path: 'Trip/.cache/a.bin', sizeBytes: 20 * MB })]);
+    await findRowText('Trip', '100 MB');
+
+    await pressButton('Trip');
+
+    expect(await screen.findByText('100 MB · 1 item')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Show 1 hidden item · 20 MB' })).toBeOnTheScreen();
+  });
+
+  it('says that a directory of documents needs all-files access', async () => {
+    await openFiles([createFileEntry({ path: 'Documents/lease.pdf' })], 'media');
+
+    await pressButton('Documents');
+
+    expect(await screen.findByText(/^Documents .* need all-files access/)).toBeOnTheScreen();
+  });
+
   it('opens a file in the system viewer', async () => {
     const { sharing } = await openFiles([notes]);
     const openFile = jest.spyOn(sharing, 'openFile');

@@ -1,8 +1,13 @@
 import { type BrowserView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
-import { getOutermostEntries, type ListSelection } from './listing/listSelection';
 import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
+import { removeNestedEntries } from '../../domain/storage/entryTree';
+import {
+  getSelectedEntries,
+  getSelectionTotals,
+  type Selection,
+} from '../../domain/storage/selection';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { isWalking, type StorageIndexState } from '../../domain/storage/storageIndexStore';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
@@ -37,16 +42,31 @@ export function describeList(
   if (indexState.status !== 'ready') {
     return { title, subtitle: isWalking(indexState) ? `${count} · Scanning…` : count };
   }
-  const totalBytes = sumEntryBytes(list.entries, indexState.index);
+  // The hidden entries count, as they do in the row of this directory in its parent.
+  const totalBytes = sumEntryBytes(list.entries.concat(list.hiddenEntries), indexState.index);
   return { title, subtitle: `${formatBytes(totalBytes)} · ${count}` };
 }
 
+function sumSelectedBytes(
+  view: BrowserView,
+  selection: Selection,
+  index: StorageIndex | null,
+): number {
+  if (isSearchView(view)) {
+    // A search can list a directory together with its content, which must count once.
+    return sumEntryBytes(removeNestedEntries(getSelectedEntries(selection)), index);
+  }
+  const directoryBytes = sumEntryBytes(getSelectedEntries(selection, 'directory'), index);
+  return getSelectionTotals(selection, 'file').sizeBytes + directoryBytes;
+}
+
 export function describeSelection(
-  listSelection: ListSelection,
+  view: BrowserView,
+  selection: Selection,
   index: StorageIndex | null,
 ): Titles {
   return {
-    title: `${formatInteger(listSelection.selectedEntries.length)} selected`,
-    subtitle: formatBytes(sumEntryBytes(getOutermostEntries(listSelection), index)),
+    title: `${formatInteger(getSelectionTotals(selection).count)} selected`,
+    subtitle: formatBytes(sumSelectedBytes(view, selection, index)),
   };
 }

@@ -2,15 +2,7 @@ import { useState } from 'react';
 
 import { AppCacheBanner } from './AppCacheBanner';
 import { JunkItemRow } from './JunkItemRow';
-import {
-  createSections,
-  removeItem,
-  type ReviewSection,
-  toggleExpansion,
-  toggleItem,
-  toggleSection,
-} from './reviewSections';
-import { SectionRow } from './SectionRow';
+import { type ReviewSection, SectionRow } from './SectionRow';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { FreeSpaceCard } from '../../components/FreeSpaceCard';
@@ -24,7 +16,18 @@ import { expandJunkItems } from '../../domain/junk/emptyDirectories';
 import { JUNK_GROUPS, type JunkGroup, type JunkItem } from '../../domain/junk/junkItem';
 import type { JunkScanResult } from '../../domain/junk/scanJunk';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
-import { getSelectedEntries, isSelected } from '../../domain/storage/selection';
+import {
+  createSelection,
+  getSelectedEntries,
+  getSelectionState,
+  getSelectionTotals,
+  isSelected,
+  removeEntry,
+  SELECT_ALL,
+  SELECT_NONE,
+  selectEntries,
+  toggleEntry,
+} from '../../domain/storage/selection';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { useAppDispatch } from '../../store/hooks';
@@ -39,6 +42,18 @@ interface Props {
   onCleaned: (result: DeletionResult) => void;
 }
 
+function createSections({ itemsByGroup }: JunkScanResult): ReviewSection[] {
+  return JUNK_GROUPS.map((group) => {
+    const items = itemsByGroup[group];
+    return { group, items, sizeBytes: sumSizes(items), isExpanded: false };
+  });
+}
+
+function removeItem(section: ReviewSection, removedItem: JunkItem): ReviewSection {
+  const items = section.items.filter((item) => item !== removedItem);
+  return { ...section, items, sizeBytes: sumSizes(items) };
+}
+
 function listRows(sections: ReviewSection[]): Row[] {
   return sections.reduce<Row[]>(
     (rows, section) => rows.concat(section, section.isExpanded ? section.items : []),
@@ -49,32 +64,45 @@ function listRows(sections: ReviewSection[]): Row[] {
 export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
   const dispatch = useAppDispatch();
   const [sections, setSections] = useState(() => createSections(scanResult));
+  const [selection, setSelection] = useState(() =>
+    createSelection(
+      sections.flatMap((section) => section.items),
+      (item) => item.selected,
+      (item) => item.group,
+    ),
+  );
   const [entriesToDelete, setEntriesToDelete] = useState<StorageEntry[] | null>(null);
 
   const itemCount = sections.reduce((count, { items }) => count + items.length, 0);
-  const selectedTotals = sections.map((section) => section.selectedTotals);
-  const selectedCount = selectedTotals.reduce((count, totals) => count + totals.count, 0);
+  const selectedTotals = getSelectionTotals(selection);
 
-  function updateSection(group: JunkGroup, update: (section: ReviewSection) => ReviewSection) {
+  function toggleExpansion(group: JunkGroup): void {
     setSections((current) =>
-      current.map((section) => (section.group === group ? update(section) : section)),
+      current.map((section) =>
+        section.group === group ? { ...section, isExpanded: !section.isExpanded } : section,
+      ),
     );
   }
 
-  function toggleJunkItem(item: JunkItem): void {
-    updateSection(item.group, (section) => toggleItem(section, item));
+  /** Deselects a partly selected group, so one tap never adds the doubtful items. */
+  function toggleGroup(group: JunkGroup): void {
+    setSelection((current) =>
+      selectEntries(current, getSelectionState(current, group) ? SELECT_NONE : SELECT_ALL, group),
+    );
+  }
+
+  function toggleItem(item: JunkItem): void {
+    setSelection((current) => toggleEntry(current, item));
   }
 
   function excludeItem(item: JunkItem): void {
-    updateSection(item.group, (section) => removeItem(section, item));
+    setSections((current) => current.map((section) => removeItem(section, item)));
+    setSelection((current) => removeEntry(current, item));
     dispatch(excludePath(item.path));
   }
 
   function requestCleanup(): void {
-    const items = sections.flatMap((section) =>
-      getSelectedEntries(section.selection, section.items),
-    );
-    setEntriesToDelete(expandJunkItems(scanResult.index, items));
+    setEntriesToDelete(expandJunkItems(scanResult.index, getSelectedEntries(selection)));
   }
 
   function renderRow({ item: row }: { item: Row }) {
@@ -82,17 +110,17 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
       return (
         <SectionRow
           section={row}
-          onToggle={() => updateSection(row.group, toggleSection)}
-          onToggleExpansion={() => updateSection(row.group, toggleExpansion)}
+          selection={selection}
+          onToggle={() => toggleGroup(row.group)}
+          onToggleExpansion={() => toggleExpansion(row.group)}
         />
       );
     }
-    const { selection } = sections[JUNK_GROUPS.indexOf(row.group)];
     return (
       <JunkItemRow
         item={row}
         isSelected={isSelected(selection, row)}
-        onToggle={toggleJunkItem}
+        onToggle={toggleItem}
         onExclude={excludeItem}
       />
     );
@@ -110,11 +138,10 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
       footer={
         itemCount > 0 && (
           <SelectionButton
-            selectedCount={selectedCount}
+            selectedCount={selectedTotals.count}
             emptyLabel="Select items to clean"
-            label={`Clean ${formatBytes(sumSizes(selectedTotals))}`}
-            detail={formatCount(selectedCount, 'item')}
-
+            label={`Clean ${formatBytes(selectedTotals.sizeBytes)}`}
+            detail={formatCount(selectedTotals.count, 'item')}
             onPress={requestCleanup}
           />
         )

@@ -55,13 +55,13 @@ describe('Junk scan', () => {
     expect(screen.getByText('Nothing to clean')).toBeOnTheScreen();
   });
 
-  it('shows a group with a doubtful item as partly checked', async () => {
+  it('shows a group with a doubtful item as partly selected', async () => {
     await runJunkScan([tempFile, offlineMap]);
 
     expect(screen.getByRole('checkbox', { name: 'Temp files' })).toBePartiallyChecked();
   });
 
-  it('adds a checked item to the size on the Clean button', async () => {
+  it('adds a selected item to the size on the Clean button', async () => {
     await runJunkScan([tempFile, offlineMap]);
 
     await pressButton(/^Temp files/);

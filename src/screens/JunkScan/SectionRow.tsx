@@ -2,29 +2,44 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { GROUP_APPEARANCE } from './groupAppearance';
-import { getCheckedState, type ReviewSection } from './reviewSections';
 import { AppText } from '../../components/AppText';
 import { CheckboxMark } from '../../components/CheckboxMark';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { RowSurface } from '../../components/RowSurface';
 import { Touchable } from '../../components/Touchable';
+import type { JunkGroup, JunkItem } from '../../domain/junk/junkItem';
+import {
+  getSelectionState,
+  getSelectionTotals,
+  type Selection,
+} from '../../domain/storage/selection';
 import type { Theme } from '../../theme/themes';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 
+/** One group of the review list. */
+export interface ReviewSection {
+  group: JunkGroup;
+  items: JunkItem[];
+  sizeBytes: number;
+  isExpanded: boolean;
+}
+
 interface Props {
   section: ReviewSection;
+  selection: Selection<JunkItem>;
   onToggle: () => void;
   onToggleExpansion: () => void;
 }
 
-export function SectionRow({ section, onToggle, onToggleExpansion }: Props) {
+export function SectionRow({ section, selection, onToggle, onToggleExpansion }: Props) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
-  const { items, sizeBytes, selectedTotals, isExpanded } = section;
-  const { title, icon, accent } = GROUP_APPEARANCE[section.group];
-  const checked = getCheckedState(section);
+  const { group, items, sizeBytes, isExpanded } = section;
+  const { title, icon, accent } = GROUP_APPEARANCE[group];
+  const selectionState = getSelectionState(selection, group);
+  const selectedTotals = getSelectionTotals(selection, group);
   const isEmpty = items.length === 0;
 
   return (
@@ -49,7 +64,7 @@ export function SectionRow({ section, onToggle, onToggleExpansion }: Props) {
             )}
             {formatCount(items.length, 'item')}
           </AppText>
-          {checked === 'mixed' && (
+          {selectionState === 'mixed' && (
             <AppText variant="caption" color="secondaryText">
               {formatInteger(selectedTotals.count)} selected
               {sizeBytes > 0 && ` · ${formatBytes(selectedTotals.sizeBytes)}`}
@@ -61,12 +76,12 @@ export function SectionRow({ section, onToggle, onToggleExpansion }: Props) {
       <Touchable
         role="checkbox"
         aria-label={title}
-        aria-checked={checked}
+        aria-checked={selectionState}
         disabled={isEmpty}
         onPress={onToggle}
         style={styles.checkbox}
       >
-        <CheckboxMark checked={checked} />
+        <CheckboxMark selectionState={selectionState} />
       </Touchable>
     </RowSurface>
   );

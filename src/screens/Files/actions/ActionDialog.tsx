@@ -4,20 +4,15 @@ import type { EntryActions } from './useEntryActions';
 import { AppDialog } from '../../../components/AppDialog';
 import { DeletionDialog } from '../../../components/DeletionDialog';
 import { LoadingState } from '../../../components/LoadingState';
-import type { StorageEntry } from '../../../ports/fileSystem';
 
 /** The dialog of the action in progress, if it has one. */
-export function ActionDialog({
-  actions,
-  entries,
-}: {
-  actions: EntryActions;
-  entries: StorageEntry[];
-}) {
+export function ActionDialog({ actions }: { actions: EntryActions }) {
   const { state, cancelAction, finishAction, finishDeletion } = actions;
   switch (state.status) {
     case 'renaming':
-      return <RenameDialog entry={entries[0]} onCancel={cancelAction} onFinished={finishAction} />;
+      return (
+        <RenameDialog entry={state.entries[0]} onCancel={cancelAction} onFinished={finishAction} />
+      );
     case 'planningDeletion':
       return (
         <AppDialog title="Counting files…" onCancel={cancelAction}>
@@ -29,7 +24,7 @@ export function ActionDialog({
         <DeletionDialog
           tool="files"
           entries={state.plan.entries}
-          note={describeDeletionPlan(entries, state.plan)}
+          note={describeDeletionPlan(state.entries, state.plan)}
           onCancel={cancelAction}
           onFinished={finishDeletion}
         />

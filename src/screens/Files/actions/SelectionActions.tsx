@@ -5,7 +5,7 @@ import { describeUnavailability, type EntryAction } from './actionRules';
 import { ClampedText } from '../../../components/ClampedText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import type { StorageEntry } from '../../../ports/fileSystem';
+import type { Selection } from '../../../domain/storage/selection';
 import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
 
@@ -18,18 +18,18 @@ const BUTTONS: { action: EntryAction; label: string; icon: IconName }[] = [
 ];
 
 interface Props {
-  entries: StorageEntry[];
+  selection: Selection;
   onAction: (action: EntryAction) => void;
 }
 
 /** An unavailable action is dimmed but still takes a press, which tells the user the cause. */
-export function SelectionActions({ entries, onAction }: Props) {
+export function SelectionActions({ selection, onAction }: Props) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   return (
     <View style={styles.bar}>
       {BUTTONS.map(({ action, label, icon }) => {
-        const unavailableMessage = describeUnavailability(action, entries);
+        const unavailableMessage = describeUnavailability(action, selection);
         const color = action === 'delete' ? 'danger' : 'primary';
         return (
           <Touchable

@@ -1,8 +1,13 @@
 import { describeUnavailability } from './actionRules';
 import { createDirectoryEntry, createFileEntry } from '../../../../test/fakes/fileTree';
+import { createSelection, SELECT_ALL } from '../../../domain/storage/selection';
 
 function createPhotos(count) {
   return Array.from({ length: count }, (_, index) => createFileEntry({ path: `${index}.jpg` }));
+}
+
+function getRefusal(action, entries) {
+  return describeUnavailability(action, createSelection(entries, SELECT_ALL));
 }
 
 describe('describeUnavailability', () => {
@@ -11,21 +16,21 @@ describe('describeUnavailability', () => {
     ['compress', 20],
     ['share', 100],
   ])('limits %s to a count of %i', (action, maxCount) => {
-    expect(describeUnavailability(action, createPhotos(maxCount))).toBeNull();
-    expect(describeUnavailability(action, createPhotos(maxCount + 1))).not.toBeNull();
+    expect(getRefusal(action, createPhotos(maxCount))).toBeNull();
+    expect(getRefusal(action, createPhotos(maxCount + 1))).not.toBeNull();
   });
 
   it.each([createFileEntry({ path: 'a.mp3' }), createDirectoryEntry({ path: 'a.jpg' })])(
     'refuses to compress the $type $path',
     (entry) => {
-      expect(describeUnavailability('compress', [...createPhotos(1), entry])).toMatch(
+      expect(getRefusal('compress', [...createPhotos(1), entry])).toMatch(
         /^Only photos and videos/,
       );
     },
   );
 
   it('refuses to share a directory', () => {
-    expect(describeUnavailability('share', [createDirectoryEntry({ path: 'Trip' })])).toMatch(
+    expect(getRefusal('share', [createDirectoryEntry({ path: 'Trip' })])).toMatch(
       /^Folders can't be shared/,
     );
   });

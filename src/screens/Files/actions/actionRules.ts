@@ -1,4 +1,9 @@
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
+import {
+  getSelectedEntries,
+  getSelectionTotals,
+  type Selection,
+} from '../../../domain/storage/selection';
 import { isReservedPath } from '../../../domain/storage/volumes';
 import type { StorageEntry, Volume } from '../../../ports/fileSystem';
 import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
@@ -17,24 +22,26 @@ function isPhotoOrVideo(entry: StorageEntry): boolean {
   return isFile(entry) && isVisualCategory(getFileCategory(getBaseName(entry.path)));
 }
 
-/** Tells the user why `action` does not apply to this number or type of `entries`, or returns null. */
-export function describeUnavailability(
-  action: EntryAction,
-  entries: StorageEntry[],
-): string | null {
+/** Tells the user why `action` does not apply to `selection`, or returns null. */
+export function describeUnavailability(action: EntryAction, selection: Selection): string | null {
+  const { count } = getSelectionTotals(selection);
   switch (action) {
     case 'share':
-      if (entries.length > MAX_SHARE_COUNT) {
+      if (count > MAX_SHARE_COUNT) {
         return `You can share up to ${MAX_SHARE_COUNT} files at a time.`;
       }
-      return entries.every(isFile) ? null : "Folders can't be shared. Select only files.";
+      return getSelectedEntries(selection).every(isFile)
+        ? null
+        : "Folders can't be shared. Select only files.";
     case 'compress':
-      if (entries.length > MAX_COMPRESSION_ITEM_COUNT) {
+      if (count > MAX_COMPRESSION_ITEM_COUNT) {
         return `You can compress up to ${MAX_COMPRESSION_ITEM_COUNT} photos or videos at a time.`;
       }
-      return entries.every(isPhotoOrVideo) ? null : 'Only photos and videos can be compressed.';
+      return getSelectedEntries(selection).every(isPhotoOrVideo)
+        ? null
+        : 'Only photos and videos can be compressed.';
     case 'rename':
-      return entries.length === 1 ? null : 'Select just one item to rename it.';
+      return count === 1 ? null : 'Select just one item to rename it.';
     default:
       return null;
   }

@@ -11,15 +11,18 @@ import {
 import { useServices } from '../../../context/ServicesContext';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import { type DeletionPlan, planDeletion } from '../../../domain/operations/planDeletion';
+import { removeNestedEntries } from '../../../domain/storage/entryTree';
+import { getSelectedEntries, type Selection } from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { applyStorageChanges } from '../../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { showMessage } from '../../../store/messageSlice';
+import { showError, showMessage } from '../../../store/messageSlice';
 import { useExclusiveTask } from '../../../utils/useExclusiveTask';
 
 type ActionState =
-  | { status: 'idle' | 'renaming' | 'moving' | 'planningDeletion' }
-  | { status: 'deleting'; plan: DeletionPlan }
+  | { status: 'idle' | 'planningDeletion' }
+  | { status: 'renaming' | 'moving'; entries: StorageEntry[] }
+  | { status: 'deleting'; entries: StorageEntry[]; plan: DeletionPlan }
   | { status: 'reportingDeletion'; result: DeletionResult };
 
 export type EntryActions = ReturnType<typeof useEntryActions>;
@@ -29,11 +32,8 @@ interface BrowserCallbacks {
   reloadListing: () => void;
 }
 
-/** Runs the actions on the selected `entries`. */
-export function useEntryActions(
-  entries: StorageEntry[],
-  { clearSelection, reloadListing }: BrowserCallbacks,
-) {
+/** Runs the actions of the selection bar. */
+export function useEntryActions({ clearSelection, reloadListing }: BrowserCallbacks) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { fileSystem, sharing } = useServices();
@@ -66,13 +66,17 @@ export function useEntryActions(
     }
   }
 
-  async function shareFiles(): Promise<void> {
+  async function shareFiles(entries: StorageEntry[]): Promise<void> {
     await sharing
       .shareFiles(entries.map((entry) => entry.path))
-      .catch(() => dispatch(showMessage("Couldn't share. Check that the files are still there.")));
+      .catch((error) =>
+        dispatch(
+          showError('shareFiles', error, "Couldn't share. Check that the files are still there."),
+        ),
+      );
   }
 
-  async function prepareDeletion(signal: AbortSignal): Promise<void> {
+  async function prepareDeletion(entries: StorageEntry[], signal: AbortSignal): Promise<void> {
     setState({ status: 'planningDeletion' });
     const plan = await planDeletion(fileSystem, entries, signal);
     if (signal.aborted) {
@@ -82,7 +86,7 @@ export function useEntryActions(
       dispatch(applyStorageChanges(plan.missingPaths.map((path) => ({ type: 'vanished', path }))));
     }
     if (plan.entries.length > 0) {
-      setState({ status: 'deleting', plan });
+      setState({ status: 'deleting', entries, plan });
     } else if (plan.unreadableCount > 0) {
       finishAction("Android doesn't let Sparebyte read or delete what you selected.");
     } else {
@@ -90,30 +94,31 @@ export function useEntryActions(
     }
   }
 
-  function startChange(action: 'move' | 'rename' | 'delete'): void {
+  function startChange(action: 'move' | 'rename' | 'delete', entries: StorageEntry[]): void {
     const reservedMessage = describeReservedEntry(volumes, entries);
     if (reservedMessage) {
       dispatch(showMessage(reservedMessage));
     } else if (!hasAllFilesAccess && needsAllFilesAccess(action, entries)) {
       navigation.navigate('AllFilesAccess');
     } else if (action === 'delete') {
-      runTask(prepareDeletion);
+      runTask((signal) => prepareDeletion(entries, signal));
     } else {
-      setState({ status: action === 'move' ? 'moving' : 'renaming' });
+      setState({ status: action === 'move' ? 'moving' : 'renaming', entries });
     }
   }
 
-  function startAction(action: EntryAction): void {
-    const unavailableMessage = describeUnavailability(action, entries);
+  function startAction(action: EntryAction, selection: Selection): void {
+    const entries = removeNestedEntries(getSelectedEntries(selection));
+    const unavailableMessage = describeUnavailability(action, selection);
     if (unavailableMessage) {
       dispatch(showMessage(unavailableMessage));
     } else if (action === 'share') {
-      runTask(shareFiles);
+      runTask(() => shareFiles(entries));
     } else if (action === 'compress') {
       navigation.navigate('Compressor', { paths: entries.map((entry) => entry.path) });
       clearSelection();
     } else {
-      startChange(action);
+      startChange(action, entries);
     }
   }
 

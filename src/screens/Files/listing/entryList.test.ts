@@ -117,7 +117,7 @@ describe('listFilteredEntries', () => {
   it('counts a match inside a hidden directory as hidden', async () => {
     const list = await filterIndex(createFiles('.private/2026/x.jpg'), { query: 'x' });
 
-    expect(list).toMatchObject({ entries: [], hiddenCount: 1 });
+    expect(list).toMatchObject({ entries: [], hiddenEntries: [{ type: 'file' }] });
   });
 
   it('keeps the first matches of the sort order at the result limit', async () => {

@@ -23,7 +23,7 @@ export interface EntryList {
   /** Exceeds the length of `entries` when a search has reached its limit. */
   matchCount: number;
   /** The entries left out because `view.showsHidden` is false. */
-  hiddenCount: number;
+  hiddenEntries: StorageEntry[];
 }
 
 /** True if a name of `path` below `directoryPath` starts with a dot. */
@@ -35,18 +35,18 @@ function createListBuilder(view: BrowserView, index: StorageIndex | null) {
   const maxCount = isSearchView(view) ? MAX_SEARCH_RESULT_COUNT : Infinity;
   const sorter = createEntrySorter(view.order, index, maxCount);
   let matchCount = 0;
-  let hiddenCount = 0;
+  const hiddenEntries: StorageEntry[] = [];
   return {
     addEntry(entry: StorageEntry, name: string): void {
       if (!view.showsHidden && isHiddenBelow(view.directoryPath, entry.path)) {
-        hiddenCount += 1;
+        hiddenEntries.push(entry);
       } else {
         matchCount += 1;
         sorter.addEntry(entry, name);
       }
     },
     buildList(): EntryList {
-      return { view, entries: sorter.getSortedEntries(), matchCount, hiddenCount };
+      return { view, entries: sorter.getSortedEntries(), matchCount, hiddenEntries };
     },
   };
 }

@@ -22,10 +22,7 @@ describe('useListSelection', () => {
   it('holds back a newer list during a selection', () => {
     const result = selectAllBeforeListGrows();
 
-    expect(result.current.listSelection).toMatchObject({
-      list: shownList,
-      selectedEntries: [shownFile],
-    });
+    expect(result.current.shownList).toBe(shownList);
   });
 
   it('does not carry select-all into the next list', () => {
@@ -33,8 +30,7 @@ describe('useListSelection', () => {
 
     act(() => result.current.toggleEntry(shownFile));
 
-    const { list, selection } = result.current.listSelection;
-    expect(list).toBe(laterList);
-    expect(isSelected(selection, laterFile)).toBe(false);
+    expect(result.current.shownList).toBe(laterList);
+    expect(isSelected(result.current.selection, laterFile)).toBe(false);
   });
 });

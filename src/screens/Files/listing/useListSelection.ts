@@ -1,39 +1,53 @@
 import { useCallback, useState } from 'react';
 
 import type { EntryList } from './entryList';
-import { selectNone, toggleAllEntries, toggleListEntry } from './listSelection';
+import {
+  createSelection,
+  getSelectionState,
+  SELECT_ALL,
+  SELECT_NONE,
+  selectEntries,
+  type Selection,
+  toggleEntry,
+} from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
 
+/** The group key is the type of an entry, because the size of a directory is in the index. */
+export function createListSelection(entries: StorageEntry[], selectedPath?: string): Selection {
+  return createSelection(
+    entries,
+    (entry) => entry.path === selectedPath,
+    (entry) => entry.type,
+  );
+}
+
 /**
- * `listSelection.list` follows `latestList` only while nothing is selected, so rows do not move
- * during a selection. The revealed file of the first list starts out selected.
+ * `shownList` follows `latestList` only while nothing is selected, so rows do not move during a
+ * selection. The revealed file of the first list starts out selected.
  */
 export function useListSelection(latestList: EntryList | null) {
-  const [listSelection, setListSelection] = useState(selectNone(null));
+  const [shownList, setShownList] = useState<EntryList | null>(null);
+  const [selection, setSelection] = useState(() => createListSelection([]));
+  const selectionState = getSelectionState(selection);
 
-  if (
-    latestList &&
-    listSelection.list !== latestList &&
-    listSelection.selectedEntries.length === 0
-  ) {
-    const revealedPath = listSelection.list ? undefined : latestList.view.revealedPath;
-    const revealedEntry =
-      revealedPath && latestList.entries.find(({ path }) => path === revealedPath);
-    const emptySelection = selectNone(latestList);
-    setListSelection(
-      revealedEntry ? toggleListEntry(emptySelection, revealedEntry) : emptySelection,
-    );
+  if (latestList && latestList !== shownList && !selectionState) {
+    const revealedPath = shownList ? undefined : latestList.view.revealedPath;
+    setShownList(latestList);
+    setSelection(createListSelection(latestList.entries, revealedPath));
   }
 
-  const toggleEntry = useCallback(
-    (entry: StorageEntry) => setListSelection((current) => toggleListEntry(current, entry)),
-    [],
-  );
-
   return {
-    listSelection,
-    toggleEntry,
-    toggleAll: () => setListSelection(toggleAllEntries),
-    clearSelection: () => setListSelection(({ list }) => selectNone(list)),
+    shownList,
+    selection,
+    selectionState,
+    toggleEntry: useCallback(
+      (entry: StorageEntry) => setSelection((current) => toggleEntry(current, entry)),
+      [],
+    ),
+    toggleAll: () =>
+      setSelection((current) =>
+        selectEntries(current, getSelectionState(current) === true ? SELECT_NONE : SELECT_ALL),
+      ),
+    clearSelection: () => setSelection((current) => selectEntries(current, SELECT_NONE)),
   };
 }

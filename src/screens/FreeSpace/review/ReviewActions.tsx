@@ -21,10 +21,10 @@ import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 
-interface Props extends Pick<ReviewList, 'selectableFiles' | 'selectAllFiles'> {
+interface Props extends Pick<ReviewList, 'selectAllFiles'> {
   kind: SuggestionKind;
   selection: Selection<SuggestedFile>;
-  /** True while `selectableFiles` does not yet reflect the last action. */
+  /** True while `selection` does not yet reflect the last action. */
   isListStale: boolean;
   dispatch: Dispatch<ReviewAction>;
   onDeleted: (result: DeletionResult) => void;
@@ -33,7 +33,6 @@ interface Props extends Pick<ReviewList, 'selectableFiles' | 'selectAllFiles'> {
 export function ReviewActions({
   kind,
   selection,
-  selectableFiles,
   selectAllFiles,
   isListStale,
   dispatch,
@@ -42,11 +41,12 @@ export function ReviewActions({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const [request, setRequest] = useState<DeletionRequest | null>(null);
-  const { count, sizeBytes } = getSelectionTotals(selection, selectableFiles);
-  const isAllSelected = count > 0 && selectAllFiles.every((file) => isSelected(selection, file));
+  const { count, sizeBytes } = getSelectionTotals(selection);
+  const isAllSelected =
+    count >= selectAllFiles.length && selectAllFiles.every((file) => isSelected(selection, file));
 
   function openCompressor(): void {
-    const paths = getSelectedEntries(selection, selectableFiles).map((file) => file.path);
+    const paths = getSelectedEntries(selection).map((file) => file.path);
     // Leaves the review first, because its files are out of date after a Replace.
     navigation.goBack();
     navigation.navigate('Compressor', { paths });
@@ -88,7 +88,7 @@ export function ReviewActions({
           detail={formatBytes(sizeBytes)}
           variant="danger"
           disabled={isListStale}
-          onPress={() => setRequest(createDeletionRequest(selection, selectableFiles))}
+          onPress={() => setRequest(createDeletionRequest(selection))}
           style={styles.mainAction}
         />
       )}

@@ -14,7 +14,6 @@ import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
-import { sumSizes } from '../../../domain/storage/storageIndex';
 import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import type { Theme } from '../../../theme/themes';
 import { useThemedStyles } from '../../../theme/useThemedStyles';
@@ -34,7 +33,7 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const { title, isVisual = false } = getTopicAppearance(suggestion);
-  const [{ files, filter, selection }, dispatch] = useReducer(
+  const [{ files, filter, list, selection }, dispatch] = useReducer(
     reduceReview,
     suggestion,
     createReviewState,
@@ -42,10 +41,13 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
   const [isGrid, setIsGrid] = useState(isVisual);
   const [previewedFile, setPreviewedFile] = useState<SuggestedFile | null>(null);
   const [deletionResult, setDeletionResult] = useState<DeletionResult | null>(null);
-  const { status, value: list } = useAsyncResult(
+  const { status, value: latestList } = useAsyncResult(
     'buildReviewList',
     useCallback((signal) => createReviewList(files, filter, signal), [files, filter]),
   );
+  if (latestList && latestList !== list) {
+    dispatch({ type: 'setList', list: latestList });
+  }
   useStaleCopyCheck(suggestion, (paths) => dispatch({ type: 'removeFiles', paths }));
 
   if (deletionResult) {
@@ -59,11 +61,11 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
     );
   }
 
-  const { selectableFiles, selectAllFiles } = list;
+  const { selectableFiles, selectableBytes, selectAllFiles } = list;
   return (
     <Screen
       title={title}
-      subtitle={`${formatBytes(sumSizes(selectableFiles))} · ${formatCount(selectableFiles.length, 'file')}`}
+      subtitle={`${formatBytes(selectableBytes)} · ${formatCount(selectableFiles.length, 'file')}`}
       headerActions={
         <IconButton
           icon={isGrid ? 'format-list-bulleted' : 'view-grid-outline'}
@@ -75,7 +77,6 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
         <ReviewActions
           kind={suggestion.kind}
           selection={selection}
-          selectableFiles={selectableFiles}
           selectAllFiles={selectAllFiles}
           isListStale={status === 'loading'}
           dispatch={dispatch}

@@ -22,6 +22,7 @@ export interface ReviewList {
   visibleFiles: SuggestedFile[];
   /** `visibleFiles` without the kept copies. Nothing else can be deleted. */
   selectableFiles: SuggestedFile[];
+  selectableBytes: number;
   /** The subset of `selectableFiles` that "All" selects. */
   selectAllFiles: SuggestedFile[];
   /** Counts the selectable files that match the age filter. */
@@ -38,6 +39,7 @@ export async function createReviewList(
   const list: ReviewList = {
     visibleFiles: [],
     selectableFiles: [],
+    selectableBytes: 0,
     selectAllFiles: [],
     countsByCategory: mapFileCategories(() => 0),
   };
@@ -53,6 +55,7 @@ export async function createReviewList(
     list.countsByCategory[category] += 1;
     if (filter.category === null || filter.category === category) {
       list.selectableFiles.push(file);
+      list.selectableBytes += file.sizeBytes;
       matchingFiles.add(file);
       visibleKeptCopies.add(file.keptCopy);
       if (isSelectedByAll(file)) {

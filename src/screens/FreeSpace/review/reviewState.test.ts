@@ -21,9 +21,19 @@ const INITIAL_STATE = createReviewState({
   ),
 });
 
-async function deleteSelection(fileSystem, { files, filter, selection }) {
-  const { selectableFiles } = await createReviewList(files, filter);
-  const { entries, keptCopies } = createDeletionRequest(selection, selectableFiles);
+async function updateList(state) {
+  const list = await createReviewList(state.files, state.filter);
+  return reduceReview(state, { type: 'setList', list });
+}
+
+async function applyActions(...actions) {
+  return actions.reduce(reduceReview, await updateList(INITIAL_STATE));
+}
+
+/** The screen, too, offers Delete only once its list is up to date. */
+async function deleteSelection(fileSystem, state) {
+  const { selection } = await updateList(state);
+  const { entries, keptCopies } = createDeletionRequest(selection);
   await deleteEntries(createOperationContext(fileSystem), entries, { keptCopies });
 }
 
@@ -35,7 +45,7 @@ describe('duplicates review', () => {
   it('leaves exactly one copy of each file after Select all', async () => {
     const fileSystem = createFakeFileSystem(GROUPS.flat());
 
-    await deleteSelection(fileSystem, reduceReview(INITIAL_STATE, { type: 'selectAll' }));
+    await deleteSelection(fileSystem, await applyActions({ type: 'selectAll' }));
 
     expect(GROUPS.map((group) => countCopies(fileSystem, group))).toEqual([1, 1, 1]);
   });
@@ -52,7 +62,7 @@ describe('duplicates review', () => {
     const fileSystem = createFakeFileSystem(GROUPS.flat());
     const actions = [{ type: 'selectAll' }, { type: 'keepCopy', file: INITIAL_STATE.files[1] }];
 
-    await deleteSelection(fileSystem, actions.reduce(reduceReview, INITIAL_STATE));
+    await deleteSelection(fileSystem, await applyActions(...actions));
 
     expect(GROUPS.map((group) => countCopies(fileSystem, group))).toEqual([2, 1, 1]);
   });
@@ -66,6 +76,7 @@ describe('duplicates review', () => {
         'selectAll',
         'clearSelection',
         'setFilter',
+        'updateList',
         'delete',
         'deleteInOtherApp',
       ),
@@ -80,12 +91,14 @@ describe('duplicates review', () => {
       fc.array(step, { minLength: 10, maxLength: 30 }),
       async (steps) => {
         const fileSystem = createFakeFileSystem(GROUPS.flat());
-        let state = INITIAL_STATE;
+        let state = await updateList(INITIAL_STATE);
 
         for (const { type, fileIndex, filter } of steps) {
           const file = state.files[fileIndex % state.files.length];
           if (!file || type === 'delete') {
             await deleteSelection(fileSystem, state);
+          } else if (type === 'updateList') {
+            state = await updateList(state);
           } else if (type !== 'deleteInOtherApp') {
             state = reduceReview(state, { type, file, paths: [file.path], filter });
           } else if (

@@ -1,21 +1,29 @@
-import { NO_FILTER, type ReviewFilter } from './reviewList';
+import { NO_FILTER, type ReviewFilter, type ReviewList } from './reviewList';
 import {
   createSelection,
-  EMPTY_SELECTION,
   getSelectedEntries,
+  replaceEntries,
+  SELECT_NONE,
+  selectEntries,
   type Selection,
   toggleEntry,
 } from '../../../domain/storage/selection';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
-import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
+import type {
+  SuggestedFile,
+  Suggestion,
+  SuggestionKind,
+} from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { appendToGroup } from '../../../utils/grouping';
 
-const ALL_SELECTION = createSelection(isSelectedByAll);
-
 export interface ReviewState {
+  kind: SuggestionKind;
   files: SuggestedFile[];
   filter: ReviewFilter;
+  /** Built from `files` and `filter` asynchronously, so it lags behind them until `setList`. */
+  list: ReviewList | null;
+  /** Within `list.selectableFiles`. */
   selection: Selection<SuggestedFile>;
 }
 
@@ -23,14 +31,16 @@ export type ReviewAction =
   | { type: 'toggleFile' | 'keepCopy'; file: SuggestedFile }
   | { type: 'removeFiles'; paths: string[] }
   | { type: 'selectAll' | 'clearSelection' }
-  | { type: 'setFilter'; filter: ReviewFilter };
+  | { type: 'setFilter'; filter: ReviewFilter }
+  | { type: 'setList'; list: ReviewList };
 
-/** Only junk starts out selected. */
 export function createReviewState({ kind, files }: Suggestion): ReviewState {
   return {
+    kind,
     files,
     filter: NO_FILTER,
-    selection: kind === 'junk' ? ALL_SELECTION : EMPTY_SELECTION,
+    list: null,
+    selection: createSelection<SuggestedFile>([], SELECT_NONE),
   };
 }
 
@@ -63,29 +73,33 @@ function removeFiles(files: SuggestedFile[], paths: string[]): SuggestedFile[] {
   });
 }
 
-/** What "All" selects depends on the kept copies, so this pins the selection to its current files. */
-function replaceFiles(state: ReviewState, files: SuggestedFile[]): ReviewState {
-  const selectedFiles = getSelectedEntries(state.selection, state.files);
-  const selectedPaths = new Set(selectedFiles.map((file) => file.path));
-  files.filter(isKeptCopy).forEach((file) => selectedPaths.delete(file.path));
-  return { ...state, files, selection: createSelection((file) => selectedPaths.has(file.path)) };
+/** Only junk starts out selected. A later list adds no file to the selection. */
+function setList(state: ReviewState, list: ReviewList): ReviewState {
+  const selection = state.list
+    ? replaceEntries(state.selection, list.selectableFiles)
+    : createSelection(list.selectableFiles, state.kind === 'junk' ? isSelectedByAll : SELECT_NONE);
+  return { ...state, list, selection };
 }
 
 export function reduceReview(state: ReviewState, action: ReviewAction): ReviewState {
+  const { files, selection } = state;
   switch (action.type) {
     case 'toggleFile':
-      return { ...state, selection: toggleEntry(state.selection, action.file) };
+      return isKeptCopy(action.file)
+        ? state
+        : { ...state, selection: toggleEntry(selection, action.file) };
     case 'selectAll':
-      return { ...state, selection: ALL_SELECTION };
+      return { ...state, selection: selectEntries(selection, isSelectedByAll) };
     case 'clearSelection':
-      return { ...state, selection: EMPTY_SELECTION };
+      return { ...state, selection: selectEntries(selection, SELECT_NONE) };
     case 'setFilter':
-      // Otherwise a wider filter would add files to "all" without the user choosing them.
-      return { ...state, filter: action.filter, selection: EMPTY_SELECTION };
+      return { ...state, filter: action.filter, selection: selectEntries(selection, SELECT_NONE) };
     case 'keepCopy':
-      return replaceFiles(state, keepCopy(state.files, action.file));
+      return { ...state, files: keepCopy(files, action.file) };
     case 'removeFiles':
-      return replaceFiles(state, removeFiles(state.files, action.paths));
+      return { ...state, files: removeFiles(files, action.paths) };
+    case 'setList':
+      return setList(state, action.list);
   }
 }
 
@@ -94,11 +108,8 @@ export interface DeletionRequest {
   keptCopies?: Map<string, StorageEntry>;
 }
 
-export function createDeletionRequest(
-  selection: Selection<SuggestedFile>,
-  selectableFiles: SuggestedFile[],
-): DeletionRequest {
-  const entries = getSelectedEntries(selection, selectableFiles);
+export function createDeletionRequest(selection: Selection<SuggestedFile>): DeletionRequest {
+  const entries = getSelectedEntries(selection);
   const keptCopies = new Map<string, StorageEntry>();
   for (const { path, keptCopy } of entries) {
     if (keptCopy) {

@@ -87,6 +87,13 @@ const UNSUPPORTED_BUILT_IN_SELECTORS = [
   'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
 ];
 
+/** `catch {`, `.catch(() => …)` and `.then(onValue, () => …)`. */
+const DISCARDED_ERROR_SELECTORS = [
+  'CatchClause:not([param])',
+  'CallExpression[callee.property.name="catch"][arguments.0.params.length=0]',
+  'CallExpression[callee.property.name="then"][arguments.1.params.length=0]',
+];
+
 /** The functions of `FileSystemPort` that change shared storage. */
 const WRITING_FUNCTIONS = ['deleteEntry', 'moveEntry', 'setModifiedTime'];
 
@@ -119,6 +126,10 @@ module.exports = defineConfig([
         ...UNSUPPORTED_BUILT_IN_SELECTORS.map((selector) => ({
           selector,
           message: 'Hermes and React Native may lack this built-in.',
+        })),
+        ...DISCARDED_ERROR_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Turn the error into a result, or report it: see src/utils/errors.ts.',
         })),
       ],
       '@typescript-eslint/no-explicit-any': 'error',

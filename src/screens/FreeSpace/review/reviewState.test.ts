@@ -41,6 +41,17 @@ function countCopies(fileSystem, group) {
   return group.filter((file) => fileSystem.hasEntry(file.path)).length;
 }
 
+describe('initial selection', () => {
+  it.each([
+    ['junk', 2],
+    ['oldDownloads', 0],
+  ])('starts a %s review with %i of 2 files selected', async (kind, expectedCount) => {
+    const { selection } = await updateList(createReviewState({ kind, files: GROUPS[0] }));
+
+    expect(createDeletionRequest(selection).entries).toHaveLength(expectedCount);
+  });
+});
+
 describe('duplicates review', () => {
   it('leaves exactly one copy of each file after Select all', async () => {
     const fileSystem = createFakeFileSystem(GROUPS.flat());

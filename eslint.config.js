@@ -9,6 +9,7 @@ const LAYERS = [
   ['navigation'],
   ['screens'],
   ['components'],
+  ['hooks'],
   ['context'],
   ['i18n'],
   ['store'],

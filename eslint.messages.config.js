@@ -19,7 +19,10 @@ const BARE_TEXT_SELECTORS = [
 module.exports = defineConfig([
   { ignores: ['*', '!src', '**/*.test.*'] },
   {
-    files: ['src/App.tsx', 'src/{navigation,screens,components,context,i18n,store}/**/*.{ts,tsx}'],
+    files: [
+      'src/App.tsx',
+      'src/{navigation,screens,components,hooks,context,i18n,store}/**/*.{ts,tsx}',
+    ],
     languageOptions: { parser },
     plugins: { lingui: linguiPlugin },
     rules: {

@@ -7,8 +7,8 @@ import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props extends PropsWithChildren {
   title: string;

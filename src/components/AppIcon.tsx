@@ -4,9 +4,9 @@ import { useTheme } from 'styled-components/native';
 
 import { AppText } from './AppText';
 import { useServices } from '../context/ServicesContext';
+import { useAsyncResult } from '../hooks/useAsyncResult';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createTint, type Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
-import { useAsyncResult } from '../utils/useAsyncResult';
 
 interface Props {
   packageName: string;

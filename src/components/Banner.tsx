@@ -4,9 +4,9 @@ import { useTheme } from 'styled-components/native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type ButtonAction, PillButton } from './PillButton';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { type AccentName, createTint, type Theme } from '../theme/themes';
-import { useIsFontLarge } from '../theme/useIsFontLarge';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
   icon?: IconName;

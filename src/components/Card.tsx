@@ -4,8 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 // A view can keep its initial style if the app pauses, so that style must leave it visible.
 const INITIAL_STYLE = { translateY: 12 };

@@ -5,8 +5,8 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { type ButtonAction, PillButton } from './PillButton';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { AccentName, Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props extends PropsWithChildren {
   icon: IconName;

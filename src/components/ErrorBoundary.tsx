@@ -4,8 +4,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from './EmptyState';
 import { ScrollContent } from './ScrollContent';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 import { reportError } from '../utils/errors';
 
 /** Replaces a subtree that failed to render with a screen that can mount it again. */

@@ -3,8 +3,8 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 import { formatInteger } from '../utils/formatNumber';
 
 export interface FilterOption<Value> {

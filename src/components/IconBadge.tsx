@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Icon, type IconName } from './Icon';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { type AccentName, createTint, type Theme } from '../theme/themes';
-import { useIsFontLarge } from '../theme/useIsFontLarge';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
   icon: IconName;

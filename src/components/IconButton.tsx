@@ -3,8 +3,8 @@ import { useTheme } from 'styled-components/native';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface IconButtonProps {
   icon: IconName;

@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { AccentName, Theme } from '../theme/themes';
-import { useIsFontLarge } from '../theme/useIsFontLarge';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ListRowProps {
   icon?: IconName;

@@ -4,11 +4,11 @@ import { Snackbar } from 'react-native-paper';
 
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { describeNotice } from '../i18n/describeNotice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { dismissMessage } from '../store/messageSlice';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 /** The height of the tab bar at 200% font scale. */
 const MIN_BOTTOM_OFFSET = 80;

@@ -2,8 +2,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createTint, type Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface ButtonAction {
   label: string;

@@ -6,8 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ClampedText } from './ClampedText';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props extends PropsWithChildren {
   title: string;

@@ -3,8 +3,8 @@ import { type PropsWithChildren, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFooterHeight } from '../context/FooterHeightContext';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 /** Reports its height while its screen has focus, so that overlays can stay clear of it. */
 export function ScreenFooter({ children }: PropsWithChildren) {

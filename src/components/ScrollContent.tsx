@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 /** The scrolling body of a `Screen`, with the screen padding and a gap between its children. */
 export function ScrollContent({ children }: PropsWithChildren) {

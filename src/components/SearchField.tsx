@@ -4,8 +4,8 @@ import { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PRIVATE_INPUT_PROPS } from './TextField';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
   /** The placeholder, also read by TalkBack. */

@@ -4,8 +4,8 @@ import { useTheme } from 'styled-components/native';
 import { ClampedText } from './ClampedText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface Props {
   isAllSelected: boolean;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { ColorName, Theme } from '../theme/themes';
-import { useIsFontLarge } from '../theme/useIsFontLarge';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 export interface Statistic {
   label: string;

@@ -5,8 +5,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { StatCards } from './StatCards';
 import { countResults, type TestSession, type TestStatus } from '../domain/phoneTests/testSession';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { ColorName, Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 interface StatusAppearance {
   label: string;

@@ -2,8 +2,8 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { AppText } from './AppText';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 /** Keeps typed text away from the phone's autofill service. */
 export const PRIVATE_INPUT_PROPS = { autoComplete: 'off', importantForAutofill: 'no' } as const;

@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type Ref, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
-import { useThemedStyles } from '../theme/useThemedStyles';
 
 // FlashList would otherwise follow the first visible row when a list is sorted or filtered.
 const FIXED_SCROLL_OFFSET = { disabled: true };

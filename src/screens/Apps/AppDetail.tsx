@@ -13,8 +13,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { AppSizes } from '../../domain/apps/appSizes';
 import type { UserApp } from '../../domain/apps/userApps';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
 

@@ -9,9 +9,9 @@ import { AppText } from '../../components/AppText';
 import { RowSurface } from '../../components/RowSurface';
 import { Touchable } from '../../components/Touchable';
 import type { AppEntry } from '../../domain/apps/appSizes';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useIsFontLarge } from '../../theme/useIsFontLarge';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
 

@@ -8,8 +8,8 @@ import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/FieldRow';
 import { LoadingState } from '../../components/LoadingState';
 import type { AppSizes } from '../../domain/apps/appSizes';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes } from '../../utils/formatNumber';
 
 /** `sizes` is undefined while pending, and null if unavailable. */

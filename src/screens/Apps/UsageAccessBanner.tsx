@@ -1,8 +1,8 @@
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useAppDispatch } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 /** `onReturn` is called when the user is back from the settings page. */
 export function UsageAccessBanner({ onReturn }: { onReturn: () => void }) {

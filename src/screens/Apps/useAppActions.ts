@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '../../context/ServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { InstalledApp } from '../../ports/installedApps';
 import { applyStorageChanges } from '../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showError, showMessage } from '../../store/messageSlice';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export function useAppActions({ packageName, label }: InstalledApp) {
   const { installedApps, sharing } = useServices();

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIsScreenVisible } from '../../context/useIsScreenVisible';
 import { measureApp } from '../../domain/apps/appSizes';
 import { loadUserApp } from '../../domain/apps/userApps';
-import { useAsyncResult } from '../../utils/useAsyncResult';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 /**
  * Loads the app and then its sizes each time the screen becomes visible. `detail.app` is null if the

@@ -2,11 +2,11 @@ import { useCallback } from 'react';
 
 import { sortByLabel } from './appListQuery';
 import { useServices } from '../../context/ServicesContext';
-import { useIsScreenVisible } from '../../context/useIsScreenVisible';
 import { measureApps, type SizesByPackage } from '../../domain/apps/appSizes';
 import { listUserApps, type UserApp } from '../../domain/apps/userApps';
+import { type LoadContext, useAsyncResult } from '../../hooks/useAsyncResult';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { InstalledAppsPort } from '../../ports/installedApps';
-import { type LoadContext, useAsyncResult } from '../../utils/useAsyncResult';
 
 const NO_SIZES: SizesByPackage = new Map();
 

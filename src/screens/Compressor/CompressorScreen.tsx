@@ -7,7 +7,7 @@ import { RunningBatch } from './RunningBatch';
 import { useCompressor } from './useCompressor';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
-import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 import type { PresetName } from '../../domain/media/presets';
 import type { ScreenProps } from '../../routes';
 

@@ -5,11 +5,11 @@ import { listCautions } from './messages';
 import { PhotoComparison } from './PhotoComparison';
 import type { Replacement } from './useReplacement';
 import { AppText } from '../../components/AppText';
-import { EntryRow } from '../../components/EntryRow';
-import { DELETION_FAILURE_LABELS } from '../../components/failureMessages';
 import { IconButton, type IconButtonProps } from '../../components/IconButton';
-import { useOpenFile } from '../../context/useOpenFile';
+import { EntryRow } from '../../components/storage/EntryRow';
+import { DELETION_FAILURE_LABELS } from '../../components/storage/failureMessages';
 import type { DoneJob } from '../../domain/media/compressionJob';
+import { useOpenFile } from '../../hooks/useOpenFile';
 import { formatBytes } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 

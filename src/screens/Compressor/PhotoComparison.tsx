@@ -7,8 +7,8 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import type { DoneJob } from '../../domain/media/compressionJob';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 

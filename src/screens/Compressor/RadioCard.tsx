@@ -5,8 +5,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 interface Props<Value> {
   /** Names the group for TalkBack. */

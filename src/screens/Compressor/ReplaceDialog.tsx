@@ -1,5 +1,5 @@
 import { describeLosses } from './messages';
-import { DeletionDialog } from '../../components/DeletionDialog';
+import { DeletionDialog } from '../../components/storage/DeletionDialog';
 import type { DoneJob } from '../../domain/media/compressionJob';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
 

@@ -11,9 +11,9 @@ import { PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useScreenAwake } from '../../context/useScreenAwake';
 import type { CompressionJob } from '../../domain/media/compressionJob';
 import { sumSizes } from '../../domain/storage/storageIndex';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 
 interface Props {
   jobs: CompressionJob[];

@@ -1,5 +1,5 @@
 import { FAILURE_MESSAGES } from './messages';
-import { FailureRow } from '../../components/FailureRow';
+import { FailureRow } from '../../components/storage/FailureRow';
 import type { SkippedFile } from '../../domain/media/compressionJob';
 
 export function SkippedRows({ skippedFiles }: { skippedFiles: SkippedFile[] }) {

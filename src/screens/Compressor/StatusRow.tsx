@@ -2,11 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EntryThumbnail } from '../../components/EntryThumbnail';
 import { RowSurface } from '../../components/RowSurface';
+import { EntryThumbnail } from '../../components/storage/EntryThumbnail';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useIsFontLarge } from '../../theme/useIsFontLarge';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { getBaseName } from '../../utils/paths';
 
 interface Props extends PropsWithChildren {

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIndexStore } from '../../context/StorageIndexContext';
 import { compressBatch } from '../../domain/media/compressBatch';
 import type { CompressionJob, PreparedBatch } from '../../domain/media/compressionJob';
 import { type MediaSelection, prepareBatch } from '../../domain/media/prepareBatch';
 import { MAX_COMPRESSION_ITEM_COUNT, type PresetName } from '../../domain/media/presets';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useIndexStore } from '../../hooks/useStorageIndex';
 import { applyStorageChanges } from '../../store/applyStorageChanges';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 import { createErrorHandler } from '../../utils/errors';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type SelectionError = 'tooManyItems' | 'pickerFailed';
 

@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/FieldRow';
 import { IconBadge } from '../../components/IconBadge';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 const SECTION_BADGES = {
   Device: { icon: 'cellphone', accent: 'teal' },

@@ -2,8 +2,8 @@ import { useCallback, useEffect } from 'react';
 
 import type { DeviceReadings } from './deviceSections';
 import { useServices } from '../../context/ServicesContext';
-import { useIsScreenVisible } from '../../context/useIsScreenVisible';
-import { useAsyncResult } from '../../utils/useAsyncResult';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 export const POLL_INTERVAL_MS = 2000;
 

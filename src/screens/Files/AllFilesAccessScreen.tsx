@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { AccessNeeded } from '../../components/AccessNeeded';
+import { AccessNeeded } from '../../components/storage/AccessNeeded';
 import type { ScreenProps } from '../../routes';
 import { useAppSelector } from '../../store/hooks';
 

@@ -5,10 +5,10 @@ import { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
 import { useVolume } from '../../context/VolumeContext';
+import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { getBaseName, getParentPath, isDescendantPath } from '../../utils/paths';
 
 interface Props {

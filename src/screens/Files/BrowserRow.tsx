@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { type BrowserView, isFilteredView } from './listing/browserView';
 import { AppText } from '../../components/AppText';
-import { EntryRow } from '../../components/EntryRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
+import { EntryRow } from '../../components/storage/EntryRow';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes, formatCount } from '../../utils/formatNumber';

@@ -9,14 +9,14 @@ import {
   NAME_ORDER,
   SIZE_ORDER,
 } from './listing/browserView';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { FilterBar } from '../../components/FilterBar';
 import { SearchField } from '../../components/SearchField';
 import { SortMenu } from '../../components/SortMenu';
+import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
 import { useVolume } from '../../context/VolumeContext';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { FILE_CATEGORIES } from '../../utils/fileCategories';
 
 const SORT_OPTIONS = [

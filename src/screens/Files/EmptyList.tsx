@@ -1,8 +1,8 @@
 import { isFilteredView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
+import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
 import { useAppSelector } from '../../store/hooks';
 
 export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: boolean }) {

@@ -8,12 +8,12 @@ import { isFilteredView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
 import { Banner } from '../../components/Banner';
-import { IndexProgress } from '../../components/IndexProgress';
-import { MediaOnlyBanner } from '../../components/MediaOnlyBanner';
 import { PillButton } from '../../components/PillButton';
+import { IndexProgress } from '../../components/storage/IndexProgress';
+import { MediaOnlyBanner } from '../../components/storage/MediaOnlyBanner';
 import { VirtualList } from '../../components/VirtualList';
-import { useStorageIndex } from '../../context/StorageIndexContext';
 import { isSelected, type Selection } from '../../domain/storage/selection';
+import { useStorageIndex } from '../../hooks/useStorageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 

@@ -21,13 +21,13 @@ import { canRepresentView, useEntryList } from './listing/useEntryList';
 import { useListSelection } from './listing/useListSelection';
 import { useThrottledIndex } from './listing/useThrottledIndex';
 import { useBackAction } from './useBackAction';
-import { CleanupResult } from '../../components/CleanupResult';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SelectAllPill } from '../../components/SelectAllPill';
-import { useIndexStore } from '../../context/StorageIndexContext';
-import { useOpenFile } from '../../context/useOpenFile';
+import { CleanupResult } from '../../components/storage/CleanupResult';
 import { useVolume } from '../../context/VolumeContext';
+import { useOpenFile } from '../../hooks/useOpenFile';
+import { useIndexStore } from '../../hooks/useStorageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 
 interface Props {

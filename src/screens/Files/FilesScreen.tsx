@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { FileBrowser } from './FileBrowser';
 import { createInitialView } from './listing/browserView';
-import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 import { useVolume } from '../../context/VolumeContext';
 import type { ScreenProps } from '../../routes';
 

@@ -1,7 +1,7 @@
 import { type BrowserView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
+import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
 import { removeNestedEntries } from '../../domain/storage/entryTree';
 import {
   getSelectedEntries,

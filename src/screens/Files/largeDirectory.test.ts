@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { createFileEntry } from '../../../test/fakes/fileTree';
 import { openFiles, selectEntries } from '../../../test/support/fileBrowser';
 import { pressCheckbox } from '../../../test/support/renderApp';
-import { EntryRow } from '../../components/EntryRow';
+import { EntryRow } from '../../components/storage/EntryRow';
 import { getBaseName } from '../../utils/paths';
 
-jest.mock('../../components/EntryRow', () => ({
-  EntryRow: jest.fn(jest.requireActual('../../components/EntryRow').EntryRow),
+jest.mock('../../components/storage/EntryRow', () => ({
+  EntryRow: jest.fn(jest.requireActual('../../components/storage/EntryRow').EntryRow),
 }));
 
 const files = Array.from({ length: 20_000 }, (_, index) =>

@@ -4,8 +4,8 @@ import type { DuplicateSearch } from './useDuplicateSearch';
 import { AppText } from '../../components/AppText';
 import { PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 const STATUS_TEXTS = {
   running: { message: 'Looking for duplicates…', actionLabel: 'Cancel' },

@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReviewScreen, type ReviewScreenProps } from './review/ReviewScreen';
 import { SuggestionsScreen } from './SuggestionsScreen';
-import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
-import { StorageAccessGate } from '../../components/StorageAccessGate';
+import { ExcludedPathsGate } from '../../components/storage/ExcludedPathsGate';
+import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 
 const Stack = createNativeStackNavigator<{ Suggestions: undefined; Review: undefined }>();
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { getTopicAppearance } from './topicAppearance';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
-import { EntryThumbnail } from '../../components/EntryThumbnail';
 import { ListRow } from '../../components/ListRow';
 import { RowSurface } from '../../components/RowSurface';
+import { EntryThumbnail } from '../../components/storage/EntryThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { Suggestion } from '../../domain/suggestions/suggestion';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
 
 const PREVIEW_COUNT = 3;

@@ -8,18 +8,18 @@ import { useFileSuggestions } from './useFileSuggestions';
 import { useSpaceTarget } from './useSpaceTarget';
 import { useUnusedApps } from './useUnusedApps';
 import { Banner } from '../../components/Banner';
-import { DatabaseFaultBanner } from '../../components/DatabaseFaultBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { IndexProgress } from '../../components/IndexProgress';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StorageUnreadable } from '../../components/StorageUnreadable';
-import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
+import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
+import { IndexProgress } from '../../components/storage/IndexProgress';
+import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { getFinishedIndex, isWalking } from '../../domain/storage/storageIndexStore';
 import { rankSuggestions } from '../../domain/suggestions/suggestion';
+import { useIndexStore, useStorageIndex } from '../../hooks/useStorageIndex';
 import { formatBytes } from '../../utils/formatNumber';
 
 export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScreenProps) => void }) {

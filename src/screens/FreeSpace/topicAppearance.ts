@@ -1,4 +1,4 @@
-import type { Appearance } from '../../components/categoryAppearance';
+import type { Appearance } from '../../components/storage/categoryAppearance';
 import type {
   ChatApp,
   ChatTopic,

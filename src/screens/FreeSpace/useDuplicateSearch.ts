@@ -5,8 +5,8 @@ import { useServices } from '../../context/ServicesContext';
 import { type Duplicates, findDuplicates } from '../../domain/duplicates/findDuplicates';
 import type { SelectedJunk } from '../../domain/junk/selectedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useAppSelector } from '../../store/hooks';
-import { useAsyncResult } from '../../utils/useAsyncResult';
 
 export interface DuplicateSearch {
   status: 'waiting' | 'running' | 'cancelled' | 'failed' | 'finished';

@@ -7,9 +7,9 @@ import { useServices } from '../../context/ServicesContext';
 import { findSelectedJunk } from '../../domain/junk/selectedJunk';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { findFileSuggestions } from '../../domain/suggestions/findFileSuggestions';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useAppSelector } from '../../store/hooks';
 import { MB } from '../../utils/units';
-import { useAsyncResult } from '../../utils/useAsyncResult';
 
 /** Outlives the screen, so that a second visit probes no video again. */
 const savingsCache = new Map<string, number>();

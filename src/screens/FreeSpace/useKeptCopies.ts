@@ -4,10 +4,10 @@ import { useDatabase } from '../../context/DatabaseContext';
 import { findKeptCopies } from '../../domain/keptCopies/findKeptCopies';
 import { saveChosenCopy } from '../../domain/keptCopies/keptCopyTable';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { useAppDispatch } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
-import { useAsyncResult } from '../../utils/useAsyncResult';
 
 /** Stores that the user keeps `file` instead of `previousCopy`. */
 export type ChooseCopy = (file: StorageEntry, previousCopy: StorageEntry) => void;

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIsScreenVisible } from '../../context/useIsScreenVisible';
 import { findUnusedApps, type UnusedAppsResult } from '../../domain/apps/unusedApps';
 import type { Suggestion } from '../../domain/suggestions/suggestion';
-import { useAsyncResult } from '../../utils/useAsyncResult';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 type UnusedAppsState = UnusedAppsResult | { status: 'loading' | 'failed' };
 

@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { Touchable } from '../../components/Touchable';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useIsFontLarge } from '../../theme/useIsFontLarge';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 export function ToolGrid() {
   const styles = useThemedStyles(createStyles);

@@ -1,4 +1,4 @@
-import type { Appearance } from '../../components/categoryAppearance';
+import type { Appearance } from '../../components/storage/categoryAppearance';
 import { useDiskSpace } from '../../context/VolumeContext';
 import { useAppSelector } from '../../store/hooks';
 import { formatBytes, formatCount } from '../../utils/formatNumber';

@@ -4,13 +4,13 @@ import { JunkReview } from './JunkReview';
 import { RunningScan } from './RunningScan';
 import { ScanIntroduction } from './ScanIntroduction';
 import { useJunkScan } from './useJunkScan';
-import { CleanupResult } from '../../components/CleanupResult';
-import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
-import { FreeSpaceCard } from '../../components/FreeSpaceCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StorageAccessGate } from '../../components/StorageAccessGate';
-import { StorageUnreadable } from '../../components/StorageUnreadable';
+import { CleanupResult } from '../../components/storage/CleanupResult';
+import { ExcludedPathsGate } from '../../components/storage/ExcludedPathsGate';
+import { FreeSpaceCard } from '../../components/storage/FreeSpaceCard';
+import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
+import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
 
 export function JunkScanScreen() {
   return (

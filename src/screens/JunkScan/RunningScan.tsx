@@ -4,9 +4,9 @@ import { PillButton } from '../../components/PillButton';
 import { RingChart } from '../../components/RingChart';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
-import { useScreenAwake } from '../../context/useScreenAwake';
 import type { JunkScanProgress } from '../../domain/junk/scanJunk';
+import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { formatBytes, formatPercent } from '../../utils/formatNumber';
 
 interface Props {

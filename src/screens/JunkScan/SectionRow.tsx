@@ -14,8 +14,8 @@ import {
   getSelectionTotals,
   type Selection,
 } from '../../domain/storage/selection';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 
 /** One group of the review list. */

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIndexStore } from '../../context/StorageIndexContext';
 import { useVolume } from '../../context/VolumeContext';
 import { type JunkScanProgress, type JunkScanResult, scanJunk } from '../../domain/junk/scanJunk';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useIndexStore } from '../../hooks/useStorageIndex';
 import { useAppSelector } from '../../store/hooks';
 import { reportError } from '../../utils/errors';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 type JunkScanState =
   | { status: 'idle' }

@@ -4,8 +4,8 @@ import type { AppGroup } from './appGroups';
 import { AppSummary } from './AppSummary';
 import { MuteButton } from './MuteButton';
 import { PillButton } from '../../components/PillButton';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatCount } from '../../utils/formatNumber';
 
 interface Props {

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { AppIdentity } from '../../store/mutedAppsSlice';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 /** An app's icon, name and one detail line. It takes the free width of a horizontal parent. */
 export function AppSummary({ app, detail }: { app: AppIdentity; detail: string }) {

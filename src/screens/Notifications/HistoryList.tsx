@@ -12,12 +12,12 @@ import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner'
 import { SearchField } from '../../components/SearchField';
 import { VirtualList } from '../../components/VirtualList';
 import { RETENTION_DAYS } from '../../domain/notifications/updateHistory';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
 import type { AppIdentity } from '../../store/mutedAppsSlice';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatInteger } from '../../utils/formatNumber';
-import { useAsyncResult } from '../../utils/useAsyncResult';
 
 const NO_MATCHES = {
   icon: 'magnify',

@@ -6,9 +6,9 @@ import { NotificationContent } from './NotificationContent';
 import { AppIcon } from '../../components/AppIcon';
 import { RowSurface } from '../../components/RowSurface';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 interface Props {
   record: NotificationRecord;

@@ -6,10 +6,10 @@ import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner'
 import { PillButton } from '../../components/PillButton';
 import { RowSurface } from '../../components/RowSurface';
 import { VirtualList } from '../../components/VirtualList';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppDispatch } from '../../store/hooks';
 import { type MutedApp, unmuteApp } from '../../store/mutedAppsSlice';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDate } from '../../utils/formatDate';
 
 export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {

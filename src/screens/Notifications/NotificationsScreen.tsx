@@ -5,15 +5,32 @@ import { AccessExplainer } from './AccessExplainer';
 import { groupByApp } from './appGroups';
 import { CurrentList } from './CurrentList';
 import { HistoryList } from './HistoryList';
-import { ListenerDisconnected } from './ListenerDisconnected';
 import { MutedAppList } from './MutedAppList';
 import { useListenerState } from './useListenerState';
+import { useSystemPages } from './useSystemPages';
+import { EmptyState } from '../../components/EmptyState';
 import { FilterBar, type FilterOption } from '../../components/FilterBar';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
+
+function ListenerDisconnected() {
+  const { openAccessSettings } = useSystemPages();
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="bell-alert-outline"
+        accent="orange"
+        title="Not receiving notifications"
+        description="Sparebyte has asked Android to reconnect. If this stays, turn its notification access off and on again."
+        action={{ label: 'Open settings', onPress: openAccessSettings }}
+      />
+    </ScrollContent>
+  );
+}
 
 type TabName = 'current' | 'history' | 'muted';
 

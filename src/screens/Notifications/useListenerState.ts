@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 import type { ListenerState } from '../../ports/notifications';
 import { useAppDispatch } from '../../store/hooks';
 import { syncNotificationHistory } from '../../store/notificationHistorySlice';
 import { createErrorHandler } from '../../utils/errors';
-import { useAsyncResult } from '../../utils/useAsyncResult';
 
 /** A burst of changes, such as after Clear all, causes one reload. */
 const RELOAD_DELAY_MS = 150;

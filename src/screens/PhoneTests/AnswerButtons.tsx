@@ -4,8 +4,8 @@ import type { AttemptState } from './useTestAttempt';
 import { AppText } from '../../components/AppText';
 import { PillButton, type PillButtonProps } from '../../components/PillButton';
 import type { TestStatus } from '../../domain/phoneTests/testSession';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 interface Props {
   attemptStatus: AttemptState['status'];

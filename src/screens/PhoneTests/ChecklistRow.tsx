@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { STATUS_APPEARANCE } from '../../components/TestStatus';
 import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
 import type { TestStatus } from '../../domain/phoneTests/testSession';
-import { useIsFontLarge } from '../../theme/useIsFontLarge';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 
 interface Props {
   testId: TestId;

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AnswerButtons } from './AnswerButtons';
 import { NoteField } from './NoteField';
 import { OutcomeBanner } from './OutcomeBanner';
 import { TEST_DEFINITIONS } from './testDefinitions';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { type AttemptState, useTestAttempt } from './useTestAttempt';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +13,20 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
 import type { TestResult, TestStatus } from '../../domain/phoneTests/testSession';
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return isVisible;
+}
 
 const PERMISSION_DENIED_NOTE = 'permission denied';
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { INTERRUPTED_OUTCOME, SOFTWARE_ERROR_OUTCOME, type TestOutcome } from './testProcedure';
 import { useServices } from '../../context/ServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { HardwarePermission } from '../../ports/hardware';
 import { reportError } from '../../utils/errors';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type AttemptState =
   | TestOutcome

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { TEST_DEFINITIONS } from './testDefinitions';
 import { useServices } from '../../context/ServicesContext';
 import { TEST_IDS, type TestId } from '../../domain/phoneTests/testCatalog';
-import { useAsyncResult } from '../../utils/useAsyncResult';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
 
 /** Is undefined while loading. If the feature list is unreadable, every test is offered. */
 export function useUnsupportedTestIds(): TestId[] | undefined {

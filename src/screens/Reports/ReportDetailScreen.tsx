@@ -8,13 +8,13 @@ import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { ScreenProps } from '../../routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
 import { deleteTestSession } from '../../store/testSessionsSlice';
 import { formatDateTime } from '../../utils/formatDate';
-import { useAsyncResult } from '../../utils/useAsyncResult';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDetail'>) {
   const { sessionId } = route.params;

@@ -12,9 +12,9 @@ import {
   findResult,
   type TestSession,
 } from '../../domain/phoneTests/testSession';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { DeviceDetails } from '../../ports/deviceInfo';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDate, formatDateTime } from '../../utils/formatDate';
 import { UNAVAILABLE_TEXT } from '../../utils/formatNumber';
 

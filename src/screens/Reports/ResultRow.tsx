@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TestStatusLabel } from '../../components/TestStatus';
 import type { TestResult } from '../../domain/phoneTests/testSession';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 interface Props {
   title: string;

@@ -11,9 +11,9 @@ import {
   describeProgress,
   type TestSession,
 } from '../../domain/phoneTests/testSession';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useIsFontLarge } from '../../theme/useIsFontLarge';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 import { formatDateTime } from '../../utils/formatDate';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { CleanupLogRow } from './CleanupLogRow';
-import { DatabaseFaultBanner } from '../../components/DatabaseFaultBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner';
 import { Screen } from '../../components/Screen';
 import { StatCards } from '../../components/StatCards';
+import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
 import { VirtualList } from '../../components/VirtualList';
 import { useAppSelector } from '../../store/hooks';
 import { formatBytes } from '../../utils/formatNumber';

@@ -10,13 +10,13 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../context/ServicesContext';
+import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { type DiagnosticsEntry, listDiagnostics } from '../../store/diagnosticsLog';
 import { useAppDispatch } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
-import { useAsyncResult } from '../../utils/useAsyncResult';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 const TITLE = 'Error log';
 

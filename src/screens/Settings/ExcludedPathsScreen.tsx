@@ -1,11 +1,11 @@
 import { RecordRow } from './RecordRow';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { ExcludedPathsGate } from '../../components/ExcludedPathsGate';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
+import { ExcludedPathsGate } from '../../components/storage/ExcludedPathsGate';
 import { VirtualList } from '../../components/VirtualList';
+import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removeExcludedPath } from '../../store/settingsSlice';
 import { getBaseName, getParentPath } from '../../utils/paths';

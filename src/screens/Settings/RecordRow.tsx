@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { RowSurface } from '../../components/RowSurface';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { useThemedStyles } from '../../theme/useThemedStyles';
 
 /** A `ListRow` for a `VirtualList`. `children` are further lines below it. */
 export function RecordRow({ children, ...rowProps }: PropsWithChildren<ListRowProps>) {

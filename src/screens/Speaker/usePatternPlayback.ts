@@ -8,10 +8,10 @@ import {
   playThroughSpeaker,
 } from '../../domain/audio/speakerPlayback';
 import { type SoundPattern, synthesizePattern } from '../../domain/audio/synthesis';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showMessage } from '../../store/messageSlice';
 import { reportError } from '../../utils/errors';
-import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 export type PlaybackNotice = PlaybackEndReason | 'muted' | 'failed';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
-import { CATEGORY_APPEARANCE } from '../../components/categoryAppearance';
 import { ListRow } from '../../components/ListRow';
 import { RingChart } from '../../components/RingChart';
+import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
 import { useAppSelector } from '../../store/hooks';
 import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';

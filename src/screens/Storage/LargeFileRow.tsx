@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EntryRow } from '../../components/EntryRow';
 import { IconButton } from '../../components/IconButton';
-import { useDirectoryFormatter } from '../../components/useDirectoryFormatter';
-import { useOpenFile } from '../../context/useOpenFile';
+import { EntryRow } from '../../components/storage/EntryRow';
+import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { useOpenFile } from '../../hooks/useOpenFile';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { getBaseName, getParentPath } from '../../utils/paths';
 

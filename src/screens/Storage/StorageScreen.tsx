@@ -3,11 +3,11 @@ import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StorageAccessGate } from '../../components/StorageAccessGate';
-import { StorageUnreadable } from '../../components/StorageUnreadable';
-import { useIndexStore, useStorageIndex } from '../../context/StorageIndexContext';
+import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
+import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
 import { useDiskSpace } from '../../context/VolumeContext';
 import { isWalking } from '../../domain/storage/storageIndexStore';
+import { useIndexStore, useStorageIndex } from '../../hooks/useStorageIndex';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 

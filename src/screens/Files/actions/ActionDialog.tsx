@@ -2,8 +2,8 @@ import { describeDeletionPlan } from './actionMessages';
 import { RenameDialog } from './RenameDialog';
 import type { EntryActions } from './useEntryActions';
 import { AppDialog } from '../../../components/AppDialog';
-import { DeletionDialog } from '../../../components/DeletionDialog';
 import { LoadingState } from '../../../components/LoadingState';
+import { DeletionDialog } from '../../../components/storage/DeletionDialog';
 
 /** The dialog of the action in progress, if it has one. */
 export function ActionDialog({ actions }: { actions: EntryActions }) {

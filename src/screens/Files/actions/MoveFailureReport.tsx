@@ -1,9 +1,9 @@
 import { describeMove } from './actionMessages';
 import { EmptyState } from '../../../components/EmptyState';
-import { MOVE_FAILURE_LABELS } from '../../../components/failureMessages';
-import { FailureRow } from '../../../components/FailureRow';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
+import { MOVE_FAILURE_LABELS } from '../../../components/storage/failureMessages';
+import { FailureRow } from '../../../components/storage/FailureRow';
 import { VirtualList } from '../../../components/VirtualList';
 import type { MoveResult } from '../../../domain/operations/moveEntries';
 import { formatCount } from '../../../utils/formatNumber';

@@ -10,11 +10,11 @@ import {
   findNameConflicts,
   type MoveResult,
 } from '../../../domain/operations/moveEntries';
+import { useExclusiveTask } from '../../../hooks/useExclusiveTask';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
 import { runMove } from '../../../store/storageOperations';
 import { formatInteger } from '../../../utils/formatNumber';
-import { useExclusiveTask } from '../../../utils/useExclusiveTask';
 
 type MoveState =
   | { status: 'choosing' }

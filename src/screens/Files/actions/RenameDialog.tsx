@@ -2,15 +2,18 @@ import { useState } from 'react';
 
 import { AppDialog } from '../../../components/AppDialog';
 import { AppText } from '../../../components/AppText';
-import { describeNameFault, MOVE_FAILURE_LABELS } from '../../../components/failureMessages';
+import {
+  describeNameFault,
+  MOVE_FAILURE_LABELS,
+} from '../../../components/storage/failureMessages';
 import { TextField } from '../../../components/TextField';
 import { getStem, validateName } from '../../../domain/operations/entryNames';
 import type { RenameResult } from '../../../domain/operations/renameEntry';
+import { useExclusiveTask } from '../../../hooks/useExclusiveTask';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
 import { runRename } from '../../../store/storageOperations';
 import { getBaseName, getExtension } from '../../../utils/paths';
-import { useExclusiveTask } from '../../../utils/useExclusiveTask';
 import { isHiddenName } from '../listing/browserView';
 
 interface Props {

@@ -6,8 +6,8 @@ import { ClampedText } from '../../../components/ClampedText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { Selection } from '../../../domain/storage/selection';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
-import { useThemedStyles } from '../../../theme/useThemedStyles';
 
 const BUTTONS: { action: EntryAction; label: string; icon: IconName }[] = [
   { action: 'share', label: 'Share', icon: 'share-variant-outline' },

@@ -13,11 +13,11 @@ import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import { type DeletionPlan, planDeletion } from '../../../domain/operations/planDeletion';
 import { removeNestedEntries } from '../../../domain/storage/entryTree';
 import { getSelectedEntries, type Selection } from '../../../domain/storage/selection';
+import { useExclusiveTask } from '../../../hooks/useExclusiveTask';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { applyStorageChanges } from '../../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { showError, showMessage } from '../../../store/messageSlice';
-import { useExclusiveTask } from '../../../utils/useExclusiveTask';
 
 type ActionState =
   | { status: 'idle' | 'planningDeletion' }

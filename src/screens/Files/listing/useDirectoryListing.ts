@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
+import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { applyStorageChanges } from '../../../store/applyStorageChanges';
 import { useAppDispatch } from '../../../store/hooks';
-import { useAsyncResult } from '../../../utils/useAsyncResult';
 
 /** `listing` is null until `path` has been listed, and keeps its value during a reload. */
 export function useDirectoryListing(path: string) {

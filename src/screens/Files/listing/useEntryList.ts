@@ -4,9 +4,9 @@ import { useCallback, useEffect } from 'react';
 import { type BrowserView, isFilteredView, isSearchView } from './browserView';
 import { type EntryList, listDirectoryEntries, listFilteredEntries } from './entryList';
 import { useDirectoryListing } from './useDirectoryListing';
-import { useForegroundEffect } from '../../../context/useForegroundEffect';
 import type { StorageIndex } from '../../../domain/storage/storageIndex';
-import { useAsyncResult } from '../../../utils/useAsyncResult';
+import { useAsyncResult } from '../../../hooks/useAsyncResult';
+import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 
 /** A longer list takes a noticeable time to sort. */
 const MAX_INSTANT_SORT_COUNT = 5000;

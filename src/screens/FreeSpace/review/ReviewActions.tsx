@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReviewList } from './reviewList';
 import { createDeletionRequest, type DeletionRequest, type ReviewAction } from './reviewState';
-import { DeletionDialog } from '../../../components/DeletionDialog';
 import { PillButton } from '../../../components/PillButton';
 import { SelectAllPill } from '../../../components/SelectAllPill';
 import { SelectionButton } from '../../../components/SelectionButton';
+import { DeletionDialog } from '../../../components/storage/DeletionDialog';
 import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import {
@@ -17,8 +17,8 @@ import {
   type Selection,
 } from '../../../domain/storage/selection';
 import type { SuggestedFile, SuggestionKind } from '../../../domain/suggestions/suggestion';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
-import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes, formatCount } from '../../../utils/formatNumber';
 
 interface Props extends Pick<ReviewList, 'selectAllFiles'> {

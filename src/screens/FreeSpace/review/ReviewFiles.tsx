@@ -8,7 +8,7 @@ import { VirtualList } from '../../../components/VirtualList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
 import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
-import { useIsFontLarge } from '../../../theme/useIsFontLarge';
+import { useIsFontLarge } from '../../../hooks/useIsFontLarge';
 
 interface Props {
   files: SuggestedFile[];

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { ReviewFilter, ReviewList } from './reviewList';
 import type { ReviewAction } from './reviewState';
-import { CATEGORY_APPEARANCE } from '../../../components/categoryAppearance';
 import { FilterBar } from '../../../components/FilterBar';
+import { CATEGORY_APPEARANCE } from '../../../components/storage/categoryAppearance';
 import { FILE_CATEGORIES } from '../../../utils/fileCategories';
 
 const AGE_OPTIONS = [

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { EntryRow } from '../../../components/EntryRow';
 import { IconButton } from '../../../components/IconButton';
-import { useDirectoryFormatter } from '../../../components/useDirectoryFormatter';
+import { EntryRow } from '../../../components/storage/EntryRow';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import { useDirectoryFormatter } from '../../../hooks/useDirectoryFormatter';
 import { formatDate } from '../../../utils/formatDate';
 import { getBaseName, getParentPath } from '../../../utils/paths';
 

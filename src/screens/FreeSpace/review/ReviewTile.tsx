@@ -4,13 +4,13 @@ import { useTheme } from 'styled-components/native';
 
 import type { ReviewItemProps } from './ReviewRow';
 import { AppText } from '../../../components/AppText';
-import { EntryThumbnail } from '../../../components/EntryThumbnail';
 import { Icon } from '../../../components/Icon';
 import { RowSurface } from '../../../components/RowSurface';
+import { EntryThumbnail } from '../../../components/storage/EntryThumbnail';
 import { Touchable } from '../../../components/Touchable';
 import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
-import { useThemedStyles } from '../../../theme/useThemedStyles';
 import { formatBytes } from '../../../utils/formatNumber';
 import { getBaseName } from '../../../utils/paths';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LiveReading } from './LiveReading';
 import { useServices } from '../../../context/ServicesContext';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { CameraPreviewProps } from '../../../ports/camera';
 import type { Theme } from '../../../theme/themes';
-import { useThemedStyles } from '../../../theme/useThemedStyles';
 import type { TestOutcome, TestProps } from '../testProcedure';
 
 const CAMERA_OPEN_TIMEOUT_MS = 10_000;

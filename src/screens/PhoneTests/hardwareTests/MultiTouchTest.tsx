@@ -4,8 +4,8 @@ import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View } f
 import { FullScreenOverlay } from './FullScreenOverlay';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { createTint, type Theme } from '../../../theme/themes';
-import { useThemedStyles } from '../../../theme/useThemedStyles';
 import type { TestOutcome, TestProps } from '../testProcedure';
 
 /** Wider than a fingertip, so that the marker shows around it. */

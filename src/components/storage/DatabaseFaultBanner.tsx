@@ -1,0 +1,33 @@
+import type { DatabaseFault } from '../../domain/database/database';
+import { useAppSelector } from '../../store/hooks';
+import { Banner } from '../Banner';
+
+const FAULT_MESSAGES: Record<DatabaseFault, string> = {
+  corrupt:
+    "Sparebyte's records of your kept copies are damaged. To start afresh, clear Sparebyte's storage in Android Settings.",
+  locked: "Sparebyte's records of your kept copies are in use. Close and reopen Sparebyte.",
+  full: 'There is no room to record your kept copies. Delete some junk to make room.',
+  newerVersion:
+    'A newer version of Sparebyte saved the records of your kept copies. Update Sparebyte.',
+  unavailable: "Sparebyte can't open the records of your kept copies. Close and reopen Sparebyte.",
+};
+
+interface Props {
+  /** What the fault means for the surrounding screen. */
+  title: string;
+  onRetry?: () => void;
+}
+
+/** Says why the latest access to the database failed. */
+export function DatabaseFaultBanner({ title, onRetry }: Props) {
+  const fault = useAppSelector((state) => state.storageStatus.databaseFault) ?? 'unavailable';
+  return (
+    <Banner
+      icon="alert-outline"
+      accent="orange"
+      title={title}
+      message={`${FAULT_MESSAGES[fault]} You can still browse and delete in Files.`}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
+}

@@ -1,9 +1,0 @@
-import { useEffect } from 'react';
-
-import { useServices } from './ServicesContext';
-
-/** Keeps the screen on while the calling component is mounted. */
-export function useScreenAwake(): void {
-  const { lifecycle } = useServices();
-  useEffect(() => lifecycle.keepScreenAwake(), [lifecycle]);
-}

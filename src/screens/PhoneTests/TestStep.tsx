@@ -12,6 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
+import type { TestResult, TestStatus } from '../../domain/phoneTests/testSession';
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);

@@ -61,6 +61,7 @@ export function createFileSystemAdapter(): FileSystemPort {
     getEntryInfo: (path) => filesModule.getEntryInfo(path),
     deleteEntry,
     requestWriteConsent,
+    createDirectory: (path) => filesModule.createDirectory(path),
     moveEntry: (sourcePath, targetPath) => filesModule.moveEntry(sourcePath, targetPath),
     setModifiedTime: (path, modifiedMs) => filesModule.setModifiedTime(path, modifiedMs),
     hashFileRange: (path, offsetBytes, lengthBytes) =>

@@ -8,10 +8,12 @@ import {
   type FileNode,
   ROOT_PATH,
 } from './fileTree';
+import { MAX_NAME_BYTES } from '../../src/domain/operations/entryNames';
 import type { DiskSpace, FileSystemPort } from '../../src/ports/fileSystem';
 import type { StorageAccess } from '../../src/ports/permissions';
-import { getParentPath, isDescendantPath } from '../../src/utils/paths';
+import { getBaseName, getParentPath, isDescendantPath } from '../../src/utils/paths';
 import { GB } from '../../src/utils/units';
+import { countUtf8Bytes } from '../../src/utils/utf8';
 
 interface FakeFileSystemOptions {
   diskSpace?: DiskSpace;
@@ -71,6 +73,27 @@ export function createFakeFileSystem(
     return getNode(path, lockedPaths);
   }
 
+  /** Throws unless a new entry can be created at `path`. */
+  function assertCreatable(path: string): void {
+    if (countUtf8Bytes(getBaseName(path)) > MAX_NAME_BYTES) {
+      throw createCodedError('ENAMETOOLONG', path);
+    }
+    if (tree.findNode(path)) {
+      throw createCodedError('EEXIST', path);
+    }
+    if (getWritableNode(getParentPath(path)).type !== 'directory') {
+      throw createCodedError('EIO', path);
+    }
+  }
+
+  function createDirectories(path: string): void {
+    if (tree.findNode(path)?.type !== 'directory') {
+      createDirectories(getParentPath(path));
+      assertCreatable(path);
+      attachEntry({ path, type: 'directory', sizeBytes: 0, modifiedMs: Date.now() });
+    }
+  }
+
   function removeEntry(path: string): void {
     freeBytes += tree.findNode(path)?.sizeBytes ?? 0;
     tree.detachNode(path);
@@ -107,18 +130,21 @@ export function createFakeFileSystem(
       }
       removeEntry(path);
     },
+    async createDirectory(path) {
+      await delay(latencyMs);
+      createDirectories(path);
+    },
     async moveEntry(sourcePath, targetPath) {
       await delay(latencyMs);
       const source = getWritableNode(sourcePath);
-      const target = tree.findNode(targetPath);
-      if (target === source) {
+      if (tree.findNode(targetPath) === source) {
         return;
       }
-      if (target) {
-        throw createCodedError('EEXIST', targetPath);
+      assertCreatable(targetPath);
+      if (isDescendantPath(ROOT_PATH, sourcePath) !== isDescendantPath(ROOT_PATH, targetPath)) {
+        throw createCodedError('EXDEV', targetPath);
       }
-      const targetParent = getWritableNode(getParentPath(targetPath));
-      if (targetParent.type !== 'directory' || isDescendantPath(sourcePath, targetPath)) {
+      if (isDescendantPath(sourcePath, targetPath)) {
         throw createCodedError('EIO', targetPath);
       }
       tree.detachNode(sourcePath);

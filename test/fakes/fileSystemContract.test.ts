@@ -79,6 +79,32 @@ describe.each([
     });
   });
 
+  it('creates a directory with its missing ancestors', async () => {
+    await fileSystem.createDirectory(`${root}/empty/c/d`);
+
+    expect((await fileSystem.getEntryInfo(`${root}/empty/c/d`)).type).toBe('directory');
+  });
+
+  it('keeps the entries of a directory that is created again', async () => {
+    await fileSystem.createDirectory(`${root}/a`);
+
+    expect((await fileSystem.listDirectory(`${root}/a`)).fileNames).toEqual([FILE_NAME]);
+  });
+
+  it('refuses to create a directory over a file', async () => {
+    await expect(fileSystem.createDirectory(`${root}/b.txt`)).rejects.toMatchObject({
+      code: 'EEXIST',
+    });
+  });
+
+  it('rejects a name of over 255 bytes', async () => {
+    const targetPath = `${root}/${'é'.repeat(128)}`;
+
+    await expect(fileSystem.moveEntry(`${root}/b.txt`, targetPath)).rejects.toMatchObject({
+      code: 'ENAMETOOLONG',
+    });
+  });
+
   it('sets the modification time', async () => {
     await fileSystem.setModifiedTime(`${root}/b.txt`, 1_559_347_200_123);
 

@@ -73,6 +73,9 @@ export function createNodeFileSystem(rootPath: string) {
       const stats = await fs.lstat(path);
       await (stats.isDirectory() ? fs.rmdir(path) : fs.unlink(path));
     },
+    async createDirectory(path) {
+      await fs.mkdir(path, { recursive: true });
+    },
     async moveEntry(sourcePath, targetPath) {
       if (await getEntryInfo(targetPath)) {
         throw createCodedError('EEXIST', targetPath);

@@ -96,7 +96,14 @@ const DISCARDED_ERROR_SELECTORS = [
 ];
 
 /** The functions of `FileSystemPort` that change shared storage. */
-const WRITING_FUNCTIONS = ['createDirectory', 'deleteEntry', 'moveEntry', 'setModifiedTime'];
+const WRITING_FUNCTIONS = [
+  'createDirectory',
+  'createEmptyFile',
+  'copyFile',
+  'deleteEntry',
+  'moveEntry',
+  'setModifiedTime',
+];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 

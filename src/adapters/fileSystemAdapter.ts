@@ -62,6 +62,7 @@ export function createFileSystemAdapter(): FileSystemPort {
     deleteEntry,
     requestWriteConsent,
     createDirectory: (path) => filesModule.createDirectory(path),
+    createEmptyFile: (path) => filesModule.createEmptyFile(path),
     moveEntry: (sourcePath, targetPath) => filesModule.moveEntry(sourcePath, targetPath),
     setModifiedTime: (path, modifiedMs) => filesModule.setModifiedTime(path, modifiedMs),
     hashFileRange: (path, offsetBytes, lengthBytes) =>

@@ -59,6 +59,8 @@ export interface FileSystemPort {
   requestWriteConsent(paths: string[]): Promise<boolean>;
   /** Creates `path` and its missing ancestors. An existing directory is not an error. */
   createDirectory(path: string): Promise<void>;
+  /** Leaves an existing file at `path` as it is. */
+  createEmptyFile(path: string): Promise<void>;
   /**
    * Renames a file or directory atomically, and never copies. Rejects with EXDEV across volumes,
    * and with EEXIST rather than replace another entry. On shared storage, a `targetPath` that

@@ -134,6 +134,13 @@ export function createFakeFileSystem(
       await delay(latencyMs);
       createDirectories(path);
     },
+    async createEmptyFile(path) {
+      await delay(latencyMs);
+      if (tree.findNode(path)?.type !== 'file') {
+        assertCreatable(path);
+        attachEntry({ path, type: 'file', sizeBytes: 0, modifiedMs: Date.now() });
+      }
+    },
     async moveEntry(sourcePath, targetPath) {
       await delay(latencyMs);
       const source = getWritableNode(sourcePath);

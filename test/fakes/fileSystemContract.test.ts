@@ -97,6 +97,18 @@ describe.each([
     });
   });
 
+  it('creates an empty file', async () => {
+    await fileSystem.createEmptyFile(`${root}/empty/.nomedia`);
+
+    expect((await fileSystem.listDirectory(`${root}/empty`)).fileSizes).toEqual([0]);
+  });
+
+  it('does not truncate a file that is created again', async () => {
+    await fileSystem.createEmptyFile(`${root}/b.txt`);
+
+    expect((await fileSystem.getEntryInfo(`${root}/b.txt`)).sizeBytes).toBe(3);
+  });
+
   it('rejects a name of over 255 bytes', async () => {
     const targetPath = `${root}/${'é'.repeat(128)}`;
 

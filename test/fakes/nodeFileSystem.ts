@@ -76,6 +76,7 @@ export function createNodeFileSystem(rootPath: string) {
     async createDirectory(path) {
       await fs.mkdir(path, { recursive: true });
     },
+    createEmptyFile: (path) => fs.appendFile(path, ''),
     async moveEntry(sourcePath, targetPath) {
       if (await getEntryInfo(targetPath)) {
         throw createCodedError('EEXIST', targetPath);

@@ -31,4 +31,11 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX journal_by_cleanup ON journal (cleanup_id)',
   ],
+  [
+    `CREATE TABLE compression_jobs (
+      position INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      job TEXT NOT NULL
+    )`,
+  ],
 ];

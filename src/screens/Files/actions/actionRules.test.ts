@@ -13,11 +13,14 @@ function getRefusal(action, entries) {
 describe('describeUnavailability', () => {
   it.each([
     ['rename', 1],
-    ['compress', 20],
     ['share', 100],
   ])('limits %s to a count of %i', (action, maxCount) => {
     expect(getRefusal(action, createPhotos(maxCount))).toBeNull();
     expect(getRefusal(action, createPhotos(maxCount + 1))).not.toBeNull();
+  });
+
+  it('sets no limit on the count to compress', () => {
+    expect(getRefusal('compress', createPhotos(5000))).toBeNull();
   });
 
   it.each([createFileEntry({ path: 'a.mp3' }), createDirectoryEntry({ path: 'a.jpg' })])(

@@ -1,4 +1,3 @@
-import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
 import {
   getSelectedEntries,
   getSelectionTotals,
@@ -34,9 +33,6 @@ export function describeUnavailability(action: EntryAction, selection: Selection
         ? null
         : "Folders can't be shared. Select only files.";
     case 'compress':
-      if (count > MAX_COMPRESSION_ITEM_COUNT) {
-        return `You can compress up to ${MAX_COMPRESSION_ITEM_COUNT} photos or videos at a time.`;
-      }
       return getSelectedEntries(selection).every(isPhotoOrVideo)
         ? null
         : 'Only photos and videos can be compressed.';

@@ -8,7 +8,6 @@ import { PillButton } from '../../../components/PillButton';
 import { SelectAllPill } from '../../../components/SelectAllPill';
 import { SelectionButton } from '../../../components/SelectionButton';
 import { DeletionDialog } from '../../../components/storage/DeletionDialog';
-import { MAX_COMPRESSION_ITEM_COUNT } from '../../../domain/media/presets';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import {
   getSelectedEntries,
@@ -58,7 +57,6 @@ export function ReviewActions({
     );
   }
 
-  const isOverLimit = count > MAX_COMPRESSION_ITEM_COUNT;
   return (
     <View style={styles.actions}>
       {selectAllFiles.length > 0 && (
@@ -71,12 +69,8 @@ export function ReviewActions({
         <SelectionButton
           selectedCount={count}
           emptyLabel="Select videos"
-          label={
-            isOverLimit
-              ? `Choose up to ${MAX_COMPRESSION_ITEM_COUNT}`
-              : `Compress ${formatCount(count, 'video')}`
-          }
-          disabled={isListStale || isOverLimit}
+          label={`Compress ${formatCount(count, 'video')}`}
+          disabled={isListStale}
           onPress={openCompressor}
           style={styles.mainAction}
         />

@@ -1,0 +1,42 @@
+import type { CompressionJob } from './job';
+import type { Database } from '../database/database';
+
+export const PAGE_JOB_COUNT = 500;
+
+/** Resolves to the stored jobs in the order in which they were added. */
+export async function readJobs(database: Database): Promise<CompressionJob[]> {
+  const jobs: CompressionJob[] = [];
+  let lastPosition = 0;
+  for (;;) {
+    const rows = await database.queryRows<{ position: number; job: string }>(
+      'SELECT position, job FROM compression_jobs WHERE position > ? ORDER BY position LIMIT ?',
+      [lastPosition, PAGE_JOB_COUNT],
+    );
+    jobs.push(...rows.map((row) => JSON.parse(row.job)));
+    if (rows.length < PAGE_JOB_COUNT) {
+      return jobs;
+    }
+    lastPosition = rows[rows.length - 1].position;
+  }
+}
+
+/** A job that is already stored keeps its position. */
+export function writeJobs(
+  database: Database,
+  savedJobs: readonly CompressionJob[],
+  removedIds: readonly string[],
+): Promise<void> {
+  return database.runTransaction([
+    {
+      sql: 'DELETE FROM compression_jobs WHERE id IN (SELECT value FROM json_each(?))',
+      parameters: [JSON.stringify(removedIds)],
+    },
+    {
+      // SQLite's parser needs the WHERE clause to tell ON CONFLICT from a join constraint.
+      sql: `INSERT INTO compression_jobs (id, job)
+            SELECT value ->> 'id', value FROM json_each(?) WHERE true
+            ON CONFLICT (id) DO UPDATE SET job = excluded.job`,
+      parameters: [JSON.stringify(savedJobs)],
+    },
+  ]);
+}

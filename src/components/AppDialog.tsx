@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
@@ -26,7 +27,7 @@ export function AppDialog({
   message,
   actions = [],
   onCancel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDismissable = true,
   children,
 }: Props) {
@@ -58,7 +59,7 @@ export function AppDialog({
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            <PillButton label={cancelLabel} variant="text" onPress={onCancel} />
+            <PillButton label={cancelLabel ?? t`Cancel`} variant="text" onPress={onCancel} />
             {actions.map((action) => (
               <PillButton key={action.label} {...action} />
             ))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Component, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -36,9 +37,9 @@ function ErrorScreen({ onRestart }: { onRestart: () => void }) {
         <EmptyState
           icon="alert-circle-outline"
           accent="red"
-          title="Something went wrong"
-          description="Sparebyte stopped what it was doing. It deletes nothing without asking you."
-          action={{ label: 'Back to Home', onPress: onRestart }}
+          title={t`Something went wrong`}
+          description={t`Sparebyte stopped what it was doing. It deletes nothing without asking you.`}
+          action={{ label: t`Back to Home`, onPress: onRestart }}
         />
       </ScrollContent>
     </SafeAreaView>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -15,7 +16,11 @@ interface Props {
 export function FieldRow({ label, value }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
-    <View accessible aria-label={`${label}: ${value ?? 'unavailable'}`} style={styles.row}>
+    <View
+      accessible
+      aria-label={value === null ? t`${label}: unavailable` : `${label}: ${value}`}
+      style={styles.row}
+    >
       <AppText variant="detail" color="secondaryText">
         {label}
       </AppText>

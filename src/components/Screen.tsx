@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -30,7 +31,7 @@ export function Screen({ title, subtitle, headerActions, footer, onBack, childre
       <KeyboardAvoidingView style={styles.fill} behavior="padding">
         <View style={styles.header}>
           {!isTab && (
-            <IconButton icon="chevron-left" label="Back" onPress={onBack ?? navigation.goBack} />
+            <IconButton icon="chevron-left" label={t`Back`} onPress={onBack ?? navigation.goBack} />
           )}
           <View style={styles.fill}>
             <ClampedText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={3}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -36,7 +37,7 @@ export function SearchField({ label, ...inputProps }: Props) {
       {inputProps.value !== '' && (
         <IconButton
           icon="close"
-          label="Clear search"
+          label={t`Clear search`}
           variant="plain"
           onPress={() => inputProps.onChangeText('')}
         />

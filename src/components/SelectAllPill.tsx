@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -18,7 +19,7 @@ export function SelectAllPill({ isAllSelected, onPress }: Props) {
   return (
     <Touchable
       role="checkbox"
-      aria-label="Select all"
+      aria-label={t`Select all`}
       aria-checked={isAllSelected}
       onPress={onPress}
       style={styles.pill}
@@ -29,7 +30,7 @@ export function SelectAllPill({ isAllSelected, onPress }: Props) {
         size={20}
       />
       <ClampedText variant="label" color="primary">
-        All
+        {t({ message: 'All', context: 'select all' })}
       </ClampedText>
     </Touchable>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { IconName } from './Icon';
 import { OptionsMenu } from './OptionsMenu';
 import type { SortOrder } from '../utils/sortOrder';
@@ -18,12 +20,14 @@ export function SortMenu<Key>({ options, order, onChange }: Props<Key>) {
   const isAscending = order.direction === 'ascending';
   const currentIcon: IconName = isAscending ? 'arrow-up' : 'arrow-down';
   const reversedDirection = isAscending ? 'descending' : 'ascending';
-  const currentLabel = options.find(({ key }) => key === order.key)?.label;
+  const currentLabel = options.find(({ key }) => key === order.key)?.label ?? '';
 
   return (
     <OptionsMenu
       icon="sort"
-      label={`Sort: ${currentLabel}, ${order.direction}`}
+      label={
+        isAscending ? t`Sort: ${currentLabel}, ascending` : t`Sort: ${currentLabel}, descending`
+      }
       options={options.map(({ key, label, direction }) => ({
         label,
         icon: key === order.key ? currentIcon : 'blank',

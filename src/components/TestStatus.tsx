@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -9,19 +11,32 @@ import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { ColorName, Theme } from '../theme/themes';
 
 interface StatusAppearance {
-  label: string;
+  label: MessageDescriptor;
   icon: IconName;
   color: ColorName;
 }
 
 export const STATUS_APPEARANCE: Record<TestStatus, StatusAppearance> = {
-  pass: { label: 'Passed', icon: 'check-circle', color: 'success' },
-  fail: { label: 'Failed', icon: 'close-circle', color: 'danger' },
-  skipped: { label: 'Skipped', icon: 'skip-next-circle', color: 'warning' },
-  unsupported: { label: 'Not supported', icon: 'minus-circle', color: 'secondaryText' },
+  pass: { label: msg`Passed`, icon: 'check-circle', color: 'success' },
+  fail: { label: msg`Failed`, icon: 'close-circle', color: 'danger' },
+  skipped: { label: msg`Skipped`, icon: 'skip-next-circle', color: 'warning' },
+  unsupported: { label: msg`Not supported`, icon: 'minus-circle', color: 'secondaryText' },
 };
 
 export const TEST_STATUSES = Object.keys(STATUS_APPEARANCE) as TestStatus[];
+
+function describeResultCount(status: TestStatus, count: number): string {
+  switch (status) {
+    case 'pass':
+      return plural(count, { one: '# passed', other: '# passed' });
+    case 'fail':
+      return plural(count, { one: '# failed', other: '# failed' });
+    case 'skipped':
+      return plural(count, { one: '# skipped', other: '# skipped' });
+    case 'unsupported':
+      return plural(count, { one: '# not supported', other: '# not supported' });
+  }
+}
 
 /** "Passed", or with `count`, "3 passed". */
 export function TestStatusLabel({ status, count }: { status: TestStatus; count?: number }) {
@@ -33,7 +48,7 @@ export function TestStatusLabel({ status, count }: { status: TestStatus; count?:
     <View style={styles.label}>
       <Icon name={icon} color={colors[color]} size={18} />
       <AppText variant={count === 0 ? 'detail' : 'label'} color={color}>
-        {count === undefined ? label : `${count} ${label.toLowerCase()}`}
+        {count === undefined ? t(label) : describeResultCount(status, count)}
       </AppText>
     </View>
   );
@@ -44,7 +59,7 @@ export function TestStatusCounts({ session }: { session: TestSession }) {
     const { label, color } = STATUS_APPEARANCE[status];
     const count = countResults(session, status);
     // The full label of the fourth card would wrap the row at 360 dp.
-    const shortLabel = status === 'unsupported' ? 'N/A' : label;
+    const shortLabel = status === 'unsupported' ? t`N/A` : t(label);
     return { label: shortLabel, value: String(count), color: count > 0 ? color : undefined };
   });
   return <StatCards statistics={statistics} />;

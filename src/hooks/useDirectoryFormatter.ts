@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { findVolume } from '../domain/storage/volumes';
 import { useAppSelector } from '../store/hooks';
 import { getRelativePath } from '../utils/paths';
@@ -8,7 +10,7 @@ export function useDirectoryFormatter(): (directoryPath: string) => string {
   return (directoryPath) => {
     const volume = findVolume(volumes, directoryPath);
     return volume
-      ? getRelativePath(volume.rootPath, directoryPath) || 'Internal storage'
+      ? getRelativePath(volume.rootPath, directoryPath) || t`Internal storage`
       : directoryPath;
   };
 }

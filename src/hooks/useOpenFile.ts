@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useServices } from '../context/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
 import { showError, showMessage } from '../store/messageSlice';
@@ -12,15 +14,15 @@ export function useOpenFile(): (path: string) => Promise<void> {
   return async (path) => {
     try {
       if (!(await fileSystem.getEntryInfo(path))) {
-        dispatch(showMessage('This file is no longer there.'));
+        dispatch(showMessage(t`This file is no longer there.`));
       } else if (getFileCategory(getBaseName(path)) === 'apks') {
         // Without REQUEST_INSTALL_PACKAGES, Android's installer would close without a message.
-        dispatch(showMessage("Sparebyte doesn't install apps. Use your phone's Files app."));
+        dispatch(showMessage(t`Sparebyte doesn't install apps. Use your phone's Files app.`));
       } else if (!(await sharing.openFile(path))) {
-        dispatch(showMessage('No app on this phone can open this type of file.'));
+        dispatch(showMessage(t`No app on this phone can open this type of file.`));
       }
     } catch (error) {
-      dispatch(showError('openFile', error, "Couldn't open this file."));
+      dispatch(showError('openFile', error, t`Couldn't open this file.`));
     }
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { useAppDispatch } from '../../store/hooks';
@@ -12,18 +13,19 @@ export interface AccessNeededProps {
   /** The tool's screen title. */
   title: string;
   requiredAccess: 'all' | 'media';
-  /** Completes the sentence "Sparebyte needs all-files access to …". */
-  purpose: string;
+  /** A whole sentence that says what the tool needs all-files access for. */
+  explanation: string;
 }
 
-export function AccessNeeded({ title, requiredAccess, purpose }: AccessNeededProps) {
+export function AccessNeeded({ title, requiredAccess, explanation }: AccessNeededProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const instruction = t`Tap Grant, then turn on the switch.`;
 
   const footer = (
     <>
-      <PillButton label="Grant" onPress={() => dispatch(requestStorageAccess('all'))} />
-      <PillButton label="Not now" variant="text" onPress={navigation.goBack} />
+      <PillButton label={t`Grant`} onPress={() => dispatch(requestStorageAccess('all'))} />
+      <PillButton label={t`Not now`} variant="text" onPress={navigation.goBack} />
     </>
   );
 
@@ -32,12 +34,12 @@ export function AccessNeeded({ title, requiredAccess, purpose }: AccessNeededPro
       <ScrollContent>
         <EmptyState
           icon="folder-key-outline"
-          title="Access needed"
-          description={`Sparebyte needs all-files access to ${purpose}. Tap Grant, then turn on the switch.`}
+          title={t`Access needed`}
+          description={`${explanation} ${instruction}`}
         >
           {requiredAccess === 'media' && (
             <PillButton
-              label="Allow media only"
+              label={t`Allow media only`}
               variant="text"
               onPress={() => dispatch(requestStorageAccess('media'))}
             />
@@ -46,7 +48,7 @@ export function AccessNeeded({ title, requiredAccess, purpose }: AccessNeededPro
         <Banner
           icon="shield-check-outline"
           accent="green"
-          message="Your files stay on this phone, and nothing is deleted until you confirm."
+          message={t`Your files stay on this phone, and nothing is deleted until you confirm.`}
         />
       </ScrollContent>
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
@@ -30,14 +31,17 @@ export function ExcludedPathsGate({ title, children }: PropsWithChildren<{ title
 
 function LoadFaultNotice({ fault }: { fault: PersistenceFault }) {
   const navigation = useNavigation();
-  const remedy = fault === 'newerVersion' ? 'Update' : 'Close and reopen';
+  const description =
+    fault === 'newerVersion'
+      ? t`They list the files that you chose to keep. Update Sparebyte, or free up space in Files.`
+      : t`They list the files that you chose to keep. Close and reopen Sparebyte, or free up space in Files.`;
   return (
     <EmptyState
       icon="alert-circle-outline"
       accent="red"
-      title="Couldn't load your settings"
-      description={`They list the files that you chose to keep. ${remedy} Sparebyte, or free up space in Files.`}
-      action={{ label: 'Open Files', onPress: () => navigation.navigate('Files') }}
+      title={t`Couldn't load your settings`}
+      description={description}
+      action={{ label: t`Open Files`, onPress: () => navigation.navigate('Files') }}
     />
   );
 }
@@ -48,11 +52,9 @@ function LossNotice() {
     <EmptyState
       icon="alert-outline"
       accent="orange"
-      title="Your excluded items list was damaged"
-      description={
-        'No file was deleted, but items that you marked "Never show this" may be offered again. Check each list before you delete, and mark them again.'
-      }
-      action={{ label: 'I understand', onPress: () => dispatch(acknowledgeLostExcludedPaths()) }}
+      title={t`Your excluded items list was damaged`}
+      description={t`No file was deleted, but items that you marked "Never show this" may be offered again. Check each list before you delete, and mark them again.`}
+      action={{ label: t`I understand`, onPress: () => dispatch(acknowledgeLostExcludedPaths()) }}
     />
   );
 }

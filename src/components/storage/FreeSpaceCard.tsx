@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
@@ -25,10 +26,10 @@ export function FreeSpaceCard() {
         <Icon name="creation" color={colors.onFill} size={28} />
         <View style={styles.text}>
           <AppText variant="heading" color="onFill">
-            Free up space
+            {t`Free up space`}
           </AppText>
           <AppText variant="detail" color="onFill">
-            Duplicates, chat media, old files and unused apps
+            {t`Duplicates, chat media, old files and unused apps`}
           </AppText>
         </View>
         <Icon name="chevron-right" color={colors.onFill} />

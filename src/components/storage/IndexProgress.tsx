@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -5,7 +6,6 @@ import { PartialResultsBanner } from './PartialResultsBanner';
 import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { formatCount } from '../../utils/formatNumber';
 import { ProgressBar } from '../ProgressBar';
 
 /** Shows that the index is filling, is being replaced or ended up partial, and nothing once it is complete. */
@@ -17,13 +17,17 @@ export function IndexProgress({ indexState }: { indexState: StorageIndexState })
   if (!('progress' in indexState)) {
     return null;
   }
+  const fileCount = indexState.index.root.totalFileCount;
   return (
     <View style={styles.progress}>
-      <ProgressBar label="Scanning" fraction={indexState.progress.fraction} />
+      <ProgressBar label={t`Scanning`} fraction={indexState.progress.fraction} />
       <AppText variant="caption" color="secondaryText" align="center">
         {indexState.status === 'updating'
-          ? 'Updating… These figures are from the last scan.'
-          : `Scanning… ${formatCount(indexState.index.root.totalFileCount, 'file')} so far`}
+          ? t`Updating… These figures are from the last scan.`
+          : plural(fileCount, {
+              one: 'Scanning… # file so far',
+              other: 'Scanning… # files so far',
+            })}
       </AppText>
     </View>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestStorageAccess } from '../../store/storageStatusSlice';
 import { Banner } from '../Banner';
@@ -12,9 +14,9 @@ export function MediaOnlyBanner() {
   return (
     <Banner
       icon="image-lock-outline"
-      title="Media only"
-      message="Sparebyte sees only the photos, videos and audio you allowed."
-      action={{ label: 'Grant', onPress: () => dispatch(requestStorageAccess('all')) }}
+      title={t`Media only`}
+      message={t`Sparebyte sees only the photos, videos and audio you allowed.`}
+      action={{ label: t`Grant`, onPress: () => dispatch(requestStorageAccess('all')) }}
     />
   );
 }

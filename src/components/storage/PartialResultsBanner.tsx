@@ -1,17 +1,20 @@
+import { t } from '@lingui/core/macro';
+
 import { MAX_DEPTH, MAX_ENTRY_COUNT, type WalkOutcome } from '../../domain/storage/walkStorage';
 import { formatInteger } from '../../utils/formatNumber';
 import { Banner } from '../Banner';
 
 function describeWalkOutcome(outcome: WalkOutcome): string | null {
+  const entryLimit = formatInteger(MAX_ENTRY_COUNT);
   switch (outcome) {
     case 'complete':
       return null;
     case 'cancelled':
-      return 'The scan was cancelled before it finished.';
+      return t`The scan was cancelled before it finished.`;
     case 'entryLimit':
-      return `The scan stopped at its limit of ${formatInteger(MAX_ENTRY_COUNT)} files and folders.`;
+      return t`The scan stopped at its limit of ${entryLimit} files and folders.`;
     case 'depthLimit':
-      return `The scan stopped at its limit of ${MAX_DEPTH} folder levels.`;
+      return t`The scan stopped at its limit of ${MAX_DEPTH} folder levels.`;
   }
 }
 
@@ -21,5 +24,7 @@ export function PartialResultsBanner({ outcome }: { outcome: WalkOutcome }) {
   if (message === null) {
     return null;
   }
-  return <Banner icon="alert-outline" accent="orange" title="Partial results" message={message} />;
+  return (
+    <Banner icon="alert-outline" accent="orange" title={t`Partial results`} message={message} />
+  );
 }

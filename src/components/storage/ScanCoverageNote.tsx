@@ -1,14 +1,19 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { countUnreadableDirectories, type StorageIndex } from '../../domain/storage/storageIndex';
-import { formatCount } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
 
 /** States what a walk left out. */
 export function ScanCoverageNote({ index }: { index: StorageIndex }) {
   const unreadableCount = countUnreadableDirectories(index);
+  const unreadableNote = plural(unreadableCount, {
+    one: '# folder could not be read.',
+    other: '# folders could not be read.',
+  });
   return (
     <AppText variant="caption" color="secondaryText" align="center">
-      SD cards and USB drives are not scanned.
-      {unreadableCount > 0 && ` ${formatCount(unreadableCount, 'folder')} could not be read.`}
+      {t`SD cards and USB drives are not scanned.`}
+      {unreadableCount > 0 && ` ${unreadableNote}`}
     </AppText>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, type PropsWithChildren } from 'react';
 
 import { AccessNeeded, type AccessNeededProps } from './AccessNeeded';
@@ -18,7 +19,7 @@ export function StorageAccessGate({
   if (access === null) {
     return (
       <Screen title={gateProps.title}>
-        <LoadingState label="Checking access…" />
+        <LoadingState label={t`Checking access…`} />
       </Screen>
     );
   }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EmptyState } from '../EmptyState';
 
 /** The error state of a walk that could not list the storage root. */
@@ -6,9 +8,9 @@ export function StorageUnreadable({ onRetry }: { onRetry: () => void }) {
     <EmptyState
       icon="folder-alert-outline"
       accent="red"
-      title="Couldn't read your storage"
-      description="Check that Sparebyte still has file access, then try again."
-      action={{ label: 'Try again', onPress: onRetry }}
+      title={t`Couldn't read your storage`}
+      description={t`Check that Sparebyte still has file access, then try again.`}
+      action={{ label: t`Try again`, onPress: onRetry }}
     />
   );
 }

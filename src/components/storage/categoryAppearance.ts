@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
 import type { AccentName } from '../../theme/themes';
 import type { StorageCategory } from '../../utils/fileCategories';
 import type { IconName } from '../Icon';
@@ -8,13 +11,28 @@ export interface Appearance {
   accent: AccentName;
 }
 
-export const CATEGORY_APPEARANCE: Record<StorageCategory, Appearance> = {
-  images: { title: 'Images', icon: 'image-outline', accent: 'blue' },
-  videos: { title: 'Videos', icon: 'video-outline', accent: 'purple' },
-  audio: { title: 'Audio', icon: 'music-note-outline', accent: 'pink' },
-  documents: { title: 'Documents', icon: 'file-document-outline', accent: 'orange' },
-  apks: { title: 'APKs', icon: 'android', accent: 'green' },
-  archives: { title: 'Archives', icon: 'zip-box-outline', accent: 'amber' },
-  other: { title: 'Other', icon: 'file-outline', accent: 'teal' },
-  system: { title: 'System/apps', icon: 'cellphone-cog', accent: 'gray' },
+export const CATEGORY_APPEARANCE: Record<StorageCategory, Omit<Appearance, 'title'>> = {
+  images: { icon: 'image-outline', accent: 'blue' },
+  videos: { icon: 'video-outline', accent: 'purple' },
+  audio: { icon: 'music-note-outline', accent: 'pink' },
+  documents: { icon: 'file-document-outline', accent: 'orange' },
+  apks: { icon: 'android', accent: 'green' },
+  archives: { icon: 'zip-box-outline', accent: 'amber' },
+  other: { icon: 'file-outline', accent: 'teal' },
+  system: { icon: 'cellphone-cog', accent: 'gray' },
 };
+
+const CATEGORY_TITLES: Record<StorageCategory, MessageDescriptor> = {
+  images: msg`Images`,
+  videos: msg`Videos`,
+  audio: msg`Audio`,
+  documents: msg`Documents`,
+  apks: msg`APKs`,
+  archives: msg`Archives`,
+  other: msg`Other`,
+  system: msg`System/apps`,
+};
+
+export function getCategoryTitle(category: StorageCategory): string {
+  return t(CATEGORY_TITLES[category]);
+}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { BatchResult } from './BatchResult';
@@ -16,7 +17,7 @@ export function CompressorScreen({ route }: ScreenProps<'Compressor'>) {
     <StorageAccessGate
       title="Compressor"
       requiredAccess="media"
-      purpose="read your photos and videos with their date and location"
+      explanation={t`Sparebyte needs all-files access to read your photos and videos with their date and location.`}
     >
       <CompressorContent paths={route.params?.paths ?? []} />
     </StorageAccessGate>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 
 import { AccessNeeded } from '../../components/storage/AccessNeeded';
@@ -18,7 +19,7 @@ export function AllFilesAccessScreen({ navigation }: ScreenProps<'AllFilesAccess
     <AccessNeeded
       title="All-files access"
       requiredAccess="all"
-      purpose="rename or move items, and to delete folders"
+      explanation={t`Sparebyte needs all-files access to rename or move items, and to delete folders.`}
     />
   );
 }

@@ -12,7 +12,7 @@ import {
 import { FilterBar } from '../../components/FilterBar';
 import { SearchField } from '../../components/SearchField';
 import { SortMenu } from '../../components/SortMenu';
-import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
+import { getCategoryTitle } from '../../components/storage/categoryAppearance';
 import { useVolume } from '../../context/VolumeContext';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -64,7 +64,7 @@ export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
           label="Category"
           options={FILE_CATEGORIES.map((category) => ({
             value: category,
-            label: CATEGORY_APPEARANCE[category].title,
+            label: getCategoryTitle(category),
             count: index?.totalsByCategory[category].count,
           }))}
           selectedValue={view.category}

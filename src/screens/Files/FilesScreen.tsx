@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { FileBrowser } from './FileBrowser';
@@ -11,7 +12,11 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
   // Held above the gate, so that a change of access keeps the user's directory.
   const [view, setView] = useState(() => createInitialView(rootPath, route.params));
   return (
-    <StorageAccessGate title="Files" requiredAccess="media" purpose="show and manage your files">
+    <StorageAccessGate
+      title="Files"
+      requiredAccess="media"
+      explanation={t`Sparebyte needs all-files access to show and manage your files.`}
+    >
       <FileBrowser view={view} onViewChange={setView} />
     </StorageAccessGate>
   );

@@ -1,7 +1,7 @@
 import { type BrowserView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
-import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
+import { getCategoryTitle } from '../../components/storage/categoryAppearance';
 import { removeNestedEntries } from '../../domain/storage/entryTree';
 import {
   getSelectedEntries,
@@ -20,7 +20,7 @@ interface Titles {
 
 function getViewTitle({ category, directoryPath }: BrowserView, rootPath: string): string {
   if (category) {
-    return CATEGORY_APPEARANCE[category].title;
+    return getCategoryTitle(category);
   }
   return directoryPath === rootPath ? 'Files' : getBaseName(directoryPath);
 }

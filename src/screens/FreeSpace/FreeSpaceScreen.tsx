@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,7 +19,7 @@ export function FreeSpaceScreen() {
     <StorageAccessGate
       title="Free up space"
       requiredAccess="all"
-      purpose="find duplicates, old downloads and chat media"
+      explanation={t`Sparebyte needs all-files access to find duplicates, old downloads and chat media.`}
     >
       <ExcludedPathsGate title="Free up space">
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { JunkReview } from './JunkReview';
@@ -17,7 +18,7 @@ export function JunkScanScreen() {
     <StorageAccessGate
       title="Junk scan"
       requiredAccess="all"
-      purpose="find junk, which is stored outside your photos and videos"
+      explanation={t`Sparebyte needs all-files access to find junk, which is stored outside your photos and videos.`}
     >
       <ExcludedPathsGate title="Junk scan">
         <JunkScanContent />

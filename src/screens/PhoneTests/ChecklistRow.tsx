@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useTheme } from 'styled-components/native';
 
 import { TEST_DEFINITIONS } from './testDefinitions';
@@ -24,7 +25,7 @@ export function ChecklistRow({ testId, status, onPress }: Props) {
       icon={icon}
       accent={status === 'unsupported' ? 'gray' : accent}
       title={TEST_TITLES[testId]}
-      description={appearance?.label ?? summary}
+      description={appearance ? t(appearance.label) : summary}
       trailing={
         appearance &&
         !isFontLarge && <Icon name={appearance.icon} color={colors[appearance.color]} />

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RingChart } from '../../components/RingChart';
-import { CATEGORY_APPEARANCE } from '../../components/storage/categoryAppearance';
+import { CATEGORY_APPEARANCE, getCategoryTitle } from '../../components/storage/categoryAppearance';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
 import { useAppSelector } from '../../store/hooks';
 import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';
@@ -44,6 +44,7 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
         <ListRow
           key={category}
           {...CATEGORY_APPEARANCE[category]}
+          title={getCategoryTitle(category)}
           description={formatCount(snapshot.fileCounts[category], 'file')}
           valueText={formatBytes(byCategory[category])}
           onPress={() => navigation.navigate('Files', { category })}
@@ -51,6 +52,7 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
       ))}
       <ListRow
         {...CATEGORY_APPEARANCE.system}
+        title={getCategoryTitle('system')}
         description={describeSystemCategory(isMediaOnly, isComplete)}
         valueText={formatBytes(byCategory.system)}
       />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { StorageOverview } from './StorageOverview';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
@@ -16,7 +18,7 @@ export function StorageScreen() {
     <StorageAccessGate
       title="Storage"
       requiredAccess="media"
-      purpose="show what fills your storage"
+      explanation={t`Sparebyte needs all-files access to show what fills your storage.`}
     >
       <StorageContent />
     </StorageAccessGate>

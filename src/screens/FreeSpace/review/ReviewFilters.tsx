@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ReviewFilter, ReviewList } from './reviewList';
 import type { ReviewAction } from './reviewState';
 import { FilterBar } from '../../../components/FilterBar';
-import { CATEGORY_APPEARANCE } from '../../../components/storage/categoryAppearance';
+import { getCategoryTitle } from '../../../components/storage/categoryAppearance';
 import { FILE_CATEGORIES } from '../../../utils/fileCategories';
 
 const AGE_OPTIONS = [
@@ -22,7 +22,7 @@ interface Props extends Pick<ReviewList, 'countsByCategory'> {
 export function ReviewFilters({ filter, countsByCategory, dispatch }: Props) {
   const categoryOptions = FILE_CATEGORIES.map((category) => ({
     value: category,
-    label: CATEGORY_APPEARANCE[category].title,
+    label: getCategoryTitle(category),
     count: countsByCategory[category],
   })).filter(({ value, count }) => count > 0 || value === filter.category);
 

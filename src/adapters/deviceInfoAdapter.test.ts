@@ -28,7 +28,13 @@ jest.mock('../../modules/sparebyte/src/DeviceModule', () => ({
       refreshRateHz: 90,
     })),
     getAvailableMemoryBytes: async () => 3000,
-    getBatteryExtras: jest.fn(async () => ({ health: 2, status: 2, plugged: 1, temperature: 295 })),
+    getBatteryExtras: jest.fn(async () => ({
+      health: 2,
+      status: 2,
+      plugged: 1,
+      temperature: 295,
+      cycleCount: 412,
+    })),
     getCpuCoreCount: async () => 8,
     listSensors: async () => [{ name: 'Gyroscope', vendor: 'Motrix' }],
   },
@@ -95,6 +101,7 @@ describe('deviceInfoAdapter.getBatteryStatus', () => {
       status: null,
       plugged: null,
       temperature: null,
+      cycleCount: null,
       ...extras,
     });
     return adapter.getBatteryStatus();
@@ -106,6 +113,7 @@ describe('deviceInfoAdapter.getBatteryStatus', () => {
       health: 'good',
       temperatureCelsius: 29.5,
       chargingState: 'charging',
+      cycleCount: 412,
     });
   });
 
@@ -126,6 +134,10 @@ describe('deviceInfoAdapter.getBatteryStatus', () => {
     expect((await getStatusForExtras({ health: 1 })).health).toBeNull();
   });
 
+  it.each([null, 0, -1])('maps a cycle count of %p to null', async (cycleCount) => {
+    expect((await getStatusForExtras({ cycleCount })).cycleCount).toBeNull();
+  });
+
   it('keeps a temperature below zero', async () => {
     expect((await getStatusForExtras({ temperature: -1 })).temperatureCelsius).toBe(-0.1);
   });
@@ -138,6 +150,7 @@ describe('deviceInfoAdapter.getBatteryStatus', () => {
       health: null,
       temperatureCelsius: null,
       chargingState: null,
+      cycleCount: null,
     });
   });
 

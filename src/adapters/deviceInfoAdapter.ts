@@ -38,6 +38,7 @@ const ABSENT_EXTRAS: BatteryExtras = {
   status: null,
   plugged: null,
   temperature: null,
+  cycleCount: null,
 };
 
 /** Android and react-native-device-info return these in place of a value that they do not have. */
@@ -81,13 +82,15 @@ export function createDeviceInfoAdapter(): DeviceInfoPort {
       availableBytes: await readField(() => deviceModule.getAvailableMemoryBytes()),
     }),
     async getBatteryStatus() {
-      const { health, status, plugged, temperature } =
+      const { health, status, plugged, temperature, cycleCount } =
         (await readField(() => deviceModule.getBatteryExtras())) ?? ABSENT_EXTRAS;
       return {
         level: await readField(getBatteryLevel),
         health: HEALTH_BY_CODE.get(health) ?? null,
         temperatureCelsius: temperature === null ? null : temperature / 10,
         chargingState: plugged === 0 ? 'unplugged' : (PLUGGED_STATE_BY_CODE.get(status) ?? null),
+        // A phone that does not count cycles can report 0, which would pass for a new battery.
+        cycleCount: cycleCount !== null && cycleCount > 0 ? cycleCount : null,
       };
     },
   };

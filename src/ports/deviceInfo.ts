@@ -38,6 +38,8 @@ export interface BatteryStatus {
   health: BatteryHealth | null;
   temperatureCelsius: number | null;
   chargingState: ChargingState | null;
+  /** Positive. Needs Android 14, and not every phone supplies it. */
+  cycleCount: number | null;
 }
 
 /** No function rejects: a field that fails, or that the system does not know, is null. */

@@ -30,6 +30,7 @@ Free: 10 GB
 Battery
 Level: 76%
 Health: Good
+Charge cycles: 412
 Temperature: 29.5 °C
 Charging: No
 

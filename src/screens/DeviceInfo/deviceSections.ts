@@ -7,7 +7,12 @@ import type {
   MemoryStatus,
 } from '../../ports/deviceInfo';
 import type { DiskSpace } from '../../ports/fileSystem';
-import { formatBytes, formatPercent, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
+import {
+  formatBytes,
+  formatInteger,
+  formatPercent,
+  UNAVAILABLE_TEXT,
+} from '../../utils/formatNumber';
 
 export interface DeviceReadings {
   details: DeviceDetails;
@@ -103,6 +108,7 @@ export function buildDeviceSections(
       fields: [
         createField('Level', battery.level, formatPercent),
         createField('Health', battery.health, (health) => HEALTH_LABELS[health]),
+        createField('Charge cycles', battery.cycleCount, formatInteger),
         createField('Temperature', battery.temperatureCelsius, (celsius) => `${celsius} °C`),
         createField('Charging', battery.chargingState, (state) => CHARGING_LABELS[state]),
       ],

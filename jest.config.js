@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'exifreader',
   'immer',
   'moti',
   'react-redux',

@@ -23,7 +23,7 @@ export function createDevServices(scenario: Scenario): Services {
     ...createNotificationsFixture(scenario),
     fileSystem,
     permissions,
-    mediaPreview: { MediaImage: DrawnPhoto },
+    mediaPreview: { ...fakeServices.mediaPreview, MediaImage: DrawnPhoto },
     keyValueStorage: {
       getItem: async (key) => localStorage.getItem(`${scenario}/${key}`),
       setItem: async (key, value) => localStorage.setItem(`${scenario}/${key}`, value),

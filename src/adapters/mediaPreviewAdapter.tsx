@@ -1,23 +1,71 @@
+import { useEventListener } from 'expo';
 import { Image } from 'expo-image';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MediaImageProps, MediaPreviewPort } from '../ports/mediaPreview';
+import type { MediaImageProps, MediaPreviewPort, VideoPlayerProps } from '../ports/mediaPreview';
 import { toFileUri } from '../utils/fileUri';
 
-function MediaImage({ path, contentFit }: MediaImageProps) {
+const STATUS_INTERVAL_SECONDS = 0.25;
+
+function MediaImage({ path, contentFit, isFullResolution = false, onError }: MediaImageProps) {
   return (
     <Image
       source={{ uri: toFileUri(path) }}
       recyclingKey={path}
       contentFit={contentFit}
-      // A disk cache would take space and keep the picture of a deleted photo.
-      cachePolicy="memory"
+      allowDownscaling={!isFullResolution}
+      // A disk cache would take space and keep the picture of a deleted photo. One image at full
+      // resolution would evict every thumbnail from the memory cache.
+      cachePolicy={isFullResolution ? 'none' : 'memory'}
       autoplay={false}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function VideoPlayer({ ref, path, onStatusChange, onError }: VideoPlayerProps) {
+  const player = useVideoPlayer(toFileUri(path), (newPlayer) => {
+    newPlayer.loop = true;
+    newPlayer.timeUpdateEventInterval = STATUS_INTERVAL_SECONDS;
+    newPlayer.play();
+  });
+
+  function reportStatus(): void {
+    onStatusChange({
+      isPlaying: player.playing,
+      positionMs: player.currentTime * 1000,
+      // ExoPlayer reports an unknown duration as a negative number.
+      durationMs: Math.max(0, player.duration) * 1000,
+    });
+  }
+
+  useEventListener(player, 'timeUpdate', reportStatus);
+  useEventListener(player, 'playingChange', reportStatus);
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') {
+      onError();
+    }
+  });
+  useImperativeHandle(ref, () => ({
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seekTo: (positionMs) => player.seekBy(positionMs / 1000 - player.currentTime),
+  }));
+
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      // A SurfaceView would not be clipped or scaled with its page during a swipe or zoom.
+      surfaceType="textureView"
       style={StyleSheet.absoluteFill}
     />
   );
 }
 
 export function createMediaPreviewAdapter(): MediaPreviewPort {
-  return { MediaImage };
+  return { MediaImage, VideoPlayer };
 }

@@ -14,6 +14,7 @@ export interface IconButtonProps {
   /** `filled` suits headers, and `plain` suits rows. */
   variant?: 'filled' | 'plain';
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -22,6 +23,7 @@ export function IconButton({
   onPress,
   variant = 'filled',
   disabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
@@ -31,6 +33,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, isFilled && styles.filled]}
     >
       <Icon name={icon} color={isFilled ? colors.primary : colors.secondaryText} />

@@ -15,6 +15,7 @@ export interface PillButtonProps extends ButtonAction {
   detail?: string;
   variant?: 'primary' | 'danger' | 'secondary' | 'text';
   disabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function PillButton({
   onPress,
   variant = 'primary',
   disabled,
+  isRepeatable,
   style,
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
@@ -34,6 +36,7 @@ export function PillButton({
     <Touchable
       onPress={() => onPress()}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
     >
       <AppText variant="bodyStrong" color={textColor} align="center">

@@ -6,6 +6,8 @@ import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 
 interface Props extends Omit<PressableProps, 'style'> {
   isDimmedOnPress?: boolean;
+  /** Accepts rapid taps, as a checkbox does by default. Only for an action that one tap reverses. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,6 +19,7 @@ export function Touchable({
   role = 'button',
   onPress,
   isDimmedOnPress = true,
+  isRepeatable = role === 'checkbox',
   style,
   ...pressableProps
 }: Props) {
@@ -26,7 +29,7 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
-      onPress={onPress && guardPress(onPress, { isCheckbox: role === 'checkbox' })}
+      onPress={onPress && guardPress(onPress, { isRepeatable })}
       style={({ pressed }) => [
         pressableProps.disabled && { opacity: disabledOpacity },
         style,

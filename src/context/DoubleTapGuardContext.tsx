@@ -12,7 +12,7 @@ interface Tap {
   pageX: number;
   pageY: number;
   timestampMs: number;
-  isCheckbox: boolean;
+  isRepeatable: boolean;
 }
 
 /**
@@ -21,11 +21,11 @@ interface Tap {
  */
 type GuardPress = <Args extends [event?: GestureResponderEvent]>(
   onPress: (...args: Args) => void,
-  options?: { isCheckbox: boolean },
+  options?: { isRepeatable: boolean },
 ) => (...args: Args) => void;
 
 function isDoubleTap(first: Tap, second: Tap): boolean {
-  if (first.isCheckbox && second.isCheckbox) {
+  if (first.isRepeatable && second.isRepeatable) {
     return false;
   }
   return (
@@ -50,7 +50,7 @@ function createDoubleTapGuard(): GuardPress {
         pageX,
         pageY,
         timestampMs: timestamp,
-        isCheckbox: options?.isCheckbox ?? false,
+        isRepeatable: options?.isRepeatable ?? false,
       };
       const isIgnored = previousTap !== null && isDoubleTap(previousTap, tap);
       previousTap = tap;

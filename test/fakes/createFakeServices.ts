@@ -10,6 +10,7 @@ import { createFakeLocalization } from './fakeLocalization';
 import { createFakeMediaCodec } from './fakeMediaCodec';
 import { createFakeMediaFiles } from './fakeMediaFiles';
 import { createFakeMediaLibrary } from './fakeMediaLibrary';
+import { createFakeMediaPreview } from './fakeMediaPreview';
 import { createFakeMicrophone } from './fakeMicrophone';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
@@ -34,7 +35,7 @@ export function createFakeServices() {
     mediaCodec: createFakeMediaCodec(),
     mediaFiles: createFakeMediaFiles(),
     mediaLibrary: createFakeMediaLibrary(),
-    mediaPreview: { MediaImage: () => null },
+    mediaPreview: createFakeMediaPreview(),
     microphone: createFakeMicrophone(),
     notifications: createFakeNotifications(),
     permissions: createFakePermissions(),

@@ -1,19 +1,19 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { type DisplayEntry, getDisplayName } from './displayEntry';
 import { EntryThumbnail } from './EntryThumbnail';
 import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import type { StorageEntry } from '../../ports/fileSystem';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
-import { getBaseName } from '../../utils/paths';
 import { RowSurface } from '../RowSurface';
 import { Touchable } from '../Touchable';
 
 interface Props extends PropsWithChildren {
-  entry: StorageEntry;
+  entry: DisplayEntry;
   /** Defaults to the size of a file, and to nothing for a directory. */
   sizeLabel?: string;
   /** Follows the size on the second line. */
@@ -48,14 +48,14 @@ export function EntryRow({
         onPress={onPress}
         onLongPress={onLongPress}
         accessibilityHint={
-          onLongPress && isSelected === undefined ? 'Double-tap and hold to select' : undefined
+          onLongPress && isSelected === undefined ? t`Double-tap and hold to select` : undefined
         }
         style={styles.content}
       >
         <EntryThumbnail entry={entry} isSelected={isSelected} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
-            {getBaseName(entry.path)}
+            {getDisplayName(entry)}
           </AppText>
           <AppText variant="detail" color="secondaryText" numberOfLines={maxLineCount}>
             {sizeText ? (

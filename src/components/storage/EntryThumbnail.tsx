@@ -2,18 +2,17 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
+import { type DisplayEntry, getDisplayCategory } from './displayEntry';
 import { useServices } from '../../context/ServicesContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import type { StorageEntry } from '../../ports/fileSystem';
 import { createTint, type Theme } from '../../theme/themes';
-import { getFileCategory, isVisualCategory } from '../../utils/fileCategories';
-import { getBaseName } from '../../utils/paths';
+import { isVisualCategory } from '../../utils/fileCategories';
 import { Icon } from '../Icon';
 
 const DIRECTORY_APPEARANCE = { icon: 'folder', accent: 'blue' } as const;
 
 interface Props {
-  entry: Pick<StorageEntry, 'path' | 'type'>;
+  entry: Pick<DisplayEntry, 'path' | 'type' | 'displayPath'>;
   isSelected?: boolean;
   /** Overrides the 56 dp size. */
   style?: StyleProp<ViewStyle>;
@@ -24,7 +23,7 @@ export function EntryThumbnail({ entry, isSelected, style }: Props) {
   const styles = useThemedStyles(createStyles);
   const { accents, colors } = useTheme();
   const { mediaPreview } = useServices();
-  const category = entry.type === 'directory' ? null : getFileCategory(getBaseName(entry.path));
+  const category = entry.type === 'directory' ? null : getDisplayCategory(entry);
   const { icon, accent } = category ? CATEGORY_APPEARANCE[category] : DIRECTORY_APPEARANCE;
 
   return (

@@ -2,7 +2,7 @@ import { sumSizes, type Totals } from './storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { appendToGroup } from '../../utils/grouping';
 
-type SelectionRule<Entry> = (entry: Entry) => boolean;
+export type SelectionRule<Entry> = (entry: Entry) => boolean;
 
 /** Whether none, all or some of the entries are selected, as `aria-checked` takes it. */
 export type SelectionState = boolean | 'mixed';
@@ -62,6 +62,15 @@ export function createSelection<Entry extends StorageEntry>(
 ): Selection<Entry> {
   const entriesByKey = new Map<string, Entry[]>();
   entries.forEach((entry) => appendToGroup(entriesByKey, getGroupKey(entry), entry));
+  return createGroupedSelection(entriesByKey, rule, getGroupKey);
+}
+
+/** Like `createSelection`, for entries that are already grouped by `getGroupKey`. */
+export function createGroupedSelection<Entry extends StorageEntry>(
+  entriesByKey: ReadonlyMap<string, readonly Entry[]>,
+  rule: SelectionRule<Entry>,
+  getGroupKey: (entry: Entry) => string,
+): Selection<Entry> {
   const groups = new Map<string, SelectionGroup<Entry>>();
   for (const [key, groupEntries] of entriesByKey) {
     groups.set(key, createGroup(groupEntries, rule));
@@ -76,6 +85,15 @@ export function selectEntries<Entry extends StorageEntry>(
   groupKey?: string,
 ): Selection<Entry> {
   return updateGroups(selection, groupKey, ({ entries }) => createGroup(entries, rule));
+}
+
+/** Selects every entry, or none if all of them are selected. */
+export function toggleAllEntries<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+  groupKey?: string,
+): Selection<Entry> {
+  const rule = getSelectionState(selection, groupKey) === true ? SELECT_NONE : SELECT_ALL;
+  return selectEntries(selection, rule, groupKey);
 }
 
 /** `entry` must be in the list. The cost does not depend on the length of the list. */

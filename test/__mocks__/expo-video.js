@@ -1,0 +1,2 @@
+// The real module patches native prototypes when it is imported.
+module.exports = {};

@@ -129,13 +129,20 @@ export function removeEntry<Entry extends StorageEntry>(
   }));
 }
 
+/** Returns a rule that matches the paths that are selected now. */
+export function createSelectedPathRule<Entry extends StorageEntry>(
+  selection: Selection<Entry>,
+): SelectionRule<Entry> {
+  const selectedPaths = new Set(getSelectedEntries(selection).map((entry) => entry.path));
+  return selectedPaths.size === 0 ? SELECT_NONE : (entry) => selectedPaths.has(entry.path);
+}
+
 /** Moves the selection to another list, in which exactly the same paths stay selected. */
 export function replaceEntries<Entry extends StorageEntry>(
   selection: Selection<Entry>,
   entries: readonly Entry[],
 ): Selection<Entry> {
-  const selectedPaths = new Set(getSelectedEntries(selection).map((entry) => entry.path));
-  return createSelection(entries, (entry) => selectedPaths.has(entry.path), selection.getGroupKey);
+  return createSelection(entries, createSelectedPathRule(selection), selection.getGroupKey);
 }
 
 export function isSelected<Entry extends StorageEntry>(

@@ -80,6 +80,7 @@ describe('Free up space', () => {
 
     await pressButton('Preview copy.jpg');
     await pressButton('Keep this copy instead');
+    await pressButton('Close');
     await pressButton('Back');
     await pressButton(/^Duplicates/);
     await pressCheckbox(/^original.jpg/);

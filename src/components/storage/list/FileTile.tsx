@@ -103,7 +103,7 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
       borderWidth: 2,
       borderColor: 'white',
       borderRadius: 12,
-      backgroundColor: 'rgba(0, 0, 0, 0.45)',
+      backgroundColor: '#00000073',
     },
     selectedMark: { backgroundColor: colors.primary },
   });

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type Dispatch, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { DeletionDialog } from '../../../components/storage/DeletionDialog';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import {
   getSelectedEntries,
+  getSelectionState,
   getSelectionTotals,
   isSelected,
   type Selection,
@@ -18,7 +20,7 @@ import {
 import type { SuggestedFile, SuggestionKind } from '../../../domain/suggestions/suggestion';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
-import { formatBytes, formatCount } from '../../../utils/formatNumber';
+import { formatBytes } from '../../../utils/formatNumber';
 
 interface Props extends Pick<ReviewList, 'selectAllFiles'> {
   kind: SuggestionKind;
@@ -42,7 +44,8 @@ export function ReviewActions({
   const [request, setRequest] = useState<DeletionRequest | null>(null);
   const { count, sizeBytes } = getSelectionTotals(selection);
   const isAllSelected =
-    count >= selectAllFiles.length && selectAllFiles.every((file) => isSelected(selection, file));
+    getSelectionState(selection) === true ||
+    (count >= selectAllFiles.length && selectAllFiles.every((file) => isSelected(selection, file)));
 
   function openCompressor(): void {
     const paths = getSelectedEntries(selection).map((file) => file.path);
@@ -53,7 +56,10 @@ export function ReviewActions({
 
   if (kind === 'duplicates' && count === 0 && selectAllFiles.length > 0) {
     return (
-      <PillButton label="Select all extra copies" onPress={() => dispatch({ type: 'selectAll' })} />
+      <PillButton
+        label={t`Select all extra copies`}
+        onPress={() => dispatch({ type: 'selectAll' })}
+      />
     );
   }
 
@@ -68,8 +74,8 @@ export function ReviewActions({
       {kind === 'compressibleVideos' ? (
         <SelectionButton
           selectedCount={count}
-          emptyLabel="Select videos"
-          label={`Compress ${formatCount(count, 'video')}`}
+          emptyLabel={t`Select videos`}
+          label={plural(count, { one: 'Compress # video', other: 'Compress # videos' })}
           disabled={isListStale}
           onPress={openCompressor}
           style={styles.mainAction}
@@ -77,8 +83,8 @@ export function ReviewActions({
       ) : (
         <SelectionButton
           selectedCount={count}
-          emptyLabel="Select files to delete"
-          label={`Delete ${formatCount(count, 'file')}`}
+          emptyLabel={t`Select files to delete`}
+          label={plural(count, { one: 'Delete # file', other: 'Delete # files' })}
           detail={formatBytes(sizeBytes)}
           variant="danger"
           disabled={isListStale}
@@ -90,7 +96,7 @@ export function ReviewActions({
         <DeletionDialog
           tool="freeSpace"
           entries={request.entries}
-          note={request.keptCopies && 'One copy of each file stays.'}
+          note={request.keptCopies && t`One copy of each file stays.`}
           options={{ keptCopies: request.keptCopies }}
           onCancel={() => setRequest(null)}
           onFinished={onDeleted}

@@ -1,17 +1,17 @@
-import type { Dispatch, ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type Dispatch, type ReactElement, useCallback } from 'react';
 
+import type { ReviewList } from './reviewList';
 import { ReviewRow } from './ReviewRow';
 import type { ReviewAction } from './reviewState';
-import { ReviewTile } from './ReviewTile';
 import { EmptyState } from '../../../components/EmptyState';
-import { VirtualList } from '../../../components/VirtualList';
+import { type FileGrid, FileList } from '../../../components/storage/list/FileList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
 import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
-import { useIsFontLarge } from '../../../hooks/useIsFontLarge';
 
 interface Props {
-  files: SuggestedFile[];
+  list: ReviewList;
   selection: Selection<SuggestedFile>;
   isGrid: boolean;
   header: ReactElement;
@@ -19,39 +19,38 @@ interface Props {
   onPreview: (file: SuggestedFile) => void;
 }
 
-export function ReviewFiles({ files, selection, isGrid, header, dispatch, onPreview }: Props) {
-  const ReviewItem = isGrid ? ReviewTile : ReviewRow;
-  const gridColumnCount = useIsFontLarge() ? 2 : 3;
-  const columnCount = isGrid ? gridColumnCount : 1;
-
-  function handlePress(file: SuggestedFile): void {
-    if (isKeptCopy(file)) {
-      onPreview(file);
-    } else {
-      dispatch({ type: 'toggleFile', file });
-    }
-  }
+export function ReviewFiles({ list, selection, isGrid, header, dispatch, onPreview }: Props) {
+  const toggleFile = useCallback(
+    (file: SuggestedFile) => dispatch({ type: 'toggleFile', file }),
+    [dispatch],
+  );
+  const grid: FileGrid<SuggestedFile> = {
+    months: list.months,
+    selection,
+    onOpen: onPreview,
+    onToggle: toggleFile,
+    onToggleMonth: (groupKey) => dispatch({ type: 'toggleMonth', groupKey }),
+  };
 
   return (
-    <VirtualList
-      key={columnCount}
-      numColumns={columnCount}
-      data={files}
-      keyExtractor={(file) => file.path}
-      renderItem={({ item: file }) => (
-        <ReviewItem
+    <FileList
+      key={String(isGrid)}
+      entries={isGrid ? undefined : list.visibleFiles}
+      renderEntry={(file) => (
+        <ReviewRow
           file={file}
           isSelected={isKeptCopy(file) ? undefined : isSelected(selection, file)}
-          onPress={handlePress}
+          onPress={isKeptCopy(file) ? onPreview : toggleFile}
           onPreview={onPreview}
         />
       )}
+      grid={isGrid ? grid : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="filter-outline"
-          title="No files here"
-          description="Choose another filter, or go back to the suggestions."
+          title={t`No files here`}
+          description={t`Choose another filter, or go back to the suggestions.`}
         />
       }
     />

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { Dispatch } from 'react';
 import { View } from 'react-native';
 
@@ -8,10 +9,10 @@ import { getCategoryTitle } from '../../../components/storage/categoryAppearance
 import { FILE_CATEGORIES } from '../../../utils/fileCategories';
 
 const AGE_OPTIONS = [
-  { value: null, label: 'Any age' },
-  { value: 30, label: 'Over 1 month' },
-  { value: 180, label: 'Over 6 months' },
-  { value: 365, label: 'Over 1 year' },
+  { value: null, label: msg`Any age` },
+  { value: 30, label: msg`Over 1 month` },
+  { value: 180, label: msg`Over 6 months` },
+  { value: 365, label: msg`Over 1 year` },
 ];
 
 interface Props extends Pick<ReviewList, 'countsByCategory'> {
@@ -34,15 +35,15 @@ export function ReviewFilters({ filter, countsByCategory, dispatch }: Props) {
     <View>
       {(categoryOptions.length > 1 || filter.category !== null) && (
         <FilterBar
-          label="Type"
-          options={[{ value: null, label: 'All types' }, ...categoryOptions]}
+          label={t({ message: 'Type', context: 'of a file' })}
+          options={[{ value: null, label: t`All types` }, ...categoryOptions]}
           selectedValue={filter.category}
           onSelect={(category) => updateFilter({ category })}
         />
       )}
       <FilterBar
-        label="Age"
-        options={AGE_OPTIONS}
+        label={t({ message: 'Age', context: 'of a file' })}
+        options={AGE_OPTIONS.map(({ value, label }) => ({ value, label: t(label) }))}
         selectedValue={filter.minAgeDays}
         onSelect={(minAgeDays) => updateFilter({ minAgeDays })}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 
 import { AppText } from '../../../components/AppText';
@@ -9,7 +10,7 @@ import { useDirectoryFormatter } from '../../../hooks/useDirectoryFormatter';
 import { formatDate } from '../../../utils/formatDate';
 import { getBaseName, getParentPath } from '../../../utils/paths';
 
-export interface ReviewItemProps {
+interface Props {
   file: SuggestedFile;
   /** Undefined for a kept copy, which cannot be selected. */
   isSelected: boolean | undefined;
@@ -17,13 +18,9 @@ export interface ReviewItemProps {
   onPreview: (file: SuggestedFile) => void;
 }
 
-export const ReviewRow = memo(function ReviewRow({
-  file,
-  isSelected,
-  onPress,
-  onPreview,
-}: ReviewItemProps) {
+export const ReviewRow = memo(function ReviewRow({ file, isSelected, onPress, onPreview }: Props) {
   const formatDirectory = useDirectoryFormatter();
+  const name = getBaseName(file.path);
   return (
     <EntryRow
       entry={file}
@@ -34,7 +31,7 @@ export const ReviewRow = memo(function ReviewRow({
         <IconButton
           icon="eye-outline"
           variant="plain"
-          label={`Preview ${getBaseName(file.path)}`}
+          label={t`Preview ${name}`}
           onPress={() => onPreview(file)}
         />
       }
@@ -44,12 +41,12 @@ export const ReviewRow = memo(function ReviewRow({
       </AppText>
       {isKeptCopy(file) && (
         <AppText variant="label" color="success">
-          This copy stays
+          {t`This copy stays`}
         </AppText>
       )}
       {!isKeptCopy(file) && !isSelectedByAll(file) && (
         <AppText variant="label" color="secondaryText">
-          May be needed here
+          {t`May be needed here`}
         </AppText>
       )}
     </EntryRow>

@@ -1,24 +1,25 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useReducer, useState } from 'react';
+import { useCallback, useMemo, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FilePreviewDialog } from './FilePreviewDialog';
 import { ReviewActions } from './ReviewActions';
 import { ReviewFiles } from './ReviewFiles';
 import { ReviewFilters } from './ReviewFilters';
 import { createReviewList } from './reviewList';
 import { createReviewState, reduceReview } from './reviewState';
+import { ReviewViewer } from './ReviewViewer';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import { CleanupResult } from '../../../components/storage/CleanupResult';
+import { LayoutButton } from '../../../components/storage/list/LayoutButton';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
-import { formatBytes, formatCount } from '../../../utils/formatNumber';
+import { formatBytes } from '../../../utils/formatNumber';
 import { getTopicAppearance } from '../topicAppearance';
 import type { ChooseCopy } from '../useKeptCopies';
 import { useStaleCopyCheck } from '../useStaleCopyCheck';
@@ -49,6 +50,10 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
     dispatch({ type: 'setList', list: latestList });
   }
   useStaleCopyCheck(suggestion, (paths) => dispatch({ type: 'removeFiles', paths }));
+  const viewerFiles = useMemo(
+    () => (isGrid ? list?.months.flatMap((month) => month.files) : list?.visibleFiles) ?? [],
+    [isGrid, list],
+  );
 
   if (deletionResult) {
     return <CleanupResult title={title} result={deletionResult} onDone={navigation.goBack} />;
@@ -56,22 +61,23 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
   if (!list) {
     return (
       <Screen title={title}>
-        <LoadingState label="Sorting by size…" />
+        <LoadingState label={t`Loading files…`} />
       </Screen>
     );
   }
 
   const { selectableFiles, selectableBytes, selectAllFiles } = list;
+  const size = formatBytes(selectableBytes);
+  const count = selectableFiles.length;
   return (
     <Screen
       title={title}
-      subtitle={`${formatBytes(selectableBytes)} · ${formatCount(selectableFiles.length, 'file')}`}
+      subtitle={plural(count, { one: `${size} · # file`, other: `${size} · # files` })}
       headerActions={
-        <IconButton
-          icon={isGrid ? 'format-list-bulleted' : 'view-grid-outline'}
-          label={isGrid ? 'Show as list' : 'Show as grid'}
-          onPress={() => setIsGrid(!isGrid)}
-        />
+        // A grid by month would separate a duplicate from its kept copy.
+        suggestion.kind !== 'duplicates' && (
+          <LayoutButton isGrid={isGrid} onPress={() => setIsGrid(!isGrid)} />
+        )
       }
       footer={
         <ReviewActions
@@ -85,7 +91,7 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
       }
     >
       <ReviewFiles
-        files={list.visibleFiles}
+        list={list}
         selection={selection}
         isGrid={isGrid}
         header={
@@ -97,8 +103,7 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
             />
             {selectAllFiles.length < selectableFiles.length && (
               <AppText variant="detail" color="secondaryText" style={styles.note}>
-                Select all skips copies that may be needed where they are, such as a ringtone or an
-                album photo. Tap one to select it.
+                {t`Select all skips copies that may be needed where they are, such as a ringtone or an album photo. Tap one to select it.`}
               </AppText>
             )}
           </>
@@ -107,8 +112,10 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
         onPreview={setPreviewedFile}
       />
       {previewedFile && (
-        <FilePreviewDialog
-          file={previewedFile}
+        <ReviewViewer
+          files={viewerFiles}
+          initialFile={previewedFile}
+          selection={selection}
           dispatch={dispatch}
           onChooseCopy={onChooseCopy}
           onClose={() => setPreviewedFile(null)}

@@ -1,3 +1,4 @@
+import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../../domain/storage/months';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import {
@@ -6,6 +7,7 @@ import {
   mapFileCategories,
 } from '../../../utils/fileCategories';
 import { getBaseName } from '../../../utils/paths';
+import { sortInSlices } from '../../../utils/sortInSlices';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { DAY_MS } from '../../../utils/units';
 
@@ -23,6 +25,8 @@ export interface ReviewList {
   /** `visibleFiles` without the kept copies. Nothing else can be deleted. */
   selectableFiles: SuggestedFile[];
   selectableBytes: number;
+  /** `selectableFiles`, newest first. */
+  months: MonthGroup<SuggestedFile>[];
   /** The subset of `selectableFiles` that "All" selects. */
   selectAllFiles: SuggestedFile[];
   /** Counts the selectable files that match the age filter. */
@@ -36,14 +40,18 @@ export async function createReviewList(
 ): Promise<ReviewList> {
   const slicer = createTimeSlicer(signal);
   const cutoffMs = filter.minAgeDays === null ? Infinity : Date.now() - filter.minAgeDays * DAY_MS;
-  const list: ReviewList = {
+  const list: Omit<ReviewList, 'months'> = {
     visibleFiles: [],
     selectableFiles: [],
     selectableBytes: 0,
     selectAllFiles: [],
     countsByCategory: mapFileCategories(() => 0),
   };
-  const sortedFiles = [...files].sort((left, right) => right.sizeBytes - left.sizeBytes);
+  const sortedFiles = await sortInSlices(
+    files,
+    (left, right) => right.sizeBytes - left.sizeBytes,
+    slicer,
+  );
   const matchingFiles = new Set<SuggestedFile>();
   const visibleKeptCopies = new Set<SuggestedFile['keptCopy']>();
 
@@ -68,5 +76,6 @@ export async function createReviewList(
       list.visibleFiles.push(file);
     }
   });
-  return list;
+  const newestFiles = await sortNewestFirst(list.selectableFiles, slicer);
+  return { ...list, months: await groupByMonth(newestFiles, slicer) };
 }

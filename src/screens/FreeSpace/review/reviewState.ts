@@ -1,11 +1,13 @@
 import { NO_FILTER, type ReviewFilter, type ReviewList } from './reviewList';
+import { createMonthSelection } from '../../../domain/storage/months';
 import {
+  createSelectedPathRule,
   createSelection,
   getSelectedEntries,
-  replaceEntries,
   SELECT_NONE,
   selectEntries,
   type Selection,
+  toggleAllEntries,
   toggleEntry,
 } from '../../../domain/storage/selection';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
@@ -29,6 +31,7 @@ export interface ReviewState {
 
 export type ReviewAction =
   | { type: 'toggleFile' | 'keepCopy'; file: SuggestedFile }
+  | { type: 'toggleMonth'; groupKey: string }
   | { type: 'removeFiles'; paths: string[] }
   | { type: 'selectAll' | 'clearSelection' }
   | { type: 'setFilter'; filter: ReviewFilter }
@@ -75,10 +78,9 @@ function removeFiles(files: SuggestedFile[], paths: string[]): SuggestedFile[] {
 
 /** Only junk starts out selected. A later list adds no file to the selection. */
 function setList(state: ReviewState, list: ReviewList): ReviewState {
-  const selection = state.list
-    ? replaceEntries(state.selection, list.selectableFiles)
-    : createSelection(list.selectableFiles, state.kind === 'junk' ? isSelectedByAll : SELECT_NONE);
-  return { ...state, list, selection };
+  const initialRule = state.kind === 'junk' ? isSelectedByAll : SELECT_NONE;
+  const rule = state.list ? createSelectedPathRule(state.selection) : initialRule;
+  return { ...state, list, selection: createMonthSelection(list.months, rule) };
 }
 
 export function reduceReview(state: ReviewState, action: ReviewAction): ReviewState {
@@ -88,6 +90,8 @@ export function reduceReview(state: ReviewState, action: ReviewAction): ReviewSt
       return isKeptCopy(action.file)
         ? state
         : { ...state, selection: toggleEntry(selection, action.file) };
+    case 'toggleMonth':
+      return { ...state, selection: toggleAllEntries(selection, action.groupKey) };
     case 'selectAll':
       return { ...state, selection: selectEntries(selection, isSelectedByAll) };
     case 'clearSelection':

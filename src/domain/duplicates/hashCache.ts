@@ -3,10 +3,9 @@ import { reportError } from '../../utils/errors';
 import { isDescendantPath } from '../../utils/paths';
 import type { TimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
+import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
 import type { EntryMove } from '../storage/storageChange';
 
-/** Keeps the work of one database call well within a time slice. */
-const ROWS_PER_CALL = 500;
 const HASH_SEPARATOR = '|';
 
 export interface HashedFile {
@@ -30,7 +29,7 @@ const REPLACE_HASHES_SQL = `
   REPLACE INTO content_hashes (path, size_bytes, modified_ms, hashes)
   SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`;
 const SELECT_NEXT_PATHS_SQL = `
-  SELECT path FROM content_hashes WHERE path > ? ORDER BY path LIMIT ${ROWS_PER_CALL}`;
+  SELECT path FROM content_hashes WHERE path > ? ORDER BY path LIMIT ${ROWS_PER_PAGE}`;
 const DELETE_PATHS_SQL = `
   DELETE FROM content_hashes WHERE path IN (SELECT value FROM json_each(?))`;
 /** "0" follows "/", so the range, which uses the index, holds the source and its descendants. */
@@ -79,34 +78,32 @@ export function createHashCache(database: Database, slicer: TimeSlicer) {
     }
   }
 
-  async function forEachPage(
-    files: readonly HashedFile[],
-    visit: (page: HashedFile[]) => Promise<void>,
-  ): Promise<void> {
-    for (let startIndex = 0; startIndex < files.length; startIndex += ROWS_PER_CALL) {
-      await visit(files.slice(startIndex, startIndex + ROWS_PER_CALL));
-      await slicer.yieldIfExpired();
-    }
-  }
-
   return {
     /** Sets the `hashes` of each file whose path, size and modification time match a row. */
     loadHashes: (files: readonly HashedFile[]) =>
-      forEachPage(files, async (page) => {
-        const keys = page.map(({ file }) => getRowKey(file));
-        for (const row of await readRows<HashRow>(SELECT_HASHES_SQL, JSON.stringify(keys))) {
-          page[row.fileIndex].hashes = row.hashes.split(HASH_SEPARATOR);
-        }
-      }),
+      forEachPage(
+        files,
+        async (page) => {
+          const keys = page.map(({ file }) => getRowKey(file));
+          for (const row of await readRows<HashRow>(SELECT_HASHES_SQL, JSON.stringify(keys))) {
+            page[row.fileIndex].hashes = row.hashes.split(HASH_SEPARATOR);
+          }
+        },
+        slicer,
+      ),
 
     saveHashes: (files: readonly HashedFile[]) =>
-      forEachPage(files, (page) => {
-        const rows = page.map(({ file, hashes }) => [
-          ...getRowKey(file),
-          hashes.join(HASH_SEPARATOR),
-        ]);
-        return writeRows(REPLACE_HASHES_SQL, rows);
-      }),
+      forEachPage(
+        files,
+        (page) => {
+          const rows = page.map(({ file, hashes }) => [
+            ...getRowKey(file),
+            hashes.join(HASH_SEPARATOR),
+          ]);
+          return writeRows(REPLACE_HASHES_SQL, rows);
+        },
+        slicer,
+      ),
 
     /** Removes the rows below `rootPath` other than those of `retainedPaths`. */
     async pruneHashes(rootPath: string, retainedPaths: ReadonlySet<string>): Promise<void> {

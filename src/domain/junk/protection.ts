@@ -8,11 +8,16 @@ function joinPatterns(patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 }
 
-const PROTECTED_DIRECTORY_PATTERN = joinPatterns([
-  /^\.|^twrp$|backup|trash|recycle|vault/i,
+const HIDDEN_OR_TRASH_PATTERN = /^\.|trash|recycle/i;
+const BACKUP_OR_VAULT_PATTERN = joinPatterns([
+  /^twrp$|backup|vault/i,
   // Private albums and safes. "Private" alone is also a directory of WhatsApp's ordinary media.
   /(secret|private|privacy|hidden|locked|secure|safe)[ _-]?(album|gallery|photo|picture|video|folder|box|safe|space)/i,
   /lockbox|file[ _-]?safe|私密|隐私|隐藏相册|保密柜|保险箱/i,
+]);
+const PROTECTED_DIRECTORY_PATTERN = joinPatterns([
+  HIDDEN_OR_TRASH_PATTERN,
+  BACKUP_OR_VAULT_PATTERN,
 ]);
 const APP_PRIVATE_PATH_PATTERN = /\/android\/(data|obb)$/i;
 const PROJECT_MARKER = /^\.(git|obsidian)$/i;
@@ -38,8 +43,14 @@ export function isProtectedFileName(name: string): boolean {
   return SYSTEM_NAME_PATTERN.test(name) || PROTECTED_SUFFIX_PATTERN.test(name);
 }
 
-function hasProtectedName({ name }: IndexedDirectory): boolean {
-  return PROTECTED_DIRECTORY_PATTERN.test(name) && !isJunkDirectoryName(name);
+type DirectoryPredicate = (directory: IndexedDirectory) => boolean;
+
+function hasProtectedName(directory: IndexedDirectory, isExempt?: DirectoryPredicate): boolean {
+  const { name } = directory;
+  if (!PROTECTED_DIRECTORY_PATTERN.test(name) || isJunkDirectoryName(name)) {
+    return false;
+  }
+  return BACKUP_OR_VAULT_PATTERN.test(name) || !isExempt?.(directory);
 }
 
 function isAppPrivateDirectory({ depth, path }: IndexedDirectory): boolean {
@@ -62,7 +73,11 @@ export interface Protection {
   isExcludedPath(path: string): boolean;
 }
 
-export function createProtection(excludedPaths: readonly string[]): Protection {
+/** A directory for which `isExempt` holds is not protected merely for being hidden or a trash. */
+export function createProtection(
+  excludedPaths: readonly string[],
+  isExempt?: DirectoryPredicate,
+): Protection {
   const lowercasePaths = new Set(excludedPaths.map((path) => path.toLowerCase()));
 
   function isExcludedPath(path: string): boolean {
@@ -73,7 +88,7 @@ export function createProtection(excludedPaths: readonly string[]): Protection {
     (directory: IndexedDirectory): boolean =>
       (directory.parent !== null && isProtectedDirectory(directory.parent)) ||
       isExcludedPath(directory.path) ||
-      hasProtectedName(directory) ||
+      hasProtectedName(directory, isExempt) ||
       isAppPrivateDirectory(directory) ||
       hasProtectingMarker(directory),
   );

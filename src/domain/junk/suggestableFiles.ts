@@ -1,18 +1,29 @@
 import { BACKUP_APK_PATTERN } from './fileRules';
-import { createProtection, isProtectedFileName } from './protection';
+import { createProtection, isProtectedFileName, type Protection } from './protection';
 import { filterDirectories, forEachFile, type IndexedFile } from '../storage/indexQueries';
 import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
 const HIDDEN_OR_BACKUP_PATTERN = /^\.|backup|vault|\.(bak|ab)$/i;
 
+type FileVisitor = (file: IndexedFile, directory: IndexedDirectory) => void;
+
 /** Visits each file that is neither in a protected directory nor excluded by the user. */
-export async function forEachUnprotectedFile(
+export function forEachUnprotectedFile(
   index: StorageIndex,
   excludedPaths: readonly string[],
-  visit: (file: IndexedFile, directory: IndexedDirectory) => void,
+  visit: FileVisitor,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { isProtectedDirectory, isExcludedPath } = createProtection(excludedPaths);
+  return forEachFileOutside(index, createProtection(excludedPaths), visit, signal);
+}
+
+/** Visits each file that the given protection does not cover. */
+export async function forEachFileOutside(
+  index: StorageIndex,
+  { isProtectedDirectory, isExcludedPath }: Protection,
+  visit: FileVisitor,
+  signal?: AbortSignal,
+): Promise<void> {
   const directories = await filterDirectories(
     index,
     (directory) => directory.status === 'listed' && !isProtectedDirectory(directory),

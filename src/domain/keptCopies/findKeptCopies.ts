@@ -1,12 +1,11 @@
 import { type KeptCopyRow, readKeptCopyRows } from './keptCopyTable';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { appendToGroup } from '../../utils/grouping';
-import { memoize } from '../../utils/memoize';
 import { getParentPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import { forEachFile } from '../storage/indexQueries';
-import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
+import { filterDirectories, findFilesWithSizes, forEachFile } from '../storage/indexQueries';
+import type { StorageIndex } from '../storage/storageIndex';
 
 /** The files that no suggestion may offer. Each path is spelled as in the index. */
 export interface KeptCopies {
@@ -30,45 +29,53 @@ export async function findKeptCopies(
   index: StorageIndex,
   signal?: AbortSignal,
 ): Promise<KeptCopies> {
-  const rows = await readKeptCopyRows(database);
+  const rows = await readKeptCopyRows(database, signal);
   const slicer = createTimeSlicer(signal);
-  const storedSizes = new Set<number>();
-  const storedParentPaths = new Set<string>();
-  await slicer.forEach(rows, (row) => {
-    storedSizes.add(row.sizeBytes);
-    storedParentPaths.add(getParentPath(row.path).toLowerCase());
-  });
-
-  const filesByLowercasePath = new Map<string, StorageEntry>();
-  const filesByAttributes = new Map<string, StorageEntry[]>();
-  const isStoredParent = memoize(({ path }: IndexedDirectory) =>
-    storedParentPaths.has(path.toLowerCase()),
-  );
-  function addIfCandidate(file: StorageEntry, directory: IndexedDirectory): void {
-    if (isStoredParent(directory) || storedSizes.has(file.sizeBytes)) {
-      filesByLowercasePath.set(file.path.toLowerCase(), file);
-      appendToGroup(filesByAttributes, getAttributesKey(file), file);
-    }
-  }
-  await forEachFile([...index.directoriesByPath.values()], addIfCandidate, signal);
-
-  function locateRow(row: KeptCopyRow): StorageEntry[] {
-    const fileAtPath = filesByLowercasePath.get(row.path.toLowerCase());
-    if (fileAtPath && getAttributesKey(fileAtPath) === getAttributesKey(row)) {
-      return [fileAtPath];
-    }
-    return (filesByAttributes.get(getAttributesKey(row)) ?? []).concat(fileAtPath ?? []);
-  }
-
   const paths = new Set<string>();
   const chosenPaths = new Set<string>();
-  await slicer.forEach(rows, (row) => {
-    for (const { path } of locateRow(row)) {
+  function addMatch({ path }: StorageEntry, row: KeptCopyRow | undefined): void {
+    if (row) {
       paths.add(path);
-      if (row.isChosen) {
-        chosenPaths.add(path);
-      }
+    }
+    if (row?.isChosen) {
+      chosenPaths.add(path);
+    }
+  }
+
+  const storedSizes = new Set<number>();
+  await slicer.forEach(rows, (row) => storedSizes.add(row.sizeBytes));
+  const filesByLowercasePath = new Map<string, StorageEntry>();
+  const filesByAttributes = new Map<string, StorageEntry[]>();
+  await slicer.forEach(await findFilesWithSizes(index, storedSizes, signal), (file) => {
+    filesByLowercasePath.set(file.path.toLowerCase(), file);
+    appendToGroup(filesByAttributes, getAttributesKey(file), file);
+  });
+
+  const changedRowsByPath = new Map<string, KeptCopyRow>();
+  const changedParentPaths = new Set<string>();
+  await slicer.forEach(rows, (row) => {
+    const lowercasePath = row.path.toLowerCase();
+    const fileAtPath = filesByLowercasePath.get(lowercasePath);
+    if (fileAtPath && getAttributesKey(fileAtPath) === getAttributesKey(row)) {
+      addMatch(fileAtPath, row);
+    } else {
+      filesByAttributes.get(getAttributesKey(row))?.forEach((file) => addMatch(file, row));
+      changedRowsByPath.set(lowercasePath, row);
+      changedParentPaths.add(getParentPath(lowercasePath));
     }
   });
+
+  // An edited copy can have any size, so it is looked up in its directory.
+  if (changedParentPaths.size > 0) {
+    await forEachFile(
+      await filterDirectories(
+        index,
+        ({ path }) => changedParentPaths.has(path.toLowerCase()),
+        signal,
+      ),
+      (file) => addMatch(file, changedRowsByPath.get(file.path.toLowerCase())),
+      signal,
+    );
+  }
   return { paths, chosenPaths };
 }

@@ -1,17 +1,31 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import { createMoveResolver } from '../../utils/paths';
+import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database, SqlStatement } from '../database/database';
+import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
 import type { EntryMove } from '../storage/storageChange';
 
 export interface KeptCopyRow extends Omit<StorageEntry, 'type'> {
   isChosen: 0 | 1;
 }
 
-export function readKeptCopyRows(database: Database): Promise<KeptCopyRow[]> {
-  return database.queryRows(
-    `SELECT path, size_bytes AS sizeBytes, modified_ms AS modifiedMs, is_chosen AS isChosen
-     FROM kept_copies`,
-  );
+const SELECT_NEXT_ROWS_SQL = `
+  SELECT path, size_bytes AS sizeBytes, modified_ms AS modifiedMs, is_chosen AS isChosen
+  FROM kept_copies WHERE path > ? ORDER BY path LIMIT ${ROWS_PER_PAGE}`;
+
+export async function readKeptCopyRows(
+  database: Database,
+  signal?: AbortSignal,
+): Promise<KeptCopyRow[]> {
+  const slicer = createTimeSlicer(signal);
+  const rows: KeptCopyRow[] = [];
+  let page: KeptCopyRow[];
+  do {
+    await slicer.yieldIfExpired();
+    page = await database.queryRows(SELECT_NEXT_ROWS_SQL, [rows.at(-1)?.path ?? '']);
+    rows.push(...page);
+  } while (page.length === ROWS_PER_PAGE);
+  return rows;
 }
 
 /** A copy that the user has chosen stays chosen. */
@@ -38,8 +52,10 @@ function createDeleteStatement(paths: readonly string[]): SqlStatement {
 
 /** Records that each of `files` takes the role of another file. */
 export function saveKeptCopies(database: Database, files: readonly StorageEntry[]): Promise<void> {
-  const rows = files.map((file): KeptCopyRow => ({ ...file, isChosen: 0 }));
-  return database.runTransaction([createUpsertStatement(rows)]);
+  return forEachPage(files, (page) => {
+    const rows = page.map((file): KeptCopyRow => ({ ...file, isChosen: 0 }));
+    return database.runTransaction([createUpsertStatement(rows)]);
+  });
 }
 
 /** Records the user's choice of `file`, which takes over any role of `previousCopy`. */
@@ -55,15 +71,21 @@ export function saveChosenCopy(
 }
 
 export function removeKeptCopies(database: Database, paths: readonly string[]): Promise<void> {
-  return database.runTransaction([createDeleteStatement(paths)]);
+  return forEachPage(paths, (page) => database.runTransaction([createDeleteStatement(page)]));
 }
 
 export async function moveKeptCopies(database: Database, moves: EntryMove[]): Promise<void> {
   const resolvePath = createMoveResolver(moves);
-  const rows = await readKeptCopyRows(database);
-  const movedRows = rows.filter((row) => resolvePath(row.path) !== row.path);
-  await database.runTransaction([
-    createDeleteStatement(movedRows.map((row) => row.path)),
-    createUpsertStatement(movedRows.map((row) => ({ ...row, path: resolvePath(row.path) }))),
-  ]);
+  const movedRows: KeptCopyRow[] = [];
+  await createTimeSlicer().forEach(await readKeptCopyRows(database), (row) => {
+    if (resolvePath(row.path) !== row.path) {
+      movedRows.push(row);
+    }
+  });
+  await forEachPage(movedRows, (page) =>
+    database.runTransaction([
+      createDeleteStatement(page.map((row) => row.path)),
+      createUpsertStatement(page.map((row) => ({ ...row, path: resolvePath(row.path) }))),
+    ]),
+  );
 }

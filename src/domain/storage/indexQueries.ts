@@ -133,3 +133,20 @@ export function findFilesBySize(
   }
   return files;
 }
+
+/** Finds the files whose size is one of `sizes`, without creating an object for any other file. */
+export async function findFilesWithSizes(
+  index: StorageIndex,
+  sizes: ReadonlySet<number>,
+  signal?: AbortSignal,
+): Promise<StorageEntry[]> {
+  const files: StorageEntry[] = [];
+  await createTimeSlicer(signal).forEach([...index.directoriesByPath.values()], (directory) => {
+    directory.fileSizes.forEach((sizeBytes, fileIndex) => {
+      if (sizes.has(sizeBytes)) {
+        files.push(getFileEntry(directory, fileIndex));
+      }
+    });
+  });
+  return files;
+}

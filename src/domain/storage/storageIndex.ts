@@ -43,6 +43,13 @@ export interface StorageIndex {
   root: IndexedDirectory;
   directoriesByPath: Map<string, IndexedDirectory>;
   totalsByCategory: Record<FileCategory, Totals>;
+  /** Present if this is the earlier version `baseIndex` without the entries at `paths`. */
+  removals?: { baseIndex: StorageIndex; paths: readonly string[] };
+}
+
+/** A memoization key that, unlike `index`, stays the same while the index only loses files. */
+export function getBaseIndex(index: StorageIndex): StorageIndex {
+  return index.removals?.baseIndex ?? index;
 }
 
 export function createIndexedDirectory(

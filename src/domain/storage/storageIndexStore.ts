@@ -1,6 +1,6 @@
 import type { StorageChange } from './storageChange';
 import { createStorageIndex, type StorageIndex } from './storageIndex';
-import { updateIndex } from './updateIndex';
+import { createNextVersion, updateIndex } from './updateIndex';
 import { type WalkOptions, type WalkOutcome, type WalkProgress, walkStorage } from './walkStorage';
 import type { FileSystemPort, Volume } from '../../ports/fileSystem';
 import type { Unsubscribe } from '../../ports/lifecycle';
@@ -162,7 +162,7 @@ export function createStorageIndexStore(
       );
       const hasChanged = (await Promise.all(updates)).includes(true);
       if (hasChanged && 'index' in state) {
-        setState({ ...state, index: { ...state.index } });
+        setState({ ...state, index: createNextVersion(state.index, changes) });
       }
     },
     discardIndex() {

@@ -1,6 +1,6 @@
 import { applyPathUpdates, matchesListing, setListing } from './directoryUpdates';
 import { listPathUpdates, type StorageChange } from './storageChange';
-import type { IndexedDirectory, StorageIndex } from './storageIndex';
+import { getBaseIndex, type IndexedDirectory, type StorageIndex } from './storageIndex';
 import { walkStorage } from './walkStorage';
 import type { FileSystemPort } from '../../ports/fileSystem';
 import { joinPath } from '../../utils/paths';
@@ -41,4 +41,22 @@ export async function updateIndex(
 
   await walkStorage(fileSystem, index, newDirectoriesByStep.flat());
   return newDirectoriesByStep.length > 0;
+}
+
+/** Returns the path of the one file or empty directory that `change` removes, if it does no more. */
+function getRemovedPath(change: StorageChange): string | null {
+  return change.type === 'deleted' ? change.entry.path : null;
+}
+
+/** Returns the object to publish once `updateIndex` has applied `changes` to `index`. */
+export function createNextVersion(
+  index: StorageIndex,
+  changes: readonly StorageChange[],
+): StorageIndex {
+  const removedPaths = changes.map(getRemovedPath);
+  if (!removedPaths.every((path) => path !== null)) {
+    return { ...index, removals: undefined };
+  }
+  const paths = (index.removals?.paths ?? []).concat(removedPaths);
+  return { ...index, removals: { baseIndex: getBaseIndex(index), paths } };
 }

@@ -1,59 +1,48 @@
-import type { ChatApp, ChatMediaType, ChatTopic } from './suggestion';
-import type { FileCategory } from '../../utils/fileCategories';
+export const CHAT_APPS = [
+  'whatsApp',
+  'whatsAppBusiness',
+  'telegram',
+  'viber',
+  'messenger',
+  'line',
+  'weChat',
+] as const;
 
-type TopicsByCategory = Partial<Record<FileCategory, ChatTopic>>;
+export type ChatApp = (typeof CHAT_APPS)[number];
 
-/** Has no topic for the category `other`, which is where databases fall. */
-function createTopics(chatApp: ChatApp, direction?: ChatTopic['direction']): TopicsByCategory {
-  const kind = direction === 'sent' ? 'sentChatMedia' : 'chatMedia';
-  function createTopic(mediaType: ChatMediaType): ChatTopic {
-    return { kind, chatApp, mediaType, direction };
-  }
-  const filesTopic = createTopic('files');
-  return {
-    images: createTopic('photos'),
-    videos: createTopic('videos'),
-    audio: createTopic('audio'),
-    documents: filesTopic,
-    archives: filesTopic,
-    apks: filesTopic,
-  };
+export interface ChatSource {
+  app: ChatApp;
+  /** False also for an app that stores sent and received media together. */
+  isSent: boolean;
 }
 
-const CHAT_APPS = [
-  {
-    mediaPathPattern: /^(android\/media\/com\.whatsapp\/)?whatsapp\/(accounts\/\w+\/)?media\//,
-    sentTopics: createTopics('whatsApp', 'sent'),
-    topics: createTopics('whatsApp', 'received'),
-  },
-  {
-    mediaPathPattern:
-      /^(android\/media\/com\.whatsapp\.w4b\/)?whatsapp business\/(accounts\/\w+\/)?media\//,
-    sentTopics: createTopics('whatsAppBusiness', 'sent'),
-    topics: createTopics('whatsAppBusiness', 'received'),
-  },
-  {
-    // Telegram stores sent and received media together.
-    mediaPathPattern:
-      /^((android\/media\/org\.telegram\.[\w.]+|pictures|movies|music|download)\/)?telegram\//,
-    topics: createTopics('telegram'),
-  },
-];
+// Each pattern matches the start of a directory key: see `getDirectoryKey`.
+const WHATSAPP = /^(android\/media\/com\.whatsapp\/)?whatsapp\/(accounts\/\w+\/)?/;
+const BUSINESS = /^(android\/media\/com\.whatsapp\.w4b\/)?whatsapp business\/(accounts\/\w+\/)?/;
 
-function findChatApp(relativePath: string) {
-  return CHAT_APPS.find(({ mediaPathPattern }) => mediaPathPattern.test(`${relativePath}/`));
+/** Returns a pattern for `subdirectory` of an account's directory in one of `apps`. */
+export function createWhatsAppPattern(subdirectory: RegExp, apps = [WHATSAPP, BUSINESS]): RegExp {
+  return new RegExp(`(${apps.map(({ source }) => source).join('|')})(${subdirectory.source})/`);
 }
 
-/** `relativePath` is lowercase. */
-export function isChatMediaDirectory(relativePath: string): boolean {
-  return findChatApp(relativePath) !== undefined;
-}
+const MEDIA_DIRECTORY_PATTERNS: Record<ChatApp, RegExp> = {
+  whatsApp: createWhatsAppPattern(/media/, [WHATSAPP]),
+  whatsAppBusiness: createWhatsAppPattern(/media/, [BUSINESS]),
+  telegram:
+    /^((android\/media\/org\.telegram\.[\w.]+|pictures|movies|music|download)\/)?telegram\//,
+  viber: /^(pictures|movies)\/viber\//,
+  messenger: /^(pictures|movies)\/messenger\//,
+  line: /^(pictures|movies)\/line\//,
+  weChat: /^(pictures|movies)\/weixin\//,
+};
 
-/** `relativePath` is lowercase. The result is empty outside a chat app's media directories. */
-export function getChatTopics(relativePath: string): TopicsByCategory {
-  const chatApp = findChatApp(relativePath);
-  if (chatApp?.sentTopics && `${relativePath}/`.includes('/sent/')) {
-    return chatApp.sentTopics;
-  }
-  return chatApp?.topics ?? {};
+export const CHAT_MEDIA_PATTERN = new RegExp(
+  CHAT_APPS.map((app) => MEDIA_DIRECTORY_PATTERNS[app].source).join('|'),
+);
+export const CHAT_DOCUMENTS_PATTERN = new RegExp(`(${CHAT_MEDIA_PATTERN.source})[^/]*documents/`);
+
+/** Returns undefined outside a chat app's media directories. */
+export function getChatSource(directoryKey: string): ChatSource | undefined {
+  const app = CHAT_APPS.find((chatApp) => MEDIA_DIRECTORY_PATTERNS[chatApp].test(directoryKey));
+  return app && { app, isSent: directoryKey.includes('/sent/') };
 }

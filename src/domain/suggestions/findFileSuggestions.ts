@@ -1,45 +1,31 @@
-import { classifyFiles, LARGE_FILES_TOPIC, OLD_FILE_AGE_MS } from './classifyFiles';
-import { isKeptCopy, listCopies } from './duplicatePolicy';
-import type { SuggestedFile, Suggestion, SuggestionTopic } from './suggestion';
+import { isOldChatBackup } from './chatBackups';
+import { classifyFiles } from './classifyFiles';
+import { isSelectedByAll, listCopies } from './duplicatePolicy';
+import type { SuggestedFile, Suggestion, SuggestionKind } from './suggestion';
+import { OLD_FILE_AGE_DAYS } from './suggestionRules';
 import { estimateVideoSavings, type VideoSavingsOptions } from './videoSavings';
-import { createTimeSlicer } from '../../utils/timeSlicer';
+import type { StorageEntry } from '../../ports/fileSystem';
+import { getBaseName, getParentPath } from '../../utils/paths';
+import { createTimeSlicer, type TimeSlicer } from '../../utils/timeSlicer';
+import { DAY_MS } from '../../utils/units';
 import { groupCandidatesBySize } from '../duplicates/duplicateCandidates';
-import type { Duplicates } from '../duplicates/findDuplicates';
+import type { DuplicateGroup, Duplicates } from '../duplicates/findDuplicates';
 import type { SelectedJunk } from '../junk/selectedJunk';
 import type { KeptCopies } from '../keptCopies/findKeptCopies';
-import { type StorageIndex, sumSizes } from '../storage/storageIndex';
+import type { StorageIndex } from '../storage/storageIndex';
 
-interface Options extends VideoSavingsOptions {
+interface CandidateOptions extends VideoSavingsOptions {
   junk: SelectedJunk;
   /** Null until the duplicate search has a result. */
   duplicates: Duplicates | null;
-  /** Null if they are unreadable. */
-  keptCopies: KeptCopies | null;
   excludedPaths: readonly string[];
   largeFileBytes: number;
 }
 
-function createSuggestion(topic: SuggestionTopic, files: SuggestedFile[]): Suggestion {
-  return { ...topic, files, itemCount: files.length, sizeBytes: sumSizes(files) };
-}
-
-/** Lists every copy, but counts only the extra ones. */
-async function createDuplicatesSuggestion(
-  index: StorageIndex,
-  keptCopies: KeptCopies,
-  { duplicates, signal }: Options,
-): Promise<Suggestion> {
-  const files: SuggestedFile[] = [];
-  const extraCopies: SuggestedFile[] = [];
-  await createTimeSlicer(signal).forEach(duplicates?.groups ?? [], (group) => {
-    for (const file of listCopies(group, index.root.path, keptCopies)) {
-      files.push(file);
-      if (!isKeptCopy(file)) {
-        extraCopies.push(file);
-      }
-    }
-  });
-  return { ...createSuggestion({ kind: 'duplicates' }, extraCopies), files };
+/** What the rules offer, kept copies included. It stays valid while the index only loses files. */
+export interface Candidates {
+  filesByKind: Map<SuggestionKind, SuggestedFile[]>;
+  duplicateGroups: DuplicateGroup[];
 }
 
 /**
@@ -48,7 +34,7 @@ async function createDuplicatesSuggestion(
  */
 async function findPossibleCopyPaths(
   index: StorageIndex,
-  { duplicates, junk, excludedPaths, signal }: Options,
+  { duplicates, junk, excludedPaths, signal }: CandidateOptions,
 ): Promise<Set<string>> {
   const groups = duplicates
     ? [...duplicates.groups, ...duplicates.uncomparedGroups]
@@ -60,41 +46,100 @@ async function findPossibleCopyPaths(
   return paths;
 }
 
-/**
- * Returns the suggestions that consist of files, unranked. No file is in two of them, and none
- * offers a kept copy. Without the kept copies, any personal file could be one, so only junk remains.
- */
-export async function findFileSuggestions(
+/** The expensive step: it applies every rule to every file. No file is in two of its lists. */
+export async function findCandidates(
   index: StorageIndex,
-  options: Options,
-): Promise<Suggestion[]> {
-  const { junk, keptCopies } = options;
-  const junkFiles = junk.files.filter((file) => !keptCopies?.paths.has(file.path));
-  const junkSuggestion = createSuggestion({ kind: 'junk' }, junkFiles);
-  if (!keptCopies) {
-    return [junkSuggestion];
-  }
-
+  options: CandidateOptions,
+): Promise<Candidates> {
+  const { junk, duplicates } = options;
   const copyPaths = await findPossibleCopyPaths(index, options);
-  const filesByTopic = await classifyFiles(index, {
+  const filesByKind = await classifyFiles(index, {
     ...options,
-    isClaimed: (path) => junk.paths.has(path) || copyPaths.has(path) || keptCopies.paths.has(path),
+    isClaimed: (path) => junk.paths.has(path) || copyPaths.has(path),
   });
 
-  const largeFiles = filesByTopic.get(LARGE_FILES_TOPIC) ?? [];
+  const largeFiles = filesByKind.get('largeFiles') ?? [];
   const savings = await estimateVideoSavings(largeFiles, options);
-  const savedBytes = [...savings.values()].reduce((total, sizeBytes) => total + sizeBytes, 0);
-  const cutoffMs = Date.now() - OLD_FILE_AGE_MS;
-  filesByTopic.set(
-    LARGE_FILES_TOPIC,
+  const cutoffMs = Date.now() - OLD_FILE_AGE_DAYS * DAY_MS;
+  filesByKind.set('junk', junk.files);
+  filesByKind.set(
+    'compressibleVideos',
+    [...savings].map(([file, savedBytes]) => ({ ...file, savedBytes })),
+  );
+  filesByKind.set(
+    'largeFiles',
     largeFiles.filter((file) => !savings.has(file) && file.modifiedMs <= cutoffMs),
   );
+  return { filesByKind, duplicateGroups: duplicates?.groups ?? [] };
+}
 
-  const videos = createSuggestion({ kind: 'compressibleVideos' }, [...savings.keys()]);
-  return [
-    junkSuggestion,
-    await createDuplicatesSuggestion(index, keptCopies, options),
-    { ...videos, sizeBytes: savedBytes },
-    ...[...filesByTopic].map(([topic, files]) => createSuggestion(topic, files)),
-  ];
+/** Lists the `files` for which `isOffered` holds, and counts those of them that "All" selects. */
+async function createSuggestion(
+  kind: SuggestionKind,
+  files: readonly SuggestedFile[],
+  slicer: TimeSlicer,
+  isOffered: (file: SuggestedFile) => boolean = () => true,
+): Promise<Suggestion> {
+  const suggestion: Suggestion = { kind, files: [], itemCount: 0, sizeBytes: 0 };
+  await slicer.forEach(files, (file) => {
+    if (!isOffered(file)) {
+      return;
+    }
+    suggestion.files.push(file);
+    if (isSelectedByAll(file)) {
+      suggestion.itemCount += 1;
+      suggestion.sizeBytes += file.savedBytes ?? file.sizeBytes;
+    }
+  });
+  return suggestion;
+}
+
+/**
+ * The cheap step, which runs again after each removal: it leaves out the files that `index` has lost
+ * since `findCandidates`, and the kept copies. `keptCopies` is null if they are unreadable. Any
+ * personal file could then be one, so only junk remains. The result is unranked.
+ */
+export async function createSuggestions(
+  index: StorageIndex,
+  { filesByKind, duplicateGroups }: Candidates,
+  keptCopies: KeptCopies | null,
+  signal?: AbortSignal,
+): Promise<Suggestion[]> {
+  const slicer = createTimeSlicer(signal);
+  const removedPaths = new Set<string>();
+  await slicer.forEach(index.removals?.paths ?? [], (path) => removedPaths.add(path));
+
+  function isOffered({ path }: StorageEntry): boolean {
+    return !removedPaths.has(path) && !keptCopies?.paths.has(path);
+  }
+  /** One of the removed files may be the backup that superseded `file`. */
+  function isOfferedBackup(file: StorageEntry): boolean {
+    const directory = index.directoriesByPath.get(getParentPath(file.path));
+    return isOffered(file) && !!directory && isOldChatBackup(getBaseName(file.path), directory);
+  }
+
+  if (!keptCopies) {
+    return [await createSuggestion('junk', filesByKind.get('junk') ?? [], slicer, isOffered)];
+  }
+
+  const copies: SuggestedFile[] = [];
+  await slicer.forEach(duplicateGroups, (group) => {
+    const remainingGroup = group.filter(({ path }) => !removedPaths.has(path));
+    listCopies(remainingGroup, index.root.path, keptCopies).forEach((file) => copies.push(file));
+  });
+  const suggestions = [await createSuggestion('duplicates', copies, slicer)];
+  for (const [kind, files] of filesByKind) {
+    const isKindOffered = kind === 'oldChatBackups' ? isOfferedBackup : isOffered;
+    suggestions.push(await createSuggestion(kind, files, slicer, isKindOffered));
+  }
+  return suggestions;
+}
+
+/** Runs both steps. */
+export async function findFileSuggestions(
+  index: StorageIndex,
+  options: CandidateOptions & { keptCopies: KeptCopies | null },
+): Promise<Suggestion[]> {
+  const candidates = await findCandidates(index, options);
+  return createSuggestions(index, candidates, options.keptCopies, options.signal);
 }

@@ -1,15 +1,20 @@
+import type { ChatSource } from './chatMedia';
 import type { StorageEntry } from '../../ports/fileSystem';
 
-/** From the safest to the most personal. */
+/** From the safest to the most personal. `trash` is that of other apps. */
 const SUGGESTION_KINDS = [
   'junk',
+  'phoneLogs',
+  'chatLeftovers',
   'duplicates',
   'trash',
   'unfinishedDownloads',
+  'oldChatBackups',
   'unusedApps',
+  'similarPhotos',
   'oldScreenshots',
   'oldDownloads',
-  'sentChatMedia',
+  'largeDownloads',
   'chatMedia',
   'compressibleVideos',
   'largeFiles',
@@ -17,45 +22,33 @@ const SUGGESTION_KINDS = [
 
 export type SuggestionKind = (typeof SUGGESTION_KINDS)[number];
 
-export type ChatApp = 'whatsApp' | 'whatsAppBusiness' | 'telegram';
-export type ChatMediaType = 'photos' | 'videos' | 'audio' | 'files';
-
-export interface ChatTopic {
-  kind: 'sentChatMedia' | 'chatMedia';
-  chatApp: ChatApp;
-  mediaType: ChatMediaType;
-  /** Absent if the app stores sent and received media together. */
-  direction?: 'sent' | 'received';
-}
-
-export interface GeneralTopic {
-  kind: Exclude<SuggestionKind, ChatTopic['kind']>;
-}
-
-/** Identifies one suggestion. */
-export type SuggestionTopic = GeneralTopic | ChatTopic;
-
 export interface SuggestedFile extends StorageEntry {
   /** For a duplicate: the copy of its group that stays, which may be this file itself. */
   keptCopy?: StorageEntry;
   /** For a duplicate: it is a download, a screenshot or chat media. */
   isInInbox?: boolean;
+  /** For a file in the media directories of a chat app. */
+  chat?: ChatSource;
+  /** For a video to compress: the estimated saving. */
+  savedBytes?: number;
 }
 
-export type Suggestion = SuggestionTopic & {
-  /** What acting on the whole suggestion frees. It is an estimate for `compressibleVideos`. */
+export interface Suggestion {
+  kind: SuggestionKind;
+  /** What acting on the items that "All" selects frees. An estimate for `compressibleVideos`. */
   sizeBytes: number;
+  /** Counts the items that "All" selects. */
   itemCount: number;
   /** Empty for `unusedApps`. */
   files: SuggestedFile[];
   apps?: { packageName: string; label: string }[];
-};
+}
 
 export function rankSuggestions(suggestions: Suggestion[]): Suggestion[] {
   const getRank = ({ kind }: Suggestion) => SUGGESTION_KINDS.indexOf(kind);
   return suggestions
-    .filter((suggestion) => suggestion.itemCount > 0)
-    .sort((left, right) => getRank(left) - getRank(right) || right.sizeBytes - left.sizeBytes);
+    .filter(({ itemCount, files }) => itemCount > 0 || files.length > 0)
+    .sort((left, right) => getRank(left) - getRank(right));
 }
 
 /** Returns how many of the ranked `suggestions` it takes to free `targetBytes`, or else all. */

@@ -44,7 +44,7 @@ describe('Free up space', () => {
 
   it('offers Try again when the suggestions cannot be computed', async () => {
     const suggestionsModule = jest.requireActual('../../domain/suggestions/findFileSuggestions');
-    const spy = jest.spyOn(suggestionsModule, 'findFileSuggestions').mockRejectedValue(new Error());
+    const spy = jest.spyOn(suggestionsModule, 'findCandidates').mockRejectedValue(new Error());
     await openFreeSpace([oldArchive]);
     await screen.findByText("Couldn't read your storage");
     spy.mockRestore();

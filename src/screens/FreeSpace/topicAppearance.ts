@@ -1,93 +1,117 @@
-import type { Appearance } from '../../components/storage/categoryAppearance';
-import type {
-  ChatApp,
-  ChatTopic,
-  GeneralTopic,
-  SuggestionTopic,
-} from '../../domain/suggestions/suggestion';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 
-/** `title` is unique among the topics. */
-interface TopicAppearance extends Appearance {
-  reason: string;
-  /** Its files are photos or videos, so the review opens as a grid. */
+import type { IconName } from '../../components/Icon';
+import type { SuggestionKind } from '../../domain/suggestions/suggestion';
+import type { AccentName } from '../../theme/themes';
+
+interface TopicAppearance {
+  title: MessageDescriptor;
+  reason: MessageDescriptor;
+  icon: IconName;
+  accent: AccentName;
+  /** Its files are mostly photos or videos, so the review opens as a grid. */
   isVisual?: boolean;
 }
 
-const GENERAL_APPEARANCE: Record<GeneralTopic['kind'], TopicAppearance> = {
+const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   junk: {
-    title: 'Junk',
-    reason: 'Leftovers that apps no longer need',
+    title: msg`Junk`,
+    reason: msg`Leftovers that apps no longer need`,
     icon: 'broom',
     accent: 'green',
   },
+  phoneLogs: {
+    title: msg`Phone logs`,
+    reason: msg`Debug records, over a day old`,
+    icon: 'text-box-outline',
+    accent: 'orange',
+  },
+  chatLeftovers: {
+    title: msg`Chat leftovers`,
+    reason: msg`WhatsApp's expired statuses and temp files`,
+    icon: 'chat-remove-outline',
+    accent: 'teal',
+  },
   duplicates: {
-    title: 'Duplicates',
-    reason: 'Exact copies; one of each stays',
+    title: msg`Duplicates`,
+    reason: msg`Exact copies; one of each stays`,
     icon: 'content-copy',
     accent: 'purple',
   },
   trash: {
-    title: 'Trash',
-    reason: 'Deleted, but still taking space',
-    icon: 'trash-can-outline',
+    title: msg`Other apps' trash`,
+    reason: msg`Deleted, but still taking space`,
+    icon: 'delete-clock-outline',
     accent: 'gray',
   },
   unfinishedDownloads: {
-    title: 'Unfinished downloads',
-    reason: 'Stopped over a week ago',
+    title: msg`Unfinished downloads`,
+    reason: msg`Stopped over a week ago`,
     icon: 'download-off-outline',
     accent: 'amber',
   },
+  oldChatBackups: {
+    title: msg`Old chat backups`,
+    reason: msg`WhatsApp's two newest backups stay`,
+    icon: 'backup-restore',
+    accent: 'blue',
+  },
   unusedApps: {
-    title: 'Unused apps',
-    reason: 'Not opened for 90 days',
+    title: msg`Unused apps`,
+    reason: msg`Not opened for 90 days`,
     icon: 'view-grid-outline',
     accent: 'orange',
   },
+  similarPhotos: {
+    title: msg`Similar photos`,
+    reason: msg`Retakes and resized copies; the best stays`,
+    icon: 'image-multiple-outline',
+    accent: 'pink',
+    isVisual: true,
+  },
   oldScreenshots: {
-    title: 'Old screenshots',
-    reason: 'Taken over 90 days ago',
+    title: msg`Old screenshots`,
+    reason: msg`And screen recordings, over 90 days old`,
     icon: 'cellphone-screenshot',
     accent: 'blue',
     isVisual: true,
   },
   oldDownloads: {
-    title: 'Old downloads',
-    reason: 'In Download, unchanged for 90 days',
+    title: msg`Old downloads`,
+    reason: msg`In Download, unchanged for 90 days`,
     icon: 'download-outline',
     accent: 'teal',
   },
+  largeDownloads: {
+    title: msg`Large downloads`,
+    reason: msg`100 MB or more, over a week old`,
+    icon: 'download-box-outline',
+    accent: 'amber',
+  },
+  chatMedia: {
+    title: msg`Chat media`,
+    reason: msg`Sent and received in your chats`,
+    icon: 'chat-outline',
+    accent: 'green',
+    isVisual: true,
+  },
   compressibleVideos: {
-    title: 'Videos to compress',
-    reason: 'Saved if you replace them at 720p',
+    title: msg`Videos to compress`,
+    reason: msg`Saved if you replace them at 720p`,
     icon: 'arrow-collapse',
     accent: 'purple',
     isVisual: true,
   },
   largeFiles: {
-    title: 'Large old files',
-    reason: 'Unchanged for 90 days',
+    title: msg`Large old files`,
+    reason: msg`Unchanged for 90 days`,
     icon: 'archive-clock-outline',
     accent: 'pink',
   },
 };
 
-const CHAT_APP_APPEARANCE: Record<ChatApp, Appearance> = {
-  whatsApp: { title: 'WhatsApp', icon: 'whatsapp', accent: 'green' },
-  whatsAppBusiness: { title: 'WhatsApp Business', icon: 'whatsapp', accent: 'green' },
-  telegram: { title: 'Telegram', icon: 'send-outline', accent: 'blue' },
-};
-
-function getChatAppearance({ chatApp, mediaType, direction }: ChatTopic): TopicAppearance {
-  const app = CHAT_APP_APPEARANCE[chatApp];
-  return {
-    ...app,
-    title: [app.title, mediaType, direction].filter(Boolean).join(' '),
-    reason: direction === 'sent' ? "The chat's copies of what you sent" : 'Saved from your chats',
-    isVisual: mediaType === 'photos' || mediaType === 'videos',
-  };
-}
-
-export function getTopicAppearance(topic: SuggestionTopic): TopicAppearance {
-  return 'chatApp' in topic ? getChatAppearance(topic) : GENERAL_APPEARANCE[topic.kind];
+export function getTopicAppearance({ kind }: { kind: SuggestionKind }) {
+  const appearance = TOPIC_APPEARANCE[kind];
+  return { ...appearance, title: t(appearance.title), reason: t(appearance.reason) };
 }

@@ -5,8 +5,8 @@ import { useKeptCopies } from './useKeptCopies';
 import { useStaleCopyCheck } from './useStaleCopyCheck';
 import { useServices } from '../../context/ServicesContext';
 import { findSelectedJunk } from '../../domain/junk/selectedJunk';
-import type { StorageIndex } from '../../domain/storage/storageIndex';
-import { findFileSuggestions } from '../../domain/suggestions/findFileSuggestions';
+import { getBaseIndex, type StorageIndex } from '../../domain/storage/storageIndex';
+import { createSuggestions, findCandidates } from '../../domain/suggestions/findFileSuggestions';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useAppSelector } from '../../store/hooks';
 import { MB } from '../../utils/units';
@@ -14,15 +14,19 @@ import { MB } from '../../utils/units';
 /** Outlives the screen, so that a second visit probes no video again. */
 const savingsCache = new Map<string, number>();
 
-/** Computes the file suggestions from `index`, and again once the duplicates are known. */
+/**
+ * Computes the file suggestions from `index`, and again once the duplicates are known. The searches
+ * depend on the base index, so a removal repeats only `createSuggestions`.
+ */
 export function useFileSuggestions(index: StorageIndex | null) {
   const { installedApps, mediaCodec } = useServices();
   const { excludedPaths, largeFileMb } = useAppSelector((state) => state.settings);
+  const baseIndex = index && getBaseIndex(index);
 
   const loadJunk = useCallback(
     async (signal: AbortSignal) =>
-      index && findSelectedJunk(index, installedApps, { excludedPaths, signal }),
-    [excludedPaths, index, installedApps],
+      baseIndex && findSelectedJunk(baseIndex, installedApps, { excludedPaths, signal }),
+    [baseIndex, excludedPaths, installedApps],
   );
   const junkResult = useAsyncResult('findJunk', loadJunk);
   const junk = junkResult.status === 'loaded' ? junkResult.value : null;
@@ -31,42 +35,41 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const isLoadingKeptCopies = keptCopyState.status === 'loading';
   const keptCopies = keptCopyState.value ?? null;
   const duplicateSearch = useDuplicateSearch(
-    index,
+    baseIndex,
     keptCopyState.status === 'failed' ? null : junk,
   );
   const { duplicates } = duplicateSearch;
 
-  const loadSuggestions = useCallback(
-    async (signal: AbortSignal) => {
-      if (!index || !junk || isLoadingKeptCopies) {
-        return null;
-      }
-      return findFileSuggestions(index, {
+  const loadCandidates = useCallback(
+    async (signal: AbortSignal) =>
+      baseIndex &&
+      junk &&
+      findCandidates(baseIndex, {
         junk,
         duplicates,
-        keptCopies,
         excludedPaths,
         largeFileBytes: largeFileMb * MB,
         mediaCodec,
         savingsCache,
         signal,
-      });
-    },
-    [
-      duplicates,
-      excludedPaths,
-      index,
-      isLoadingKeptCopies,
-      junk,
-      keptCopies,
-      largeFileMb,
-      mediaCodec,
-    ],
+      }),
+    [baseIndex, duplicates, excludedPaths, junk, largeFileMb, mediaCodec],
+  );
+  const candidatesResult = useAsyncResult('findCandidates', loadCandidates);
+  const candidates = junk && candidatesResult.value;
+
+  const loadSuggestions = useCallback(
+    async (signal: AbortSignal) =>
+      index && candidates && !isLoadingKeptCopies
+        ? createSuggestions(index, candidates, keptCopies, signal)
+        : null,
+    [candidates, index, isLoadingKeptCopies, keptCopies],
   );
   const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions);
   useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
 
-  const isSearching = status === 'loading' || duplicateSearch.status === 'running';
-  const hasFailed = junkResult.status === 'failed' || status === 'failed';
+  const statuses = [junkResult.status, candidatesResult.status, status];
+  const isSearching = statuses.includes('loading') || duplicateSearch.status === 'running';
+  const hasFailed = statuses.includes('failed');
   return { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState };
 }

@@ -38,4 +38,12 @@ export const MIGRATIONS: string[][] = [
       job TEXT NOT NULL
     )`,
   ],
+  [
+    `CREATE TABLE daily_totals (
+      root_path TEXT NOT NULL,
+      day TEXT NOT NULL,
+      used_bytes INTEGER NOT NULL,
+      PRIMARY KEY (root_path, day)
+    ) WITHOUT ROWID`,
+  ],
 ];

@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
 
 import { useDatabase } from '../../context/DatabaseContext';
-import { findKeptCopies } from '../../domain/keptCopies/findKeptCopies';
+import { findCompressedPaths } from '../../domain/compressionQueue/findCompressedPaths';
+import type { Database } from '../../domain/database/database';
+import { findKeptCopies, type KeptCopies } from '../../domain/keptCopies/findKeptCopies';
 import { saveChosenCopy } from '../../domain/keptCopies/keptCopyTable';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
@@ -12,12 +14,23 @@ import { showError } from '../../store/messageSlice';
 /** Stores that the user keeps `file` instead of `previousCopy`. */
 export type ChooseCopy = (file: StorageEntry, previousCopy: StorageEntry) => void;
 
+/** No suggestion may offer a compressed copy or its original, so both count as kept copies. */
+async function findWithheldFiles(
+  database: Database,
+  index: StorageIndex,
+  signal: AbortSignal,
+): Promise<KeptCopies> {
+  const { paths, chosenPaths } = await findKeptCopies(database, index, signal);
+  const compressedPaths = await findCompressedPaths(database, index, signal);
+  return { paths: new Set([...paths, ...compressedPaths]), chosenPaths };
+}
+
 /** Reads the kept copies for each new `index`, which follows every deletion and move. */
 export function useKeptCopies(index: StorageIndex | null) {
   const database = useDatabase();
   const dispatch = useAppDispatch();
   const loadKeptCopies = useCallback(
-    async (signal: AbortSignal) => index && findKeptCopies(database, index, signal),
+    async (signal: AbortSignal) => index && findWithheldFiles(database, index, signal),
     [database, index],
   );
   const result = useAsyncResult('findKeptCopies', loadKeptCopies);

@@ -7,6 +7,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { MessageSnackbar } from './components/MessageSnackbar';
 import { OverlayHost } from './components/Overlay';
+import { RestoreDialog } from './components/storage/RestoreDialog';
 import { AppThemeProvider } from './context/AppThemeProvider';
 import { DatabaseProvider } from './context/DatabaseContext';
 import { DoubleTapGuardProvider } from './context/DoubleTapGuardContext';
@@ -17,6 +18,7 @@ import { VolumeProvider } from './context/VolumeContext';
 import { useForegroundEffect } from './hooks/useForegroundEffect';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { useNotificationSync } from './hooks/useNotificationSync';
+import { useRestore } from './hooks/useRestore';
 import { useTemporaryFileCleanup } from './hooks/useTemporaryFileCleanup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
@@ -55,6 +57,7 @@ export function App({ services }: { services: Services }) {
 function AppContent() {
   const dispatch = useAppDispatch();
   const localeKey = useLocaleSync();
+  const restore = useRestore();
   useNotificationSync();
   useTemporaryFileCleanup();
   useForegroundEffect(() => {
@@ -73,8 +76,9 @@ function AppContent() {
             <ErrorBoundary>
               <RootNavigator localeKey={localeKey} />
             </ErrorBoundary>
+            <RestoreDialog restore={restore} />
           </OverlayHost>
-          <MessageSnackbar key={localeKey} />
+          <MessageSnackbar key={localeKey} onUndo={restore.startRestore} />
         </FooterHeightProvider>
       </DoubleTapGuardProvider>
     </AppThemeProvider>

@@ -14,6 +14,7 @@ import type { Theme } from '../theme/themes';
 interface Props extends PropsWithChildren {
   title: string;
   message?: string;
+  /** The last one is the main action. Two or more are stacked, with that one on top. */
   actions?: PillButtonProps[];
   /** Called by the Cancel button and, if `isDismissable`, by the back button and the backdrop. */
   onCancel: () => void;
@@ -35,7 +36,9 @@ export function AppDialog({
   const guardPress = useDoubleTapGuard();
   const { footerHeight } = useFooterHeight();
   // Over the footer, a destructive action could take a repeated tap on the footer's button.
-  const isDestructive = actions.some((action) => action.variant === 'danger');
+  const isDestructive = actions.some(
+    ({ variant }) => variant === 'danger' || variant === 'dangerText',
+  );
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
@@ -58,7 +61,9 @@ export function AppDialog({
             {message ? <AppText color="secondaryText">{message}</AppText> : null}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View
+            style={[styles.actions, actions.length > 1 ? styles.actionColumn : styles.actionRow]}
+          >
             <PillButton label={cancelLabel ?? t`Cancel`} variant="text" onPress={onCancel} />
             {actions.map((action) => (
               <PillButton key={action.label} {...action} />
@@ -76,12 +81,12 @@ const createStyles = ({ radii, spacing }: Theme) =>
     dialog: { flexShrink: 1, maxHeight: '90%', marginVertical: spacing.xs, borderRadius: radii.xl },
     scrollView: { flexGrow: 0 },
     content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
-    actions: {
+    actions: { gap: spacing.xs, padding: spacing.lg },
+    actionColumn: { flexDirection: 'column-reverse' },
+    actionRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'flex-end',
-      gap: spacing.xs,
-      padding: spacing.lg,
     },
   });

@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
+import type { TrashItem } from '../domain/trash/trashLayout';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { describeNotice } from '../i18n/describeNotice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -12,9 +13,11 @@ import type { Theme } from '../theme/themes';
 
 /** The height of the tab bar at 200% font scale. */
 const MIN_BOTTOM_OFFSET = 80;
+const DURATION_MS = 5000;
+const UNDO_DURATION_MS = 10_000;
 
 /** Shows the text of `showMessage` above the footer of the focused screen. */
-export function MessageSnackbar() {
+export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => void }) {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const { sequenceNumber, content } = useAppSelector((state) => state.message);
@@ -28,11 +31,18 @@ export function MessageSnackbar() {
   if (content === null) {
     return null;
   }
+  const isDeletion = typeof content !== 'string' && content.code === 'deletionFinished';
+  const trashedItems = isDeletion ? content.result.trashedItems : [];
+  const undoAction =
+    trashedItems.length > 0
+      ? { label: t`Undo`, onPress: guardPress(() => onUndo(trashedItems)) }
+      : undefined;
   return (
     <Snackbar
       key={sequenceNumber}
       visible
-      duration={5000}
+      duration={undoAction ? UNDO_DURATION_MS : DURATION_MS}
+      action={undoAction}
       onDismiss={closeSnackbar}
       onIconPress={guardPress(closeSnackbar)}
       iconAccessibilityLabel={t`Hide message`}

@@ -13,11 +13,19 @@ export interface ButtonAction {
 export interface PillButtonProps extends ButtonAction {
   /** Follows the label in a lighter weight, for example a count. */
   detail?: string;
-  variant?: 'primary' | 'danger' | 'secondary' | 'text';
+  variant?: 'primary' | 'danger' | 'secondary' | 'text' | 'dangerText';
   disabled?: boolean;
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+const TEXT_COLORS = {
+  primary: 'onFill',
+  danger: 'onFill',
+  secondary: 'primary',
+  text: 'primary',
+  dangerText: 'danger',
+} as const;
 
 export function PillButton({
   label,
@@ -30,8 +38,7 @@ export function PillButton({
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
 
-  const enabledTextColor = variant === 'primary' || variant === 'danger' ? 'onFill' : 'primary';
-  const textColor = disabled ? 'placeholderText' : enabledTextColor;
+  const textColor = disabled ? 'placeholderText' : TEXT_COLORS[variant];
   return (
     <Touchable
       onPress={() => onPress()}
@@ -60,6 +67,7 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
     danger: { backgroundColor: colors.danger },
     secondary: { backgroundColor: createTint(colors.primary) },
     text: { minHeight: minTouchSize, paddingHorizontal: spacing.sm },
+    dangerText: { minHeight: minTouchSize, paddingHorizontal: spacing.sm },
     // Not dimmed, because the label of a disabled button can be an instruction.
     disabled: { opacity: 1, backgroundColor: colors.raisedSurface },
   });

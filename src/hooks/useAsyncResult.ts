@@ -18,19 +18,22 @@ export interface LoadContext<Value> {
 type Loader<Value> = (signal: AbortSignal, context: LoadContext<Value>) => Promise<Value>;
 
 /**
- * Calls `load`, which must be memoized, and calls it again when it changes, on `reload`, and when
- * `isPaused` becomes false. A call that is superseded or paused is aborted and ignored. Until the
- * next one settles, the status is `loading` and `value` is the previous value.
+ * Calls `load`, which must be memoized, and calls it again when it or `revision` changes, on `reload`,
+ * and when `isPaused` becomes false. A call that is superseded or paused is aborted and ignored.
+ * Until the next one settles, the status is `loading` and `value` is the previous value.
  *
  * A rejection is reported under the name `operation`.
  */
 export function useAsyncResult<Value>(
   operation: string,
   load: Loader<Value>,
-  { isPaused = false } = {},
+  { isPaused = false, revision = 0 } = {},
 ): AsyncResult<Value> {
   const [reloadCount, reload] = useReducer((count) => count + 1, 0);
-  const request = useMemo(() => ({ load, isPaused, reloadCount }), [load, isPaused, reloadCount]);
+  const request = useMemo(
+    () => ({ load, isPaused, revision, reloadCount }),
+    [load, isPaused, revision, reloadCount],
+  );
   const [response, setResponse] = useState<{ request: object; state: AsyncState<Value> }>();
   const latestValueRef = useRef<Value>(undefined);
 

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
+import { describeDeletion } from './describeDeletion';
 import type { Notice } from '../store/messageSlice';
 import type { PersistenceFault } from '../store/persistence/persistenceFaultsSlice';
 import type { CollectionName } from '../store/persistence/storedFormats';
@@ -44,6 +45,8 @@ export function describeNotice(notice: Notice): string {
       return t`Couldn't update your muted apps. Free up some space and try again.`;
     case 'accessPageUnavailable':
       return t`Open Android Settings, then Apps, Sparebyte, Permissions.`;
+    case 'deletionFinished':
+      return describeDeletion(notice.result);
     case 'persistenceFault':
       return t(FAULT_MESSAGES[notice.fault][notice.collectionName]);
   }

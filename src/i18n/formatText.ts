@@ -22,3 +22,8 @@ export function formatList([firstItem = '', ...otherItems]: readonly string[]): 
     firstItem,
   );
 }
+
+/** Skips a sentence that is `false`, so that a caller can put a condition before each. */
+export function joinSentences(...sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

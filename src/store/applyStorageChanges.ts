@@ -2,19 +2,48 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { type Cleanup, type CleanupTool, extendCleanupLog } from './cleanupLogSlice';
 import type { AppThunk } from './createAppStore';
-import { moveExcludedPaths } from './settingsSlice';
+import { moveExcludedPaths, restoreExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
+import { invalidateTrash } from './trashSlice';
+import type { Database } from '../domain/database/database';
 import { moveHashes, removeHashes } from '../domain/duplicates/hashCache';
-import { appendToJournal, pruneJournal, toJournalEntries } from '../domain/journal/journal';
+import {
+  amendJournal,
+  appendToJournal,
+  pruneJournal,
+  toJournalEntries,
+} from '../domain/journal/journal';
 import { moveKeptCopies, removeKeptCopies } from '../domain/keptCopies/keptCopyTable';
 import type { OperationContext } from '../domain/operations/operationContext';
 import { scanChangedMedia } from '../domain/storage/scanChangedMedia';
-import type { StorageChange } from '../domain/storage/storageChange';
+import { getTrashedBytes, type StorageChange } from '../domain/storage/storageChange';
 import { createBatcher } from '../utils/batcher';
 import { createErrorHandler } from '../utils/errors';
 
 export function createCleanup(tool: CleanupTool): Cleanup {
   return { id: nanoid(), at: new Date().toISOString(), tool };
+}
+
+/** Makes the kept copies and the hashes, which are keyed by path, follow `changes`. */
+async function updateFileRows(database: Database, changes: StorageChange[]): Promise<void> {
+  // Removals come first, because a later change of the batch can move a file to a removed path.
+  const removedPaths = changes
+    .filter(
+      (change) =>
+        change.type === 'deleted' || change.type === 'replaced' || change.type === 'purged',
+    )
+    .map((change) => change.entry.path);
+  if (removedPaths.length > 0) {
+    removeKeptCopies(database, removedPaths).catch(createErrorHandler('removeKeptCopies'));
+    removeHashes(database, removedPaths).catch(createErrorHandler('removeHashes'));
+  }
+  // A row also follows its file into the trash, where no query finds it, and back.
+  const moves = changes.filter((change) => 'sourcePath' in change);
+  if (moves.length > 0) {
+    // If this fails, a moved copy is still recognized by its size and modification time.
+    await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
+    moveHashes(database, moves).catch(createErrorHandler('moveHashes'));
+  }
 }
 
 /** Updates what outlasts the process: exclusions, kept copies, hashes, journal, log and MediaStore. */
@@ -23,32 +52,34 @@ function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Pr
     const moves = changes.filter((change) => change.type === 'moved');
     if (moves.length > 0) {
       dispatch(moveExcludedPaths(moves));
-      // If this fails, a moved copy is still recognized by its size and modification time.
-      await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
-      moveHashes(database, moves).catch(createErrorHandler('moveHashes'));
+    }
+    const restores = changes.filter((change) => change.type === 'restored');
+    if (restores.length > 0) {
+      dispatch(restoreExcludedPaths(restores));
     }
 
-    // The rest is not awaited, so that neither a failing database nor MediaStore delays a deletion.
+    // Not awaited, so that neither a failing database nor MediaStore delays a deletion.
     const journalEntries = toJournalEntries(changes);
-    if (journalEntries.length > 0) {
-      const removedPaths = journalEntries.map((entry) => entry.path);
-      removeKeptCopies(database, removedPaths).catch(createErrorHandler('removeKeptCopies'));
-      removeHashes(database, removedPaths).catch(createErrorHandler('removeHashes'));
-    }
     if (cleanup && journalEntries.length > 0) {
       dispatch(extendCleanupLog({ cleanup, journalEntries }));
       appendToJournal(database, cleanup.id, journalEntries).catch(
         createErrorHandler('writeJournal'),
       );
     }
+    amendJournal(database, changes).catch(createErrorHandler('amendJournal'));
     scanChangedMedia(services.fileSystem, changes).catch(createErrorHandler('scanMedia'));
+
+    await updateFileRows(database, changes);
   };
 }
 
-/** Updates what the screens show: the index and the free space of each volume. */
+/** Updates what the screens show: the index, the trash and the free space of each volume. */
 function updateLiveState(changes: StorageChange[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { indexStores }) => {
     await Promise.all(indexStores.listStores().map((store) => store.applyChanges(changes)));
+    if (changes.some((change) => getTrashedBytes(change) !== null)) {
+      dispatch(invalidateTrash());
+    }
     await dispatch(refreshDiskSpace());
   };
 }

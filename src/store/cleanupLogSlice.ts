@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type JournalEntry, MAX_CLEANUP_COUNT } from '../domain/journal/journal';
+import { sumSizes } from '../domain/storage/storageIndex';
 
 /** Keeps a full log far below the storage limit of one row. */
 const MAX_FAILED_PATH_COUNT = 20;
 
-export const CLEANUP_TOOLS = ['junkScan', 'files', 'freeSpace', 'compressor'] as const;
+export const CLEANUP_TOOLS = ['junkScan', 'files', 'freeSpace', 'compressor', 'trash'] as const;
 
 export type CleanupTool = (typeof CLEANUP_TOOLS)[number];
 
@@ -20,7 +21,10 @@ export interface Cleanup {
 /** The totals of a cleanup's journal entries, which stay available if the database fails. */
 export interface CleanupLog extends Cleanup {
   itemCount: number;
+  /** Negative after a replacement that leaves the originals in the trash. */
   freedBytes: number;
+  /** The size of the items that went to the trash. Absent if none did. */
+  trashedBytes?: number;
   failedCount: number;
   /** The first `MAX_FAILED_PATH_COUNT` of the `failedCount` paths. */
   failedPaths: string[];
@@ -57,6 +61,10 @@ export const cleanupLogSlice = createSlice({
       const failedPaths = log.failedPaths.concat(failures.map((failure) => failure.path));
       log.itemCount += journalEntries.length;
       log.freedBytes += freedBytes;
+      const trashedEntries = journalEntries.filter((entry) => entry.action === 'trashed');
+      if (trashedEntries.length > 0) {
+        log.trashedBytes = (log.trashedBytes ?? 0) + sumSizes(trashedEntries);
+      }
       log.failedCount += failures.length;
       log.failedPaths = failedPaths.slice(0, MAX_FAILED_PATH_COUNT);
       state.totalFreedBytes += freedBytes;

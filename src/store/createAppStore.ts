@@ -18,6 +18,7 @@ import { createSlicePersistence, type SlicePersistence } from './persistence/sli
 import { settingsSlice } from './settingsSlice';
 import { setDatabaseFault, setVolumes, storageStatusSlice } from './storageStatusSlice';
 import { testSessionsSlice } from './testSessionsSlice';
+import { trashSlice } from './trashSlice';
 import { createDatabase, type Database } from '../domain/database/database';
 import { createIndexStores, type IndexStores } from '../domain/storage/storageIndexStore';
 import type { Services } from '../ports/services';
@@ -48,6 +49,7 @@ function createRootReducer({ persistSlice }: SlicePersistence) {
     notificationHistory: notificationHistorySlice.reducer,
     persistenceFaults: persistenceFaultsSlice.reducer,
     storageStatus: storageStatusSlice.reducer,
+    trash: trashSlice.reducer,
     message: messageSlice.reducer,
   });
 }

@@ -5,7 +5,7 @@ import { showMessage } from './messageSlice';
 import type { LanguageSetting } from '../domain/locale/resolveLocale';
 import type { EntryMove } from '../domain/storage/storageChange';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
-import { createMoveResolver } from '../utils/paths';
+import { createMoveResolver, isDescendantPath, joinPath } from '../utils/paths';
 
 export const MIN_LARGE_FILE_MB = 10;
 export const MAX_LARGE_FILE_MB = 500;
@@ -54,6 +54,16 @@ export const settingsSlice = createSlice({
       const paths = state.excludedPaths.map(createMoveResolver(action.payload));
       state.excludedPaths = [...new Set(paths)];
     },
+    /** An exclusion stays while its entry is in the trash, so only a new name needs a new one. */
+    restoreExcludedPaths(state, action: PayloadAction<(EntryMove & { originalPath: string })[]>) {
+      const isExcluded = (path: string) =>
+        state.excludedPaths.some((ancestor) => isDescendantPath(ancestor, joinPath(path, '')));
+      for (const { originalPath, target } of action.payload) {
+        if (target.path !== originalPath && isExcluded(originalPath) && !isExcluded(target.path)) {
+          state.excludedPaths.push(target.path);
+        }
+      }
+    },
   },
 });
 
@@ -61,6 +71,7 @@ export const {
   updateSettings,
   removeExcludedPath,
   moveExcludedPaths,
+  restoreExcludedPaths,
   acknowledgeLostExcludedPaths,
 } = settingsSlice.actions;
 

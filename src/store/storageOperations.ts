@@ -4,46 +4,85 @@ import type { AppThunk } from './createAppStore';
 import { saveKeptCopies } from '../domain/keptCopies/keptCopyTable';
 import {
   deleteEntries,
+  type DeletionFailure,
   type DeletionOptions,
   type DeletionResult,
 } from '../domain/operations/deleteEntries';
 import { moveEntries, type MoveOptions, type MoveResult } from '../domain/operations/moveEntries';
+import type { OperationContext } from '../domain/operations/operationContext';
+import { purgeItems, type PurgeOptions } from '../domain/operations/purgeItems';
 import { renameEntry, type RenameResult } from '../domain/operations/renameEntry';
+import {
+  restoreItems,
+  type RestoreOptions,
+  type RestoreResult,
+} from '../domain/operations/restoreItems';
+import type { TrashItem } from '../domain/trash/trashLayout';
 import type { StorageEntry } from '../ports/fileSystem';
 import { reportError } from '../utils/errors';
 
-/** Deletes confirmed entries as one cleanup of `tool`. */
+function runLoggedOperation(
+  tool: CleanupTool,
+  operation: (context: OperationContext) => Promise<DeletionResult>,
+): AppThunk<Promise<DeletionResult>> {
+  return async (dispatch) => {
+    const cleanup = createCleanup(tool);
+    const result = await dispatch(runOperation(operation, cleanup));
+    if (result.failures.length > 0) {
+      dispatch(extendCleanupLog({ cleanup, failures: result.failures }));
+    }
+    return result;
+  };
+}
+
+/** Deletes or trashes confirmed entries as one cleanup of `tool`. */
 export function runCleanup(
   tool: CleanupTool,
   entries: readonly StorageEntry[],
   options: DeletionOptions = {},
 ): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, getState, { database }) => {
+    const { keptCopies } = options;
+    let permittedEntries = entries;
+    let refusals: DeletionFailure[] = [];
     try {
       // A suggestion could offer a kept copy that has no record, so the record comes first.
-      if (options.keptCopies) {
-        await saveKeptCopies(database, [...new Set(options.keptCopies.values())]);
+      if (keptCopies?.size) {
+        await saveKeptCopies(database, [...new Set(keptCopies.values())]);
       }
     } catch (error) {
       reportError('saveKeptCopies', error);
-      const failures = entries.map(({ path }) => ({ path, reason: 'unrecordedCopy' as const }));
-      return { deletedPaths: [], failures, freedBytes: 0, cancelledCount: 0 };
+      permittedEntries = entries.filter(({ path }) => !keptCopies?.has(path));
+      refusals = entries
+        .filter(({ path }) => keptCopies?.has(path))
+        .map(({ path }) => ({ path, reason: 'unrecordedCopy' }));
     }
 
-    const cleanup = createCleanup(tool);
     const needsSystemConsent =
       options.needsSystemConsent || getState().storageStatus.access !== 'all';
-    const result = await dispatch(
-      runOperation(
-        (context) => deleteEntries(context, entries, { ...options, needsSystemConsent }),
-        cleanup,
-      ),
+    return dispatch(
+      runLoggedOperation(tool, async (context) => {
+        const deletionOptions = { ...options, needsSystemConsent };
+        const result = await deleteEntries(context, permittedEntries, deletionOptions);
+        return { ...result, failures: refusals.concat(result.failures) };
+      }),
     );
-    if (result.failures.length > 0) {
-      dispatch(extendCleanupLog({ cleanup, failures: result.failures }));
-    }
-    return result;
   };
+}
+
+export function runRestore(
+  items: readonly TrashItem[],
+  options?: RestoreOptions,
+): AppThunk<Promise<RestoreResult>> {
+  return runOperation((context) => restoreItems(context, items, options));
+}
+
+/** Permanently deletes confirmed items of the trash, as one cleanup. */
+export function runPurge(
+  items: readonly TrashItem[],
+  options?: PurgeOptions,
+): AppThunk<Promise<DeletionResult>> {
+  return runLoggedOperation('trash', (context) => purgeItems(context, items, options));
 }
 
 export function runMove(

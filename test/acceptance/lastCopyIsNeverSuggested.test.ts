@@ -17,7 +17,7 @@ const otherFiles = [
 
 async function deleteSelection() {
   await pressButton(/^Delete \d file/);
-  await pressButton('Delete');
+  await pressButton(/^Delete( now)?$/);
   await pressButton('Done');
 }
 

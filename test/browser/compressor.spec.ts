@@ -10,7 +10,7 @@ test('compresses picked media, and replaces all but the motion photo', async ({ 
   await tapElement(page.getByRole('button', { name: /^Start/ }));
   await tapElement(page.getByRole('radio', { name: /^Replace originals/ }));
   await tapElement(page.getByRole('button', { name: /^Replace 4 originals/ }));
-  await tapElement(page.getByRole('button', { name: 'Delete' }));
+  await tapElement(page.getByRole('button', { name: 'Delete now' }));
 
   await expect(page.getByText('4 originals replaced')).toBeVisible();
   await expect(page.getByText('The copy loses: motion clip.')).toBeVisible();

@@ -46,9 +46,9 @@ export async function waitForReload() {
   await act(() => delay(0));
 }
 
-/** Deletes the selection. The dialog's button is the last one with the text "Delete". */
+/** Deletes the selection permanently. The dialog's button is the last one that matches. */
 export async function deleteSelection() {
   await pressButton('Delete selected');
   await screen.findByRole('heading', { name: /^Delete .+\?$/ });
-  await user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await user.press(screen.getAllByRole('button', { name: /^Delete( now)?$/ }).at(-1));
 }

@@ -1,17 +1,19 @@
-import type { PropsWithChildren } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import { type ComponentProps, type PropsWithChildren, useState } from 'react';
 
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
-import { DELETION_FAILURE_LABELS } from './failureMessages';
+import { describeDeletionFailure } from './failureMessages';
 import { FailureRow } from './FailureRow';
+import { RestoreDialog } from './RestoreDialog';
 import { useDiskSpace } from '../../context/VolumeContext';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
-import {
-  formatBytes,
-  formatCount,
-  formatInteger,
-  UNAVAILABLE_TEXT,
-} from '../../utils/formatNumber';
+import type { RestoreResult } from '../../domain/operations/restoreItems';
+import { sumSizes } from '../../domain/storage/storageIndex';
+import { useRestore } from '../../hooks/useRestore';
+import { describeRestore, describeTrashed, formatFreedBytes } from '../../i18n/describeDeletion';
+import { joinSentences } from '../../i18n/formatText';
+import { formatBytes, formatInteger, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
 import { PillButton } from '../PillButton';
 import { Screen } from '../Screen';
 import { StatCards } from '../StatCards';
@@ -24,57 +26,108 @@ interface Props extends PropsWithChildren {
   onDone: () => void;
 }
 
-function describeResult({ failures, cancelledCount }: DeletionResult): string {
-  if (cancelledCount > 0) {
-    return `You cancelled, so ${formatCount(cancelledCount, 'item')} stayed untouched.`;
-  }
-  return failures.length > 0
-    ? `${formatCount(failures.length, 'item')} could not be deleted.`
-    : 'Everything you selected was deleted.';
+type Headline = ComponentProps<typeof EmptyState>;
+
+function describeResult({ trashedItems, failures, cancelledCount }: DeletionResult): string {
+  const failedCount = failures.length;
+  const description = joinSentences(
+    trashedItems.length > 0 &&
+      describeTrashed({ count: trashedItems.length, sizeBytes: sumSizes(trashedItems) }),
+    trashedItems.length > 0 && t`Empty the trash to free that space.`,
+    failedCount > 0 &&
+      plural(failedCount, {
+        one: '# item could not be deleted.',
+        other: '# items could not be deleted.',
+      }),
+    cancelledCount > 0 &&
+      plural(cancelledCount, {
+        one: 'You cancelled, so # item stayed untouched.',
+        other: 'You cancelled, so # items stayed untouched.',
+      }),
+  );
+  return description || t`Everything you selected was deleted.`;
 }
 
-/** The screen after a deletion. Deleted bytes and measured free space are separate figures. */
+function getHeadline(result: DeletionResult, deletedCount: number): Headline {
+  const description = describeResult(result);
+  const size = formatFreedBytes(result.freedBytes);
+  if (deletedCount > 0) {
+    return { icon: 'check-bold', accent: 'green', title: t`${size} freed`, description };
+  }
+  return result.trashedItems.length > 0
+    ? { icon: 'trash-can-outline', accent: 'blue', title: t`Moved to Trash`, description }
+    : { icon: 'alert-outline', accent: 'orange', title: t`Nothing was deleted`, description };
+}
+
+function getUndoHeadline(undoResult: RestoreResult): Headline {
+  const isComplete = undoResult.failures.length === 0 && undoResult.cancelledCount === 0;
+  return {
+    icon: 'restore',
+    accent: isComplete ? 'green' : 'orange',
+    title: isComplete ? t`Your files are back` : t`Not everything was restored`,
+    description: describeRestore(undoResult),
+  };
+}
+
+/** The screen after a deletion. Freed bytes and measured free space are separate figures. */
 export function CleanupResult({ title, result, onDone, children }: Props) {
   const diskSpace = useDiskSpace();
-  const hasDeleted = result.deletedPaths.length > 0;
+  const [undoResult, setUndoResult] = useState<RestoreResult | null>(null);
+  const restore = useRestore(setUndoResult);
+  const { deletedPaths, trashedItems, failures } = result;
+  const deletedCount = deletedPaths.length - trashedItems.length;
+  const trashedCount = trashedItems.length - (undoResult?.restoredCount ?? 0);
 
   const summary = (
     <>
       <EmptyState
-        icon={hasDeleted ? 'check-bold' : 'alert-outline'}
-        accent={hasDeleted ? 'green' : 'orange'}
-        title={hasDeleted ? `${formatBytes(result.freedBytes)} freed` : 'Nothing was deleted'}
-        description={describeResult(result)}
+        {...(undoResult ? getUndoHeadline(undoResult) : getHeadline(result, deletedCount))}
       />
       <StatCards
         statistics={[
-          { label: 'Items deleted', value: formatInteger(result.deletedPaths.length) },
+          deletedCount === 0 && trashedCount > 0
+            ? { label: t`Items moved`, value: formatInteger(trashedCount) }
+            : { label: t`Items deleted`, value: formatInteger(deletedCount) },
           {
-            label: 'Free space now',
+            label: t`Free space now`,
             value: diskSpace ? formatBytes(diskSpace.freeBytes) : UNAVAILABLE_TEXT,
             color: 'success',
           },
         ]}
       />
       {children}
-      {result.failures.length > 0 && (
+      {failures.length > 0 && (
         <AppText role="heading" variant="heading">
-          Not deleted
+          {t`Not deleted`}
         </AppText>
       )}
     </>
   );
 
+  const footer = (
+    <>
+      {trashedCount > 0 && !undoResult && (
+        <PillButton
+          label={t`Undo`}
+          variant="secondary"
+          onPress={() => restore.startRestore(trashedItems)}
+        />
+      )}
+      <PillButton label={t`Done`} onPress={onDone} />
+    </>
+  );
+
   return (
-    <Screen title={title} footer={<PillButton label="Done" onPress={onDone} />}>
+    <Screen title={title} footer={footer}>
       <VirtualList
-        data={result.failures}
-        keyExtractor={(failure) => failure.path}
+        data={failures}
+        keyExtractor={(_failure, index) => String(index)}
         renderItem={({ item }) => (
-          <FailureRow path={item.path} message={DELETION_FAILURE_LABELS[item.reason]} />
+          <FailureRow path={item.path} message={describeDeletionFailure(item.reason)} />
         )}
         ListHeaderComponent={summary}
       />
+      <RestoreDialog restore={restore} />
     </Screen>
   );
 }

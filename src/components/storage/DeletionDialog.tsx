@@ -1,82 +1,186 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
+import {
+  describeDeletionQuestion,
+  describeDisposablePart,
+  describeKindsAndSize,
+  describePermanentDeletion,
+} from './deletionMessages';
+import { describeDeletionFailure } from './failureMessages';
+import { FailureSummary } from './FailureSummary';
+import { ProgressDialog } from './ProgressDialog';
 import type {
   DeletionOptions,
   DeletionProgress,
   DeletionResult,
 } from '../../domain/operations/deleteEntries';
-import { sumSizes } from '../../domain/storage/storageIndex';
+import { findUntrashedEntries, mergeRetryResult } from '../../domain/trash/untrashedEntries';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { joinSentences } from '../../i18n/formatText';
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { CleanupTool } from '../../store/cleanupLogSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { runCleanup } from '../../store/storageOperations';
-import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
 import { AppDialog } from '../AppDialog';
-import { ProgressBar } from '../ProgressBar';
+import { AppText } from '../AppText';
+import type { PillButtonProps } from '../PillButton';
 
 interface Props {
   tool: CleanupTool;
-  /** Exactly what will be deleted: each directory is already expanded into its entries. */
+  /** Exactly what will be removed: each directory is already expanded into its entries. */
   entries: readonly StorageEntry[];
+  /**
+   * Chooses the entries that never go to the trash: junk, verified extra duplicates and other apps'
+   * trash. For the others, which are personal, the user decides.
+   */
+  isDisposable?: (entry: StorageEntry) => boolean;
   /** A sentence that precedes the warning. */
   note?: string;
-  options?: Omit<DeletionOptions, 'signal' | 'onProgress'>;
+  options?: Omit<DeletionOptions, 'signal' | 'onProgress' | 'shouldTrash'>;
+  /** For an operation that has further steps around `deleteEntries`. */
+  runDeletion?: typeof runCleanup;
   /** Called if the user declines. Nothing has been deleted. */
   onCancel: () => void;
   /** Called after a confirmed deletion, also one that was cancelled midway. */
   onFinished: (result: DeletionResult) => void;
 }
 
-function formatEntryCounts(entries: readonly StorageEntry[]): string {
-  const directoryCount = entries.filter((entry) => entry.type === 'directory').length;
-  const fileCount = entries.length - directoryCount;
-  return [
-    ...(fileCount > 0 ? [formatCount(fileCount, 'file')] : []),
-    ...(directoryCount > 0 ? [formatCount(directoryCount, 'folder')] : []),
-  ].join(' and ');
-}
+type DialogState =
+  | { status: 'confirming' }
+  | { status: 'deleting' | 'trashing'; totalCount: number; progress: DeletionProgress }
+  | { status: 'trashFailed'; result: DeletionResult; untrashedEntries: StorageEntry[] };
 
 /** The only way to `deleteEntries`: confirms the count and size, then shows the progress. */
-export function DeletionDialog({ tool, entries, note, options, onCancel, onFinished }: Props) {
+export function DeletionDialog({
+  tool,
+  entries,
+  isDisposable,
+  note,
+  options,
+  runDeletion = runCleanup,
+  onCancel,
+  onFinished,
+}: Props) {
   const dispatch = useAppDispatch();
+  const hasTrash = useAppSelector((state) => state.storageStatus.access === 'all');
   const { runTask, abortTask } = useExclusiveTask();
-  const [progress, setProgress] = useState<DeletionProgress | null>(null);
+  const [state, setState] = useState<DialogState>({ status: 'confirming' });
+  const isPersonal = (entry: StorageEntry) => !isDisposable?.(entry);
 
-  function startDeletion(): void {
+  function startDeletion(
+    status: 'deleting' | 'trashing',
+    confirmedEntries: readonly StorageEntry[],
+    onResult: (result: DeletionResult) => void,
+  ): void {
+    const shouldTrash = status === 'trashing' ? isPersonal : undefined;
+    const onProgress = (progress: DeletionProgress) =>
+      setState({ status, totalCount: confirmedEntries.length, progress });
     runTask(async (signal) => {
-      setProgress({ processedCount: 0, freedBytes: 0 });
-      const cleanup = runCleanup(tool, entries, { ...options, signal, onProgress: setProgress });
-      onFinished(await dispatch(cleanup));
+      onProgress({ processedCount: 0, freedBytes: 0 });
+      const deletionOptions = { ...options, shouldTrash, signal, onProgress };
+      onResult(await dispatch(runDeletion(tool, confirmedEntries, deletionOptions)));
     });
   }
 
-  // Delete stays in position while it runs, so the second tap of a double tap cannot hit Cancel.
-  const deleteAction = { label: 'Delete', variant: 'danger', onPress: startDeletion } as const;
+  function finishTrashing(result: DeletionResult): void {
+    const untrashedEntries = findUntrashedEntries(entries, result);
+    if (untrashedEntries.length > 0) {
+      setState({ status: 'trashFailed', result, untrashedEntries });
+    } else {
+      onFinished(result);
+    }
+  }
 
-  if (progress) {
-    const { processedCount, freedBytes } = progress;
-    const counts = `${formatInteger(processedCount)} of ${formatInteger(entries.length)}`;
+  if (state.status === 'trashFailed') {
+    const { result, untrashedEntries } = state;
     return (
-      <AppDialog
-        title="Deleting…"
-        message={`${counts} · ${formatBytes(freedBytes)} freed`}
-        actions={[{ ...deleteAction, disabled: true }]}
-        onCancel={abortTask}
-        isDismissable={false}
-      >
-        <ProgressBar label="Deleting" fraction={processedCount / entries.length} />
-      </AppDialog>
+      <TrashFailureDialog
+        entries={untrashedEntries}
+        result={result}
+        onKeep={() => onFinished(result)}
+        onDelete={() =>
+          startDeletion('deleting', untrashedEntries, (retryResult) =>
+            onFinished(mergeRetryResult(result, untrashedEntries, retryResult)),
+          )
+        }
+      />
     );
   }
 
-  const warning = `${formatBytes(sumSizes(entries))} will be deleted. This can't be undone.`;
+  const offersTrash = hasTrash && entries.some(isPersonal);
+  const deleteAll = () => startDeletion('deleting', entries, onFinished);
+  const actions: PillButtonProps[] = offersTrash
+    ? [
+        { label: t`Delete now`, variant: 'dangerText', onPress: deleteAll },
+        {
+          label: t`Move to Trash`,
+          onPress: () => startDeletion('trashing', entries, finishTrashing),
+        },
+      ]
+    : [{ label: t`Delete`, variant: 'danger', onPress: deleteAll }];
+
+  if (state.status !== 'confirming') {
+    return (
+      <ProgressDialog
+        title={state.status === 'trashing' ? t`Moving to Trash…` : t`Deleting…`}
+        totalCount={state.totalCount}
+        {...state.progress}
+        actions={actions}
+        onCancel={abortTask}
+      />
+    );
+  }
+
+  const personalEntries = entries.filter(isPersonal);
+  const consequences = offersTrash
+    ? joinSentences(
+        t`Files in Trash can be restored, and take up space until you empty it. “Delete now” can't be undone.`,
+        personalEntries.length < entries.length &&
+          describeDisposablePart(entries.filter((entry) => !isPersonal(entry))),
+      )
+    : joinSentences(
+        describePermanentDeletion(entries),
+        personalEntries.length > 0 &&
+          t`With media-only access, deletion is permanent. All-files access adds a trash.`,
+      );
+  return (
+    <AppDialog title={describeDeletionQuestion(entries)} actions={actions} onCancel={onCancel}>
+      {personalEntries.length > 0 && (
+        <AppText variant="bodyStrong">{describeKindsAndSize(personalEntries)}</AppText>
+      )}
+      <AppText color="secondaryText">{joinSentences(note, consequences)}</AppText>
+    </AppDialog>
+  );
+}
+
+interface TrashFailureProps {
+  entries: StorageEntry[];
+  result: DeletionResult;
+  onKeep: () => void;
+  onDelete: () => void;
+}
+
+/** Permanent deletion is never a fallback: it takes this second confirmation. */
+function TrashFailureDialog({ entries, result, onKeep, onDelete }: TrashFailureProps) {
+  const count = entries.length;
+  const paths = new Set(entries.map((entry) => entry.path));
+  const failures = result.failures
+    .filter(({ path }) => paths.has(path))
+    .map(({ path, reason }) => ({ path, message: describeDeletionFailure(reason) }));
   return (
     <AppDialog
-      title={`Delete ${formatEntryCounts(entries)}?`}
-      message={note ? `${note} ${warning}` : warning}
-      actions={[deleteAction]}
-      onCancel={onCancel}
-    />
+      title={plural(count, {
+        one: "Couldn't move # item to Trash",
+        other: "Couldn't move # items to Trash",
+      })}
+      message={describeKindsAndSize(entries)}
+      actions={[{ label: t`Delete now`, variant: 'danger', onPress: onDelete }]}
+      cancelLabel={t`Keep`}
+      onCancel={onKeep}
+    >
+      <FailureSummary failures={failures} />
+      <AppText color="secondaryText">{t`“Delete now” can't be undone.`}</AppText>
+    </AppDialog>
   );
 }

@@ -46,4 +46,9 @@ export const MIGRATIONS: string[][] = [
       PRIMARY KEY (root_path, day)
     ) WITHOUT ROWID`,
   ],
+  [
+    'ALTER TABLE journal ADD COLUMN trash_path TEXT',
+    'CREATE INDEX journal_by_trash_path ON journal (trash_path) WHERE trash_path IS NOT NULL',
+    'CREATE INDEX journal_by_kept_copy ON journal (kept_copy_path) WHERE kept_copy_path IS NOT NULL',
+  ],
 ];

@@ -1,12 +1,15 @@
 import { checkEntry, type DeletionFailureReason, toFailureReason } from './deletionChecks';
 import type { OperationContext } from './operationContext';
+import { createTrashWriter } from './trashWriter';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { getFreedBytes, type StorageChange } from '../storage/storageChange';
+import { findVolume } from '../storage/volumes';
+import { createDeletionId, NO_MEDIA_NAME, type TrashItem } from '../trash/trashLayout';
 
-const DELETION_CONCURRENCY = 4;
+export const DELETION_CONCURRENCY = 4;
 
 export interface DeletionFailure {
   path: string;
@@ -14,8 +17,11 @@ export interface DeletionFailure {
 }
 
 export interface DeletionResult {
+  /** Every path that is gone, whether its entry is now in the trash or not. */
   deletedPaths: string[];
+  trashedItems: TrashItem[];
   failures: DeletionFailure[];
+  /** Negative after a replacement that leaves the originals in the trash. */
   freedBytes: number;
   /** Entries left untouched because the user cancelled or refused Android's consent dialog. */
   cancelledCount: number;
@@ -29,6 +35,10 @@ export interface DeletionProgress {
 export interface DeletionOptions {
   signal?: AbortSignal;
   onProgress?: (progress: DeletionProgress) => void;
+  /** Chooses the entries that go to the trash. The others are deleted permanently. */
+  shouldTrash?: (entry: StorageEntry) => boolean;
+  /** From `createDeletionId`. Calls that share it fill one directory of the trash. */
+  deletionId?: string;
   /** Requests Android's write consent for all the files before deleting any. */
   needsSystemConsent?: boolean;
   /**
@@ -40,10 +50,13 @@ export interface DeletionOptions {
   isReplacement?: boolean;
 }
 
+/** The change that removed an entry, or the reason why it stays. */
+type Outcome = StorageChange | DeletionFailureReason;
+
 /**
  * The only function that removes the user's files. It deletes exactly `entries`, which the user has
  * confirmed: a file only while its size and modification time are unchanged, and a directory only
- * once it is empty. It never rejects.
+ * once it is empty. An entry that cannot be trashed stays where it is. It never rejects.
  */
 export async function deleteEntries(
   context: OperationContext,
@@ -51,39 +64,55 @@ export async function deleteEntries(
   {
     signal,
     onProgress,
+    shouldTrash,
+    deletionId = createDeletionId(),
     needsSystemConsent = false,
     keptCopies,
     isReplacement,
   }: DeletionOptions = {},
 ): Promise<DeletionResult> {
-  const { fileSystem, recordChange } = context;
+  const { fileSystem, volumes, recordChange } = context;
+  const trashWriter = createTrashWriter(context, deletionId);
   const reportProgress = throttleProgress(onProgress);
   const poolOptions = { concurrency: DELETION_CONCURRENCY, signal };
   const confirmedPaths = new Set(keptCopies ? entries.map((entry) => entry.path) : []);
   const deletedPaths: string[] = [];
+  const trashedItems: TrashItem[] = [];
   const failures: DeletionFailure[] = [];
   let freedBytes = 0;
 
-  function toChange(entry: StorageEntry): StorageChange {
-    const keptCopy = keptCopies?.get(entry.path);
-    return keptCopy && isReplacement
-      ? { type: 'replaced', entry, keptCopy }
-      : { type: 'deleted', entry, keptCopy };
-  }
-
-  function recordOutcome(entry: StorageEntry, reason: DeletionFailureReason | null): void {
-    if (reason === 'missing') {
+  function recordOutcome(entry: StorageEntry, outcome: Outcome): void {
+    if (outcome === 'missing') {
       recordChange({ type: 'vanished', path: entry.path });
     }
-    if (reason) {
-      failures.push({ path: entry.path, reason });
+    if (typeof outcome === 'string') {
+      failures.push({ path: entry.path, reason: outcome });
     } else {
-      const change = toChange(entry);
-      recordChange(change);
+      recordChange(outcome);
       deletedPaths.push(entry.path);
-      freedBytes += getFreedBytes(change);
+      freedBytes += getFreedBytes(outcome);
     }
     reportProgress({ processedCount: deletedPaths.length + failures.length, freedBytes });
+  }
+
+  function deletePermanently(entry: StorageEntry): Promise<Outcome> {
+    const keptCopy = keptCopies?.get(entry.path);
+    const change: StorageChange =
+      keptCopy && isReplacement
+        ? { type: 'replaced', entry, keptCopy }
+        : { type: 'deleted', entry, keptCopy };
+    return fileSystem.deleteEntry(entry.path).then(() => change, toFailureReason);
+  }
+
+  async function moveToTrash(entry: StorageEntry): Promise<Outcome> {
+    const volume = findVolume(volumes, entry.path);
+    const item = volume ? await trashWriter.trashEntry(volume, entry) : 'reserved';
+    if (typeof item === 'string') {
+      return item;
+    }
+    trashedItems.push(item);
+    const keptCopy = keptCopies?.get(entry.path);
+    return { type: 'trashed', sourcePath: entry.path, target: item, keptCopy, isReplacement };
   }
 
   async function checkEntryAndKeptCopy(entry: StorageEntry): Promise<DeletionFailureReason | null> {
@@ -95,10 +124,8 @@ export async function deleteEntries(
   }
 
   async function checkAndDeleteEntry(entry: StorageEntry): Promise<void> {
-    const reason =
-      (await checkEntryAndKeptCopy(entry)) ??
-      (await fileSystem.deleteEntry(entry.path).then(() => null, toFailureReason));
-    recordOutcome(entry, reason);
+    const removeEntry = shouldTrash?.(entry) ? moveToTrash : deletePermanently;
+    recordOutcome(entry, (await checkEntryAndKeptCopy(entry)) ?? (await removeEntry(entry)));
   }
 
   /** Resolves to the files that the consent covers, or to null if the user cancelled or refused. */
@@ -129,14 +156,19 @@ export async function deleteEntries(
   const permittedFiles = needsSystemConsent ? await requestConsent(files) : files;
   if (permittedFiles) {
     // The consent dialog can stay open for any length of time, so each file is checked after it.
-    await forEachConcurrently(permittedFiles, poolOptions, checkAndDeleteEntry);
+    // Markers go last, so that a cancelled deletion exposes no hidden media to galleries.
+    const isMarker = (file: StorageEntry) => file.path.endsWith(NO_MEDIA_NAME);
+    const otherFiles = permittedFiles.filter((file) => !isMarker(file));
+    await forEachConcurrently(otherFiles, poolOptions, checkAndDeleteEntry);
+    await forEachConcurrently(permittedFiles.filter(isMarker), poolOptions, checkAndDeleteEntry);
     // A descendant has a longer path than its ancestor, so it is deleted first.
     const directories = entries
       .filter((entry) => entry.type === 'directory')
       .sort((left, right) => right.path.length - left.path.length);
     await forEachConcurrently(directories, { concurrency: 1, signal }, checkAndDeleteEntry);
   }
+  await trashWriter.pruneDirectories();
 
   const cancelledCount = entries.length - deletedPaths.length - failures.length;
-  return { deletedPaths, failures, freedBytes, cancelledCount };
+  return { deletedPaths, trashedItems, failures, freedBytes, cancelledCount };
 }

@@ -1,10 +1,24 @@
 import type { OperationContext } from './operationContext';
-import type { StorageEntry } from '../../ports/fileSystem';
+import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { getErrorCode, reportError } from '../../utils/errors';
 import { isReservedPath } from '../storage/volumes';
 
+/** The entry could not be trashed, but a permanent deletion may still work. */
+const TRASH_FAILURE_REASONS = ['trashUnavailable', 'trashFull', 'unmovable'] as const;
+
 export type DeletionFailureReason =
-  'missing' | 'changed' | 'notEmpty' | 'locked' | 'reserved' | 'lastCopy' | 'unrecordedCopy';
+  | 'missing'
+  | 'changed'
+  | 'notEmpty'
+  | 'locked'
+  | 'reserved'
+  | 'lastCopy'
+  | 'unrecordedCopy'
+  | (typeof TRASH_FAILURE_REASONS)[number];
+
+export function isTrashFailure(reason: DeletionFailureReason): boolean {
+  return TRASH_FAILURE_REASONS.some((trashReason) => trashReason === reason);
+}
 
 export function toFailureReason(error: unknown): DeletionFailureReason {
   switch (getErrorCode(error)) {
@@ -23,9 +37,13 @@ export async function checkEntry(
   { fileSystem, volumes }: OperationContext,
   entry: StorageEntry,
 ): Promise<DeletionFailureReason | null> {
-  if (isReservedPath(volumes, entry.path)) {
-    return 'reserved';
-  }
+  return isReservedPath(volumes, entry.path) ? 'reserved' : checkUnchanged(fileSystem, entry);
+}
+
+export async function checkUnchanged(
+  fileSystem: FileSystemPort,
+  entry: StorageEntry,
+): Promise<DeletionFailureReason | null> {
   try {
     const info = await fileSystem.getEntryInfo(entry.path);
     if (!info) {

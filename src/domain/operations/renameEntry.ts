@@ -5,6 +5,7 @@ import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
 import { isReservedPath } from '../storage/volumes';
+import { isInTrash } from '../trash/trashLayout';
 
 export interface RenameResult {
   /** Where the entry is now, also after a failure. */
@@ -80,6 +81,10 @@ export async function renameEntry(
   }
   if (validateName(name)) {
     return { path: entry.path, failureReason: 'invalidName' };
+  }
+  const targetPath = joinPath(getParentPath(entry.path), name);
+  if (volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath))) {
+    return { path: entry.path, failureReason: 'nameInUse' };
   }
   if (name === getBaseName(entry.path)) {
     return { path: entry.path, failureReason: null };

@@ -9,6 +9,7 @@ import {
 import type { DirectoryListing, StorageEntry } from '../../ports/fileSystem';
 import { getFileCategory } from '../../utils/fileCategories';
 import { getBaseName, getParentPath, getRelativePath, joinPath } from '../../utils/paths';
+import { omitTrashDirectory } from '../trash/trashLayout';
 
 /** Adds (`sign` 1) or subtracts (`sign` -1) the files of `directory` in every total. */
 function adjustTotals(index: StorageIndex, directory: IndexedDirectory, sign: 1 | -1): void {
@@ -77,12 +78,16 @@ function removeSubdirectories(
   parent.subdirectories = parent.subdirectories.filter(({ name }) => !shouldRemove(name));
 }
 
-/** Makes `listing` the content of `directory`. Returns the new subdirectories, which are pending. */
+/**
+ * Makes `fullListing`, except for the trash, the content of `directory`. Returns the new
+ * subdirectories, which are pending.
+ */
 export function setListing(
   index: StorageIndex,
   directory: IndexedDirectory,
-  listing: DirectoryListing,
+  fullListing: DirectoryListing,
 ): IndexedDirectory[] {
+  const listing = directory.parent ? fullListing : omitTrashDirectory(fullListing);
   const { fileNames, fileSizes, fileModifiedTimes, directoryNames } = listing;
   const fileCategories = fileNames.map(getFileCategory);
   const wasListed = directory.status === 'listed';

@@ -1,4 +1,5 @@
 import type { DirectoryListing, StorageEntry } from '../../ports/fileSystem';
+import type { TrashItem } from '../trash/trashLayout';
 
 /** A finished move or rename. */
 export interface EntryMove {
@@ -14,6 +15,12 @@ export type StorageChange =
   /** `entry` was deleted, and `keptCopy` was created to take its role. */
   | { type: 'replaced'; entry: StorageEntry; keptCopy: StorageEntry }
   | ({ type: 'moved' } & EntryMove)
+  /** `target` is in the trash. With `isReplacement`, `keptCopy` was created to take its role. */
+  | ({ type: 'trashed'; keptCopy?: StorageEntry; isReplacement?: boolean } & EntryMove)
+  /** `sourcePath` is in the trash. `target` is at `originalPath` unless that name was in use. */
+  | ({ type: 'restored'; originalPath: string } & EntryMove)
+  /** An entry of the trash was deleted. */
+  | { type: 'purged'; entry: TrashItem }
   /** Another app or Android removed the entry. */
   | { type: 'vanished'; path: string }
   /** A directory was listed outside a walk, which shows what other apps changed in it. */
@@ -28,8 +35,11 @@ export function listPathUpdates(change: StorageChange): PathUpdate[] {
       return [[change.entry.path, change.entry]];
     case 'deleted':
     case 'replaced':
+    case 'purged':
       return [[change.entry.path, null]];
     case 'moved':
+    case 'trashed':
+    case 'restored':
       return [
         [change.sourcePath, null],
         [change.target.path, change.target],
@@ -45,10 +55,27 @@ export function listPathUpdates(change: StorageChange): PathUpdate[] {
 export function getFreedBytes(change: StorageChange): number {
   switch (change.type) {
     case 'deleted':
+    case 'purged':
       return change.entry.sizeBytes;
     case 'replaced':
       return change.entry.sizeBytes - change.keptCopy.sizeBytes;
+    case 'trashed':
+      return change.isReplacement && change.keptCopy ? -change.keptCopy.sizeBytes : 0;
     default:
       return 0;
+  }
+}
+
+/** The bytes that entered the trash minus those that left it. Null if the trash is not involved. */
+export function getTrashedBytes(change: StorageChange): number | null {
+  switch (change.type) {
+    case 'trashed':
+      return change.target.sizeBytes;
+    case 'restored':
+      return -change.target.sizeBytes;
+    case 'purged':
+      return -change.entry.sizeBytes;
+    default:
+      return null;
   }
 }

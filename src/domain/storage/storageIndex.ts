@@ -43,6 +43,8 @@ export interface StorageIndex {
   root: IndexedDirectory;
   directoriesByPath: Map<string, IndexedDirectory>;
   totalsByCategory: Record<FileCategory, Totals>;
+  /** The trash is not indexed. This is the net size that the app has put there since the walk began. */
+  trashedBytes: number;
   /** Present if this is the earlier version `baseIndex` without the entries at `paths`. */
   removals?: { baseIndex: StorageIndex; paths: readonly string[] };
 }
@@ -83,6 +85,7 @@ export function createStorageIndex(rootPath: string): StorageIndex {
     root,
     directoriesByPath: new Map([[rootPath, root]]),
     totalsByCategory: mapFileCategories(() => ({ count: 0, sizeBytes: 0 })),
+    trashedBytes: 0,
   };
 }
 

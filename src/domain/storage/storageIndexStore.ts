@@ -77,7 +77,7 @@ export function createStorageIndexStore(
     const diskSpace = await fileSystem
       .getDiskSpace(volume)
       .catch(createErrorHandler('getDiskSpace'));
-    return (diskSpace?.freeBytes ?? 0) + index.root.totalBytes;
+    return (diskSpace?.freeBytes ?? 0) + index.root.totalBytes + index.trashedBytes;
   }
 
   async function buildIndex({ signal, ...options }: WalkOptions = {}): Promise<WalkResult> {

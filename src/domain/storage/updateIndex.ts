@@ -1,10 +1,16 @@
 import { applyPathUpdates, matchesListing, setListing } from './directoryUpdates';
-import { listPathUpdates, type StorageChange } from './storageChange';
+import {
+  getTrashedBytes,
+  listPathUpdates,
+  type PathUpdate,
+  type StorageChange,
+} from './storageChange';
 import { getBaseIndex, type IndexedDirectory, type StorageIndex } from './storageIndex';
 import { walkStorage } from './walkStorage';
 import type { FileSystemPort } from '../../ports/fileSystem';
 import { joinPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
+import { getTrashRootPath } from '../trash/trashLayout';
 
 const CHANGES_PER_STEP = 2000;
 
@@ -19,14 +25,22 @@ export async function updateIndex(
 ): Promise<boolean> {
   const slicer = createTimeSlicer();
   const rootPrefix = joinPath(index.root.path, '');
+  const trashPrefix = joinPath(getTrashRootPath(index.root.path), '');
   const newDirectoriesByStep: IndexedDirectory[][] = [];
 
   for (let startIndex = 0; startIndex < changes.length; startIndex += CHANGES_PER_STEP) {
     await slicer.yieldIfExpired();
-    const updates = changes
-      .slice(startIndex, startIndex + CHANGES_PER_STEP)
-      .flatMap(listPathUpdates)
-      .filter(([path]) => path.startsWith(rootPrefix));
+    const updates: PathUpdate[] = [];
+    for (const change of changes.slice(startIndex, startIndex + CHANGES_PER_STEP)) {
+      for (const update of listPathUpdates(change)) {
+        const [path] = update;
+        if (path.startsWith(trashPrefix)) {
+          index.trashedBytes += getTrashedBytes(change) ?? 0;
+        } else if (path.startsWith(rootPrefix)) {
+          updates.push(update);
+        }
+      }
+    }
     if (updates.length > 0) {
       newDirectoriesByStep.push(applyPathUpdates(index, updates));
     }

@@ -1,5 +1,6 @@
 import type { Volume } from '../../ports/fileSystem';
 import { getRelativePath, isDescendantPath } from '../../utils/paths';
+import { getTrashRootPath, isInTrash } from '../trash/trashLayout';
 
 const STANDARD_DIRECTORY_NAMES = new Set([
   'alarms',
@@ -30,13 +31,21 @@ export function findVolume(volumes: readonly Volume[], path: string): Volume | u
   return volumes.find(({ rootPath }) => path === rootPath || isDescendantPath(rootPath, path));
 }
 
-/** True for a volume's root, its standard directories, and anything outside `volumes`. */
+/** Returns the volume whose trash directory is an ancestor of `path`. */
+export function findTrashVolume(volumes: readonly Volume[], path: string): Volume | undefined {
+  return IRREGULAR_SEGMENT_PATTERN.test(path)
+    ? undefined
+    : volumes.find(({ rootPath }) => isDescendantPath(getTrashRootPath(rootPath), path));
+}
+
+/** True for a volume's root, its standard directories, its trash, and anything outside `volumes`. */
 export function isReservedPath(volumes: readonly Volume[], path: string): boolean {
   const volume = findVolume(volumes, path);
   return (
     !volume ||
     path === volume.rootPath ||
     IRREGULAR_SEGMENT_PATTERN.test(path) ||
+    isInTrash(volume.rootPath, path) ||
     isStandardDirectory(getRelativePath(volume.rootPath, path))
   );
 }

@@ -22,6 +22,11 @@ const SUGGESTION_KINDS = [
 
 export type SuggestionKind = (typeof SUGGESTION_KINDS)[number];
 
+/** True for the kinds whose files are deleted directly. All others are personal. */
+export function isDisposableKind(kind: SuggestionKind): boolean {
+  return kind === 'junk' || kind === 'duplicates' || kind === 'trash';
+}
+
 export interface SuggestedFile extends StorageEntry {
   /** For a duplicate: the copy of its group that stays, which may be this file itself. */
   keptCopy?: StorageEntry;

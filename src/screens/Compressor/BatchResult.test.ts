@@ -39,9 +39,9 @@ describe('BatchResult', () => {
   it("replaces through our dialog and the system's consent", async () => {
     const device = await showResult();
     await requestReplace();
-    expect(screen.getByText(/24.6 KB will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('1 video · 24.6 KB')).toBeOnTheScreen();
 
-    await pressButton('Delete');
+    await pressButton('Delete now');
 
     expect(await screen.findByLabelText('Freed: 20 KB')).toBeOnTheScreen();
     expect(device.services.fileSystem.mediaStore.consentRequests).toEqual([device.paths]);
@@ -53,7 +53,7 @@ describe('BatchResult', () => {
     device.services.fileSystem.mediaStore.isConsentGiven = false;
 
     await requestReplace();
-    await pressButton('Delete');
+    await pressButton('Delete now');
 
     expect(await screen.findByText(/You have both/)).toBeOnTheScreen();
     expect([device.isOriginalIntact('a.mp4'), device.listAlbum()]).toEqual([true, ['a.mp4']]);
@@ -64,7 +64,7 @@ describe('BatchResult', () => {
     await requestReplace();
     fs.rmSync(`${device.albumPath}/a.mp4`);
 
-    await pressButton('Delete');
+    await pressButton('Delete now');
 
     expect(await screen.findByText(/^Not replaced/)).toBeOnTheScreen();
     expect(device.isOriginalIntact('a.mp4')).toBe(true);
@@ -75,7 +75,7 @@ describe('BatchResult', () => {
     fs.appendFileSync(device.paths[0], 'edit');
 
     await requestReplace();
-    await pressButton('Delete');
+    await pressButton('Delete now');
 
     expect(await screen.findByText(/^Not replaced. It changed/)).toBeOnTheScreen();
     expect(fs.existsSync(device.paths[0])).toBe(true);

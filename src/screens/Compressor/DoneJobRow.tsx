@@ -7,7 +7,7 @@ import type { Replacement } from './useReplacement';
 import { AppText } from '../../components/AppText';
 import { IconButton, type IconButtonProps } from '../../components/IconButton';
 import { EntryRow } from '../../components/storage/EntryRow';
-import { DELETION_FAILURE_LABELS } from '../../components/storage/failureMessages';
+import { describeDeletionFailure } from '../../components/storage/failureMessages';
 import type { DoneJob } from '../../domain/media/compressionJob';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import { formatBytes } from '../../utils/formatNumber';
@@ -24,7 +24,7 @@ export function DoneJobRow({ job, replacement }: { job: DoneJob; replacement: Re
   const isSelected = replacement.selectedJobs.includes(job);
   const failureMessages = replacement.failures
     .filter(({ path }) => path === source.entry.path)
-    .map(({ reason }) => `Not replaced. ${DELETION_FAILURE_LABELS[reason]}.`);
+    .map(({ reason }) => `Not replaced. ${describeDeletionFailure(reason)}.`);
 
   const viewAction: IconButtonProps =
     source.kind === 'image' && !isReplaced

@@ -31,7 +31,7 @@ async function openFreeSpace(entries, serviceOverrides) {
 
 async function deleteOneFile() {
   await pressButton(/^Delete 1 file/);
-  await pressButton('Delete');
+  await pressButton(/^Delete( now)?$/);
   await pressButton('Done');
 }
 

@@ -173,6 +173,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
         <DeletionDialog
           tool="junkScan"
           entries={entriesToDelete}
+          isDisposable={() => true}
           onCancel={() => setEntriesToDelete(null)}
           onFinished={onCleaned}
         />

@@ -27,6 +27,7 @@ const cleanupLogSchema = z.object({
   tool: z.enum(CLEANUP_TOOLS).optional(),
   itemCount: z.number(),
   freedBytes: z.number(),
+  trashedBytes: z.number().optional(),
   failedCount: z.number(),
   failedPaths: z.array(z.string()),
 }) satisfies z.ZodType<CleanupLog>;

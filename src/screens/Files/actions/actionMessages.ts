@@ -1,13 +1,9 @@
-import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import type { MoveResult } from '../../../domain/operations/moveEntries';
 import type { DeletionPlan } from '../../../domain/operations/planDeletion';
+import { joinSentences } from '../../../i18n/formatText';
 import type { StorageEntry } from '../../../ports/fileSystem';
-import { formatBytes, formatCount } from '../../../utils/formatNumber';
+import { formatCount } from '../../../utils/formatNumber';
 import { getBaseName } from '../../../utils/paths';
-
-function joinSentences(...sentences: (string | false)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
 
 /** The quoted name of a single entry, or a count. */
 export function describeEntries(entries: readonly StorageEntry[]): string {
@@ -25,20 +21,6 @@ export function describeDeletionPlan(
     selectedEntries.some((entry) => entry.type === 'directory') &&
       'A folder is deleted with everything in it, hidden files too.',
     unreadableCount > 0 && `${formatCount(unreadableCount, 'folder')} can't be read and will stay.`,
-  );
-}
-
-export function describeDeletion({
-  deletedPaths,
-  freedBytes,
-  cancelledCount,
-}: DeletionResult): string {
-  if (deletedPaths.length === 0) {
-    return 'Nothing was deleted.';
-  }
-  return joinSentences(
-    `Deleted ${formatCount(deletedPaths.length, 'item')} and freed ${formatBytes(freedBytes)}.`,
-    cancelledCount > 0 && `${formatCount(cancelledCount, 'item')} stayed untouched.`,
   );
 }
 

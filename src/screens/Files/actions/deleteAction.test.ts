@@ -29,7 +29,7 @@ describe('Delete', () => {
     await pressButton('Delete selected');
 
     expect(await screen.findByText('Delete 2 files and 2 folders?')).toBeOnTheScreen();
-    expect(screen.getByText(/460 MB will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('1 video, 1 document, 2 folders · 460 MB')).toBeOnTheScreen();
   });
 
   it('counts a search result once when its directory is selected too', async () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { describeDeletion } from './actionMessages';
 import {
   describeReservedEntry,
   describeUnavailability,
@@ -17,7 +16,7 @@ import { useExclusiveTask } from '../../../hooks/useExclusiveTask';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { applyStorageChanges } from '../../../store/applyStorageChanges';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { showError, showMessage } from '../../../store/messageSlice';
+import { showDeletionResult, showError, showMessage } from '../../../store/messageSlice';
 
 type ActionState =
   | { status: 'idle' | 'planningDeletion' }
@@ -62,7 +61,8 @@ export function useEntryActions({ clearSelection, reloadListing }: BrowserCallba
       clearSelection();
       reloadListing();
     } else {
-      finishAction(describeDeletion(result));
+      finishAction();
+      dispatch(showDeletionResult(result));
     }
   }
 

@@ -17,7 +17,11 @@ import {
   isSelected,
   type Selection,
 } from '../../../domain/storage/selection';
-import type { SuggestedFile, SuggestionKind } from '../../../domain/suggestions/suggestion';
+import {
+  isDisposableKind,
+  type SuggestedFile,
+  type SuggestionKind,
+} from '../../../domain/suggestions/suggestion';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
 import { formatBytes } from '../../../utils/formatNumber';
@@ -97,6 +101,7 @@ export function ReviewActions({
           tool="freeSpace"
           entries={request.entries}
           note={request.keptCopies && t`One copy of each file stays.`}
+          isDisposable={() => isDisposableKind(kind)}
           options={{ keptCopies: request.keptCopies }}
           onCancel={() => setRequest(null)}
           onFinished={onDeleted}

@@ -99,7 +99,7 @@ const DISCARDED_ERROR_SELECTORS = [
 const WRITING_FUNCTIONS = [
   'createDirectory',
   'createEmptyFile',
-  'copyFile',
+  'copyFileRange',
   'deleteEntry',
   'moveEntry',
   'setModifiedTime',

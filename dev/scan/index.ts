@@ -49,8 +49,15 @@ async function runScanCommand(): Promise<void> {
   const fileSystem = createNodeFileSystem(rootPath);
   const packagesPath = values.packages && resolveArgumentPath(values.packages);
   const packages = await loadPackageSource(rootPath, packagesPath);
-  const scan = await scanJunk(createStorageIndexStore(fileSystem, { rootPath }), packages);
-  const report = createScanReport(scan, await fileSystem.getDiskSpace({ rootPath }), startedAt);
+  const scan = await scanJunk(
+    createStorageIndexStore(fileSystem, fileSystem.internalVolume),
+    packages,
+  );
+  const report = createScanReport(
+    scan,
+    await fileSystem.getDiskSpace(fileSystem.internalVolume),
+    startedAt,
+  );
   if (values.duplicates || values.suggestions) {
     const databasePath = values.database && resolveArgumentPath(values.database);
     const inputs = await runWithDatabase(databasePath, (database) =>

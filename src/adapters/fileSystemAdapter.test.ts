@@ -1,5 +1,6 @@
 import { createFileSystemAdapter } from './fileSystemAdapter';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
+import { CARD_VOLUME } from '../../test/fakes/fakeVolumes';
 import {
   activitiesModule,
   createActivityStub,
@@ -12,7 +13,7 @@ jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
 jest.mock('../../modules/sparebyte/src/FilesModule', () => ({
   filesModule: {
     getRootPath: () => '/root',
-    getDiskSpace: async () => ({ totalBytes: 1000, freeBytes: 70 }),
+    getDiskSpace: jest.fn(async () => ({ totalBytes: 1000, freeBytes: 70 })),
     scanMediaFile: jest.fn(),
     hasAllFilesAccess: jest.fn(),
     getEntryInfo: jest.fn(),
@@ -32,7 +33,22 @@ beforeEach(() => {
 
 describe('fileSystemAdapter', () => {
   it('reads the disk space', async () => {
-    expect(await adapter.getDiskSpace()).toEqual({ totalBytes: 1000, freeBytes: 70 });
+    expect(await adapter.getDiskSpace(adapter.internalVolume)).toEqual({
+      totalBytes: 1000,
+      freeBytes: 70,
+    });
+  });
+
+  it('reads the disk space of a card at its root', async () => {
+    await adapter.getDiskSpace(CARD_VOLUME);
+
+    expect(filesModule.getDiskSpace).toHaveBeenCalledWith(CARD_VOLUME.rootPath);
+  });
+
+  it('rejects the zero disk space of an unreadable volume', async () => {
+    filesModule.getDiskSpace.mockResolvedValueOnce({ totalBytes: 0, freeBytes: 0 });
+
+    await expect(adapter.getDiskSpace(CARD_VOLUME)).rejects.toMatchObject({ code: 'EIO' });
   });
 
   it('passes a path to the native module without encoding it', async () => {

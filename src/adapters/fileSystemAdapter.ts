@@ -1,7 +1,8 @@
 import { waitForActivityResult } from './activities';
+import { listRemovableVolumes } from './removableVolumes';
 import { activitiesModule, RESULT_OK } from '../../modules/sparebyte/src/ActivitiesModule';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
-import type { FileSystemPort } from '../ports/fileSystem';
+import type { DiskSpace, FileSystemPort, Volume } from '../ports/fileSystem';
 import { forEachConcurrently } from '../utils/concurrency';
 
 const MEDIA_SCAN_CONCURRENCY = 4;
@@ -53,10 +54,23 @@ async function deleteEntry(path: string): Promise<void> {
   }
 }
 
+async function getDiskSpace({ kind, rootPath }: Volume): Promise<DiskSpace> {
+  const diskSpace = await filesModule.getDiskSpace(kind === 'internal' ? null : rootPath);
+  if (diskSpace.totalBytes === 0) {
+    throw Object.assign(new Error(`totalBytes of the ${kind} volume is 0`), { code: 'EIO' });
+  }
+  return diskSpace;
+}
+
 export function createFileSystemAdapter(): FileSystemPort {
   return {
-    internalVolume: { rootPath: filesModule.getRootPath() },
-    getDiskSpace: () => filesModule.getDiskSpace(),
+    internalVolume: { rootPath: filesModule.getRootPath(), kind: 'internal' },
+    listRemovableVolumes,
+    addVolumeListener(listener) {
+      const subscription = filesModule.addListener('onVolumesChange', listener);
+      return () => subscription.remove();
+    },
+    getDiskSpace,
     listDirectory: (path) => filesModule.listDirectory(path),
     getEntryInfo: (path) => filesModule.getEntryInfo(path),
     deleteEntry,
@@ -64,6 +78,9 @@ export function createFileSystemAdapter(): FileSystemPort {
     createDirectory: (path) => filesModule.createDirectory(path),
     createEmptyFile: (path) => filesModule.createEmptyFile(path),
     moveEntry: (sourcePath, targetPath) => filesModule.moveEntry(sourcePath, targetPath),
+    copyFileRange: (sourcePath, targetPath, offsetBytes, lengthBytes) =>
+      filesModule.copyFileRange(sourcePath, targetPath, offsetBytes, lengthBytes),
+    flushEntry: (path) => filesModule.flushEntry(path),
     setModifiedTime: (path, modifiedMs) => filesModule.setModifiedTime(path, modifiedMs),
     hashFileRange: (path, offsetBytes, lengthBytes) =>
       filesModule.hashFileRange(path, offsetBytes, lengthBytes),

@@ -1,13 +1,8 @@
 import { createCodedError } from './codedError';
 import { delay } from './delay';
 import { createFakeMediaStore, isMediaFile } from './fakeMediaStore';
-import {
-  createFileTree,
-  createListing,
-  type FakeEntry,
-  type FileNode,
-  ROOT_PATH,
-} from './fileTree';
+import { createFileTree, createListing, type FakeEntry, type FileNode } from './fileTree';
+import { createFakeVolumes } from './fakeVolumes';
 import { MAX_NAME_BYTES } from '../../src/domain/operations/entryNames';
 import type { DiskSpace, FileSystemPort } from '../../src/ports/fileSystem';
 import type { StorageAccess } from '../../src/ports/permissions';
@@ -45,7 +40,7 @@ export function createFakeFileSystem(
   const lockedPaths = new Set<string>();
   const unreadablePaths = new Set<string>();
   const listedPaths: string[] = [];
-  let { freeBytes } = diskSpace;
+  const { rules, ...volumes } = createFakeVolumes(diskSpace);
 
   function attachEntry({ path, ...info }: FakeEntry): void {
     tree.attachNode(path, { contentId: path, children: tree.findNode(path)?.children, ...info });
@@ -56,6 +51,7 @@ export function createFakeFileSystem(
   }
 
   function getNode(path: string, deniedPaths: Set<string>): FileNode {
+    rules.assertMounted(path);
     const node = tree.findNode(path);
     if (getAccess() === 'none' || deniedPaths.has(path)) {
       throw createCodedError('EACCES', path);
@@ -66,10 +62,19 @@ export function createFakeFileSystem(
     return node;
   }
 
+  function getNodeWithRange(path: string, endBytes: number): FileNode {
+    const node = getNode(path, unreadablePaths);
+    if (endBytes > node.sizeBytes) {
+      throw createCodedError('EIO', path);
+    }
+    return node;
+  }
+
   function getWritableNode(path: string): FileNode {
     if (getAccess() !== 'all') {
       throw createCodedError('EACCES', path);
     }
+    rules.assertWritable(path);
     return getNode(path, lockedPaths);
   }
 
@@ -86,6 +91,11 @@ export function createFakeFileSystem(
     }
   }
 
+  function createFile(path: string): void {
+    assertCreatable(path);
+    attachEntry({ path, type: 'file', sizeBytes: 0, modifiedMs: Date.now() });
+  }
+
   function createDirectories(path: string): void {
     if (tree.findNode(path)?.type !== 'directory') {
       createDirectories(getParentPath(path));
@@ -95,7 +105,7 @@ export function createFakeFileSystem(
   }
 
   function removeEntry(path: string): void {
-    freeBytes += tree.findNode(path)?.sizeBytes ?? 0;
+    rules.addFreeBytes(path, tree.findNode(path)?.sizeBytes ?? 0);
     tree.detachNode(path);
   }
 
@@ -103,8 +113,7 @@ export function createFakeFileSystem(
 
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
-    internalVolume: { rootPath: ROOT_PATH },
-    getDiskSpace: async () => ({ totalBytes: diskSpace.totalBytes, freeBytes }),
+    ...volumes,
     async listDirectory(path) {
       listedPaths.push(path);
       await delay(latencyMs);
@@ -116,6 +125,7 @@ export function createFakeFileSystem(
     },
     async getEntryInfo(path) {
       await delay(latencyMs);
+      rules.assertMounted(path);
       const node = tree.findNode(path);
       return node && isVisible(node)
         ? { type: node.type, sizeBytes: node.sizeBytes, modifiedMs: node.modifiedMs }
@@ -132,13 +142,13 @@ export function createFakeFileSystem(
     },
     async createDirectory(path) {
       await delay(latencyMs);
+      rules.assertMounted(path);
       createDirectories(path);
     },
     async createEmptyFile(path) {
       await delay(latencyMs);
       if (tree.findNode(path)?.type !== 'file') {
-        assertCreatable(path);
-        attachEntry({ path, type: 'file', sizeBytes: 0, modifiedMs: Date.now() });
+        createFile(path);
       }
     },
     async moveEntry(sourcePath, targetPath) {
@@ -148,7 +158,7 @@ export function createFakeFileSystem(
         return;
       }
       assertCreatable(targetPath);
-      if (isDescendantPath(ROOT_PATH, sourcePath) !== isDescendantPath(ROOT_PATH, targetPath)) {
+      if (rules.isOnCard(sourcePath) !== rules.isOnCard(targetPath)) {
         throw createCodedError('EXDEV', targetPath);
       }
       if (isDescendantPath(sourcePath, targetPath)) {
@@ -157,16 +167,31 @@ export function createFakeFileSystem(
       tree.detachNode(sourcePath);
       tree.attachNode(targetPath, source);
     },
+    async copyFileRange(sourcePath, targetPath, offsetBytes, lengthBytes) {
+      await delay(latencyMs);
+      if (offsetBytes === 0) {
+        createFile(targetPath);
+      }
+      const target = getWritableNode(targetPath);
+      const { contentId } = getNodeWithRange(sourcePath, offsetBytes + lengthBytes);
+      rules.assertRangeFits(targetPath, offsetBytes, lengthBytes);
+      rules.addFreeBytes(targetPath, -lengthBytes);
+      const isCorrupted = rules.isOnCard(targetPath) && volumes.card.corruptsWrites;
+      const isMixed = offsetBytes > 0 && target.contentId !== contentId;
+      target.contentId = isCorrupted || isMixed ? targetPath : contentId;
+      target.sizeBytes += lengthBytes;
+    },
+    async flushEntry(path) {
+      await delay(latencyMs);
+      getNode(path, unreadablePaths);
+    },
     async setModifiedTime(path, modifiedMs) {
       await delay(latencyMs);
-      getNode(path, lockedPaths).modifiedMs = modifiedMs;
+      getNode(path, lockedPaths).modifiedMs = rules.getStoredTime(path, modifiedMs);
     },
     async hashFileRange(path, offsetBytes, lengthBytes) {
       await delay(latencyMs);
-      const node = getNode(path, unreadablePaths);
-      if (offsetBytes + lengthBytes > node.sizeBytes) {
-        throw createCodedError('EIO', path);
-      }
+      const node = getNodeWithRange(path, offsetBytes + lengthBytes);
       return createFakeHash(`${node.contentId}:${offsetBytes}:${lengthBytes}`);
     },
   };
@@ -175,12 +200,13 @@ export function createFakeFileSystem(
 
   return {
     ...port,
+    ...volumes,
     mediaStore,
     listedPaths,
     hasEntry: (path: string) => tree.findNode(path) !== undefined,
     /** Creates or replaces an entry, as another app would. */
     writeEntry(entry: FakeEntry): void {
-      freeBytes += (tree.findNode(entry.path)?.sizeBytes ?? 0) - entry.sizeBytes;
+      rules.addFreeBytes(entry.path, (tree.findNode(entry.path)?.sizeBytes ?? 0) - entry.sizeBytes);
       attachEntry(entry);
     },
     /** Removes an entry, as another app would. */

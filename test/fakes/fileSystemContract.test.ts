@@ -23,7 +23,7 @@ function createNodeImplementation() {
     'empty/': null,
   });
   symlinkSync(`${rootPath}/a`, `${rootPath}/link`);
-  return createNodeFileSystem(rootPath);
+  return createNodeFileSystem(rootPath, createTemporaryDirectory());
 }
 
 describe.each([
@@ -115,6 +115,30 @@ describe.each([
     await expect(fileSystem.moveEntry(`${root}/b.txt`, targetPath)).rejects.toMatchObject({
       code: 'ENAMETOOLONG',
     });
+  });
+
+  it('refuses to rename across volumes', async () => {
+    fileSystem.mountCard();
+    const [card] = await fileSystem.listRemovableVolumes();
+
+    await expect(
+      fileSystem.moveEntry(`${root}/b.txt`, `${card.rootPath}/b.txt`),
+    ).rejects.toMatchObject({ code: 'EXDEV' });
+  });
+
+  it('copies a file in consecutive ranges', async () => {
+    const expectedHash = await fileSystem.hashFileRange(`${root}/b.txt`, 0, 3);
+
+    await fileSystem.copyFileRange(`${root}/b.txt`, `${root}/c.txt`, 0, 2);
+    await fileSystem.copyFileRange(`${root}/b.txt`, `${root}/c.txt`, 2, 1);
+
+    expect(await fileSystem.hashFileRange(`${root}/c.txt`, 0, 3)).toBe(expectedHash);
+  });
+
+  it('refuses to copy onto an existing file', async () => {
+    await expect(
+      fileSystem.copyFileRange(`${root}/b.txt`, `${root}/a/${FILE_NAME}`, 0, 3),
+    ).rejects.toMatchObject({ code: 'EEXIST' });
   });
 
   it('sets the modification time', async () => {

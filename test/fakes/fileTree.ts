@@ -3,6 +3,7 @@ import { getBaseName, getParentPath, joinPath } from '../../src/utils/paths';
 import { DAY_MS } from '../../src/utils/units';
 
 export const ROOT_PATH = '/storage/emulated/0';
+export const CARD_ROOT_PATH = '/storage/1A2B-3C4D';
 
 export interface FakeEntry extends StorageEntry {
   /** Files of one size and one `contentId` have equal content. It defaults to the path. */
@@ -28,6 +29,15 @@ export function toAbsolutePath(relativePath: string): string {
 export function createFileEntry({ path, ageDays = 30, ...overrides }: EntryOptions): FakeEntry {
   const modifiedMs = Math.round(Date.now() - ageDays * DAY_MS);
   return { path: toAbsolutePath(path), type: 'file', sizeBytes: 1000, modifiedMs, ...overrides };
+}
+
+export function toCardPath(relativePath: string): string {
+  return joinPath(CARD_ROOT_PATH, relativePath);
+}
+
+/** `options.path` is relative to `CARD_ROOT_PATH`. */
+export function createCardEntry(options: EntryOptions): FakeEntry {
+  return { ...createFileEntry(options), path: toCardPath(options.path) };
 }
 
 export function createDirectoryEntry(options: EntryOptions): FakeEntry {
@@ -72,6 +82,8 @@ export function createFileTree() {
     findNode(getParentPath(path))?.children?.delete(getBaseName(path).toLowerCase());
   }
 
-  attachNode(ROOT_PATH, { type: 'directory', sizeBytes: 0, modifiedMs: 0 });
+  for (const rootPath of [ROOT_PATH, CARD_ROOT_PATH]) {
+    attachNode(rootPath, { type: 'directory', sizeBytes: 0, modifiedMs: 0 });
+  }
   return { findNode, attachNode, detachNode };
 }

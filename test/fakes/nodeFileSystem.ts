@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, lstatSync, type Stats } from 'node:fs';
+import { createReadStream, createWriteStream, lstatSync, type Stats } from 'node:fs';
 import fs from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 
 import { createCodedError } from './codedError';
 import { createFakeMediaStore } from './fakeMediaStore';
+import { CARD_VOLUME, createFakeCardSlot } from './fakeVolumes';
 import { createListing } from './fileTree';
 import type { EntryInfo, FileSystemPort } from '../../src/ports/fileSystem';
 import { getErrorCode } from '../../src/utils/errors';
-import { joinPath } from '../../src/utils/paths';
+import { isDescendantPath, joinPath } from '../../src/utils/paths';
 
 const UNREADABLE_ENTRY: EntryInfo = { type: 'other', sizeBytes: 0, modifiedMs: 0 };
 
@@ -39,30 +41,60 @@ async function getEntryInfo(path: string): Promise<EntryInfo | null> {
   }
 }
 
-async function hashFileRange(path: string, offsetBytes: number, lengthBytes: number) {
+async function* readRange(path: string, offsetBytes: number, lengthBytes: number) {
   if (offsetBytes + lengthBytes > (await fs.stat(path)).size) {
     throw createCodedError('EIO', path);
   }
-  const hash = createHash('sha256');
   if (lengthBytes > 0) {
     const range = { start: offsetBytes, end: offsetBytes + lengthBytes - 1 };
-    for await (const chunk of createReadStream(path, { ...range, highWaterMark: 1024 * 1024 })) {
-      hash.update(chunk);
-    }
+    yield* createReadStream(path, { ...range, highWaterMark: 1024 * 1024 });
+  }
+}
+
+async function hashFileRange(path: string, offsetBytes: number, lengthBytes: number) {
+  const hash = createHash('sha256');
+  for await (const chunk of readRange(path, offsetBytes, lengthBytes)) {
+    hash.update(chunk);
   }
   return hash.digest('hex');
 }
 
-/** `FileSystemPort` on a real directory. Only MediaStore is a fake. */
-export function createNodeFileSystem(rootPath: string) {
+async function copyFileRange(
+  sourcePath: string,
+  targetPath: string,
+  offsetBytes: number,
+  lengthBytes: number,
+): Promise<void> {
+  const options = { flags: offsetBytes === 0 ? 'wx' : 'r+', start: offsetBytes };
+  await pipeline(
+    readRange(sourcePath, offsetBytes, lengthBytes),
+    createWriteStream(targetPath, options),
+  );
+  await flushEntry(targetPath);
+}
+
+async function flushEntry(path: string): Promise<void> {
+  const handle = await fs.open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+/**
+ * `FileSystemPort` on a real directory. Only MediaStore and the card slot are fakes: `mountCard`
+ * makes the directory `cardRootPath` a second volume.
+ */
+export function createNodeFileSystem(rootPath: string, cardRootPath = CARD_VOLUME.rootPath) {
+  const cardSlot = createFakeCardSlot({ ...CARD_VOLUME, rootPath: cardRootPath });
   const { mediaStore, ...mediaStoreFunctions } = createFakeMediaStore();
   const port: FileSystemPort = {
     ...mediaStoreFunctions,
-    internalVolume: { rootPath },
+    ...cardSlot,
+    internalVolume: { rootPath, kind: 'internal' },
+    copyFileRange,
+    flushEntry,
     getEntryInfo,
     hashFileRange,
-    async getDiskSpace() {
-      const { blocks, bavail, bsize } = await fs.statfs(rootPath);
+    async getDiskSpace(volume) {
+      const { blocks, bavail, bsize } = await fs.statfs(volume.rootPath);
       return { totalBytes: blocks * bsize, freeBytes: bavail * bsize };
     },
     async listDirectory(path) {
@@ -81,9 +113,14 @@ export function createNodeFileSystem(rootPath: string) {
       if (await getEntryInfo(targetPath)) {
         throw createCodedError('EEXIST', targetPath);
       }
+      if (
+        isDescendantPath(cardRootPath, sourcePath) !== isDescendantPath(cardRootPath, targetPath)
+      ) {
+        throw createCodedError('EXDEV', targetPath);
+      }
       await fs.rename(sourcePath, targetPath);
     },
     setModifiedTime: (path, modifiedMs) => fs.utimes(path, modifiedMs / 1000, modifiedMs / 1000),
   };
-  return { ...port, mediaStore };
+  return { ...port, ...cardSlot, mediaStore };
 }

@@ -7,6 +7,9 @@ const { getDiskSpace, listDirectory } = createFakeFileSystem([junkFile]);
 export default {
   getRootPath: () => ROOT_PATH,
   hasAllFilesAccess: () => true,
-  getDiskSpace,
+  addListener: () => ({ remove: () => undefined }),
+  listVolumes: async () => [],
+  getEntryInfo: async () => null,
+  getDiskSpace: () => getDiskSpace(),
   listDirectory,
 };

@@ -15,16 +15,14 @@ import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoresProvider } from './context/StorageIndexContext';
 import { VolumeProvider } from './context/VolumeContext';
-import { useForegroundEffect } from './hooks/useForegroundEffect';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { useNotificationSync } from './hooks/useNotificationSync';
 import { useRestore } from './hooks/useRestore';
+import { useStorageStatusSync } from './hooks/useStorageStatusSync';
 import { useTemporaryFileCleanup } from './hooks/useTemporaryFileCleanup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
-import { useAppDispatch } from './store/hooks';
-import { refreshDiskSpace, refreshStorageAccess } from './store/storageStatusSlice';
 
 export function App({ services }: { services: Services }) {
   const [{ store, persistor, database, indexStores, diagnosticsLog }] = useState(() =>
@@ -55,15 +53,11 @@ export function App({ services }: { services: Services }) {
 
 /** Mounts once the stored records have loaded. */
 function AppContent() {
-  const dispatch = useAppDispatch();
   const localeKey = useLocaleSync();
   const restore = useRestore();
   useNotificationSync();
   useTemporaryFileCleanup();
-  useForegroundEffect(() => {
-    dispatch(refreshStorageAccess());
-    dispatch(refreshDiskSpace());
-  });
+  useStorageStatusSync();
 
   if (localeKey === null) {
     return null;

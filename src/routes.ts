@@ -9,13 +9,18 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** The volume on which a tool opens. The default is internal storage. */
+interface VolumeParams {
+  rootPath?: string;
+}
+
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FreeSpace: undefined;
-  Storage: undefined;
-  JunkScan: undefined;
+  Storage: VolumeParams | undefined;
+  JunkScan: VolumeParams | undefined;
   /** Opens the root, the files of `category`, or the directory that holds `revealedPath`. */
-  Files: { category?: FileCategory; revealedPath?: string } | undefined;
+  Files: (VolumeParams & { category?: FileCategory; revealedPath?: string }) | undefined;
   AllFilesAccess: undefined;
   /** Without `paths`, the user picks the media. */
   Compressor: { paths: string[] } | undefined;

@@ -12,10 +12,11 @@ interface Props {
   /** Read by TalkBack. */
   label: string;
   height?: number;
+  isWarning?: boolean;
 }
 
-export function ProgressBar({ fraction, label, height = 8 }: Props) {
-  const { colors } = useTheme();
+export function ProgressBar({ fraction, label, height = 8, isWarning }: Props) {
+  const { accents, colors } = useTheme();
   const gradientId = useId();
   const shape = { height, rx: height / 2 };
   return (
@@ -23,7 +24,11 @@ export function ProgressBar({ fraction, label, height = 8 }: Props) {
       <Svg width="100%" height={height}>
         <StorageGradient id={gradientId} />
         <Rect {...shape} width="100%" fill={colors.text} fillOpacity={0.09} />
-        <Rect {...shape} width={`${fraction * 100}%`} fill={`url(#${gradientId})`} />
+        <Rect
+          {...shape}
+          width={`${fraction * 100}%`}
+          fill={isWarning ? accents.orange : `url(#${gradientId})`}
+        />
       </Svg>
     </View>
   );

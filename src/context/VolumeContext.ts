@@ -5,6 +5,11 @@ import { useAppSelector } from '../store/hooks';
 /** The volume that the surrounding tool shows. */
 export const [VolumeProvider, useVolume] = createRequiredContext<Volume>('VolumeProvider');
 
+/** The mounted volumes, with the internal one first. */
+export function useVolumes(): Volume[] {
+  return useAppSelector((state) => state.storageStatus.volumes);
+}
+
 /** The figures of the volume of `useVolume`, or null until they have been read. */
 export function useDiskSpace(): DiskSpace | null {
   const { rootPath } = useVolume();

@@ -1,16 +1,21 @@
-import { t } from '@lingui/core/macro';
-
+import { useVolumes } from '../context/VolumeContext';
 import { findVolume } from '../domain/storage/volumes';
-import { useAppSelector } from '../store/hooks';
+import { getVolumeName } from '../i18n/getVolumeName';
 import { getRelativePath } from '../utils/paths';
 
-/** Returns a function that names a directory for the user: "DCIM/Camera", or its volume's name. */
+/**
+ * Returns a function that names a directory for the user: "DCIM/Camera", "SD card/DCIM/Camera", or
+ * for a root the name of its volume.
+ */
 export function useDirectoryFormatter(): (directoryPath: string) => string {
-  const volumes = useAppSelector((state) => state.storageStatus.volumes);
+  const volumes = useVolumes();
   return (directoryPath) => {
     const volume = findVolume(volumes, directoryPath);
-    return volume
-      ? getRelativePath(volume.rootPath, directoryPath) || t`Internal storage`
-      : directoryPath;
+    if (!volume) {
+      return directoryPath;
+    }
+    return volume.kind === 'internal' && directoryPath !== volume.rootPath
+      ? getRelativePath(volume.rootPath, directoryPath)
+      : getVolumeName(volume) + directoryPath.slice(volume.rootPath.length);
   };
 }

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import { TabNavigator } from './TabNavigator';
+import { VolumeScope } from '../components/storage/VolumeScope';
 import type { StackRoutes } from '../routes';
 import { AppDetailScreen } from '../screens/Apps/AppDetailScreen';
 import { AppsScreen } from '../screens/Apps/AppsScreen';
@@ -51,9 +52,11 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
-        <Stack.Screen name="Storage" component={StorageScreen} />
-        <Stack.Screen name="JunkScan" component={JunkScanScreen} />
-        <Stack.Screen name="Files" component={FilesScreen} />
+        <Stack.Group screenLayout={({ children }) => <VolumeScope>{children}</VolumeScope>}>
+          <Stack.Screen name="Storage" component={StorageScreen} />
+          <Stack.Screen name="JunkScan" component={JunkScanScreen} />
+          <Stack.Screen name="Files" component={FilesScreen} />
+        </Stack.Group>
         <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
         <Stack.Screen name="Compressor" component={CompressorScreen} />
         <Stack.Screen name="Apps" component={AppsScreen} />

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AppThunk } from './createAppStore';
 import { showError } from './messageSlice';
 import type { DatabaseFault } from '../domain/database/database';
+import { findVolume } from '../domain/storage/volumes';
 import type { DiskSpace, Volume } from '../ports/fileSystem';
 import type { StorageAccess } from '../ports/permissions';
 import { createErrorHandler } from '../utils/errors';
@@ -54,6 +55,27 @@ export function refreshDiskSpace(): AppThunk<Promise<void>> {
         .catch(createErrorHandler('getDiskSpace'));
       dispatch(setDiskSpace({ volume, diskSpace }));
     }
+  };
+}
+
+/** Reads the mounted volumes and their free space, and discards the index of a removed one. */
+export function refreshVolumes(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { fileSystem }, indexStores }) => {
+    const removableVolumes = await fileSystem
+      .listRemovableVolumes()
+      .catch(createErrorHandler('listVolumes', []));
+    const volumes = [fileSystem.internalVolume, ...removableVolumes];
+    const previousVolumes = getState().storageStatus.volumes;
+    if (JSON.stringify(volumes) !== JSON.stringify(previousVolumes)) {
+      dispatch(setVolumes(volumes));
+      for (const volume of previousVolumes.filter(
+        ({ rootPath }) => !findVolume(volumes, rootPath),
+      )) {
+        indexStores.getStore(volume).discardIndex();
+        dispatch(setDiskSpace({ volume }));
+      }
+    }
+    await dispatch(refreshDiskSpace());
   };
 }
 

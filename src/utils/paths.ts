@@ -26,6 +26,13 @@ export function isDescendantPath(ancestorPath: string, path: string): boolean {
   return path.toLowerCase().startsWith(joinPath(ancestorPath, '').toLowerCase());
 }
 
+/** Returns the paths from `rootPath` down to `path`, both included. */
+export function listPathChain(rootPath: string, path: string): string[] {
+  return isDescendantPath(rootPath, path)
+    ? [...listPathChain(rootPath, getParentPath(path)), path]
+    : [rootPath];
+}
+
 /** Maps each parent path to the base names that `paths` has in it. */
 export function groupNamesByParent(paths: readonly string[]): Map<string, Set<string>> {
   const namesByParentPath = new Map<string, Set<string>>();

@@ -9,3 +9,15 @@ export function normalizeSearchText(text: string): string {
     ? lowercaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '')
     : lowercaseText;
 }
+
+/** Returns a test for a text that contains every word of `query`, in any order. */
+export function createWordMatcher(query: string): (text: string) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return (text) => {
+    if (words.length === 0) {
+      return true;
+    }
+    const normalizedText = normalizeSearchText(text);
+    return words.every((word) => normalizedText.includes(word));
+  };
+}

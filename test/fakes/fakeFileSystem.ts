@@ -1,8 +1,8 @@
 import { createCodedError } from './codedError';
 import { delay } from './delay';
 import { createFakeMediaStore, isMediaFile } from './fakeMediaStore';
-import { createFileTree, createListing, type FakeEntry, type FileNode } from './fileTree';
 import { createFakeVolumes } from './fakeVolumes';
+import { createFileTree, createListing, type FakeEntry, type FileNode } from './fileTree';
 import { MAX_NAME_BYTES } from '../../src/domain/operations/entryNames';
 import type { DiskSpace, FileSystemPort } from '../../src/ports/fileSystem';
 import type { StorageAccess } from '../../src/ports/permissions';

@@ -12,7 +12,7 @@ export async function openFiles(entries, access = 'all') {
   const fileSystem = createFakeFileSystem(entries, { getAccess: () => permissions.access });
   const services = await renderApp({ fileSystem, permissions });
   await openTool('Storage');
-  await screen.findByText(/^SD cards and USB drives are not scanned/);
+  await screen.findByText(/ files? scanned\./);
   await pressButton('Back');
   await openTool('Files');
   await screen.findByText(/ · [\d,]+ items?$/);

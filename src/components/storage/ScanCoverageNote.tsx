@@ -1,10 +1,11 @@
-import { plural, t } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 
 import { countUnreadableDirectories, type StorageIndex } from '../../domain/storage/storageIndex';
 import { AppText } from '../AppText';
 
-/** States what a walk left out. */
+/** States what a walk covered and left out. */
 export function ScanCoverageNote({ index }: { index: StorageIndex }) {
+  const fileCount = index.root.totalFileCount;
   const unreadableCount = countUnreadableDirectories(index);
   const unreadableNote = plural(unreadableCount, {
     one: '# folder could not be read.',
@@ -12,7 +13,7 @@ export function ScanCoverageNote({ index }: { index: StorageIndex }) {
   });
   return (
     <AppText variant="caption" color="secondaryText" align="center">
-      {t`SD cards and USB drives are not scanned.`}
+      {plural(fileCount, { one: '# file scanned.', other: '# files scanned.' })}
       {unreadableCount > 0 && ` ${unreadableNote}`}
     </AppText>
   );

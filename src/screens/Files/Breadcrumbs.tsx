@@ -9,18 +9,11 @@ import { useVolume } from '../../context/VolumeContext';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { getBaseName, getParentPath, isDescendantPath } from '../../utils/paths';
+import { getBaseName, listPathChain } from '../../utils/paths';
 
 interface Props {
   directoryPath: string;
   onSelect: (path: string) => void;
-}
-
-/** Returns the paths from `rootPath` down to `path`, both included. */
-function listPathChain(rootPath: string, path: string): string[] {
-  return isDescendantPath(rootPath, path)
-    ? [...listPathChain(rootPath, getParentPath(path)), path]
-    : [rootPath];
 }
 
 export function Breadcrumbs({ directoryPath, onSelect }: Props) {

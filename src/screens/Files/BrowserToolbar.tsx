@@ -13,7 +13,8 @@ import { FilterBar } from '../../components/FilterBar';
 import { SearchField } from '../../components/SearchField';
 import { SortMenu } from '../../components/SortMenu';
 import { getCategoryTitle } from '../../components/storage/categoryAppearance';
-import { useVolume } from '../../context/VolumeContext';
+import { useShowVolume, VolumePicker } from '../../components/storage/VolumeSwitch';
+import { useVolume, useVolumes } from '../../context/VolumeContext';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
@@ -35,7 +36,10 @@ interface Props {
 
 export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { rootPath } = useVolume();
+  const volumes = useVolumes();
+  const volume = useVolume();
+  const showVolume = useShowVolume();
+  const { rootPath } = volume;
 
   useEffect(() => {
     if (disabled) {
@@ -45,6 +49,9 @@ export function BrowserToolbar({ view, index, disabled, onViewChange }: Props) {
 
   return (
     <View aria-hidden={disabled} style={[styles.toolbar, disabled && styles.disabled]}>
+      {view.directoryPath === rootPath && !view.category && (
+        <VolumePicker volumes={volumes} selectedVolume={volume} onSelect={showVolume} />
+      )}
       <View style={styles.row}>
         <View style={styles.search}>
           <SearchField

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
-import { DiskSpaceCard } from './DiskSpaceCard';
+import { DiskSpaceCard, LOW_STORAGE_FRACTION } from './DiskSpaceCard';
 import { ToolGrid } from './ToolGrid';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
@@ -10,23 +11,22 @@ import { useDiskSpace } from '../../context/VolumeContext';
 import { getUsedFraction } from '../../domain/storage/storageSnapshot';
 import { formatBytes } from '../../utils/formatNumber';
 
-const LOW_STORAGE_FRACTION = 0.9;
-
 export function HomeScreen() {
   const navigation = useNavigation();
   const diskSpace = useDiskSpace();
+  const freeSize = formatBytes(diskSpace?.freeBytes ?? 0);
 
   return (
     <Screen title="Sparebyte">
       <ScrollContent>
-        <DiskSpaceCard diskSpace={diskSpace} />
+        <DiskSpaceCard />
         {diskSpace && getUsedFraction(diskSpace) > LOW_STORAGE_FRACTION && (
           <Banner
             icon="alert-outline"
             accent="orange"
-            title="Low storage"
-            message={`Only ${formatBytes(diskSpace.freeBytes)} left`}
-            action={{ label: 'Find junk', onPress: () => navigation.navigate('JunkScan') }}
+            title={t`Low storage`}
+            message={t`Only ${freeSize} left`}
+            action={{ label: t`Find junk`, onPress: () => navigation.navigate('JunkScan') }}
           />
         )}
         <FreeSpaceCard />

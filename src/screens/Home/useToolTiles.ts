@@ -1,7 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
+
 import type { Appearance } from '../../components/storage/categoryAppearance';
 import { useDiskSpace } from '../../context/VolumeContext';
 import { useAppSelector } from '../../store/hooks';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 
 interface ToolTile extends Appearance {
   route:
@@ -24,77 +26,82 @@ export function useToolTiles(): ToolTile[] {
     state.cleanupLog.entries.find((log) => log.tool === 'junkScan'),
   );
   const reportCount = useAppSelector((state) => state.testSessions.sessions.length);
+  const freeSize = formatBytes(diskSpace?.freeBytes ?? 0);
+  const freedSize = formatBytes(lastCleanup?.freedBytes ?? 0);
 
   return [
     {
       route: 'Storage',
-      title: 'Storage',
+      title: t`Storage`,
       icon: 'chart-donut',
       accent: 'blue',
-      detail: diskSpace ? `${formatBytes(diskSpace.freeBytes)} free` : 'See what fills it',
+      detail: diskSpace ? t`${freeSize} free` : t`See what fills it`,
     },
     {
       route: 'JunkScan',
-      title: 'Junk scan',
+      title: t`Junk scan`,
       icon: 'broom',
       accent: 'green',
-      detail: lastCleanup ? `Last freed ${formatBytes(lastCleanup.freedBytes)}` : 'Clear leftovers',
+      detail: lastCleanup ? t`Last freed ${freedSize}` : t`Clear leftovers`,
     },
     {
       route: 'Files',
-      title: 'Files',
+      title: t`Files`,
       icon: 'folder-outline',
       accent: 'amber',
-      detail: 'Browse and manage',
+      detail: t`Browse and manage`,
     },
     {
       route: 'Compressor',
-      title: 'Compressor',
+      title: t`Compressor`,
       icon: 'arrow-collapse',
       accent: 'purple',
-      detail: 'Shrink your media',
+      detail: t`Shrink your media`,
     },
     {
       route: 'Apps',
-      title: 'Apps',
+      title: t`Apps`,
       icon: 'view-grid-outline',
       accent: 'orange',
-      detail: 'Sizes and last use',
+      detail: t`Sizes and last use`,
     },
     {
       route: 'DeviceInfo',
-      title: 'Device info',
+      title: t`Device info`,
       icon: 'cellphone-information',
       accent: 'teal',
-      detail: 'Specs and battery',
+      detail: t`Specs and battery`,
     },
     {
       route: 'PhoneTests',
-      title: 'Phone tests',
+      title: t`Phone tests`,
       icon: 'cellphone-check',
       accent: 'green',
-      detail: 'Check the hardware',
+      detail: t`Check the hardware`,
     },
     {
       route: 'Reports',
-      title: 'Test report',
+      title: t`Test report`,
       icon: 'clipboard-text-outline',
       accent: 'blue',
-      detail: reportCount > 0 ? formatCount(reportCount, 'report') : 'No reports yet',
+      detail:
+        reportCount > 0
+          ? plural(reportCount, { one: '# report', other: '# reports' })
+          : t`No reports yet`,
     },
     {
       route: 'Speaker',
-      title: 'Speaker',
+      title: t`Speaker`,
       icon: 'volume-high',
       accent: 'pink',
-      detail: 'Push water out',
+      detail: t`Push water out`,
     },
     {
       route: 'Notifications',
-      title: 'Notifications',
+      title: t`Notifications`,
       icon: 'bell-outline',
       accent: 'red',
-      detail: 'Dismiss and mute',
+      detail: t`Dismiss and mute`,
     },
   ];
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
@@ -13,7 +15,7 @@ export function AppCacheBanner() {
         showError(
           'requestCacheClear',
           error,
-          "Android didn't open that dialog. Use each app's App info page.",
+          t`Android didn't open that dialog. Use each app's App info page.`,
         ),
       );
     });
@@ -21,8 +23,8 @@ export function AppCacheBanner() {
 
   return (
     <Banner
-      message="Apps also keep caches that only Android can clear."
-      action={{ label: 'Clear app caches', onPress: requestCacheClear }}
+      message={t`Apps also keep caches that only Android can clear.`}
+      action={{ label: t`Clear app caches`, onPress: requestCacheClear }}
     />
   );
 }

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { memo } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -7,19 +9,19 @@ import type { JunkItem, JunkReason } from '../../domain/junk/junkItem';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
 import { getBaseName, getParentPath } from '../../utils/paths';
 
-const REASON_TEXTS: Record<JunkReason, string> = {
-  thumbnail: 'Preview that the gallery can make again',
-  thumbnailIndex: 'Preview index that the gallery can make again',
-  cacheEntry: 'Cached copy that its app can make again',
-  temporaryFile: 'Temporary file in a cache or temp folder',
-  abandonedDownload: 'Download that stopped over a week ago',
-  unknownCacheFile: 'In a cache or temp folder, but its app may need it',
-  diagnosticLog: 'App log, more than a day old',
-  recentLog: 'Recent log that an app may still be writing',
-  unknownLog: 'Log that could hold your chats or activity',
-  obsoleteApk: 'This version of the app, or a newer one, is installed',
-  emptyJunkDirectory: 'Empty cache, log or preview folder',
-  emptyDirectory: 'Empty, but you or an app may want it',
+const REASON_TEXTS: Record<JunkReason, MessageDescriptor> = {
+  thumbnail: msg`Preview that the gallery can make again`,
+  thumbnailIndex: msg`Preview index that the gallery can make again`,
+  cacheEntry: msg`Cached copy that its app can make again`,
+  temporaryFile: msg`Temporary file in a cache or temp folder`,
+  abandonedDownload: msg`Download that stopped over a week ago`,
+  unknownCacheFile: msg`In a cache or temp folder, but its app may need it`,
+  diagnosticLog: msg`App log, more than a day old`,
+  recentLog: msg`Recent log that an app may still be writing`,
+  unknownLog: msg`Log that could hold your chats or activity`,
+  obsoleteApk: msg`This version of the app, or a newer one, is installed`,
+  emptyJunkDirectory: msg`Empty cache, log or preview folder`,
+  emptyDirectory: msg`Empty, but you or an app may want it`,
 };
 
 interface Props {
@@ -36,6 +38,7 @@ export const JunkItemRow = memo(function JunkItemRow({
   onExclude,
 }: Props) {
   const formatDirectory = useDirectoryFormatter();
+  const name = getBaseName(item.path);
   return (
     <EntryRow
       entry={item}
@@ -46,15 +49,15 @@ export const JunkItemRow = memo(function JunkItemRow({
         <OptionsMenu
           icon="dots-vertical"
           variant="plain"
-          label={`Options for ${getBaseName(item.path)}`}
+          label={t`Options for ${name}`}
           options={[
-            { label: 'Never show this', icon: 'eye-off-outline', onPress: () => onExclude(item) },
+            { label: t`Never show this`, icon: 'eye-off-outline', onPress: () => onExclude(item) },
           ]}
         />
       }
     >
       <AppText variant="caption" color="secondaryText">
-        {REASON_TEXTS[item.reason]}
+        {t(REASON_TEXTS[item.reason])}
       </AppText>
     </EntryRow>
   );

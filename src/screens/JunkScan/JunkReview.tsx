@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AppCacheBanner } from './AppCacheBanner';
+import { formatItemCount } from './groupAppearance';
 import { JunkItemRow } from './JunkItemRow';
 import { type ReviewSection, SectionRow } from './SectionRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -32,7 +34,7 @@ import { sumSizes } from '../../domain/storage/storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { useAppDispatch } from '../../store/hooks';
 import { excludePath } from '../../store/settingsSlice';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 
 type Row = ReviewSection | JunkItem;
 
@@ -75,6 +77,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
 
   const itemCount = sections.reduce((count, { items }) => count + items.length, 0);
   const selectedTotals = getSelectionTotals(selection);
+  const selectedSize = formatBytes(selectedTotals.sizeBytes);
 
   function toggleExpansion(group: JunkGroup): void {
     setSections((current) =>
@@ -128,20 +131,20 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
 
   return (
     <Screen
-      title="Junk scan"
+      title={t`Junk scan`}
       subtitle={
         itemCount > 0
-          ? `${formatBytes(sumSizes(sections))} · ${formatCount(itemCount, 'item')}`
+          ? `${formatBytes(sumSizes(sections))} · ${formatItemCount(itemCount)}`
           : undefined
       }
-      headerActions={<IconButton icon="refresh" label="Rescan" onPress={onRescan} />}
+      headerActions={<IconButton icon="refresh" label={t`Rescan`} onPress={onRescan} />}
       footer={
         itemCount > 0 && (
           <SelectionButton
             selectedCount={selectedTotals.count}
-            emptyLabel="Select items to clean"
-            label={`Clean ${formatBytes(selectedTotals.sizeBytes)}`}
-            detail={formatCount(selectedTotals.count, 'item')}
+            emptyLabel={t`Select items to clean`}
+            label={t`Clean ${selectedSize}`}
+            detail={formatItemCount(selectedTotals.count)}
             onPress={requestCleanup}
           />
         )
@@ -157,8 +160,8 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
           <EmptyState
             icon="check-circle-outline"
             accent="green"
-            title="Nothing to clean"
-            description="The scan found no junk in the folders it checked."
+            title={t`Nothing to clean`}
+            description={t`The scan found no junk in the folders it checked.`}
           />
         }
         ListFooterComponent={

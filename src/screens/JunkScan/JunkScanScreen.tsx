@@ -16,11 +16,11 @@ import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
 export function JunkScanScreen() {
   return (
     <StorageAccessGate
-      title="Junk scan"
+      title={t`Junk scan`}
       requiredAccess="all"
       explanation={t`Sparebyte needs all-files access to find junk, which is stored outside your photos and videos.`}
     >
-      <ExcludedPathsGate title="Junk scan">
+      <ExcludedPathsGate title={t`Junk scan`}>
         <JunkScanContent />
       </ExcludedPathsGate>
     </StorageAccessGate>
@@ -47,7 +47,7 @@ function JunkScanContent() {
     case 'cleaned':
       return (
         <CleanupResult
-          title="Junk scan"
+          title={t`Junk scan`}
           result={state.deletionResult}
           onDone={() => navigation.dispatch(StackActions.popToTop())}
         >
@@ -56,7 +56,7 @@ function JunkScanContent() {
       );
     case 'failed':
       return (
-        <Screen title="Junk scan">
+        <Screen title={t`Junk scan`}>
           <ScrollContent>
             <StorageUnreadable onRetry={startScan} />
           </ScrollContent>

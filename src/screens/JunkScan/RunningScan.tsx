@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PillButton } from '../../components/PillButton';
@@ -17,15 +19,20 @@ interface Props {
 /** Cancel is not in the footer, where the second tap of a double tap on Start would hit it. */
 export function RunningScan({ progress: { fraction, currentPath, junkBytes }, onCancel }: Props) {
   const formatDirectory = useDirectoryFormatter();
+  const junkSize = formatBytes(junkBytes);
   useScreenAwake();
 
   return (
-    <Screen title="Junk scan">
+    <Screen title={t`Junk scan`}>
       <ScrollContent>
         <Card>
-          <RingChart segments={[{ fraction }]} value={formatPercent(fraction)} caption="scanned" />
+          <RingChart
+            segments={[{ fraction }]}
+            value={formatPercent(fraction)}
+            caption={t`scanned`}
+          />
           <AppText variant="heading" align="center">
-            {formatBytes(junkBytes)} of junk found
+            {t`${junkSize} of junk found`}
           </AppText>
           <AppText
             variant="detail"
@@ -36,7 +43,7 @@ export function RunningScan({ progress: { fraction, currentPath, junkBytes }, on
           >
             {formatDirectory(currentPath)}
           </AppText>
-          <PillButton label="Cancel" variant="secondary" onPress={onCancel} />
+          <PillButton label={t`Cancel`} variant="secondary" onPress={onCancel} />
         </Card>
       </ScrollContent>
     </Screen>

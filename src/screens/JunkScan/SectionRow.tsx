@@ -1,7 +1,8 @@
+import { plural } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { GROUP_APPEARANCE } from './groupAppearance';
+import { formatItemCount, getGroupAppearance } from './groupAppearance';
 import { AppText } from '../../components/AppText';
 import { CheckboxMark } from '../../components/CheckboxMark';
 import { Icon } from '../../components/Icon';
@@ -16,7 +17,7 @@ import {
 } from '../../domain/storage/selection';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 
 /** One group of the review list. */
 export interface ReviewSection {
@@ -37,9 +38,9 @@ export function SectionRow({ section, selection, onToggle, onToggleExpansion }: 
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   const { group, items, sizeBytes, isExpanded } = section;
-  const { title, icon, accent } = GROUP_APPEARANCE[group];
+  const { title, icon, accent } = getGroupAppearance(group);
   const selectionState = getSelectionState(selection, group);
-  const selectedTotals = getSelectionTotals(selection, group);
+  const { count, sizeBytes: selectedBytes } = getSelectionTotals(selection, group);
   const isEmpty = items.length === 0;
 
   return (
@@ -62,12 +63,12 @@ export function SectionRow({ section, selection, onToggle, onToggleExpansion }: 
                 {' · '}
               </>
             )}
-            {formatCount(items.length, 'item')}
+            {formatItemCount(items.length)}
           </AppText>
           {selectionState === 'mixed' && (
             <AppText variant="caption" color="secondaryText">
-              {formatInteger(selectedTotals.count)} selected
-              {sizeBytes > 0 && ` · ${formatBytes(selectedTotals.sizeBytes)}`}
+              {plural(count, { one: '# selected', other: '# selected' })}
+              {sizeBytes > 0 && ` · ${formatBytes(selectedBytes)}`}
             </AppText>
           )}
         </View>

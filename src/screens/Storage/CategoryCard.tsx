@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RingChart } from '../../components/RingChart';
 import { CATEGORY_APPEARANCE, getCategoryTitle } from '../../components/storage/categoryAppearance';
+import { useVolume } from '../../context/VolumeContext';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
 import { useAppSelector } from '../../store/hooks';
 import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';
@@ -23,6 +24,7 @@ function describeSystemCategory(isMediaOnly: boolean, isComplete: boolean): stri
 
 export function CategoryCard({ snapshot, isComplete }: Props) {
   const navigation = useNavigation();
+  const { rootPath } = useVolume();
   const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
   const { byCategory, totalBytes, freeBytes } = snapshot;
   const chartBytes = Object.values(byCategory).reduce(
@@ -47,7 +49,7 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
           title={getCategoryTitle(category)}
           description={formatCount(snapshot.fileCounts[category], 'file')}
           valueText={formatBytes(byCategory[category])}
-          onPress={() => navigation.navigate('Files', { category })}
+          onPress={() => navigation.navigate('Files', { category, rootPath })}
         />
       ))}
       <ListRow

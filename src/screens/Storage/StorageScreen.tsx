@@ -7,9 +7,11 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
-import { useDiskSpace } from '../../context/VolumeContext';
+import { VolumeSwitch } from '../../components/storage/VolumeSwitch';
+import { useDiskSpace, useVolume } from '../../context/VolumeContext';
 import { isWalking } from '../../domain/storage/storageIndexStore';
 import { useIndexStore, useStorageIndex } from '../../hooks/useStorageIndex';
+import { getVolumeName } from '../../i18n/getVolumeName';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshDiskSpace } from '../../store/storageStatusSlice';
 
@@ -29,6 +31,7 @@ function StorageContent() {
   const dispatch = useAppDispatch();
   const indexStore = useIndexStore();
   const indexState = useStorageIndex();
+  const volume = useVolume();
   const diskSpace = useDiskSpace();
 
   function rescanStorage(): void {
@@ -53,7 +56,7 @@ function StorageContent() {
   return (
     <Screen
       title="Storage"
-      subtitle="Internal storage"
+      subtitle={getVolumeName(volume)}
       headerActions={
         <IconButton
           icon="refresh"
@@ -63,6 +66,7 @@ function StorageContent() {
         />
       }
     >
+      <VolumeSwitch />
       {renderBody()}
     </Screen>
   );

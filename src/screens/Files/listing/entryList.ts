@@ -12,7 +12,7 @@ import {
 } from '../../../domain/storage/storageIndex';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import { joinPath } from '../../../utils/paths';
-import { normalizeSearchText } from '../../../utils/searchText';
+import { createWordMatcher } from '../../../utils/searchText';
 
 /** Keeps the sort that follows each keystroke short. */
 export const MAX_SEARCH_RESULT_COUNT = 1000;
@@ -74,11 +74,11 @@ export async function listFilteredEntries(
   signal?: AbortSignal,
 ): Promise<EntryList> {
   const { addEntry, buildList } = createListBuilder(view, index);
-  const query = normalizeSearchText(view.query.trim());
+  const matchesQuery = createWordMatcher(view.query);
   const { category, directoryPath } = view;
 
   function addIfMatching(entry: StorageEntry, name: string): void {
-    if (query === '' || normalizeSearchText(name).includes(query)) {
+    if (matchesQuery(name)) {
       addEntry(entry, name);
     }
   }

@@ -20,6 +20,7 @@ import { useNotificationSync } from './hooks/useNotificationSync';
 import { useRestore } from './hooks/useRestore';
 import { useStorageStatusSync } from './hooks/useStorageStatusSync';
 import { useTemporaryFileCleanup } from './hooks/useTemporaryFileCleanup';
+import { useVolumeRecovery } from './hooks/useVolumeRecovery';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
@@ -58,6 +59,7 @@ function AppContent() {
   useNotificationSync();
   useTemporaryFileCleanup();
   useStorageStatusSync();
+  useVolumeRecovery();
 
   if (localeKey === null) {
     return null;

@@ -28,7 +28,8 @@ export type StackRoutes = {
   AppDetail: { packageName: string };
   DeviceInfo: undefined;
   PhoneTests: undefined;
-  TestRunner: { testIds: string[] };
+  /** An unknown `sessionId` starts a new session with the first result. */
+  TestRunner: { sessionId: string; testIds: string[] };
   ReportDetail: { sessionId: string };
   Speaker: undefined;
   Notifications: undefined;

@@ -1,13 +1,18 @@
-import {
-  closeUnfinishedSession,
-  deleteTestSession,
-  recordTestResult,
-  testSessionsSlice,
-} from './testSessionsSlice';
+import { deleteTestSession, recordTestResult, testSessionsSlice } from './testSessionsSlice';
 import { TEST_IDS } from '../domain/phoneTests/testCatalog';
 
-function createRecordAction({ sessionId = 'a', testId = 'wifi', status = 'pass', note = '' } = {}) {
-  return recordTestResult(sessionId, { testId, status, note, measured: null });
+function createRecordAction({ sessionId = 'a', phoneFacts = {}, ...resultFields } = {}) {
+  return recordTestResult(
+    { sessionId, phoneFacts, unsupportedTestIds: [] },
+    {
+      testId: 'wifi',
+      status: 'pass',
+      note: '',
+      measured: null,
+      isPermissionDenied: false,
+      ...resultFields,
+    },
+  );
 }
 
 function reduceSessions(actions) {
@@ -40,14 +45,35 @@ describe('testSessionsSlice', () => {
     expect(session.results).toMatchObject([{ status: 'fail' }]);
   });
 
+  it('keeps a denied permission when the repeated test is skipped without running', () => {
+    const [session] = reduceSessions([
+      createRecordAction({ status: 'skipped', isPermissionDenied: true }),
+      createRecordAction({ status: 'skipped' }),
+    ]);
+
+    expect(session.results).toMatchObject([{ isPermissionDenied: true }]);
+  });
+
+  it("keeps the phone's facts of the first result", () => {
+    const [session] = reduceSessions([
+      createRecordAction({ phoneFacts: { androidVersion: '15' } }),
+      createRecordAction({ phoneFacts: { androidVersion: '16' } }),
+    ]);
+
+    expect(session.phoneFacts).toEqual({ androidVersion: '15' });
+  });
+
   it('limits a note to 200 characters', () => {
     const [session] = reduceSessions([createRecordAction({ note: 'я'.repeat(201) })]);
 
     expect(session.results[0].note).toBe('я'.repeat(200));
   });
 
-  it('closes an unfinished session at the time of its last result', () => {
-    const [session] = reduceSessions([createRecordAction(), closeUnfinishedSession()]);
+  it('closes an unfinished session at its last result when another starts', () => {
+    const [, session] = reduceSessions([
+      createRecordAction(),
+      createRecordAction({ sessionId: 'b' }),
+    ]);
 
     expect(session.finishedAt).toBe(session.results[0].at);
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { restartApp, showAllDisplayColors, skipTests } from '../support/phoneTests';
+import { advanceTime, restartApp, showAllDisplayColors, skipTests } from '../support/phoneTests';
 import { openTool, pressButton, renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -14,10 +14,10 @@ describe('Report persistence', () => {
     await pressButton('Start');
     await showAllDisplayColors();
     await pressButton('Pass');
-    await pressButton('Next');
+    await advanceTime(2000);
     await pressButton('Start');
     await pressButton('Fail');
-    await pressButton('Next');
+    await advanceTime(2000);
     await skipTests(13);
     await screen.findByRole('button', { name: 'Share as image' });
 

@@ -14,7 +14,6 @@ describe('Skipped test', () => {
     await showAllDisplayColors();
     await pressButton('Pass');
     await skipTests(6);
-    await pressButton('Start');
     await pressButton('Next');
     await pressButton('Back');
     await pressButton('View report');

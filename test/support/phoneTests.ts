@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openTool, pressButton, readStoredField, renderApp, user } from './renderApp';
 
@@ -40,6 +40,25 @@ export async function restartApp({ keyValueStorage }) {
   await renderApp({ keyValueStorage });
 }
 
+export async function typeNote(note) {
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
+}
+
+/** Drags six fingers, one in each column, over the first `rowCount` of the grid's 12 rows. */
+export function swipeTouchArea({ rowCount }) {
+  const touchArea = screen.getByLabelText('Touch area');
+  fireEvent(touchArea, 'layout', { nativeEvent: { layout: { width: 360, height: 720 } } });
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
+    const touches = Array.from({ length: 6 }, (_, identifier) => ({
+      identifier,
+      pageX: identifier * 60 + 30,
+      pageY: rowIndex * 60 + 30,
+    }));
+    fireEvent(touchArea, 'touchMove', { nativeEvent: { touches } });
+  }
+  fireEvent(touchArea, 'touchEnd', { nativeEvent: { touches: [] } });
+}
+
 export async function findReportRow(title) {
   const rows = await screen.findAllByRole('listitem');
   return rows.find((row) => within(row).queryByText(title));
@@ -51,8 +70,12 @@ export async function showAllDisplayColors() {
   }
 }
 
+/** Leaves each of the next `testCount` tests of "Run all" without a pass or a fail. */
 export async function skipTests(testCount) {
   for (let index = 0; index < testCount; index += 1) {
-    await pressButton('Skip');
+    if (screen.queryByLabelText('Touch area')) {
+      await pressButton('Done');
+    }
+    await pressButton(/^(Skip|Next)$/);
   }
 }

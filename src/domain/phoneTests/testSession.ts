@@ -1,4 +1,7 @@
+import type { PhoneFacts } from './phoneFacts';
+import type { Reading } from './reading';
 import { TEST_IDS, type TestId } from './testCatalog';
+import { DAY_MS } from '../../utils/units';
 
 export const MAX_NOTE_LENGTH = 200;
 
@@ -7,8 +10,10 @@ export type TestStatus = 'pass' | 'fail' | 'skipped' | 'unsupported';
 export interface TestResult {
   testId: string;
   status: TestStatus;
-  measured: string | null;
+  measured: Reading | null;
+  /** Only the user's own text. */
   note: string;
+  isPermissionDenied: boolean;
   at: string;
 }
 
@@ -16,6 +21,9 @@ export interface TestSession {
   id: string;
   startedAt: string;
   finishedAt: string | null;
+  /** As they were at the first result. Null in a session of stored format 1. */
+  phoneFacts: PhoneFacts | null;
+  /** In the order in which they were recorded. */
   results: TestResult[];
 }
 
@@ -31,11 +39,10 @@ export function countResults(session: TestSession, status: TestStatus): number {
   return session.results.filter((result) => result.status === status).length;
 }
 
-/** "All 17 tests", "5 of 17 tests" or "In progress · 5 of 17 tests". */
-export function describeProgress({ results, finishedAt }: TestSession): string {
-  if (results.length === TEST_IDS.length) {
-    return `All ${TEST_IDS.length} tests`;
-  }
-  const countText = `${results.length} of ${TEST_IDS.length} tests`;
-  return finishedAt === null ? `In progress · ${countText}` : countText;
+/**
+ * A finished session accepts corrections for one day. After that it documents the phone's earlier
+ * condition, which a test after a later drop or repair must not overwrite.
+ */
+export function isSessionEditable({ finishedAt }: TestSession, nowMs: number): boolean {
+  return finishedAt === null || Math.abs(nowMs - Date.parse(finishedAt)) < DAY_MS;
 }

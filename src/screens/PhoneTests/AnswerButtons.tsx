@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import type { AttemptState } from './useTestAttempt';
@@ -11,6 +12,8 @@ interface Props {
   attemptStatus: AttemptState['status'];
   /** The result that is already recorded without an answer, if any. */
   automaticStatus: TestStatus | undefined;
+  /** The runner is about to open the next test by itself. */
+  isAutoAdvancing: boolean;
   isLastStep: boolean;
   onStart: () => void;
   onAnswer: (status: TestStatus) => void;
@@ -20,35 +23,50 @@ interface Props {
 export function AnswerButtons({
   attemptStatus,
   automaticStatus,
+  isAutoAdvancing,
   isLastStep,
   onStart,
   onAnswer,
 }: Props) {
-  const pass: PillButtonProps = { label: 'Pass', onPress: () => onAnswer('pass') };
+  const pass: PillButtonProps = {
+    label: t({ message: 'Pass', context: 'answer to a test' }),
+    onPress: () => onAnswer('pass'),
+  };
   const fail: PillButtonProps = {
-    label: 'Fail',
+    label: t({ message: 'Fail', context: 'answer to a test' }),
     variant: 'danger',
     onPress: () => onAnswer('fail'),
   };
   const skip: PillButtonProps = {
-    label: 'Skip',
+    label: t`Skip`,
     variant: 'secondary',
     onPress: () => onAnswer('skipped'),
   };
-  const retry: PillButtonProps = { label: 'Retry', variant: 'secondary', onPress: onStart };
+  const retry: PillButtonProps = { label: t`Retry`, variant: 'secondary', onPress: onStart };
 
+  if (isAutoAdvancing) {
+    // A button here could be replaced by the next test's Skip just before it is tapped.
+    return (
+      <AppText variant="bodyStrong" align="center">
+        {t`On to the next test…`}
+      </AppText>
+    );
+  }
   if (automaticStatus) {
-    const next = { label: isLastStep ? 'Done' : 'Next', onPress: () => onAnswer(automaticStatus) };
+    const next = {
+      label: isLastStep ? t`Done` : t`Next`,
+      onPress: () => onAnswer(automaticStatus),
+    };
     return <ButtonRow buttons={attemptStatus === 'denied' ? [retry, next] : [next]} />;
   }
   switch (attemptStatus) {
     case 'idle':
-      return <ButtonRow buttons={[skip, { label: 'Start', onPress: onStart }]} />;
+      return <ButtonRow buttons={[skip, { label: t`Start`, onPress: onStart }]} />;
     case 'completed':
       return (
         <>
           <AppText variant="bodyStrong" align="center">
-            Did it work?
+            {t`Did it work?`}
           </AppText>
           <ButtonRow buttons={[fail, pass]} />
           <ButtonRow buttons={[skip, retry]} />
@@ -62,7 +80,7 @@ export function AnswerButtons({
         </>
       );
     default:
-      return <ButtonRow buttons={[skip, { ...retry, label: 'Testing…', disabled: true }]} />;
+      return <ButtonRow buttons={[skip, { ...retry, label: t`Testing…`, disabled: true }]} />;
   }
 }
 

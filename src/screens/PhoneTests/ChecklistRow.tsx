@@ -5,9 +5,10 @@ import { TEST_DEFINITIONS } from './testDefinitions';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { STATUS_APPEARANCE } from '../../components/TestStatus';
-import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
+import type { TestId } from '../../domain/phoneTests/testCatalog';
 import type { TestStatus } from '../../domain/phoneTests/testSession';
 import { useIsFontLarge } from '../../hooks/useIsFontLarge';
+import { TEST_TITLES } from '../../i18n/phoneTestText';
 
 interface Props {
   testId: TestId;
@@ -24,8 +25,8 @@ export function ChecklistRow({ testId, status, onPress }: Props) {
     <ListRow
       icon={icon}
       accent={status === 'unsupported' ? 'gray' : accent}
-      title={TEST_TITLES[testId]}
-      description={appearance ? t(appearance.label) : summary}
+      title={t(TEST_TITLES[testId])}
+      description={t(appearance?.label ?? summary)}
       trailing={
         appearance &&
         !isFontLarge && <Icon name={appearance.icon} color={colors[appearance.color]} />

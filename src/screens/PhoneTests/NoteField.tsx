@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -8,21 +9,22 @@ import { MAX_NOTE_LENGTH } from '../../domain/phoneTests/testSession';
 
 interface Props {
   note: string;
+  isUnsaved: boolean;
   onChange: (note: string) => void;
 }
 
-/** Asks before the user leaves the screen with a typed note. */
-export function NoteField({ note, onChange }: Props) {
+/** Asks before the user leaves the screen with an unsaved note. */
+export function NoteField({ note, isUnsaved, onChange }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const hasNote = note.trim() !== '';
-  usePreventRemove(hasNote, ({ data }) => setBlockedAction(data.action));
+  const characterCount = note.length;
+  usePreventRemove(isUnsaved, ({ data }) => setBlockedAction(data.action));
 
   return (
     <>
       <TextField
-        label="Note (optional)"
-        placeholder="Shown in the report"
+        label={t`Note (optional)`}
+        placeholder={t`Shown in the report`}
         value={note}
         onChangeText={onChange}
         maxLength={MAX_NOTE_LENGTH}
@@ -30,18 +32,18 @@ export function NoteField({ note, onChange }: Props) {
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      {hasNote && (
+      {characterCount > 0 && (
         <AppText variant="caption" color="secondaryText" align="right">
-          {note.length} of {MAX_NOTE_LENGTH} characters
+          {t`${characterCount} of ${MAX_NOTE_LENGTH} characters`}
         </AppText>
       )}
       {blockedAction && (
         <AppDialog
-          title="Discard your note?"
-          message="A note is saved when you finish or skip the test."
+          title={t`Discard your note?`}
+          message={t`A note is saved when you finish or skip the test.`}
           actions={[
             {
-              label: 'Discard',
+              label: t`Discard`,
               variant: 'danger',
               onPress: () => navigation.dispatch(blockedAction),
             },

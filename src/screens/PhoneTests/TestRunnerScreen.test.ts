@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
@@ -9,6 +9,7 @@ import {
   restartApp,
   skipTests,
   startTest,
+  typeNote,
 } from '../../../test/support/phoneTests';
 import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
 
@@ -24,10 +25,6 @@ async function runAllTests() {
   await renderApp(services);
   await openTool('Phone tests');
   await pressButton('Run all');
-}
-
-async function typeNote(note) {
-  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
 }
 
 function throwNativeError() {
@@ -95,6 +92,15 @@ describe('absent hardware', () => {
     ]);
   });
 
+  it('is counted from the first single test on', async () => {
+    services.hardware.missingFeatures.add('earpiece').add('flash').add('proximity');
+    await startTest('Battery', services);
+
+    await pressButton('Pass');
+
+    expect(await screen.findByLabelText('N/A: 3')).toBeOnTheScreen();
+  });
+
   it('is not assumed when the feature list is unreadable', async () => {
     services.hardware.listMissingFeatures = async () => throwNativeError();
 
@@ -117,8 +123,19 @@ describe('test permissions', () => {
     await startTest(title, services);
 
     expect(await readStoredSessions(services)).toMatchObject([
-      { results: [{ status: 'skipped', note: 'permission denied', measured: null }] },
+      { results: [{ status: 'skipped', isPermissionDenied: true, measured: null }] },
     ]);
+  });
+
+  it('keeps a note of 200 characters whole when the permission is denied', async () => {
+    services.hardware.deniedPermissions.add('camera');
+    await startTest('Back camera', services);
+    await typeNote('я'.repeat(200));
+
+    await pressButton('Done');
+    await pressButton('View report');
+
+    expect(await findReportRow('Back camera')).toHaveTextContent(/permission denied; я{200}$/);
   });
 
   it('replaces the skipped result once the permission is granted', async () => {
@@ -130,7 +147,7 @@ describe('test permissions', () => {
     await pressButton('Pass');
 
     expect(await readStoredSessions(services)).toMatchObject([
-      { results: [{ status: 'pass', note: '' }] },
+      { results: [{ status: 'pass', isPermissionDenied: false }] },
     ]);
   });
 
@@ -144,6 +161,18 @@ describe('test permissions', () => {
     await startTest('Microphone', services);
 
     expect(services.microphone.isRecording).toBe(true);
+  });
+});
+
+describe('a camera test', () => {
+  it('shows the picture again after the background', async () => {
+    await startTest('Front camera', services);
+    await screen.findByText('Did it work?');
+    await act(async () => services.lifecycle.setForeground(false));
+
+    await act(async () => services.lifecycle.setForeground(true));
+
+    expect(services.camera.activePreview).toMatchObject({ facing: 'front' });
   });
 });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -5,14 +6,16 @@ import { AnswerButtons } from './AnswerButtons';
 import { NoteField } from './NoteField';
 import { OutcomeBanner } from './OutcomeBanner';
 import { TEST_DEFINITIONS } from './testDefinitions';
-import { type AttemptState, useTestAttempt } from './useTestAttempt';
+import { type AttemptState, type InitialStatus, useTestAttempt } from './useTestAttempt';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { TEST_TITLES, type TestId } from '../../domain/phoneTests/testCatalog';
+import type { TestId } from '../../domain/phoneTests/testCatalog';
 import type { TestResult, TestStatus } from '../../domain/phoneTests/testSession';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { TEST_TITLES } from '../../i18n/phoneTestText';
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -28,7 +31,8 @@ function useIsKeyboardVisible(): boolean {
   return isVisible;
 }
 
-const PERMISSION_DENIED_NOTE = 'permission denied';
+/** Long enough to read a result that needs no answer. */
+const AUTO_ADVANCE_DELAY_MS = 2000;
 
 /** The only results that are recorded without the user's answer. */
 const AUTOMATIC_STATUSES: Partial<Record<AttemptState['status'], TestStatus>> = {
@@ -42,25 +46,45 @@ interface Props {
   stepIndex: number;
   stepCount: number;
   isSupported: boolean;
+  /** What the session has for this test, from an earlier run or from this one. */
+  recordedResult: TestResult | undefined;
   onResult: (result: Omit<TestResult, 'at'>) => void;
   onNext: () => void;
 }
 
-export function TestStep({ testId, stepIndex, stepCount, isSupported, onResult, onNext }: Props) {
+function getInitialStatus({ testId, stepCount, isSupported }: Props): InitialStatus {
+  if (!isSupported) {
+    return 'unsupported';
+  }
+  return stepCount === 1 || TEST_DEFINITIONS[testId].needsManualStart ? 'idle' : 'starting';
+}
+
+export function TestStep(props: Props) {
+  const { testId, stepIndex, stepCount, isSupported, recordedResult, onResult, onNext } = props;
   const { Component, icon, accent, summary, instructions, permission } = TEST_DEFINITIONS[testId];
   const { state, attemptCount, isActive, startAttempt, reportOutcome } = useTestAttempt(
     permission,
-    isSupported,
+    getInitialStatus(props),
   );
-  const [note, setNote] = useState('');
+  const recordedNote = recordedResult?.note ?? '';
+  const [note, setNote] = useState(recordedNote);
   // On a small phone, the answer buttons and the keyboard together leave no room for the note.
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isScreenVisible = useIsScreenVisible();
   const automaticStatus = AUTOMATIC_STATUSES[state.status];
+  const stepNumber = stepIndex + 1;
+  const isLastStep = stepNumber === stepCount;
+  const isResultFinal = state.status === 'verified' || state.status === 'unsupported';
+  const isAutoAdvancing = isResultFinal && !isLastStep && isScreenVisible && !isKeyboardVisible;
 
   function saveResult(status: TestStatus): void {
-    const noteParts = state.status === 'denied' ? [PERMISSION_DENIED_NOTE, note.trim()] : [note];
     const measured = 'measured' in state ? state.measured : null;
-    onResult({ testId, status, measured, note: noteParts.filter(Boolean).join('; ') });
+    onResult({ testId, status, measured, note, isPermissionDenied: state.status === 'denied' });
+  }
+
+  function finishStep(status: TestStatus): void {
+    saveResult(status);
+    onNext();
   }
 
   const saveAutomaticResult = useEffectEvent(saveResult);
@@ -70,44 +94,58 @@ export function TestStep({ testId, stepIndex, stepCount, isSupported, onResult, 
     }
   }, [automaticStatus]);
 
+  const finishAutomatically = useEffectEvent(finishStep);
+  useEffect(() => {
+    if (!automaticStatus || !isAutoAdvancing) {
+      return;
+    }
+    const timer = setTimeout(() => finishAutomatically(automaticStatus), AUTO_ADVANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [automaticStatus, isAutoAdvancing]);
+
   return (
     <Screen
-      title={TEST_TITLES[testId]}
-      subtitle={stepCount > 1 ? `Test ${stepIndex + 1} of ${stepCount}` : undefined}
+      title={t(TEST_TITLES[testId])}
+      subtitle={stepCount > 1 ? t`Test ${stepNumber} of ${stepCount}` : undefined}
       footer={
         !isKeyboardVisible && (
           <AnswerButtons
             attemptStatus={state.status}
             automaticStatus={automaticStatus}
-            isLastStep={stepIndex === stepCount - 1}
+            isAutoAdvancing={isAutoAdvancing}
+            isLastStep={isLastStep}
             onStart={startAttempt}
-            onAnswer={(status) => {
-              saveResult(status);
-              onNext();
-            }}
+            onAnswer={finishStep}
           />
         )
       }
     >
       <ScrollContent>
-        {stepCount > 1 && <ProgressBar label="Tests done" fraction={stepIndex / stepCount} />}
+        {stepCount > 1 && <ProgressBar label={t`Tests done`} fraction={stepIndex / stepCount} />}
         {state.status === 'idle' && (
-          <EmptyState icon={icon} accent={accent} title={summary} description={instructions} />
+          <EmptyState
+            icon={icon}
+            accent={accent}
+            title={t(summary)}
+            description={t(instructions)}
+          />
         )}
         {state.status === 'unsupported' && (
           <EmptyState
             icon={icon}
             accent="gray"
-            title="Not supported"
-            description="This phone doesn't have the hardware for this test."
+            title={t`Not supported`}
+            description={t`This phone doesn't have the hardware for this test.`}
           />
         )}
         {state.status !== 'idle' && state.status !== 'unsupported' && (
-          <AppText color="secondaryText">{instructions}</AppText>
+          <AppText color="secondaryText">{t(instructions)}</AppText>
         )}
         {isActive && <Component key={attemptCount} onOutcome={reportOutcome} />}
-        <OutcomeBanner state={state} />
-        {isSupported && <NoteField note={note} onChange={setNote} />}
+        <OutcomeBanner state={state} recordedStatus={recordedResult?.status} />
+        {isSupported && (
+          <NoteField note={note} isUnsaved={note.trim() !== recordedNote} onChange={setNote} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
 
 import { AccelerometerTest } from './hardwareTests/AccelerometerTest';
@@ -26,8 +28,10 @@ interface TestDefinition {
   Component: ComponentType<TestProps>;
   icon: IconName;
   accent: AccentName;
-  summary: string;
-  instructions: string;
+  summary: MessageDescriptor;
+  instructions: MessageDescriptor;
+  /** The test is loud or needs preparation, so it waits for Start in "Run all" too. */
+  needsManualStart?: boolean;
   /** Omitted for hardware that every phone has. */
   feature?: HardwareFeature;
   permission?: HardwarePermission;
@@ -38,43 +42,42 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: DisplayTest,
     icon: 'palette-outline',
     accent: 'purple',
-    summary: 'Look for dead pixels',
-    instructions:
-      'Five colors fill the screen in turn. Look for dots, lines and patches, and tap for the next color.',
+    summary: msg`Look for dead pixels`,
+    instructions: msg`Wipe the screen. Five colors will fill it in turn: look for dots, lines and patches. Touch and hold to look longer.`,
+    needsManualStart: true,
   },
   multiTouch: {
     Component: MultiTouchTest,
     icon: 'gesture-two-double-tap',
     accent: 'purple',
-    summary: 'Use several fingers',
-    instructions:
-      'Put several fingers on the screen and move them into every corner. A circle should follow each one.',
+    summary: msg`Use several fingers`,
+    instructions: msg`Swipe over the whole screen with several fingers. Every square should disappear, and a circle should follow each finger.`,
     feature: 'multiTouch',
   },
   speaker: {
     Component: SpeakerTest,
     icon: 'volume-high',
     accent: 'pink',
-    summary: 'Listen for three notes',
-    instructions:
-      'Three rising notes play through the speaker. They should be clear, without crackling.',
+    summary: msg`Listen for three notes`,
+    instructions: msg`Three rising notes play through the speaker. They should be clear, without crackling.`,
+    needsManualStart: true,
     feature: 'speaker',
   },
   earpiece: {
     Component: EarpieceTest,
     icon: 'phone-in-talk-outline',
     accent: 'pink',
-    summary: 'Listen as on a call',
-    instructions: 'Hold the phone to your ear. Three rising notes play twice at your call volume.',
+    summary: msg`Listen as on a call`,
+    instructions: msg`Hold the phone to your ear. Three rising notes play twice at your call volume.`,
+    needsManualStart: true,
     feature: 'earpiece',
   },
   microphone: {
     Component: MicrophoneTest,
     icon: 'microphone-outline',
     accent: 'pink',
-    summary: 'Record and play back',
-    instructions:
-      'Speak for four seconds, then listen to yourself. The recording is deleted right after it plays.',
+    summary: msg`Record and play back`,
+    instructions: msg`Speak for four seconds, then listen to yourself. The recording is deleted right after it plays.`,
     feature: 'microphone',
     permission: 'microphone',
   },
@@ -82,17 +85,16 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: VibrationTest,
     icon: 'vibrate',
     accent: 'orange',
-    summary: 'Feel three pulses',
-    instructions: 'Hold the phone in your hand. It should vibrate three times.',
+    summary: msg`Feel three pulses`,
+    instructions: msg`Hold the phone in your hand. It should vibrate three times.`,
     feature: 'vibrator',
   },
   flashlight: {
     Component: FlashlightTest,
     icon: 'flashlight',
     accent: 'amber',
-    summary: 'Check the light',
-    instructions:
-      'The light on the back should turn on. It is part of the camera, so it needs that permission.',
+    summary: msg`Check the light`,
+    instructions: msg`The light on the back should turn on. It is part of the camera, so it needs that permission.`,
     feature: 'flash',
     permission: 'camera',
   },
@@ -100,8 +102,8 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: FrontCameraTest,
     icon: 'camera-account',
     accent: 'amber',
-    summary: 'Check the picture',
-    instructions: 'The live picture should be sharp and clear. Nothing is saved.',
+    summary: msg`Check the picture`,
+    instructions: msg`The live picture should be sharp and clear. Nothing is saved.`,
     feature: 'frontCamera',
     permission: 'camera',
   },
@@ -109,8 +111,8 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: BackCameraTest,
     icon: 'camera-outline',
     accent: 'amber',
-    summary: 'Check the focus',
-    instructions: 'Aim at something near, then far. Both should be sharp. Nothing is saved.',
+    summary: msg`Check the focus`,
+    instructions: msg`Aim at something near, then far. Both should be sharp. Nothing is saved.`,
     feature: 'backCamera',
     permission: 'camera',
   },
@@ -118,47 +120,46 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: ProximityTest,
     icon: 'hand-back-right-outline',
     accent: 'teal',
-    summary: 'Cover the sensor',
-    instructions: 'Cover the top of the screen with your hand, then take your hand away.',
+    summary: msg`Cover the sensor`,
+    instructions: msg`Cover the top of the screen with your hand, then take your hand away.`,
     feature: 'proximity',
   },
   accelerometer: {
     Component: AccelerometerTest,
     icon: 'axis-arrow',
     accent: 'teal',
-    summary: 'Tilt the phone',
-    instructions: 'Tilt the phone gently. The test passes as soon as the sensor follows gravity.',
+    summary: msg`Tilt the phone`,
+    instructions: msg`Tilt the phone gently. The test passes as soon as the sensor follows gravity.`,
     feature: 'accelerometer',
   },
   buttons: {
     Component: ButtonsTest,
     icon: 'plus-minus-variant',
     accent: 'orange',
-    summary: 'Press both volume keys',
-    instructions: "Press volume up, then volume down. Your volume won't change.",
+    summary: msg`Press both volume keys`,
+    instructions: msg`Press volume up, then volume down. Your volume won't change.`,
   },
   battery: {
     Component: BatteryTest,
     icon: 'battery-heart-outline',
     accent: 'green',
-    summary: 'Check its health',
-    instructions: 'The health should be good, and the temperature below 45 °C.',
+    summary: msg`Check its health`,
+    instructions: msg`The health should be good, and the temperature below 45 °C. The fewer charge cycles, the less worn the battery.`,
   },
   wifi: {
     Component: WifiTest,
     icon: 'wifi',
     accent: 'blue',
-    summary: 'Check the signal',
-    instructions:
-      'Turn Wi-Fi on and join a network. Near the router, expect -30 to -60 dBm. Nothing is sent.',
+    summary: msg`Check the signal`,
+    instructions: msg`Turn Wi-Fi on and join a network. Near the router, the signal should be strong. Nothing is sent.`,
     feature: 'wifi',
   },
   bluetooth: {
     Component: BluetoothTest,
     icon: 'bluetooth',
     accent: 'blue',
-    summary: 'Check that it turns on',
-    instructions: 'Turn Bluetooth on. For a full check, also connect an accessory.',
+    summary: msg`Check that it turns on`,
+    instructions: msg`Turn Bluetooth on. For a full check, also connect an accessory.`,
     feature: 'bluetooth',
     permission: 'bluetooth',
   },
@@ -166,9 +167,8 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: GpsTest,
     icon: 'crosshairs-gps',
     accent: 'blue',
-    summary: 'Find satellites',
-    instructions:
-      'Go outside or to a window. It can take up to 90 seconds. Your position is never shown or saved.',
+    summary: msg`Find satellites`,
+    instructions: msg`Go outside or to a window. It can take up to 90 seconds. Your position is never shown or saved.`,
     feature: 'gps',
     permission: 'location',
   },
@@ -176,7 +176,7 @@ export const TEST_DEFINITIONS: Record<TestId, TestDefinition> = {
     Component: ChargingTest,
     icon: 'power-plug-outline',
     accent: 'green',
-    summary: 'Plug in a charger',
-    instructions: 'Connect a charger that you know works. The phone should start to charge.',
+    summary: msg`Plug in a charger`,
+    instructions: msg`Connect a charger that you know works. The phone should start to charge.`,
   },
 };

@@ -1,19 +1,22 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 
+import type { Reading } from '../../domain/phoneTests/reading';
 import type { SettingsPage } from '../../ports/hardware';
 import { createErrorHandler } from '../../utils/errors';
 
 /** What one attempt found. Only `verified` becomes a result without the user's answer. */
 export type TestOutcome =
   /** The readings prove that the hardware works. */
-  | { status: 'verified'; measured: string }
+  | { status: 'verified'; measured: Reading }
   /** The user answers Pass or Fail. With `keepsRunning`, the hardware stays on until then. */
-  | { status: 'completed'; measured: string; keepsRunning?: boolean }
+  | { status: 'completed'; measured: Reading; keepsRunning?: boolean }
   /** Nothing supports a Pass: the user answers Retry, Fail or Skip. */
   | {
       status: 'inconclusive';
-      measured: string | null;
-      message: string;
+      measured: Reading | null;
+      message: MessageDescriptor;
       settingsPage?: SettingsPage;
     };
 
@@ -24,13 +27,13 @@ export interface TestProps {
 export const SOFTWARE_ERROR_OUTCOME: TestOutcome = {
   status: 'inconclusive',
   measured: null,
-  message: "Sparebyte couldn't run this test. That doesn't mean your phone is faulty.",
+  message: msg`Sparebyte couldn't run this test. That doesn't mean your phone is faulty.`,
 };
 
 export const INTERRUPTED_OUTCOME: TestOutcome = {
   status: 'inconclusive',
   measured: null,
-  message: 'The test was interrupted before it finished.',
+  message: msg`The test was interrupted before it finished.`,
 };
 
 /** Runs `procedure` once on mount. Unmounting aborts it, which releases its hardware. */

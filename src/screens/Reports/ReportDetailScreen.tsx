@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { format } from 'date-fns/format';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, type View } from 'react-native';
 
 import { ReportDocument } from './ReportDocument';
@@ -8,23 +9,20 @@ import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useCurrentTestSession } from '../../hooks/useCurrentTestSession';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { ScreenProps } from '../../routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
-import { deleteTestSession } from '../../store/testSessionsSlice';
+import { deleteTestSession, selectTestSession } from '../../store/testSessionsSlice';
 import { formatDateTime } from '../../utils/formatDate';
 
 export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDetail'>) {
   const { sessionId } = route.params;
-  const { deviceInfo, sharing, viewCapture } = useServices();
+  const { sharing, viewCapture } = useServices();
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) =>
-    state.testSessions.sessions.find(({ id }) => id === sessionId),
-  );
-  const loadDevice = useCallback(() => deviceInfo.getDeviceDetails(), [deviceInfo]);
-  const device = useAsyncResult('getDeviceDetails', loadDevice);
+  const session = useAppSelector((state) => selectTestSession(state, sessionId));
+  const isEditable = useCurrentTestSession()?.id === sessionId;
   const { runTask } = useExclusiveTask();
   const documentRef = useRef<View>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -34,6 +32,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
     return null;
   }
   const fileName = `sparebyte-report-${format(session.startedAt, 'yyyy-MM-dd-HHmmss')}.png`;
+  const startTime = formatDateTime(session.startedAt);
 
   function shareImage(): void {
     runTask(async () => {
@@ -43,7 +42,7 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
         showError(
           'shareReport',
           error,
-          "Couldn't share the report. Check that the phone has free space.",
+          t`Couldn't share the report. Check that the phone has free space.`,
         ),
       ),
     );
@@ -56,30 +55,33 @@ export function ReportDetailScreen({ navigation, route }: ScreenProps<'ReportDet
 
   return (
     <Screen
-      title="Test report"
+      title={t`Test report`}
       headerActions={
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete report"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
+        <>
+          {isEditable && (
+            <IconButton
+              icon="replay"
+              label={t`Repeat a test`}
+              onPress={() => navigation.popTo('PhoneTests')}
+            />
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            label={t`Delete report`}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        </>
       }
-      footer={
-        <PillButton
-          label="Share as image"
-          disabled={device.status === 'loading'}
-          onPress={shareImage}
-        />
-      }
+      footer={<PillButton label={t`Share as image`} onPress={shareImage} />}
     >
       <ScrollView>
-        <ReportDocument ref={documentRef} session={session} device={device.value} />
+        <ReportDocument ref={documentRef} session={session} />
       </ScrollView>
       {isConfirmingDeletion && (
         <AppDialog
-          title="Delete this report?"
-          message={`The results from ${formatDateTime(session.startedAt)} will be deleted. This can't be undone.`}
-          actions={[{ label: 'Delete', variant: 'danger', onPress: deleteSession }]}
+          title={t`Delete this report?`}
+          message={t`The results from ${startTime} will be deleted. This can't be undone.`}
+          actions={[{ label: t`Delete`, variant: 'danger', onPress: deleteSession }]}
           onCancel={() => setIsConfirmingDeletion(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { SessionRow } from './SessionRow';
@@ -17,15 +18,18 @@ export function ReportsScreen() {
   const faultBanner = <PersistenceFaultBanner collectionName="testSessions" />;
 
   return (
-    <Screen title="Test reports">
+    <Screen title={t`Test reports`}>
       {sessions.length === 0 ? (
         <ScrollContent>
           {faultBanner}
           <EmptyState
             icon="clipboard-text-outline"
-            title="Run a test to see results"
-            description="Each check of your phone is kept here, ready to share."
-            action={{ label: 'Open phone tests', onPress: () => navigation.navigate('PhoneTests') }}
+            title={t`Run a test to see results`}
+            description={t`Each check of your phone is kept here, ready to share.`}
+            action={{
+              label: t`Open phone tests`,
+              onPress: () => navigation.navigate('PhoneTests'),
+            }}
           />
         </ScrollContent>
       ) : (
@@ -41,7 +45,7 @@ export function ReportsScreen() {
           ListHeaderComponent={faultBanner}
           ListFooterComponent={
             <AppText variant="caption" color="secondaryText" align="center">
-              The latest {MAX_SESSION_COUNT} reports are kept on this phone.
+              {t`The latest ${MAX_SESSION_COUNT} reports are kept on this phone.`}
             </AppText>
           }
         />

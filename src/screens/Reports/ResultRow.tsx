@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { TestStatusLabel } from '../../components/TestStatus';
 import type { TestResult } from '../../domain/phoneTests/testSession';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { describeReading } from '../../i18n/describeReading';
 import type { Theme } from '../../theme/themes';
 
 interface Props {
@@ -11,8 +13,17 @@ interface Props {
   result: TestResult | undefined;
 }
 
+function describeNote({ note, isPermissionDenied }: TestResult): string | null {
+  if (isPermissionDenied) {
+    return note ? t`Note: permission denied; ${note}` : t`Note: permission denied`;
+  }
+  return note ? t`Note: ${note}` : null;
+}
+
 export function ResultRow({ title, result }: Props) {
   const styles = useThemedStyles(createStyles);
+  const reading = result?.measured && describeReading(result.measured);
+  const noteText = result && describeNote(result);
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.heading}>
@@ -21,18 +32,23 @@ export function ResultRow({ title, result }: Props) {
           <TestStatusLabel status={result.status} />
         ) : (
           <AppText variant="detail" color="secondaryText">
-            Not run
+            {t`Not run`}
           </AppText>
         )}
       </View>
-      {result?.measured ? (
-        <AppText variant="detail" color="secondaryText">
-          {result.measured}
-        </AppText>
-      ) : null}
-      {result?.note ? (
+      {reading && (
+        <View>
+          <AppText variant="detail">{reading.summary}</AppText>
+          {reading.detail ? (
+            <AppText variant="caption" color="secondaryText">
+              {reading.detail}
+            </AppText>
+          ) : null}
+        </View>
+      )}
+      {noteText ? (
         <AppText variant="detail" style={styles.note}>
-          Note: {result.note}
+          {noteText}
         </AppText>
       ) : null}
     </View>

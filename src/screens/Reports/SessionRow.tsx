@@ -6,13 +6,10 @@ import { ListRow } from '../../components/ListRow';
 import { RowSurface } from '../../components/RowSurface';
 import { TEST_STATUSES, TestStatusLabel } from '../../components/TestStatus';
 import { Touchable } from '../../components/Touchable';
-import {
-  countResults,
-  describeProgress,
-  type TestSession,
-} from '../../domain/phoneTests/testSession';
+import { countResults, type TestSession } from '../../domain/phoneTests/testSession';
 import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { describeSessionProgress } from '../../i18n/phoneTestText';
 import type { Theme } from '../../theme/themes';
 import { formatDateTime } from '../../utils/formatDate';
 
@@ -33,7 +30,7 @@ export function SessionRow({ session, onPress }: Props) {
           icon={hasFailure ? 'clipboard-alert-outline' : 'clipboard-text-outline'}
           accent={hasFailure ? 'red' : 'blue'}
           title={formatDateTime(session.startedAt)}
-          description={describeProgress(session)}
+          description={describeSessionProgress(session)}
           trailing={<Icon name="chevron-right" color={colors.secondaryText} size={20} />}
         />
         <View style={!isFontLarge && styles.countGrid}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AppDialog } from '../../components/AppDialog';
@@ -19,16 +20,16 @@ export function MaxVolumeSwitch({ onChange }: { onChange: () => void }) {
   return (
     <>
       <SwitchRow
-        title="Maximum volume"
-        description="Loud: keep it away from ears."
+        title={t`Maximum volume`}
+        description={t`Loud: keep it away from ears.`}
         value={hasConsent}
         onValueChange={(isOn) => (isOn ? setIsConfirming(true) : saveConsent(false))}
       />
       {isConfirming && (
         <AppDialog
-          title="Use maximum volume?"
-          message="It works best, but it can harm hearing up close. Keep the phone away from people's and pets' ears. Your volume goes back when the sound stops."
-          actions={[{ label: 'Allow', onPress: () => saveConsent(true) }]}
+          title={t`Use maximum volume?`}
+          message={t`It works best, but it can harm hearing up close. Keep the phone away from people's and pets' ears. Your volume goes back when the sound stops.`}
+          actions={[{ label: t`Allow`, onPress: () => saveConsent(true) }]}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
+import { createFakeSpeaker } from '../../../test/fakes/fakeSpeaker';
 import { advanceTime, pressRadio, restartApp } from '../../../test/support/phoneTests';
 import { openTool, pressButton, renderApp, user } from '../../../test/support/renderApp';
 import { encodeWav } from '../../domain/audio/audioClip';
@@ -83,6 +85,15 @@ describe('Speaker playback', () => {
     expect(screen.getByText('Headphones connected')).toBeOnTheScreen();
     expect(speaker.isPlaying).toBe(false);
   });
+
+  it('removes the warning when the headphones are disconnected', async () => {
+    speaker.setExternalOutputConnected(true);
+    await pressButton('Start');
+
+    await act(async () => speaker.setExternalOutputConnected(false));
+
+    expect(screen.queryByText('Headphones connected')).toBeNull();
+  });
 });
 
 describe('Speaker volume', () => {
@@ -146,6 +157,21 @@ describe('Speaker volume', () => {
     speaker.destroyActivity();
 
     expect(speaker.volumeIndexes.speaker).toBe(6);
+  });
+
+  it('is restored at the next launch when the process is killed during playback', async () => {
+    await startAtMaxVolume();
+    // Unmounting restores the volume, so the next launch gets a copy of the state before that.
+    const keyValueStorage = createFakeKeyValueStorage(
+      Object.fromEntries(services.keyValueStorage.rows),
+    );
+    const speakerAfterKill = createFakeSpeaker();
+    speakerAfterKill.setMediaVolume(15);
+    screen.unmount();
+
+    await renderApp({ keyValueStorage, speaker: speakerAfterKill });
+
+    expect(speakerAfterKill.volumeIndexes.speaker).toBe(6);
   });
 
   it("keeps the user's later change when the app is closed", async () => {

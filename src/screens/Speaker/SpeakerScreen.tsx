@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,8 +17,12 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SliderField } from '../../components/SliderField';
 import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../../domain/audio/synthesis';
 
-const DURATION_OPTIONS = [15, 30, 60].map((seconds) => ({ value: seconds, label: `${seconds} s` }));
+const DURATIONS_SECONDS = [15, 30, 60];
 const FREQUENCY_RANGE = { minimumValue: MIN_FREQUENCY_HZ, maximumValue: MAX_FREQUENCY_HZ, step: 5 };
+
+function formatSeconds(seconds: number): string {
+  return t`${seconds} s`;
+}
 
 export function SpeakerScreen() {
   const [patternId, setPatternId] = useState<PatternId>('sweep');
@@ -30,13 +35,13 @@ export function SpeakerScreen() {
 
   return (
     <Screen
-      title="Speaker"
-      subtitle="May clear water or dust. Results vary."
+      title={t`Speaker`}
+      subtitle={t`May clear water or dust. Results vary.`}
       footer={
         isPlaying ? (
-          <PillButton label="Stop" variant="danger" onPress={stopPlayback} />
+          <PillButton label={t`Stop`} variant="danger" onPress={stopPlayback} />
         ) : (
-          <PillButton label="Start" onPress={startPlayback} />
+          <PillButton label={t`Start`} onPress={startPlayback} />
         )
       }
     >
@@ -45,38 +50,41 @@ export function SpeakerScreen() {
         {!isPlaying && state.notice && <PlaybackBanner notice={state.notice} />}
         <RingChart
           segments={[{ fraction: remainingSeconds / durationSeconds }]}
-          value={`${Math.ceil(remainingSeconds)} s`}
-          caption={isPlaying ? 'left' : 'ready'}
+          value={formatSeconds(Math.ceil(remainingSeconds))}
+          caption={isPlaying ? t({ message: 'left', context: 'remaining time' }) : t`ready`}
         />
         <Card>
           <MaxVolumeSwitch onChange={stopPlayback} />
           {!isPlaying && (
             <>
               <View>
-                <AppText variant="bodyStrong">Pattern</AppText>
+                <AppText variant="bodyStrong">{t`Pattern`}</AppText>
                 <FilterBar
-                  label="Pattern"
+                  label={t`Pattern`}
                   isWrapping
-                  options={PATTERN_OPTIONS}
+                  options={PATTERN_OPTIONS.map(({ value, label }) => ({ value, label: t(label) }))}
                   selectedValue={patternId}
                   onSelect={setPatternId}
                 />
               </View>
               {patternId === 'custom' && (
                 <SliderField
-                  title="Frequency"
-                  unit="Hz"
+                  title={t`Frequency`}
+                  unit={t`Hz`}
                   range={FREQUENCY_RANGE}
                   value={customFrequencyHz}
                   onValueChange={setCustomFrequencyHz}
                 />
               )}
               <View>
-                <AppText variant="bodyStrong">Duration</AppText>
+                <AppText variant="bodyStrong">{t`Duration`}</AppText>
                 <FilterBar
-                  label="Duration"
+                  label={t`Duration`}
                   isWrapping
-                  options={DURATION_OPTIONS}
+                  options={DURATIONS_SECONDS.map((value) => ({
+                    value,
+                    label: formatSeconds(value),
+                  }))}
                   selectedValue={durationSeconds}
                   onSelect={setDurationSeconds}
                 />
@@ -86,7 +94,7 @@ export function SpeakerScreen() {
         </Card>
         <Banner
           icon="water-outline"
-          message="Point the speaker down, away from your ears. Sound can't dry the inside of a wet phone."
+          message={t`Point the speaker down, away from your ears. Sound can't dry the inside of a wet phone.`}
         />
       </ScrollContent>
     </Screen>

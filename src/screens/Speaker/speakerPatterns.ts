@@ -1,12 +1,15 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import type { SoundPattern } from '../../domain/audio/synthesis';
 
 export type PatternId = 'sweep' | 'pulse' | 'tone' | 'custom';
 
-export const PATTERN_OPTIONS: { value: PatternId; label: string }[] = [
-  { value: 'sweep', label: 'Low sweep 165 Hz' },
-  { value: 'pulse', label: 'Pulse' },
-  { value: 'tone', label: 'Tone 300 Hz' },
-  { value: 'custom', label: 'Custom' },
+export const PATTERN_OPTIONS: { value: PatternId; label: MessageDescriptor }[] = [
+  { value: 'sweep', label: msg`Low sweep 165 Hz` },
+  { value: 'pulse', label: msg`Pulse` },
+  { value: 'tone', label: msg`Tone 300 Hz` },
+  { value: 'custom', label: msg`Custom` },
 ];
 
 export function getSoundPattern(patternId: PatternId, customFrequencyHz: number): SoundPattern {

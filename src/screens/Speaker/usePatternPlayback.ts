@@ -1,7 +1,9 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { maximizeVolume, type VolumeProblem } from './mediaVolume';
 import { useServices } from '../../context/ServicesContext';
+import { maximizeVolume, type VolumeProblem } from '../../domain/audio/mediaVolume';
 import {
   findAudioConflict,
   type PlaybackEndReason,
@@ -19,14 +21,13 @@ type PlaybackState =
   { status: 'idle'; notice?: PlaybackNotice } | { status: 'playing'; elapsedSeconds: number };
 
 /** These go to the snackbar, because the volume can be restored after the screen has closed. */
-const VOLUME_MESSAGES: Record<VolumeProblem, string> = {
-  volumeRefused:
-    "Android didn't allow maximum volume. Turn off Do Not Disturb, or use the volume keys.",
-  volumeNotRestored: "Android didn't allow your volume to be restored. Use the volume keys.",
+const VOLUME_MESSAGES: Record<VolumeProblem, MessageDescriptor> = {
+  volumeRefused: msg`Android didn't allow maximum volume. Turn off Do Not Disturb, or use the volume keys.`,
+  volumeNotRestored: msg`Android didn't allow your volume to be restored. Use the volume keys.`,
 };
 
 export function usePatternPlayback(pattern: SoundPattern, durationSeconds: number) {
-  const { lifecycle, speaker } = useServices();
+  const { keyValueStorage, lifecycle, speaker } = useServices();
   const dispatch = useAppDispatch();
   const hasConsent = useAppSelector((state) => state.settings.speakerMaxVolumeConsent);
   const { runTask, abortTask } = useExclusiveTask();
@@ -41,6 +42,18 @@ export function usePatternPlayback(pattern: SoundPattern, durationSeconds: numbe
     () => lifecycle.addForegroundListener((isForeground) => stopInBackground(isForeground)),
     [lifecycle],
   );
+
+  const hasOutputWarning = state.status === 'idle' && state.notice === 'externalOutput';
+  useEffect(() => {
+    if (!hasOutputWarning) {
+      return;
+    }
+    return speaker.addOutputListener(() => {
+      if (!speaker.isExternalOutputConnected()) {
+        setState({ status: 'idle' });
+      }
+    });
+  }, [hasOutputWarning, speaker]);
 
   async function playAtCurrentVolume(signal: AbortSignal): Promise<PlaybackNotice> {
     if (speaker.getMediaVolume().index === 0) {
@@ -64,8 +77,8 @@ export function usePatternPlayback(pattern: SoundPattern, durationSeconds: numbe
     if (!hasConsent) {
       return playAtCurrentVolume(signal);
     }
-    const restoreVolume = maximizeVolume(speaker, (problem) =>
-      dispatch(showMessage(VOLUME_MESSAGES[problem])),
+    const restoreVolume = maximizeVolume({ keyValueStorage, speaker }, (problem) =>
+      dispatch(showMessage(t(VOLUME_MESSAGES[problem]))),
     );
     return playAtCurrentVolume(signal).finally(restoreVolume);
   }

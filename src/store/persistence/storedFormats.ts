@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import type { RowFormat } from './storedRow';
+import { migrateTestSessionsToV2 } from './testSessionMigrations';
 import { LANGUAGES } from '../../domain/locale/resolveLocale';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
+import { batteryReadingSchema, readingSchema } from '../../domain/phoneTests/reading';
 import type { TestSession } from '../../domain/phoneTests/testSession';
 import { CLEANUP_TOOLS, type CleanupLog } from '../cleanupLogSlice';
 import type { MutedApp } from '../mutedAppsSlice';
@@ -36,12 +38,24 @@ const testSessionSchema = z.object({
   id: z.string(),
   startedAt: timeSchema,
   finishedAt: timeSchema.nullable(),
+  phoneFacts: z
+    .object({
+      manufacturer: z.string().nullable(),
+      model: z.string().nullable(),
+      androidVersion: z.string().nullable(),
+      securityPatch: z.string().nullable(),
+      storageBytes: z.number().nullable(),
+      memoryBytes: z.number().nullable(),
+      battery: batteryReadingSchema,
+    })
+    .nullable(),
   results: z.array(
     z.object({
       testId: z.string(),
       status: z.enum(['pass', 'fail', 'skipped', 'unsupported']),
-      measured: z.string().nullable(),
+      measured: readingSchema.nullable(),
       note: z.string(),
+      isPermissionDenied: z.boolean(),
       at: timeSchema,
     }),
   ),
@@ -98,7 +112,7 @@ export const STORED_FORMATS = {
   testSessions: {
     decode: decodeSlice,
     fieldSchemas: { sessions: z.array(testSessionSchema) },
-    migrations: [],
+    migrations: [migrateTestSessionsToV2],
   },
   mutedApps: {
     decode: decodeSlice,

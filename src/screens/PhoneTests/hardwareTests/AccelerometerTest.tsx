@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { LoadingState } from '../../../components/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
 import type { Acceleration, SensorPort } from '../../../ports/sensors';
@@ -13,12 +15,9 @@ function isPlausible({ x, y, z }: Acceleration, previous: Acceleration): boolean
   return hasChanged && Math.abs(Math.hypot(x, y, z) - 1) <= GRAVITY_TOLERANCE_G;
 }
 
-function formatReading({ x, y, z }: Acceleration): string {
-  return `x: ${x.toFixed(2)} g, y: ${y.toFixed(2)} g, z: ${z.toFixed(2)} g`;
-}
-
 async function testAccelerometer(sensors: SensorPort, signal: AbortSignal): Promise<TestOutcome> {
   let lastReading: Acceleration | undefined;
+  let sampleCount = 0;
   const plausibleReading = await waitForResult<Acceleration>(
     (resolve) =>
       sensors.addAccelerometerListener((reading) => {
@@ -26,22 +25,24 @@ async function testAccelerometer(sensors: SensorPort, signal: AbortSignal): Prom
           resolve(reading);
         }
         lastReading = reading;
+        sampleCount += 1;
       }),
     { signal, timeoutMs: ACCELEROMETER_TIMEOUT_MS },
   );
 
   if (plausibleReading) {
-    return { status: 'verified', measured: formatReading(plausibleReading) };
+    const { x, y, z } = plausibleReading;
+    return { status: 'verified', measured: { kind: 'acceleration', x, y, z } };
   }
   return {
     status: 'inconclusive',
-    measured: lastReading ? `stuck or implausible at ${formatReading(lastReading)}` : 'no readings',
-    message: "The sensor didn't follow the phone's movement. Tap Retry and tilt it slowly.",
+    measured: { kind: 'accelerationTimeout', sampleCount },
+    message: msg`The sensor didn't follow the phone's movement. Tap Retry and tilt it slowly.`,
   };
 }
 
 export function AccelerometerTest({ onOutcome }: TestProps) {
   const { sensors } = useServices();
   useTestProcedure((signal) => testAccelerometer(sensors, signal), onOutcome);
-  return <LoadingState label="Waiting for movement…" />;
+  return <LoadingState label={t`Waiting for movement…`} />;
 }

@@ -1,11 +1,13 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { LoadingState } from '../../../components/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
 import { type TestOutcome, type TestProps, useTestProcedure } from '../testProcedure';
 
 const DISABLED_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: 'radio: off',
-  message: 'Bluetooth is off. Turn it on, then tap Retry.',
+  measured: { kind: 'radioOff' },
+  message: msg`Bluetooth is off. Turn it on, then tap Retry.`,
   settingsPage: 'bluetooth',
 };
 
@@ -14,8 +16,8 @@ export function BluetoothTest({ onOutcome }: TestProps) {
   useTestProcedure(async () => {
     const { isEnabled, pairedDeviceCount } = await hardware.getBluetoothState();
     return isEnabled
-      ? { status: 'completed', measured: `radio: on, paired devices: ${pairedDeviceCount}` }
+      ? { status: 'completed', measured: { kind: 'bluetooth', pairedDeviceCount } }
       : DISABLED_OUTCOME;
   }, onOutcome);
-  return <LoadingState label="Checking Bluetooth…" />;
+  return <LoadingState label={t`Checking Bluetooth…`} />;
 }

@@ -1,7 +1,9 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { StatCards } from '../../../components/StatCards';
 import { useServices } from '../../../context/ServicesContext';
+import type { Reading } from '../../../domain/phoneTests/reading';
 import type { HardwarePort, VolumeKey } from '../../../ports/hardware';
 import { waitForResult } from '../../../utils/waitForResult';
 import { type TestOutcome, type TestProps, useTestProcedure } from '../testProcedure';
@@ -27,12 +29,14 @@ async function testButtons(
     { signal, timeoutMs: KEY_PRESS_TIMEOUT_MS },
   );
 
-  const measured = VOLUME_KEYS.map(
-    (key) => `volume ${key}: ${pressedKeys.has(key) ? 'detected' : 'not detected'}`,
-  ).join(', ');
+  const measured: Reading = { kind: 'volumeKeys', pressedKeys: [...pressedKeys] };
   return hasAllKeys
     ? { status: 'completed', measured }
-    : { status: 'inconclusive', measured, message: `Time ran out (${measured}).` };
+    : {
+        status: 'inconclusive',
+        measured,
+        message: msg`Time ran out. Tap Retry, then press both keys.`,
+      };
 }
 
 export function ButtonsTest({ onOutcome }: TestProps) {
@@ -43,8 +47,8 @@ export function ButtonsTest({ onOutcome }: TestProps) {
   return (
     <StatCards
       statistics={VOLUME_KEYS.map((key) => ({
-        label: `Volume ${key}`,
-        value: pressedKeys.includes(key) ? 'Pressed' : 'Waiting',
+        label: key === 'up' ? t`Volume up` : t`Volume down`,
+        value: pressedKeys.includes(key) ? t`Pressed` : t`Waiting`,
         color: pressedKeys.includes(key) ? 'success' : 'secondaryText',
       }))}
     />

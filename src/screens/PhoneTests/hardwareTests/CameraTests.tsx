@@ -1,8 +1,10 @@
+import { msg, t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveReading } from './LiveReading';
 import { useServices } from '../../../context/ServicesContext';
+import type { Reading } from '../../../domain/phoneTests/reading';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { CameraPreviewProps } from '../../../ports/camera';
 import type { Theme } from '../../../theme/themes';
@@ -12,9 +14,8 @@ const CAMERA_OPEN_TIMEOUT_MS = 10_000;
 
 const UNAVAILABLE_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: 'camera did not open',
-  message:
-    'The camera didn\'t open. Close other apps that use it, and check that "Camera access" is on in Quick Settings.',
+  measured: { kind: 'camera', openDurationMs: null },
+  message: msg`The camera didn't open. Close other apps that use it, and check that "Camera access" is on in Quick Settings.`,
 };
 
 type Props = TestProps & Pick<CameraPreviewProps, 'facing' | 'isTorchEnabled'>;
@@ -37,7 +38,10 @@ function CameraTest({ facing, isTorchEnabled, onOutcome }: Props) {
   function reportFirstOpen(): void {
     if (!isOpen) {
       setIsOpen(true);
-      const measured = `camera opened in ${((performance.now() - startMs) / 1000).toFixed(1)} s`;
+      const measured: Reading = {
+        kind: isTorchEnabled ? 'torch' : 'camera',
+        openDurationMs: Math.round(performance.now() - startMs),
+      };
       onOutcome({ status: 'completed', measured, keepsRunning: true });
     }
   }
@@ -55,8 +59,8 @@ function CameraTest({ facing, isTorchEnabled, onOutcome }: Props) {
       </View>
       {isTorchEnabled && (
         <LiveReading
-          value={isOpen ? 'Look now' : 'Starting…'}
-          caption="The light stays on until you answer"
+          value={isOpen ? t`Look now` : t`Starting…`}
+          caption={t`The light stays on until you answer`}
         />
       )}
     </View>

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { AUDIO_OUTCOMES } from './audioOutcomes';
 import { LoadingState } from '../../../components/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
@@ -12,8 +14,8 @@ const PLAYBACK_DURATION_MS = 6000;
 
 const UNCONFIRMED_ROUTE_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: 'output route: earpiece not confirmed',
-  message: "Android didn't keep the sound in the earpiece, so you may have heard the speaker.",
+  measured: { kind: 'earpiece', isRouteConfirmed: false },
+  message: msg`Android didn't keep the sound in the earpiece, so you may have heard the speaker.`,
 };
 
 async function testEarpiece(speaker: SpeakerPort, signal: AbortSignal): Promise<TestOutcome> {
@@ -32,7 +34,10 @@ async function testEarpiece(speaker: SpeakerPort, signal: AbortSignal): Promise<
           if (conflict) {
             resolve(AUDIO_OUTCOMES[conflict]);
           } else if (isEarpiece) {
-            timeoutOutcome = { status: 'completed', measured: 'output route: earpiece' };
+            timeoutOutcome = {
+              status: 'completed',
+              measured: { kind: 'earpiece', isRouteConfirmed: true },
+            };
           } else {
             resolve(UNCONFIRMED_ROUTE_OUTCOME);
           }
@@ -46,5 +51,5 @@ async function testEarpiece(speaker: SpeakerPort, signal: AbortSignal): Promise<
 export function EarpieceTest({ onOutcome }: TestProps) {
   const { speaker } = useServices();
   useTestProcedure((signal) => testEarpiece(speaker, signal), onOutcome);
-  return <LoadingState label="Playing through the earpiece…" />;
+  return <LoadingState label={t`Playing through the earpiece…`} />;
 }

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { LoadingState } from '../../../components/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
 import type { GpsFix, HardwarePort } from '../../../ports/hardware';
@@ -8,15 +10,15 @@ const GPS_FIX_TIMEOUT_MS = 90_000;
 
 const DISABLED_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: 'location: off',
-  message: 'Location is off. Turn it on, then tap Retry.',
+  measured: { kind: 'radioOff' },
+  message: msg`Location is off. Turn it on, then tap Retry.`,
   settingsPage: 'location',
 };
 
 const TIMEOUT_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: `no fix in ${GPS_FIX_TIMEOUT_MS / 1000} s`,
-  message: 'GPS found no position, which is normal indoors. Go outside, then tap Retry.',
+  measured: { kind: 'gps', accuracyMeters: null, durationMs: GPS_FIX_TIMEOUT_MS },
+  message: msg`GPS found no position, which is normal indoors. Go outside, then tap Retry.`,
 };
 
 async function testGps(hardware: HardwarePort, signal: AbortSignal): Promise<TestOutcome> {
@@ -37,15 +39,12 @@ async function testGps(hardware: HardwarePort, signal: AbortSignal): Promise<Tes
     return TIMEOUT_OUTCOME;
   }
   const accuracyMeters = Math.round(receiverFix.accuracyMeters);
-  const elapsedSeconds = ((performance.now() - startMs) / 1000).toFixed(1);
-  return {
-    status: 'completed',
-    measured: `accuracy: ${accuracyMeters} m, time to fix: ${elapsedSeconds} s`,
-  };
+  const durationMs = Math.round(performance.now() - startMs);
+  return { status: 'completed', measured: { kind: 'gps', accuracyMeters, durationMs } };
 }
 
 export function GpsTest({ onOutcome }: TestProps) {
   const { hardware } = useServices();
   useTestProcedure((signal) => testGps(hardware, signal), onOutcome);
-  return <LoadingState label="Searching for satellites…" />;
+  return <LoadingState label={t`Searching for satellites…`} />;
 }

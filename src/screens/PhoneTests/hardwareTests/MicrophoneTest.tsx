@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AUDIO_OUTCOMES } from './audioOutcomes';
@@ -16,8 +17,8 @@ const METER_FLOOR_DB = -60;
 
 const SILENCE_OUTCOME: TestOutcome = {
   status: 'inconclusive',
-  measured: 'peak level: silence',
-  message: 'The microphone picked up nothing. Check that "Mic access" is on in Quick Settings.',
+  measured: { kind: 'recording', peakLevelDb: null },
+  message: msg`The microphone picked up nothing. Check that "Mic access" is on in Quick Settings.`,
 };
 
 async function recordChunks(
@@ -58,17 +59,20 @@ export function MicrophoneTest({ onOutcome }: TestProps) {
     setIsPlaying(true);
     const endReason = await playThroughSpeaker(speaker, concatenateClips(chunks), { signal });
     return endReason === 'finished'
-      ? { status: 'completed', measured: `peak level: ${Math.round(peakLevelDb)} dBFS` }
+      ? {
+          status: 'completed',
+          measured: { kind: 'recording', peakLevelDb: Math.round(peakLevelDb) },
+        }
       : AUDIO_OUTCOMES[endReason];
   }, onOutcome);
 
   if (isPlaying) {
-    return <LiveReading value="Listen" caption="Playing your recording" />;
+    return <LiveReading value={t`Listen`} caption={t`Playing your recording`} />;
   }
   return (
-    <LiveReading value="Speak now" caption="The bar moves with your voice">
+    <LiveReading value={t`Speak now`} caption={t`The bar moves with your voice`}>
       <ProgressBar
-        label="Microphone level"
+        label={t`Microphone level`}
         fraction={Math.max(0, 1 - levelDb / METER_FLOOR_DB)}
         height={18}
       />

@@ -1,60 +1,80 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View } from 'react-native';
 
 import { FullScreenOverlay } from './FullScreenOverlay';
+import { CELL_COUNT, getCellIndex, type GridSize, TouchGrid } from './TouchGrid';
 import { AppText } from '../../../components/AppText';
 import { PillButton } from '../../../components/PillButton';
+import type { Reading } from '../../../domain/phoneTests/reading';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { createTint, type Theme } from '../../../theme/themes';
-import type { TestOutcome, TestProps } from '../testProcedure';
+import type { TestProps } from '../testProcedure';
 
 /** Wider than a fingertip, so that the marker shows around it. */
 const MARKER_SIZE = 104;
 
-function createOutcome(maxTouchCount: number): TestOutcome {
-  const measured = `touch points: ${maxTouchCount}`;
-  return maxTouchCount >= 2
-    ? { status: 'completed', measured }
-    : { status: 'inconclusive', measured, message: 'The screen never sensed two fingers at once.' };
-}
+const SINGLE_TOUCH_MESSAGE = msg`The screen never sensed two fingers at once.`;
 
+/** Finishes by itself once every cell and two simultaneous touches have been sensed. */
 export function MultiTouchTest({ onOutcome }: TestProps) {
   const styles = useThemedStyles(createStyles);
+  const [gridSize, setGridSize] = useState<GridSize | null>(null);
   const [touches, setTouches] = useState<NativeTouchEvent[]>([]);
+  const [touchedCells, setTouchedCells] = useState<ReadonlySet<number>>(new Set());
   const [maxTouchCount, setMaxTouchCount] = useState(0);
-  const [isFinished, setIsFinished] = useState(false);
+  const isGridComplete = touchedCells.size === CELL_COUNT;
+  const hasMultiTouch = maxTouchCount >= 2;
+
+  function finishTest(): void {
+    const measured: Reading = {
+      kind: 'touch',
+      maxTouchCount,
+      touchedCellCount: touchedCells.size,
+      cellCount: CELL_COUNT,
+    };
+    onOutcome(
+      hasMultiTouch
+        ? { status: 'completed', measured }
+        : { status: 'inconclusive', measured, message: SINGLE_TOUCH_MESSAGE },
+    );
+  }
 
   function trackTouches({ nativeEvent }: GestureResponderEvent): void {
     const activeTouches = Array.from(nativeEvent.touches);
+    const cellIndexes = gridSize ? activeTouches.map((touch) => getCellIndex(touch, gridSize)) : [];
     setTouches(activeTouches);
     setMaxTouchCount((count) => Math.max(count, activeTouches.length));
+    if (cellIndexes.some((cellIndex) => !touchedCells.has(cellIndex))) {
+      setTouchedCells((cells) => new Set([...cells, ...cellIndexes]));
+    }
+    if (activeTouches.length === 0 && isGridComplete && hasMultiTouch) {
+      finishTest();
+    }
   }
 
-  function finishTest(): void {
-    setIsFinished(true);
-    onOutcome(createOutcome(maxTouchCount));
-  }
-
-  if (isFinished) {
-    return null;
-  }
   return (
     <FullScreenOverlay>
       <View
-        aria-label="Touch area"
+        aria-label={t`Touch area`}
+        onLayout={({ nativeEvent }) => setGridSize(nativeEvent.layout)}
         onTouchStart={trackTouches}
         onTouchMove={trackTouches}
         onTouchEnd={trackTouches}
         onTouchCancel={() => setTouches([])}
         style={styles.touchArea}
       >
-        <AppText variant="display" aria-live="polite">
-          {maxTouchCount}
+        <TouchGrid touchedCells={touchedCells} />
+        <AppText variant="title" align="center">
+          {isGridComplete
+            ? t`Touch with several fingers, then let go`
+            : t`Wipe away every square with several fingers`}
         </AppText>
-        <AppText color="secondaryText" align="center">
-          Most fingers at once
+        <AppText align="center">{t`A square that stays is a dead area.`}</AppText>
+        <AppText variant="bodyStrong" align="center" aria-live="polite">
+          {t`Most fingers at once: ${maxTouchCount}`}
         </AppText>
-        <PillButton label="Done" onPress={finishTest} />
+        <PillButton label={t`Done`} onPress={finishTest} />
         {touches.map(({ identifier, pageX, pageY }) => (
           <View
             key={identifier}
@@ -74,6 +94,7 @@ const createStyles = ({ accents, colors, spacing }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
+      padding: spacing.lg,
       backgroundColor: colors.background,
     },
     marker: {

@@ -1,7 +1,9 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { LiveReading } from './LiveReading';
 import { useServices } from '../../../context/ServicesContext';
+import type { Reading } from '../../../domain/phoneTests/reading';
 import type { ProximityReading, SensorPort } from '../../../ports/sensors';
 import { UNAVAILABLE_TEXT } from '../../../utils/formatNumber';
 import { waitForResult } from '../../../utils/waitForResult';
@@ -28,7 +30,7 @@ async function testProximity(
       sensors.addProximityListener((reading) => {
         const zone = getZone(reading);
         onZone(zone);
-        distancesCm.set(zone, reading.distanceCm);
+        distancesCm.set(zone, Math.round(reading.distanceCm));
         if (distancesCm.size === 2) {
           resolve(true);
         }
@@ -36,17 +38,18 @@ async function testProximity(
     { signal, timeoutMs: PROXIMITY_TIMEOUT_MS },
   );
 
-  const measured = [...distancesCm]
-    .map(([zone, distanceCm]) => `${zone}: ${Math.round(distanceCm)} cm`)
-    .join(', ');
+  const measured: Reading = {
+    kind: 'proximity',
+    nearCm: distancesCm.get('near') ?? null,
+    farCm: distancesCm.get('far') ?? null,
+  };
   if (hasBothZones) {
     return { status: 'verified', measured };
   }
   return {
     status: 'inconclusive',
-    measured: measured ? `always ${measured}` : 'no readings',
-    message:
-      "The sensor didn't notice your hand. Some phones react only during a call: if the screen goes dark at your ear, the sensor works.",
+    measured,
+    message: msg`The sensor didn't notice your hand. Some phones react only during a call: if the screen goes dark at your ear, the sensor works.`,
   };
 }
 
@@ -56,11 +59,11 @@ export function ProximityTest({ onOutcome }: TestProps) {
   useTestProcedure((signal) => testProximity(sensors, signal, setZone), onOutcome);
 
   if (zone === null) {
-    return <LiveReading value={UNAVAILABLE_TEXT} caption="Waiting for the sensor" />;
+    return <LiveReading value={UNAVAILABLE_TEXT} caption={t`Waiting for the sensor`} />;
   }
   return zone === 'near' ? (
-    <LiveReading value="Near" caption="Now take your hand away" />
+    <LiveReading value={t`Near`} caption={t`Now take your hand away`} />
   ) : (
-    <LiveReading value="Far" caption="Now cover the top of the screen" />
+    <LiveReading value={t`Far`} caption={t`Now cover the top of the screen`} />
   );
 }

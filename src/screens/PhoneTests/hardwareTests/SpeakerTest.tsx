@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AUDIO_OUTCOMES } from './audioOutcomes';
@@ -5,7 +6,6 @@ import { LiveReading } from './LiveReading';
 import { useServices } from '../../../context/ServicesContext';
 import { playThroughSpeaker } from '../../../domain/audio/speakerPlayback';
 import { CHIME_FREQUENCIES_HZ, synthesizeChime } from '../../../domain/audio/synthesis';
-import { formatPercent } from '../../../utils/formatNumber';
 import { type TestProps, useTestProcedure } from '../testProcedure';
 
 const NOTE_COUNT = CHIME_FREQUENCIES_HZ.length;
@@ -14,6 +14,8 @@ export function SpeakerTest({ onOutcome }: TestProps) {
   const { speaker } = useServices();
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const noteIndex = Math.min(Math.floor(elapsedSeconds), NOTE_COUNT - 1);
+  const noteNumber = noteIndex + 1;
+  const frequencyHz = CHIME_FREQUENCIES_HZ[noteIndex];
 
   useTestProcedure(async (signal) => {
     const volume = speaker.getMediaVolume();
@@ -27,14 +29,14 @@ export function SpeakerTest({ onOutcome }: TestProps) {
     if (endReason !== 'finished') {
       return AUDIO_OUTCOMES[endReason];
     }
-    const volumeText = formatPercent(volume.index / volume.maxIndex);
-    return { status: 'completed', measured: `notes played: ${NOTE_COUNT}, volume: ${volumeText}` };
+    const volumeFraction = volume.index / volume.maxIndex;
+    return {
+      status: 'completed',
+      measured: { kind: 'chime', noteCount: NOTE_COUNT, volumeFraction },
+    };
   }, onOutcome);
 
   return (
-    <LiveReading
-      value={`${CHIME_FREQUENCIES_HZ[noteIndex]} Hz`}
-      caption={`Note ${noteIndex + 1} of ${NOTE_COUNT}`}
-    />
+    <LiveReading value={t`${frequencyHz} Hz`} caption={t`Note ${noteNumber} of ${NOTE_COUNT}`} />
   );
 }

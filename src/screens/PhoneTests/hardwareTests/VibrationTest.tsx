@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { LiveReading } from './LiveReading';
@@ -24,8 +25,8 @@ export function VibrationTest({ onOutcome }: TestProps) {
       }
       await waitForDuration(PAUSE_MS, signal);
     }
-    return { status: 'completed', measured: `pulses sent: ${PULSE_COUNT}` };
+    return { status: 'completed', measured: { kind: 'vibration', pulseCount: PULSE_COUNT } };
   }, onOutcome);
 
-  return <LiveReading value="Vibrating" caption={`Pulse ${pulseNumber} of ${PULSE_COUNT}`} />;
+  return <LiveReading value={t`Vibrating`} caption={t`Pulse ${pulseNumber} of ${PULSE_COUNT}`} />;
 }

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import { LoadingState } from '../../../components/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
 import type { WifiState } from '../../../ports/hardware';
@@ -7,19 +9,16 @@ function createOutcome({ isEnabled, connection }: WifiState): TestOutcome {
   if (!isEnabled) {
     return {
       status: 'inconclusive',
-      measured: 'radio: off',
-      message: 'Wi-Fi is off. Turn it on, then tap Retry.',
+      measured: { kind: 'radioOff' },
+      message: msg`Wi-Fi is off. Turn it on, then tap Retry.`,
       settingsPage: 'wifi',
     };
   }
-  const measured = connection
-    ? `signal: ${connection.signalDbm} dBm, frequency: ${connection.frequencyMhz} MHz`
-    : 'radio: on, network: not connected';
-  return { status: 'completed', measured };
+  return { status: 'completed', measured: { kind: 'wifi', connection } };
 }
 
 export function WifiTest({ onOutcome }: TestProps) {
   const { hardware } = useServices();
   useTestProcedure(async () => createOutcome(await hardware.getWifiState()), onOutcome);
-  return <LoadingState label="Checking Wi-Fi…" />;
+  return <LoadingState label={t`Checking Wi-Fi…`} />;
 }

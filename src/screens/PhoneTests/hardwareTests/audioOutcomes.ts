@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+
 import type { PlaybackEndReason } from '../../../domain/audio/speakerPlayback';
 import { INTERRUPTED_OUTCOME, type TestOutcome } from '../testProcedure';
 
@@ -8,16 +10,16 @@ export const AUDIO_OUTCOMES: Record<Exclude<PlaybackEndReason, 'finished'> | 'mu
     externalOutput: {
       status: 'inconclusive',
       measured: null,
-      message: 'Disconnect headphones and Bluetooth audio, then tap Retry.',
+      message: msg`Disconnect headphones and Bluetooth audio, then tap Retry.`,
     },
     call: {
       status: 'inconclusive',
       measured: null,
-      message: 'Finish your call, then tap Retry.',
+      message: msg`Finish your call, then tap Retry.`,
     },
     muted: {
       status: 'inconclusive',
       measured: null,
-      message: 'The media volume is off. Turn it up, then tap Retry.',
+      message: msg`The media volume is off. Turn it up, then tap Retry.`,
     },
   };

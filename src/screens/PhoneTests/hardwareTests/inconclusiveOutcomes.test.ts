@@ -112,7 +112,7 @@ describe('a test is inconclusive', () => {
     await emitEvents(services.hardware.volumeKeyEvent, 'up', 'up');
     await advanceTime(15_000);
 
-    await expectInconclusive(/volume down: not detected/);
+    await expectInconclusive(/Volume down not sensed/);
   });
 
   it('when the only GPS fix is a mock location', async () => {
@@ -144,6 +144,7 @@ describe('a test is inconclusive', () => {
     services.deviceInfo.battery.chargingState = chargingState;
 
     await startTest('Charging', services);
+    await advanceTime(15_000);
 
     await expectInconclusive(expectedMessage);
   });
@@ -183,7 +184,7 @@ describe('after an inconclusive attempt', () => {
     await pressButton('Fail');
 
     expect(await readStoredSessions(services)).toMatchObject([
-      { results: [{ status: 'fail', measured: 'radio: off' }] },
+      { results: [{ status: 'fail', measured: { kind: 'radioOff' } }] },
     ]);
   });
 

@@ -8,6 +8,7 @@ import {
   readStoredSessions,
   showAllDisplayColors,
   startTest,
+  swipeTouchArea,
 } from '../../../../test/support/phoneTests';
 import { pressButton } from '../../../../test/support/renderApp';
 
@@ -36,22 +37,31 @@ function fireTouchEvent(eventName, touchCount) {
 
 describe('tests on working hardware', () => {
   it.each([
-    ['Speaker', /^notes played: 3, volume: 40%$/],
-    ['Earpiece', /^output route: earpiece$/],
-    ['Microphone', /^peak level: -12 dBFS$/],
-    ['Vibration', /^pulses sent: 3$/],
-    ['Front camera', /^camera opened in 0\.\d s$/],
-    ['Battery', /^health: good, level: 76%, temperature: 29.5 °C$/],
-    ['Wi-Fi', /^signal: -52 dBm, frequency: 5180 MHz$/],
-    ['Bluetooth', /^radio: on, paired devices: 2$/],
-    ['Charging', /^charger: connected, battery: charging$/],
-  ])('%s records %p', async (title, expectedPattern) => {
+    ['Speaker', 'Sound played', '3 notes at 40% volume'],
+    ['Earpiece', 'Sound played', 'Through the earpiece only'],
+    ['Microphone', 'Sound recorded', 'Peak level -12 dBFS'],
+    ['Vibration', 'Vibration sent', '3 pulses'],
+    ['Front camera', 'Camera opened', /^Ready in 0\.\d s$/],
+    ['Battery', 'Battery health is good', '412 charge cycles, 76% charged, 29.5 °C'],
+    ['Wi-Fi', 'Strong signal', '-52 dBm at 5180 MHz'],
+    ['Bluetooth', 'Switched on', '2 paired devices'],
+    ['Charging', 'Battery is charging', 'Charger connected'],
+  ])('%s shows "%s" with its figures', async (title, expectedSummary, expectedDetail) => {
     await startTest(title, services);
+
     await advanceTime(9000);
 
-    await pressButton('Pass');
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+    expect(screen.getByText(expectedDetail)).toBeOnTheScreen();
+  });
 
-    expect((await readStoredResult()).measured).toMatch(expectedPattern);
+  it('Display colors keeps a color while it is pressed', async () => {
+    await startTest('Display colors', services);
+
+    fireEvent(screen.getByLabelText(/^The screen is red/), 'pressIn');
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText(/^The screen is red/)).toBeOnTheScreen();
   });
 
   it('Display colors hides the status bar until the last color', async () => {
@@ -92,7 +102,24 @@ describe('tests on working hardware', () => {
     await pressButton('Done');
     await pressButton('Pass');
 
-    expect((await readStoredResult()).measured).toBe('touch points: 5');
+    expect((await readStoredResult()).measured).toMatchObject({ maxTouchCount: 5 });
+  });
+
+  it('Multi-touch leaves a square on each dead area', async () => {
+    await startTest('Multi-touch', services);
+
+    swipeTouchArea({ rowCount: 11 });
+
+    expect(screen.getAllByTestId('untouched-cell')).toHaveLength(6);
+  });
+
+  it('Multi-touch reports the number of dead areas', async () => {
+    await startTest('Multi-touch', services);
+    swipeTouchArea({ rowCount: 11 });
+
+    await pressButton('Done');
+
+    expect(screen.getByText('No touch sensed in 6 areas')).toBeOnTheScreen();
   });
 
   it('Microphone plays back what it recorded', async () => {
@@ -139,7 +166,7 @@ describe('tests on working hardware', () => {
 
     expect(await readStoredResult()).toMatchObject({
       status: 'pass',
-      measured: `far: ${maxRangeCm} cm, near: 0 cm`,
+      measured: { nearCm: 0, farCm: maxRangeCm },
     });
   });
 
@@ -154,7 +181,7 @@ describe('tests on working hardware', () => {
 
     expect(await readStoredResult()).toMatchObject({
       status: 'pass',
-      measured: 'x: 0.00 g, y: 0.60 g, z: 0.80 g',
+      measured: { x: 0, y: 0.6, z: 0.8 },
     });
   });
 
@@ -164,7 +191,7 @@ describe('tests on working hardware', () => {
 
     await pressButton('Pass');
 
-    expect((await readStoredResult()).measured).toBe('volume up: detected, volume down: detected');
+    expect((await readStoredResult()).measured).toMatchObject({ pressedKeys: ['down', 'up'] });
   });
 
   it('GPS fix records the accuracy and the time to fix', async () => {
@@ -174,6 +201,9 @@ describe('tests on working hardware', () => {
 
     await pressButton('Pass');
 
-    expect((await readStoredResult()).measured).toMatch(/^accuracy: 5 m, time to fix: 12\.\d s$/);
+    expect((await readStoredResult()).measured).toMatchObject({
+      accuracyMeters: 5,
+      durationMs: 12_000,
+    });
   });
 });

@@ -6,6 +6,7 @@ import { type Mp4Container, readMp4 } from './formats/mp4';
 import { parsePng } from './formats/png';
 import { parseWebp } from './formats/webp';
 import { type FailureReason, MediaError } from './mediaError';
+import { type MediaMetadata, readImageMetadata, readMetadata } from './readMetadata';
 import { assertEncoderSupport } from './videoEncoderSupport';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import type { VideoProperties } from '../../ports/mediaCodec';
@@ -17,6 +18,8 @@ import { MB } from '../../utils/units';
 
 /** An image is read into memory whole. */
 export const MAX_IMAGE_BYTES = 100 * MB;
+/** Android hides a trashed or unfinished file under such a name, and later deletes it. */
+const TRASHED_NAME_PATTERN = /^\.(trashed|pending)-/i;
 const SIGNATURE_BYTES = 12;
 const MP4_SIGNATURE = /^[^]{4}(ftyp|moov|mdat|wide)/;
 /** The format is taken from the content, because the picker names HEIC files `.jpeg`. */
@@ -36,8 +39,13 @@ export interface InspectionServices extends Pick<Services, 'fileSystem' | 'media
   mediaFiles: MediaReader;
 }
 
-export type ImageFile = { kind: 'image'; entry: StorageEntry } & ImageContainer;
-export type VideoFile = { kind: 'video'; entry: StorageEntry } & Mp4Container & VideoProperties;
+interface InspectedFile {
+  entry: StorageEntry;
+  metadata: MediaMetadata;
+}
+
+export type ImageFile = { kind: 'image' } & InspectedFile & ImageContainer;
+export type VideoFile = { kind: 'video' } & InspectedFile & Mp4Container & VideoProperties;
 export type MediaFile = ImageFile | VideoFile;
 
 export async function readFileEntry(
@@ -61,6 +69,9 @@ export async function inspectMedia(
   if (entry.sizeBytes === 0) {
     throw new MediaError('empty');
   }
+  if (TRASHED_NAME_PATTERN.test(getBaseName(path))) {
+    throw new MediaError('trashed');
+  }
   if (RAW_EXTENSIONS.includes(getExtension(getBaseName(path)))) {
     throw new MediaError('raw');
   }
@@ -72,12 +83,16 @@ export async function inspectMedia(
     if (entry.sizeBytes > MAX_IMAGE_BYTES) {
       throw new MediaError('tooLarge');
     }
-    return { kind: 'image', entry, ...imageFormat.parse(await mediaFiles.readFile(path)) };
+    const bytes = await mediaFiles.readFile(path);
+    const container = imageFormat.parse(bytes);
+    const metadata = await readImageMetadata(bytes, container);
+    return { kind: 'image', entry, metadata, ...container };
   }
   if (MP4_SIGNATURE.test(fileStart)) {
     const container = await readMp4(mediaFiles, entry);
     await assertEncoderSupport(container);
-    return { kind: 'video', entry, ...container, ...(await mediaCodec.probeVideo(path)) };
+    const metadata = readMetadata(container.metadataBlocks);
+    return { kind: 'video', entry, metadata, ...container, ...(await mediaCodec.probeVideo(path)) };
   }
   throw new MediaError(fileStart.startsWith('GIF8') ? 'animated' : 'unsupported');
 }

@@ -1,9 +1,8 @@
-import { hasExifCaptureTime, hasExifLocation } from './formats/exif';
 import { filterTracks } from './formats/mp4Track';
 import type { ImageFile, MediaFile, VideoFile } from './inspectMedia';
 import { type PresetName, PRESETS } from './presets';
+import type { MediaMetadata } from './readMetadata';
 import { getFrameRate, MAX_NORMAL_SPEED_FRAME_RATE } from './videoEncoderSupport';
-import { KB } from '../../utils/units';
 
 /** Something that an original has and its compressed copy lacks. */
 export type Loss =
@@ -19,49 +18,97 @@ export type Loss =
   | 'location'
   | 'date';
 
-/** XMP properties, URNs and box signatures that announce a feature. */
-const METADATA_PATTERNS: [Loss, RegExp][] = [
-  ['motionClip', /(MotionPhoto|MicroVideo)(=["']1|>1<|_Data)/],
-  ['hdr', /hdr-?gain-?map|iso:ts:21496/i],
-  // A HEIF gain map item, or a Dolby Vision configuration box.
-  ['hdr', /\0tmap|\0[^]dv[cv]C/],
-  // The transfer characteristics 16 (PQ) and 18 (HLG), in a `colr` box or a PNG `cICP` chunk.
-  ['hdr', /(colrncl[cx][^]{3}|^cICP[^])[\x10\x12]/m],
-  ['depth', /\/depthmap|auxid:2/],
-  ['sphericalView', /GPano:|GSpherical:|\0[^]{2}sv3d/],
-  ['captions', /<dc:(title|description|subject)>|mwg-rs:Name/],
-  // An IPTC title, keyword or caption.
-  ['captions', /8BIM\x04\x04[^]*\x1c\x02[\x05\x19\x78][\0-\x07][^\0]/],
-  // A PNG text chunk, or the title of a video.
-  ['captions', /^(tEXt|zTXt|iTXt)(Title|Description)\0|©nam/m],
+/** The fields that announce each feature. No copy has any of them. */
+const FEATURE_FIELDS: [Loss, string[]][] = [
+  [
+    'motionClip',
+    ['GCamera:MotionPhoto', 'GCamera:MicroVideo', 'samsung:MotionPhoto_Data', 'box:mpvd'],
+  ],
+  ['hdr', ['hdrgm:*', 'HDRGainMap:*', 'segment:gainMap', 'auxiliary:gainMap', 'item:tmap']],
+  ['hdr', ['transfer:PQ', 'transfer:HLG']],
+  // Dolby Vision.
+  ['hdr', ['box:dvcC', 'box:dvvC', 'box:dvwC']],
+  ['depth', ['GDepth:*', 'DepthMap:*', 'XdmDepth:*', 'depthData:*', 'auxiliary:depth']],
+  // "Singe" is Samsung's spelling.
+  ['depth', ['samsung:DualShot_DepthMap_1', 'samsung:SingeShot_DepthMap_1']],
+  ['sphericalView', ['GPano:*', 'GSpherical:*', 'box:sv3d']],
+  ['captions', ['dc:title', 'dc:description', 'dc:subject', 'mwg-rs:Name']],
+  ['captions', ['iptc:Object Name', 'iptc:Caption/Abstract', 'iptc:Keywords']],
+  ['captions', ['png:Title', 'png:Description']],
+  [
+    'captions',
+    [
+      'tag:©nam',
+      'tag:com.apple.quicktime.title',
+      'tag:com.apple.quicktime.description',
+      'tag:com.apple.quicktime.keywords',
+    ],
+  ],
 ];
-/** A capture time in XMP, in IPTC or in a PNG text chunk. None of these reaches a copy. */
-const CAPTURE_TIME_PATTERN =
-  /exif:DateTimeOriginal|photoshop:DateCreated|\x1c\x02\x37\0\x08|Creation Time\0|Raw profile type (exif|APP1)/;
+/** A copy has a capture time only from the EXIF block of a photo or the header of a video. */
+const CAPTURE_TIME_FIELDS = [
+  'exif:DateTimeOriginal',
+  'photoshop:DateCreated',
+  'iptc:Date Created',
+  'png:Creation Time',
+  // ImageMagick stores metadata as PNG text.
+  'png:exif:DateTimeOriginal',
+  'png:photoshop:DateCreated',
+  'png:Raw profile type exif',
+  'png:Raw profile type APP1',
+];
+const IMAGE_LOCATION_FIELDS = ['exif:GPSLatitude', 'png:exif:GPSLatitude'];
+const VIDEO_LOCATION_FIELDS = [
+  'tag:©xyz',
+  'tag:loci',
+  'tag:location',
+  'tag:com.apple.quicktime.location.ISO6709',
+  'exif:GPSLatitude',
+];
 const SUBTITLE_HANDLER_TYPES = ['sbtl', 'subt', 'text', 'clcp'];
-
 const MAX_ASPECT_RATIO = 3;
-/** Many cameras append a short index to every file. A clip or a second image is longer. */
-const MAX_PLAIN_TRAILER_BYTES = 10 * KB;
+
+function hasAnyField(metadata: MediaMetadata, fieldNames: string[]): boolean {
+  return fieldNames.some((fieldName) => metadata.fieldNames.has(fieldName));
+}
+
+export function hasVideoLocation(metadata: MediaMetadata): boolean {
+  return hasAnyField(metadata, VIDEO_LOCATION_FIELDS);
+}
+
+/** Whether the file holds data that none of `featureLosses` accounts for. */
+function hasExtraData(metadata: MediaMetadata, featureLosses: Set<Loss>): boolean {
+  const isImageNamed = featureLosses.has('hdr') || featureLosses.has('depth');
+  const isTrailerNamed = featureLosses.has('motionClip') || featureLosses.has('depth');
+  return (
+    metadata.hasUnreadBlock ||
+    (metadata.hasAuxiliaryImage && !isImageNamed) ||
+    (metadata.hasTrailerData && !isTrailerNamed)
+  );
+}
 
 function predictImageLosses(image: ImageFile, presetName: PresetName): Loss[] {
-  const { width, height, exif, metadataText } = image;
+  const { width, height, metadata } = image;
+  const { fieldNames } = metadata;
   const longEdge = Math.max(width, height);
   const isPanorama = longEdge / Math.min(width, height) > MAX_ASPECT_RATIO;
   const losses: Loss[] = [];
   if (isPanorama && longEdge > PRESETS[presetName].imageLongEdge) {
     losses.push('panoramaDetail');
   }
-  if (!hasExifLocation(exif) && metadataText.includes('exif:GPSLatitude')) {
+  if (hasAnyField(metadata, IMAGE_LOCATION_FIELDS) && !fieldNames.has('copiedExif:GPSLatitude')) {
     losses.push('location');
   }
-  if (!hasExifCaptureTime(exif) && CAPTURE_TIME_PATTERN.test(metadataText)) {
+  if (
+    hasAnyField(metadata, CAPTURE_TIME_FIELDS) &&
+    !fieldNames.has('copiedExif:DateTimeOriginal')
+  ) {
     losses.push('date');
   }
   return losses;
 }
 
-function predictVideoLosses({ tracks, captureFrameRate, metadataText }: VideoFile): Loss[] {
+function predictVideoLosses({ tracks, captureFrameRate, metadata }: VideoFile): Loss[] {
   const [videoTrack] = filterTracks(tracks, 'vide');
   const losses: Loss[] = [];
   if (Math.max(getFrameRate(videoTrack), captureFrameRate) > MAX_NORMAL_SPEED_FRAME_RATE) {
@@ -70,7 +117,7 @@ function predictVideoLosses({ tracks, captureFrameRate, metadataText }: VideoFil
   if (tracks.some(({ handlerType }) => SUBTITLE_HANDLER_TYPES.includes(handlerType))) {
     losses.push('subtitles');
   }
-  if (CAPTURE_TIME_PATTERN.test(metadataText)) {
+  if (hasAnyField(metadata, CAPTURE_TIME_FIELDS)) {
     losses.push('date');
   }
   return losses;
@@ -78,10 +125,11 @@ function predictVideoLosses({ tracks, captureFrameRate, metadataText }: VideoFil
 
 /** Returns the losses that are known before encoding. */
 export function predictLosses(source: MediaFile, presetName: PresetName): Loss[] {
-  const matches = METADATA_PATTERNS.filter(([, pattern]) => pattern.test(source.metadataText));
+  const matches = FEATURE_FIELDS.filter(([, fieldNames]) =>
+    hasAnyField(source.metadata, fieldNames),
+  );
   const losses = new Set(matches.map(([loss]) => loss));
-  const isTrailerNamed = losses.has('motionClip') || losses.has('hdr') || losses.has('depth');
-  if (source.trailerBytes > MAX_PLAIN_TRAILER_BYTES && !isTrailerNamed) {
+  if (hasExtraData(source.metadata, losses)) {
     losses.add('extraData');
   }
   return [

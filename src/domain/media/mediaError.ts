@@ -4,6 +4,7 @@ export type FailureReason =
   | 'missing'
   | 'changed'
   | 'empty'
+  | 'trashed'
   | 'unreadable'
   | 'tooLarge'
   | 'animated'

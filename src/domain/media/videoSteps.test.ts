@@ -1,12 +1,21 @@
 import fs from 'node:fs';
 
-import { compressFirstFile, createMediaDevice } from '../../../test/support/mediaDevice';
+import {
+  compressFirstFile,
+  createMediaDevice,
+  inspectContent,
+} from '../../../test/support/mediaDevice';
 import { createVideo, readVideoFixture } from '../../../test/support/mediaSamples';
 
 function compressWithOutput(encodedVideo, sourceName) {
   const device = createMediaDevice({ 'a.mov': createVideo(sourceName) });
   device.controls.encodedVideo = encodedVideo;
   return compressFirstFile(device);
+}
+
+async function inspectSavedCopy(outputName, sourceName) {
+  const { output } = await compressWithOutput(readVideoFixture(outputName), sourceName);
+  return inspectContent(fs.readFileSync(output.path));
 }
 
 describe('video compression', () => {
@@ -29,6 +38,27 @@ describe('video compression', () => {
     const bytes = fs.readFileSync(output.path);
     const creationSeconds = bytes.readUInt32BE(bytes.indexOf('mvhd') + 8);
     expect(Date.UTC(1904, 0, 1) + creationSeconds * 1000).toBe(Date.parse('2019-06-01T10:00:00Z'));
+  });
+
+  it.each([
+    ['iphone', 'withoutAudio'],
+    ['iphone', 'moovFirst'],
+    ['userDataTags', 'withoutAudio'],
+  ])('copies the UTC offset, make and model from %s to %s', async (sourceName, outputName) => {
+    const { tags } = await inspectSavedCopy(outputName, sourceName);
+
+    const texts = tags.map(({ name, value }) => [name, Buffer.from(value).toString()]);
+    expect(Object.fromEntries(texts)).toMatchObject({
+      'com.apple.quicktime.creationdate': '2019-06-01T12:00:00+0200',
+      'com.apple.quicktime.make': 'Apple',
+      'com.apple.quicktime.model': 'iPhone 15',
+    });
+  });
+
+  it('restores a last frame of 3 s that the encoder shortened', async () => {
+    const { tracks } = await inspectSavedCopy('shortLastFrame', 'longLastFrame');
+
+    expect(Math.round(tracks[0].durationMs)).toBe(5967);
   });
 
   it('reports no loss for an output with sound and location', async () => {

@@ -1,11 +1,18 @@
 import type { EncodingSteps, JobOptions } from './compressionJob';
 import { parseAacLcFormat } from './formats/aac';
-import { encodeTimeField, type Mp4Container, readMp4 } from './formats/mp4';
-import { filterTracks, type Mp4Track } from './formats/mp4Track';
+import { type ByteRange, encodeLatin1 } from './formats/bytes';
+import { MIN_BOX_HEADER_BYTES } from './formats/isoBoxes';
+import { type Mp4Container, readMp4 } from './formats/mp4';
+import { createOutputMoov } from './formats/mp4Patching';
+import { filterTracks, getLastSampleMs, type Mp4Track } from './formats/mp4Track';
 import { type MediaServices, readFileEntry, type VideoFile } from './inspectMedia';
+import { hasVideoLocation } from './losses';
 import { MediaError } from './mediaError';
 import { getVideoBitrate, PRESETS } from './presets';
+import { readMetadata } from './readMetadata';
 import { getFrameCount, predictOutputFrameCount } from './videoEncoderSupport';
+import type { StorageEntry } from '../../ports/fileSystem';
+import type { MediaFilesPort } from '../../ports/mediaFiles';
 
 const DURATION_TOLERANCE_MS = 1000;
 /** The encoder rounds both dimensions. */
@@ -33,6 +40,15 @@ function hasSameAudio(source: Mp4Track, output: Mp4Track): boolean {
   );
 }
 
+/** The encoder shortens the last sample, which in a screen recording can last for minutes. */
+function hasSameDuration(source: Mp4Track, output: Mp4Track): boolean {
+  const lastSampleStartMs = source.durationMs - getLastSampleMs(source);
+  return (
+    output.durationMs >= lastSampleStartMs - DURATION_TOLERANCE_MS &&
+    output.durationMs <= source.durationMs + DURATION_TOLERANCE_MS
+  );
+}
+
 const TRACK_COMPARATORS = { vide: hasSameAspectRatio, soun: hasSameAudio };
 
 /** Compares each track, because a file's duration is only that of its longest one. */
@@ -47,7 +63,7 @@ function hasSameTracks(
     outputTracks.length === sourceTracks.length &&
     sourceTracks.every(
       (track, index) =>
-        Math.abs(outputTracks[index].durationMs - track.durationMs) <= DURATION_TOLERANCE_MS &&
+        hasSameDuration(track, outputTracks[index]) &&
         TRACK_COMPARATORS[handlerType](track, outputTracks[index]),
     )
   );
@@ -61,6 +77,25 @@ async function getMinFrameCount(source: Mp4Container): Promise<number> {
       predictedCount * MIN_PREDICTED_FRAME_RATIO,
     ),
   );
+}
+
+/** Gives an output the metadata of `source`. No frame moves, so the sample offsets stay valid. */
+async function rewriteMoov(
+  mediaFiles: MediaFilesPort,
+  { path, sizeBytes }: StorageEntry,
+  { offsetBytes, lengthBytes }: ByteRange,
+  source: Mp4Container,
+): Promise<void> {
+  const moov = createOutputMoov(await mediaFiles.readRange(path, offsetBytes, lengthBytes), source);
+  const hasGrown = moov.length > MIN_BOX_HEADER_BYTES + lengthBytes;
+  if (!hasGrown || offsetBytes + lengthBytes === sizeBytes) {
+    await mediaFiles.writeRange(path, offsetBytes - MIN_BOX_HEADER_BYTES, moov);
+  } else {
+    // Only the last box can grow, so the new box is appended and the old one becomes free space.
+    const freeType = encodeLatin1('free');
+    await mediaFiles.writeRange(path, sizeBytes, moov);
+    await mediaFiles.writeRange(path, offsetBytes - freeType.length, freeType);
+  }
 }
 
 export function createVideoSteps(
@@ -96,13 +131,13 @@ export function createVideoSteps(
         throw new MediaError('framesLost');
       }
     },
-    // The encoder copies the location itself, but sets the creation time to the present.
     async copyMetadata(outputPath) {
-      const output = await inspectOutput(outputPath);
-      const { offsetBytes, lengthBytes } = output.creationTimeRange;
-      const timeField = encodeTimeField(source.creationSeconds, lengthBytes);
-      await services.mediaFiles.writeRange(outputPath, offsetBytes, timeField);
-      return source.hasLocation && !output.hasLocation ? ['location'] : [];
+      const entry = await readFileEntry(services.fileSystem, outputPath, 'invalidOutput');
+      const output = await readMp4(services.mediaFiles, entry);
+      await rewriteMoov(services.mediaFiles, entry, output.moovRange, source);
+      // The encoder copies the location itself, if it finds it.
+      const hasLocation = hasVideoLocation(readMetadata(output.metadataBlocks));
+      return hasVideoLocation(source.metadata) && !hasLocation ? ['location'] : [];
     },
   };
 }

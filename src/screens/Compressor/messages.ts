@@ -9,6 +9,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   missing: 'This file is no longer there.',
   changed: 'This file changed after you chose it. Choose it again.',
   empty: 'This file is empty.',
+  trashed: 'This file is in the trash or still being saved.',
   unreadable: "This file is damaged or can't be read.",
   tooLarge: `Photos over ${formatBytes(MAX_IMAGE_BYTES)} can't be compressed.`,
   animated: "GIFs and other animated images are skipped, because a copy wouldn't move.",

@@ -3,8 +3,6 @@ export interface ByteRange {
   lengthBytes: number;
 }
 
-/** The signatures that matter are at the start of a block, while a block can hold a whole video. */
-export const MAX_SEARCHED_BLOCK_BYTES = 65_536;
 /** Stays below the engine's limit on the argument count of a call. */
 const TEXT_CHUNK_BYTES = 4096;
 
@@ -17,9 +15,18 @@ export function readLatin1(bytes: Uint8Array, offsetBytes: number, lengthBytes: 
   const range = bytes.subarray(offsetBytes, offsetBytes + lengthBytes);
   let text = '';
   for (let start = 0; start < range.length; start += TEXT_CHUNK_BYTES) {
-    text += String.fromCharCode(...range.subarray(start, start + TEXT_CHUNK_BYTES));
+    // Spreading would run an iterator for each byte.
+    text += Reflect.apply(
+      String.fromCharCode,
+      null,
+      range.subarray(start, start + TEXT_CHUNK_BYTES),
+    );
   }
   return text;
+}
+
+export function hasPrefix(bytes: Uint8Array, latin1Prefix: string): boolean {
+  return readLatin1(bytes, 0, latin1Prefix.length) === latin1Prefix;
 }
 
 export function encodeLatin1(text: string): Uint8Array {
@@ -55,6 +62,10 @@ export function findBlockContent(blocks: Block[], type: string): Uint8Array | un
   return blocks.find((block) => block.type === type)?.content;
 }
 
+export function filterBlockContents(blocks: Block[], type: string): Uint8Array[] {
+  return blocks.filter((block) => block.type === type).map((block) => block.content);
+}
+
 /** Returns the range from the first of `ranges` to the end of the last. */
 export function getRangeSpan(ranges: ByteRange[]): ByteRange {
   const { offsetBytes } = ranges[0];
@@ -70,10 +81,4 @@ export function getBlockSpan(fileBytes: Uint8Array, blocks: Block[]): ByteRange 
       lengthBytes: content.length,
     })),
   );
-}
-
-export function readMetadataText(blocks: Block[]): string {
-  return blocks
-    .map(({ type, content }) => type + readLatin1(content, 0, MAX_SEARCHED_BLOCK_BYTES))
-    .join('\n');
 }

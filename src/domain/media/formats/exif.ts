@@ -6,15 +6,12 @@ import { reportError } from '../../../utils/errors';
 export const EXIF_HEADER = 'Exif\0\0';
 
 const TAGS = {
-  latitude: 0x0002,
   imageWidth: 0x0100,
   imageHeight: 0x0101,
   orientation: 0x0112,
   thumbnailOffset: 0x0201,
   thumbnailLength: 0x0202,
   exifDirectory: 0x8769,
-  gpsDirectory: 0x8825,
-  captureTime: 0x9003,
   pixelWidth: 0xa002,
   pixelHeight: 0xa003,
 };
@@ -69,26 +66,13 @@ function openDirectory(exif: Uint8Array, directoryOffset?: number) {
 }
 
 /** Returns 0 if `exif` is absent or malformed: decoders ignore a malformed block, too. */
-function readExifTag(exif: Uint8Array | undefined, tag: number, directoryOffset?: number): number {
+function readExifTag(exif: Uint8Array | undefined, tag: number): number {
   try {
-    return exif ? openDirectory(exif, directoryOffset).readTag(tag) : 0;
+    return exif ? openDirectory(exif).readTag(tag) : 0;
   } catch (error) {
     reportError('readExifTag', error);
     return 0;
   }
-}
-
-function hasNestedTag(exif: Uint8Array | undefined, directoryTag: number, tag: number): boolean {
-  const directoryOffset = readExifTag(exif, directoryTag);
-  return directoryOffset !== 0 && readExifTag(exif, tag, directoryOffset) !== 0;
-}
-
-export function hasExifLocation(exif: Uint8Array | undefined): boolean {
-  return hasNestedTag(exif, TAGS.gpsDirectory, TAGS.latitude);
-}
-
-export function hasExifCaptureTime(exif: Uint8Array | undefined): boolean {
-  return hasNestedTag(exif, TAGS.exifDirectory, TAGS.captureTime);
 }
 
 /** Returns the TIFF structure in the block of `type`, without any `EXIF_HEADER` before it. */

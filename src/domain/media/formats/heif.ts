@@ -3,20 +3,26 @@ import {
   type ByteRange,
   concatBytes,
   createView,
+  filterBlockContents,
   findBlockContent,
   getBlockContent,
   readLatin1,
-  readMetadataText,
 } from './bytes';
 import { type ImageContainer, MODERN_CODEC_EFFICIENCY } from './imageContainer';
 import { createFieldReader, FULL_BOX_PREFIX_BYTES, listBoxes, listChildBoxes } from './isoBoxes';
+import { listPropertyFields, listSamsungFields } from './metadataBlocks';
 import type { Dimensions } from '../../../ports/mediaCodec';
 import { MediaError } from '../mediaError';
 
 const IMAGE_ITEM_TYPES = ['hvc1', 'av01', 'grid'];
 const METADATA_ITEM_TYPES = ['Exif', 'mime'];
 const IMAGE_BOX_TYPES = ['ftyp', 'meta', 'mdat', 'free'];
-const ALPHA_URN_PATTERN = /auxid:1|auxiliary:alpha/;
+/** The URN in an `auxC` property starts with a codec or a vendor, and ends with the image's role. */
+const AUXILIARY_ROLES = [
+  { role: 'alpha', urnEndings: [':auxid:1', ':alpha'] },
+  { role: 'depth', urnEndings: [':auxid:2', ':depth'] },
+  { role: 'gainMap', urnEndings: [':hdrgainmap', ':21496:-1'] },
+];
 const IDAT_CONSTRUCTION_METHOD = 1;
 
 /** Unlike `Array.from`, it allocates nothing for the `itemCount` that a corrupt file claims. */
@@ -117,6 +123,14 @@ function readUprightDimensions(properties: Block[]): Dimensions {
   return quarterTurnCount % 2 === 1 ? { width: height, height: width } : { width, height };
 }
 
+function getAuxiliaryRole(auxC: Uint8Array): string {
+  const [urn] = readLatin1(auxC, FULL_BOX_PREFIX_BYTES, auxC.length).split('\0');
+  const match = AUXILIARY_ROLES.find(({ urnEndings }) =>
+    urnEndings.some((ending) => urn.endsWith(ending)),
+  );
+  return match?.role ?? urn;
+}
+
 /** Parses HEIC and AVIF files, which share one container. */
 export function parseHeif(bytes: Uint8Array): ImageContainer {
   const boxes = listBoxes(bytes);
@@ -145,16 +159,29 @@ export function parseHeif(bytes: Uint8Array): ImageContainer {
     .map(({ type, ranges }) => ({ type, content: concatBytes(...ranges.map(readRange)) }));
   const exifItem = findBlockContent(metadataItems, 'Exif');
   const trailerBoxes = boxes.filter(({ type }) => !IMAGE_BOX_TYPES.includes(type));
-  const metadataText = readMetadataText([...metaBoxes, ...metadataItems, ...trailerBoxes]);
+  const trailerParts = trailerBoxes.map(({ content }) => content);
+  const properties = listChildBoxes(listChildBoxes(metaBoxes, 'iprp'), 'ipco');
+  const auxiliaryRoles = filterBlockContents(properties, 'auxC').map(getAuxiliaryRole);
+  const fieldNames = [
+    ...items.map(({ type }) => `item:${type}`),
+    ...auxiliaryRoles.map((role) => `auxiliary:${role}`),
+    ...listPropertyFields(properties),
+    ...trailerBoxes.map(({ type }) => `box:${type}`),
+    ...trailerParts.flatMap(listSamsungFields),
+  ];
 
   return {
     ...readUprightDimensions(listPrimaryProperties(metaBoxes)),
-    hasAlpha: ALPHA_URN_PATTERN.test(metadataText),
+    format: 'heif',
+    hasAlpha: auxiliaryRoles.includes('alpha'),
     // The item starts with the distance to its TIFF structure.
     exif: exifItem?.subarray(4 + createView(exifItem).getUint32(0)),
-    metadataText,
+    metadataBlocks: {
+      fieldNames,
+      xmpPackets: filterBlockContents(metadataItems, 'mime'),
+      trailerParts,
+    },
     dataRanges,
-    trailerBytes: trailerBoxes.reduce((sum, { content }) => sum + content.length, 0),
     codingEfficiency: MODERN_CODEC_EFFICIENCY,
   };
 }

@@ -1,17 +1,16 @@
 import type { ByteRange } from './bytes';
+import type { MetadataBlocks } from './metadataBlocks';
 import type { Dimensions } from '../../../ports/mediaCodec';
 
 /** What the parser of each image format returns. The dimensions are those of the upright image. */
 export interface ImageContainer extends Dimensions {
+  format: 'jpeg' | 'png' | 'webp' | 'heif';
   hasAlpha: boolean;
   /** The TIFF structure of the EXIF block. */
   exif: Uint8Array | undefined;
-  /** All other metadata as Latin-1, one block a line. */
-  metadataText: string;
+  metadataBlocks: MetadataBlocks;
   /** The coded pixels, without any metadata. */
   dataRanges: ByteRange[];
-  /** The length of what a camera appended after the image. */
-  trailerBytes: number;
   /** The relative amount of detail that one byte of the coded pixels holds. */
   codingEfficiency: number;
 }

@@ -1,9 +1,18 @@
-import { type Block, createView, getBlockContent, readLatin1 } from './bytes';
+import {
+  type Block,
+  concatBytes,
+  createView,
+  encodeLatin1,
+  getBlockContent,
+  readLatin1,
+} from './bytes';
 
-const MIN_BOX_HEADER_BYTES = 8;
+export const MIN_BOX_HEADER_BYTES = 8;
 export const MAX_BOX_HEADER_BYTES = 16;
 /** The version and flags that start the content of a full box. */
 export const FULL_BOX_PREFIX_BYTES = 4;
+/** The version, flags and entry count that precede the entries of a table box. */
+export const TABLE_PREFIX_BYTES = 8;
 
 interface BoxHeader {
   type: string;
@@ -59,4 +68,17 @@ export function createFieldReader(
     }
     return value;
   };
+}
+
+/** Encodes an unsigned big-endian field of up to 8 bytes. */
+export function encodeField(value: number, lengthBytes: number): Uint8Array {
+  const bytes = new Uint8Array(8);
+  createView(bytes).setBigUint64(0, BigInt(value));
+  return bytes.slice(-lengthBytes);
+}
+
+export function encodeBox(type: string, ...contentParts: ArrayLike<number>[]): Uint8Array {
+  const box = concatBytes(new Uint8Array(4), encodeLatin1(type), ...contentParts);
+  createView(box).setUint32(0, box.length);
+  return box;
 }

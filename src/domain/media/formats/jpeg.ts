@@ -3,11 +3,14 @@ import {
   concatBytes,
   createView,
   encodeLatin1,
+  filterBlockContents,
   getBlockContent,
-  readMetadataText,
+  hasPrefix,
 } from './bytes';
 import { EXIF_HEADER, findExif, hasExifHeader, orientDimensions } from './exif';
 import type { ImageContainer } from './imageContainer';
+import { listSamsungFields, type MetadataBlocks } from './metadataBlocks';
+import { reportError } from '../../../utils/errors';
 
 const MARKER_PREFIX = 0xff;
 const END_OF_IMAGE = 0xd9;
@@ -18,10 +21,16 @@ const SEGMENT_TYPES: Record<number, string | undefined> = {
   0xc1: 'frame',
   0xc2: 'frame',
   0xdb: 'quantizer',
-  [APP1]: 'metadata',
-  0xe2: 'metadata',
-  0xed: 'metadata',
 };
+/** An application segment starts with an identifier of its content. */
+const APPLICATION_SEGMENTS = [
+  { type: 'xmp', identifier: 'http://ns.adobe.com/xap/1.0/' },
+  { type: 'extendedXmp', identifier: 'http://ns.adobe.com/xmp/extension/' },
+  { type: 'gainMap', identifier: 'urn:iso:std:iso:ts:21496' },
+];
+/** The identifier, a GUID, the length of the whole packet and the offset of this part. */
+const EXTENDED_XMP_HEADER_BYTES = 75;
+const START_OF_IMAGE = '\xff\xd8';
 const MAX_SEGMENT_BYTES = 0xffff;
 const COEFFICIENT_COUNT = 64;
 
@@ -44,6 +53,17 @@ function findMarker(bytes: Uint8Array, startOffset: number): number {
   return offset;
 }
 
+function getSegmentType(marker: number, content: Uint8Array): string {
+  if (marker === APP1 && hasExifHeader(content)) {
+    return 'exif';
+  }
+  return (
+    SEGMENT_TYPES[marker] ??
+    APPLICATION_SEGMENTS.find(({ identifier }) => hasPrefix(content, identifier))?.type ??
+    'other'
+  );
+}
+
 /** Lists the segments that precede the first scan. */
 function listSegments(bytes: Uint8Array): { segments: Block[]; scanOffset: number } {
   const view = createView(bytes);
@@ -53,8 +73,7 @@ function listSegments(bytes: Uint8Array): { segments: Block[]; scanOffset: numbe
     const marker = bytes[offset + 1];
     const endOffset = offset + 2 + view.getUint16(offset + 2);
     const content = bytes.subarray(offset + 4, endOffset);
-    const isExif = marker === APP1 && hasExifHeader(content);
-    segments.push({ type: isExif ? 'exif' : (SEGMENT_TYPES[marker] ?? 'other'), content });
+    segments.push({ type: getSegmentType(marker, content), content });
     offset = findMarker(bytes, endOffset);
   }
   return { segments, scanOffset: offset };
@@ -77,6 +96,35 @@ function countSamplesPerPixel(frame: DataView): number {
   return sumNumbers(blockCounts) / blockCounts[0];
 }
 
+function locateMetadata(segments: Block[], trailerParts: Uint8Array[]): MetadataBlocks {
+  const extendedXmpParts = filterBlockContents(segments, 'extendedXmp').map((content) =>
+    content.subarray(EXTENDED_XMP_HEADER_BYTES),
+  );
+  return {
+    fieldNames: [
+      ...segments.map(({ type }) => `segment:${type}`),
+      ...trailerParts.flatMap(listSamsungFields),
+    ],
+    xmpPackets: [
+      ...filterBlockContents(segments, 'xmp'),
+      ...(extendedXmpParts.length > 0 ? [concatBytes(...extendedXmpParts)] : []),
+    ],
+    trailerParts,
+  };
+}
+
+/** Reads an image in the trailer of a JPEG. Returns null if `bytes` are not a JPEG. */
+export function locateAttachedJpegMetadata(bytes: Uint8Array): MetadataBlocks | null {
+  try {
+    return hasPrefix(bytes, START_OF_IMAGE)
+      ? locateMetadata(listSegments(bytes).segments, [])
+      : null;
+  } catch (error) {
+    reportError('parseAttachedJpeg', error);
+    return null;
+  }
+}
+
 export function parseJpeg(bytes: Uint8Array): ImageContainer {
   const { segments, scanOffset } = listSegments(bytes);
   const endOffset = findImageEnd(bytes, scanOffset);
@@ -86,14 +134,11 @@ export function parseJpeg(bytes: Uint8Array): ImageContainer {
   const meanLumaStep = sumNumbers([...lumaSteps]) / COEFFICIENT_COUNT;
   return {
     ...orientDimensions({ width: frame.getUint16(3), height: frame.getUint16(1) }, exif),
+    format: 'jpeg',
     hasAlpha: false,
     exif,
-    metadataText: readMetadataText([
-      ...segments.filter(({ type }) => type === 'metadata'),
-      { type: 'trailer', content: bytes.subarray(endOffset) },
-    ]),
+    metadataBlocks: locateMetadata(segments, [bytes.subarray(endOffset)]),
     dataRanges: [{ offsetBytes: scanOffset, lengthBytes: endOffset - scanOffset }],
-    trailerBytes: bytes.length - endOffset,
     codingEfficiency: Math.sqrt(meanLumaStep / countSamplesPerPixel(frame)),
   };
 }

@@ -1,22 +1,16 @@
 import {
   type Block,
   type ByteRange,
-  createView,
-  encodeLatin1,
-  findBlockContent,
+  filterBlockContents,
   getBlockContent,
   getRangeSpan,
-  MAX_SEARCHED_BLOCK_BYTES,
-  readLatin1,
+  hasPrefix,
 } from './bytes';
-import { FULL_BOX_PREFIX_BYTES, listBoxes, MAX_BOX_HEADER_BYTES, parseBoxHeader } from './isoBoxes';
-import {
-  type Mp4Track,
-  parseTimes,
-  parseTrack,
-  readMetadataBoxes,
-  TABLE_PREFIX_BYTES,
-} from './mp4Track';
+import { listBoxes, MAX_BOX_HEADER_BYTES, parseBoxHeader } from './isoBoxes';
+import { listPropertyFields, MAX_PADDING_BYTES, type MetadataBlocks } from './metadataBlocks';
+import { listTags, type Mp4Tag, parseNumberTag } from './mp4Tags';
+import { filterTracks, type Mp4Track, parseTimes, parseTrack } from './mp4Track';
+import { MAX_XMP_BYTES } from './xmp';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import type { MediaReader } from '../../../ports/mediaFiles';
 import { appendToGroup } from '../../../utils/grouping';
@@ -27,22 +21,25 @@ import { MediaError } from '../mediaError';
 /** Several times the sample tables of a ten-hour recording. */
 const MAX_MOOV_BYTES = 100 * MB;
 const CAPTURE_FRAME_RATE_KEY = 'com.android.capture.fps';
-const FLOAT32_DATA_TYPE = 23;
-const LOCATION_PATTERN = /©xyz|loci|location\.ISO6709|exif:GPSLatitude/;
+/** The fixed fields of a video's sample entry, which its boxes follow. */
+const VISUAL_SAMPLE_ENTRY_BYTES = 78;
+const UUID_BYTES = 16;
+/** The first bytes of the UUIDs of XMP and of Google's spherical video metadata, which is RDF too. */
+const XMP_UUID_PREFIXES = ['\xbe\x7a\xcf\xcb', '\xff\xcc\x82\x63'];
 
 export interface Mp4Container {
   tracks: Mp4Track[];
   /** Since 1904, or 0 if the file has no capture time. */
   creationSeconds: number;
-  creationTimeRange: ByteRange;
+  /** The content of the `moov` box. */
+  moovRange: ByteRange;
   /** The rate at which the camera took the frames, or 0 if the file does not state it. */
   captureFrameRate: number;
-  hasLocation: boolean;
-  metadataText: string;
+  /** Those of the movie and of its tracks. */
+  tags: Mp4Tag[];
+  metadataBlocks: MetadataBlocks;
   /** The coded frames and audio, without any metadata. */
   dataRanges: ByteRange[];
-  /** The length of what a camera appended after the boxes. */
-  trailerBytes: number;
 }
 
 /**
@@ -73,72 +70,50 @@ async function locateBoxes(mediaFiles: MediaReader, { path, sizeBytes }: Storage
     });
     offset += header.sizeBytes;
   }
-  return { rangesByType, trailerBytes: sizeBytes - offset };
+  return { rangesByType, trailerRange: { offsetBytes: offset, lengthBytes: sizeBytes - offset } };
 }
 
-/** Lists the children of each `meta` box among `boxes` or in their `udta` boxes. */
-function listMetaBoxChildren(boxes: Block[]): Block[][] {
-  const userDataBoxes = boxes.flatMap(({ type, content }) =>
-    type === 'udta' ? listBoxes(content) : [],
-  );
-  return [...boxes, ...userDataBoxes]
-    .filter(({ type }) => type === 'meta')
-    .map(({ content }) => {
-      // It is a full box in MP4, and a plain box in QuickTime and in Android's recordings.
-      const isFullBox = content.subarray(0, FULL_BOX_PREFIX_BYTES).every((byte) => byte === 0);
-      return listBoxes(content.subarray(isFullBox ? FULL_BOX_PREFIX_BYTES : 0));
-    });
-}
-
-/** Returns the `data` box of `key`. The type of an `ilst` item is its 1-based index in `keys`. */
-function findKeyedData(metaChildren: Block[], key: string): Uint8Array | undefined {
-  const keys = findBlockContent(metaChildren, 'keys');
-  const ilst = findBlockContent(metaChildren, 'ilst');
-  if (!keys || !ilst) {
-    return undefined;
-  }
-  const keyNames = listBoxes(keys.subarray(TABLE_PREFIX_BYTES)).map(({ content }) =>
-    readLatin1(content, 0, content.length),
-  );
-  const item = listBoxes(ilst).find(
-    ({ type }) => keyNames[createView(encodeLatin1(type)).getUint32(0) - 1] === key,
-  );
-  return item && findBlockContent(listBoxes(item.content), 'data');
-}
-
-/** Android writes the value as a float, and ffmpeg rewrites it as text. */
-function parseCaptureFrameRate(moovBoxes: Block[]): number {
-  const [data] = listMetaBoxChildren(moovBoxes).flatMap(
-    (metaChildren) => findKeyedData(metaChildren, CAPTURE_FRAME_RATE_KEY) ?? [],
-  );
-  if (!data) {
-    return 0;
-  }
-  // The value follows a type and a locale of 4 bytes each.
-  const view = createView(data);
-  const frameRate =
-    view.getUint32(0) === FLOAT32_DATA_TYPE
-      ? view.getFloat32(8)
-      : parseFloat(readLatin1(data, 8, data.length));
+function parseCaptureFrameRate(tags: Mp4Tag[]): number {
+  const tag = tags.find(({ name }) => name === CAPTURE_FRAME_RATE_KEY);
+  const frameRate = tag ? parseNumberTag(tag) : 0;
   return frameRate > 0 ? frameRate : 0;
 }
 
-/** Editors store XMP in a top-level `uuid` box. */
-async function readUuidBoxes(mediaFiles: MediaReader, path: string, ranges: ByteRange[] = []) {
-  const boxes: Block[] = [];
-  for (const { offsetBytes, lengthBytes } of ranges) {
-    const searchedBytes = Math.min(lengthBytes, MAX_SEARCHED_BLOCK_BYTES);
-    boxes.push({
-      type: 'uuid',
-      content: await mediaFiles.readRange(path, offsetBytes, searchedBytes),
-    });
+/** Reads up to one byte over `maxBytes` of each range, which shows that the range is too long. */
+async function readRanges(
+  mediaFiles: MediaReader,
+  path: string,
+  ranges: ByteRange[],
+  maxBytes: number,
+): Promise<Uint8Array[]> {
+  const contents: Uint8Array[] = [];
+  for (const { offsetBytes, lengthBytes } of ranges.filter((range) => range.lengthBytes > 0)) {
+    contents.push(
+      await mediaFiles.readRange(path, offsetBytes, Math.min(lengthBytes, maxBytes + 1)),
+    );
   }
-  return boxes;
+  return contents;
+}
+
+function listSampleEntryBoxes(tracks: Mp4Track[]): Block[] {
+  return filterTracks(tracks, 'vide')
+    .flatMap((track) => track.sampleEntries)
+    .flatMap(({ content }) => listBoxes(content.subarray(VISUAL_SAMPLE_ENTRY_BYTES)));
+}
+
+/** MP4 stores XMP in a `uuid` box, and QuickTime in a tag. */
+function listXmpPackets(uuidBoxContents: Uint8Array[], tags: Mp4Tag[]): Uint8Array[] {
+  return [
+    ...uuidBoxContents
+      .filter((content) => XMP_UUID_PREFIXES.some((prefix) => hasPrefix(content, prefix)))
+      .map((content) => content.subarray(UUID_BYTES)),
+    ...tags.filter(({ name }) => name === 'XMP_').map(({ value }) => value),
+  ];
 }
 
 /** Reads an MP4, MOV or 3GP file. Rejects if it is truncated. */
 export async function readMp4(mediaFiles: MediaReader, file: StorageEntry): Promise<Mp4Container> {
-  const { rangesByType, trailerBytes } = await locateBoxes(mediaFiles, file);
+  const { rangesByType, trailerRange } = await locateBoxes(mediaFiles, file);
   const moovRange = rangesByType.get('moov')?.[0];
   const mdatRanges = rangesByType.get('mdat');
   if (!moovRange || !mdatRanges || moovRange.lengthBytes > MAX_MOOV_BYTES) {
@@ -146,33 +121,29 @@ export async function readMp4(mediaFiles: MediaReader, file: StorageEntry): Prom
   }
   const moov = await mediaFiles.readRange(file.path, moovRange.offsetBytes, moovRange.lengthBytes);
   const moovBoxes = listBoxes(moov);
-  const mvhd = getBlockContent(moovBoxes, 'mvhd');
-  const mvhdOffset = moovRange.offsetBytes + mvhd.byteOffset - moov.byteOffset;
-  const { creationSeconds, timeFieldBytes, timescale } = parseTimes(mvhd);
-  const tracks = moovBoxes
-    .filter(({ type }) => type === 'trak')
-    .map(({ content }) => parseTrack(content, timescale));
-  const trackTexts = tracks.map((track) => track.metadataText);
-  const uuidBoxes = await readUuidBoxes(mediaFiles, file.path, rangesByType.get('uuid'));
-  const metadataText = [readMetadataBoxes([...moovBoxes, ...uuidBoxes]), ...trackTexts].join('\n');
+  const { creationSeconds, timescale } = parseTimes(getBlockContent(moovBoxes, 'mvhd'));
+  const traks = filterBlockContents(moovBoxes, 'trak');
+  const tracks = traks.map((trak) => parseTrack(trak, timescale));
+  const movieAndTrackBoxes = [...moovBoxes, ...traks.flatMap(listBoxes)];
+  const tags = listTags(movieAndTrackBoxes);
+  const uuidBoxContents = [
+    ...(await readRanges(mediaFiles, file.path, rangesByType.get('uuid') ?? [], MAX_XMP_BYTES)),
+    ...filterBlockContents(movieAndTrackBoxes, 'uuid'),
+  ];
   return {
     tracks,
     creationSeconds,
-    creationTimeRange: {
-      offsetBytes: mvhdOffset + FULL_BOX_PREFIX_BYTES,
-      lengthBytes: timeFieldBytes,
+    moovRange,
+    captureFrameRate: parseCaptureFrameRate(tags),
+    tags,
+    metadataBlocks: {
+      fieldNames: [
+        ...tags.map(({ name }) => `tag:${name}`),
+        ...listPropertyFields(listSampleEntryBoxes(tracks)),
+      ],
+      xmpPackets: listXmpPackets(uuidBoxContents, tags),
+      trailerParts: await readRanges(mediaFiles, file.path, [trailerRange], MAX_PADDING_BYTES),
     },
-    captureFrameRate: parseCaptureFrameRate(moovBoxes),
-    hasLocation: LOCATION_PATTERN.test(metadataText),
-    metadataText,
     dataRanges: [getRangeSpan(mdatRanges)],
-    trailerBytes,
   };
-}
-
-/** Encodes a big-endian time field of 4 or 8 bytes. */
-export function encodeTimeField(seconds: number, lengthBytes: number): Uint8Array {
-  const bytes = new Uint8Array(8);
-  createView(bytes).setBigUint64(0, BigInt(seconds));
-  return bytes.slice(-lengthBytes);
 }

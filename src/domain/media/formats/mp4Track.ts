@@ -1,16 +1,7 @@
-import {
-  type Block,
-  createView,
-  findBlockContent,
-  getBlockContent,
-  readLatin1,
-  readMetadataText,
-} from './bytes';
-import { createFieldReader, listBoxes, listChildBoxes } from './isoBoxes';
+import { type Block, createView, findBlockContent, getBlockContent, readLatin1 } from './bytes';
+import { createFieldReader, listBoxes, listChildBoxes, TABLE_PREFIX_BYTES } from './isoBoxes';
 
-const METADATA_BOX_TYPES = ['udta', 'meta', 'uuid', 'stsd'];
-/** The version, flags and entry count that precede the entries of a table box. */
-export const TABLE_PREFIX_BYTES = 8;
+export const STTS_ENTRY_BYTES = 8;
 /** 1.0 in 16.16 fixed point. */
 const NORMAL_MEDIA_RATE = 0x1_0000;
 
@@ -36,10 +27,9 @@ export interface Mp4Track {
   edits: Edit[];
   /** The displayed width divided by the height, or NaN if the track states no size. */
   aspectRatio: number;
-  metadataText: string;
 }
 
-function getTimeFieldBytes(fullBoxContent: Uint8Array): number {
+export function getTimeFieldBytes(fullBoxContent: Uint8Array): number {
   return fullBoxContent[0] === 0 ? 4 : 8;
 }
 
@@ -51,7 +41,7 @@ export function parseTimes(content: Uint8Array) {
   readField(timeFieldBytes); // modification_time
   const timescale = readField(4);
   const durationMs = (readField(timeFieldBytes) * 1000) / timescale;
-  return { timeFieldBytes, creationSeconds, timescale, durationMs };
+  return { creationSeconds, timescale, durationMs };
 }
 
 /** `tkhd` ends with a matrix of nine values, whose first is 0 for a quarter turn, and the size. */
@@ -89,10 +79,6 @@ function parseEdits(
   });
 }
 
-export function readMetadataBoxes(boxes: Block[]): string {
-  return readMetadataText(boxes.filter(({ type }) => METADATA_BOX_TYPES.includes(type)));
-}
-
 export function parseTrack(trak: Uint8Array, movieTimescale: number): Mp4Track {
   const trakBoxes = listBoxes(trak);
   const mdiaBoxes = listChildBoxes(trakBoxes, 'mdia');
@@ -108,8 +94,14 @@ export function parseTrack(trak: Uint8Array, movieTimescale: number): Mp4Track {
     timeToSampleTable: getBlockContent(stblBoxes, 'stts').subarray(TABLE_PREFIX_BYTES),
     edits: parseEdits(trakBoxes, { movieTimescale, timescale, firstSampleTicks }),
     aspectRatio: parseAspectRatio(getBlockContent(trakBoxes, 'tkhd')),
-    metadataText: readMetadataBoxes([...trakBoxes, ...stblBoxes]),
   };
+}
+
+export function getLastSampleMs({ timeToSampleTable, timescale }: Mp4Track): number {
+  const lastEntry = timeToSampleTable.subarray(-STTS_ENTRY_BYTES);
+  return lastEntry.length < STTS_ENTRY_BYTES
+    ? 0
+    : (createView(lastEntry).getUint32(4) * 1000) / timescale;
 }
 
 export function filterTracks(tracks: Mp4Track[], handlerType: 'vide' | 'soun'): Mp4Track[] {

@@ -1,19 +1,22 @@
 import {
   type Block,
   createView,
+  filterBlockContents,
   findBlockContent,
   getBlockContent,
   getBlockSpan,
+  hasPrefix,
   readLatin1,
-  readMetadataText,
 } from './bytes';
 import { findExif, orientDimensions } from './exif';
 import { type ImageContainer, LOSSLESS_EFFICIENCY } from './imageContainer';
+import { getTransferField } from './metadataBlocks';
 import { MediaError } from '../mediaError';
 
 const SIGNATURE_BYTES = 8;
 const CHECKSUM_BYTES = 4;
 const ALPHA_COLOR_TYPES = [4, 6];
+const XMP_KEYWORD = 'XML:com.adobe.xmp';
 
 function listChunks(bytes: Uint8Array): { chunks: Block[]; endOffset: number } {
   const view = createView(bytes);
@@ -42,12 +45,20 @@ export function parsePng(bytes: Uint8Array): ImageContainer {
   const dataChunks = chunks.filter(({ type }) => type === 'IDAT');
   return {
     ...orientDimensions({ width: header.getUint32(0), height: header.getUint32(4) }, exif),
+    format: 'png',
     hasAlpha:
       ALPHA_COLOR_TYPES.includes(header.getUint8(9)) || chunks.some(({ type }) => type === 'tRNS'),
     exif,
-    metadataText: readMetadataText(chunks.filter(({ type }) => type !== 'IDAT')),
+    metadataBlocks: {
+      fieldNames: filterBlockContents(chunks, 'cICP').map((content) =>
+        getTransferField(content[1]),
+      ),
+      xmpPackets: chunks
+        .map(({ content }) => content)
+        .filter((content) => hasPrefix(content, XMP_KEYWORD)),
+      trailerParts: [bytes.subarray(endOffset)],
+    },
     dataRanges: [getBlockSpan(bytes, dataChunks)],
-    trailerBytes: bytes.length - endOffset,
     codingEfficiency: LOSSLESS_EFFICIENCY,
   };
 }

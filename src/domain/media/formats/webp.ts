@@ -3,11 +3,11 @@ import {
   concatBytes,
   createView,
   encodeLatin1,
+  filterBlockContents,
   findBlockContent,
   getBlockContent,
   getBlockSpan,
   readLatin1,
-  readMetadataText,
 } from './bytes';
 import { findExif, orientDimensions } from './exif';
 import {
@@ -70,10 +70,14 @@ export function parseWebp(bytes: Uint8Array): ImageContainer {
   return {
     ...frame,
     ...orientDimensions(frame, exif),
+    format: 'webp',
     exif,
-    metadataText: readMetadataText(chunks.filter((chunk) => !dataChunks.includes(chunk))),
+    metadataBlocks: {
+      fieldNames: [],
+      xmpPackets: filterBlockContents(chunks, 'XMP '),
+      trailerParts: [bytes.subarray(endOffset)],
+    },
     dataRanges: [getBlockSpan(bytes, dataChunks)],
-    trailerBytes: bytes.length - endOffset,
   };
 }
 

@@ -1,4 +1,5 @@
 import { createAppsFixture } from './fixture/apps';
+import { createDatabaseFixture } from './fixture/database';
 import { DrawnPhoto } from './fixture/DrawnPhoto';
 import { createHardwareFixture } from './fixture/hardware';
 import { createMediaFixture } from './fixture/media';
@@ -23,6 +24,7 @@ export function createDevServices(scenario: Scenario): Services {
     ...createNotificationsFixture(scenario),
     fileSystem,
     permissions,
+    database: scenario === 'empty' ? fakeServices.database : createDatabaseFixture(fileSystem),
     mediaPreview: { ...fakeServices.mediaPreview, MediaImage: DrawnPhoto },
     keyValueStorage: {
       getItem: async (key) => localStorage.getItem(`${scenario}/${key}`),

@@ -15,6 +15,7 @@ import { FooterHeightProvider } from './context/FooterHeightContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoresProvider } from './context/StorageIndexContext';
 import { VolumeProvider } from './context/VolumeContext';
+import { useDailyTotalRecording } from './hooks/useDailyTotalRecording';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { useNotificationSync } from './hooks/useNotificationSync';
 import { useRestore } from './hooks/useRestore';
@@ -57,6 +58,7 @@ function AppContent() {
   const localeKey = useLocaleSync();
   const restore = useRestore();
   useNotificationSync();
+  useDailyTotalRecording();
   useTemporaryFileCleanup();
   useStorageStatusSync();
   useVolumeRecovery();

@@ -3,6 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FileCategory } from './utils/fileCategories';
 
+/** One row of What grew: the files of a directory modified in the `dayCount` days up to `endMs`. */
+export interface GrowthFilter {
+  directoryPath: string;
+  dayCount: number;
+  endMs: number;
+}
+
 export type TabRoutes = {
   Home: undefined;
   Reports: undefined;
@@ -19,8 +26,10 @@ export type StackRoutes = {
   FreeSpace: undefined;
   Storage: VolumeParams | undefined;
   JunkScan: VolumeParams | undefined;
-  /** Opens the root, the files of `category`, or the directory that holds `revealedPath`. */
-  Files: (VolumeParams & { category?: FileCategory; revealedPath?: string }) | undefined;
+  /** Opens the root, the files of `category` or `growth`, or the directory that holds `revealedPath`. */
+  Files:
+    | (VolumeParams & { category?: FileCategory; growth?: GrowthFilter; revealedPath?: string })
+    | undefined;
   AllFilesAccess: undefined;
   /** Without `paths`, the user picks the media. */
   Compressor: { paths: string[] } | undefined;

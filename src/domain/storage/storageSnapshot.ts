@@ -14,7 +14,9 @@ export interface StorageSnapshot extends DiskSpace {
   fileCounts: Record<FileCategory, number>;
   /** In bytes. */
   byCategory: Record<StorageCategory, number>;
+  /** The largest of the `largeFileCount` files that reach the threshold. */
   largest: StorageEntry[];
+  largeFileCount: number;
 }
 
 export function getUsedBytes({ totalBytes, freeBytes }: DiskSpace): number {
@@ -25,18 +27,15 @@ export function getUsedFraction(diskSpace: DiskSpace): number {
   return diskSpace.totalBytes > 0 ? getUsedBytes(diskSpace) / diskSpace.totalBytes : 0;
 }
 
-function findLargestFiles(index: StorageIndex, minBytes: number): StorageEntry[] {
-  return findFilesBySize(index, minBytes)
-    .sort((left, right) => right.sizeBytes - left.sizeBytes)
-    .slice(0, LARGEST_FILE_COUNT);
-}
-
 export function createStorageSnapshot(
   index: StorageIndex,
   diskSpace: DiskSpace,
   largeFileBytes: number,
 ): StorageSnapshot {
   const { totalsByCategory } = index;
+  const largeFiles = findFilesBySize(index, largeFileBytes).sort(
+    (left, right) => right.sizeBytes - left.sizeBytes,
+  );
   return {
     ...diskSpace,
     fileCounts: mapFileCategories((category) => totalsByCategory[category].count),
@@ -45,6 +44,7 @@ export function createStorageSnapshot(
       // Sparse files can make the files' total exceed the used space.
       system: Math.max(0, getUsedBytes(diskSpace) - index.root.totalBytes),
     },
-    largest: findLargestFiles(index, largeFileBytes),
+    largest: largeFiles.slice(0, LARGEST_FILE_COUNT),
+    largeFileCount: largeFiles.length,
   };
 }

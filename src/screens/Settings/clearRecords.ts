@@ -1,4 +1,5 @@
 import { clearHashes } from '../../domain/duplicates/hashCache';
+import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
 import type { AppThunk } from '../../store/createAppStore';
@@ -20,6 +21,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
         dispatch(clearCleanupLog());
         // Last, so that a failing database keeps nothing else from being cleared.
         await clearJournal(database);
+        await clearDailyTotals(database);
         await clearHashes(database);
         dispatch(showMessage('History cleared.'));
       }

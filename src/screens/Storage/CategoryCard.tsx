@@ -1,32 +1,32 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
+import { SystemRow } from './SystemRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RingChart } from '../../components/RingChart';
 import { CATEGORY_APPEARANCE, getCategoryTitle } from '../../components/storage/categoryAppearance';
 import { useVolume } from '../../context/VolumeContext';
+import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
-import { useAppSelector } from '../../store/hooks';
 import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 
 interface Props {
+  index: StorageIndex;
   snapshot: StorageSnapshot;
   isComplete: boolean;
 }
 
-function describeSystemCategory(isMediaOnly: boolean, isComplete: boolean): string {
-  if (isMediaOnly) {
-    return "Includes files Sparebyte can't see";
-  }
-  return isComplete ? 'Android, apps and their data' : 'Includes files not scanned yet';
+function describeFileCount(count: number): string {
+  return plural(count, { one: '# file', other: '# files' });
 }
 
-export function CategoryCard({ snapshot, isComplete }: Props) {
+export function CategoryCard({ index, snapshot, isComplete }: Props) {
   const navigation = useNavigation();
   const { rootPath } = useVolume();
-  const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
   const { byCategory, totalBytes, freeBytes } = snapshot;
+  const totalSize = formatBytes(totalBytes);
   const chartBytes = Object.values(byCategory).reduce(
     (sum, sizeBytes) => sum + sizeBytes,
     freeBytes,
@@ -36,7 +36,7 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
     <Card>
       <RingChart
         value={formatBytes(getUsedBytes(snapshot))}
-        caption={`of ${formatBytes(totalBytes)} used`}
+        caption={t`of ${totalSize} used`}
         segments={STORAGE_CATEGORIES.map((category) => ({
           fraction: byCategory[category] / chartBytes,
           accent: CATEGORY_APPEARANCE[category].accent,
@@ -47,17 +47,12 @@ export function CategoryCard({ snapshot, isComplete }: Props) {
           key={category}
           {...CATEGORY_APPEARANCE[category]}
           title={getCategoryTitle(category)}
-          description={formatCount(snapshot.fileCounts[category], 'file')}
+          description={describeFileCount(snapshot.fileCounts[category])}
           valueText={formatBytes(byCategory[category])}
           onPress={() => navigation.navigate('Files', { category, rootPath })}
         />
       ))}
-      <ListRow
-        {...CATEGORY_APPEARANCE.system}
-        title={getCategoryTitle('system')}
-        description={describeSystemCategory(isMediaOnly, isComplete)}
-        valueText={formatBytes(byCategory.system)}
-      />
+      <SystemRow index={index} systemBytes={byCategory.system} isComplete={isComplete} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '../../components/IconButton';
@@ -11,6 +12,7 @@ export function LargeFileRow({ file }: { file: StorageEntry }) {
   const navigation = useNavigation();
   const formatDirectory = useDirectoryFormatter();
   const openFile = useOpenFile();
+  const fileName = getBaseName(file.path);
 
   return (
     <EntryRow
@@ -21,7 +23,7 @@ export function LargeFileRow({ file }: { file: StorageEntry }) {
         <IconButton
           icon="folder-search-outline"
           variant="plain"
-          label={`Show ${getBaseName(file.path)} in Files`}
+          label={t`Show ${fileName} in Files`}
           onPress={() => navigation.navigate('Files', { revealedPath: file.path })}
         />
       }

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { CategoryCard } from './CategoryCard';
+import { GrowthCard } from './GrowthCard';
 import { LargeFileRow } from './LargeFileRow';
 import { AppText } from '../../components/AppText';
 import { FreeSpaceCard } from '../../components/storage/FreeSpaceCard';
@@ -8,16 +10,35 @@ import { IndexProgress } from '../../components/storage/IndexProgress';
 import { MediaOnlyBanner } from '../../components/storage/MediaOnlyBanner';
 import { ScanCoverageNote } from '../../components/storage/ScanCoverageNote';
 import { VirtualList } from '../../components/VirtualList';
-import type { StorageIndexState } from '../../domain/storage/storageIndexStore';
-import { createStorageSnapshot } from '../../domain/storage/storageSnapshot';
+import { getFinishedIndex, type StorageIndexState } from '../../domain/storage/storageIndexStore';
+import {
+  createStorageSnapshot,
+  getUsedBytes,
+  type StorageSnapshot,
+} from '../../domain/storage/storageSnapshot';
 import type { DiskSpace } from '../../ports/fileSystem';
 import { useAppSelector } from '../../store/hooks';
-import { formatBytes } from '../../utils/formatNumber';
+import { formatBytes, formatInteger } from '../../utils/formatNumber';
 import { MB } from '../../utils/units';
 
 interface Props {
   indexState: Extract<StorageIndexState, { index: unknown }>;
   diskSpace: DiskSpace;
+}
+
+function describeLargeFiles(
+  { largest, largeFileCount }: StorageSnapshot,
+  threshold: string,
+  isScanning: boolean,
+): string {
+  if (largeFileCount > largest.length) {
+    const shownCount = formatInteger(largest.length);
+    const totalCount = formatInteger(largeFileCount);
+    return t`${shownCount} largest of ${totalCount} · ${threshold} or more`;
+  }
+  return largeFileCount === 0 && !isScanning
+    ? t`No files of ${threshold} or more`
+    : t`${threshold} or more`;
 }
 
 export function StorageOverview({ indexState, diskSpace }: Props) {
@@ -26,20 +47,20 @@ export function StorageOverview({ indexState, diskSpace }: Props) {
   const snapshot = createStorageSnapshot(index, diskSpace, thresholdBytes);
   const isScanning = indexState.status === 'scanning';
   const isComplete = indexState.status === 'ready' && indexState.outcome === 'complete';
-  const threshold = `${formatBytes(thresholdBytes)} or more`;
 
   const header = (
     <>
       <MediaOnlyBanner />
       <IndexProgress indexState={indexState} />
-      <CategoryCard snapshot={snapshot} isComplete={isComplete} />
+      <CategoryCard index={index} snapshot={snapshot} isComplete={isComplete} />
       <FreeSpaceCard />
+      <GrowthCard index={getFinishedIndex(indexState)} usedBytes={getUsedBytes(diskSpace)} />
       <View>
         <AppText role="heading" variant="heading">
-          Largest files
+          {t`Largest files`}
         </AppText>
         <AppText variant="detail" color="secondaryText">
-          {snapshot.largest.length === 0 && !isScanning ? `No files of ${threshold}` : threshold}
+          {describeLargeFiles(snapshot, formatBytes(thresholdBytes), isScanning)}
         </AppText>
       </View>
     </>

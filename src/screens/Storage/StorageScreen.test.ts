@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import { createFakeApp, createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
 import { createFakePermissions } from '../../../test/fakes/fakePermissions';
 import { createFileEntry, ROOT_PATH } from '../../../test/fakes/fileTree';
 import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
-import { MB } from '../../utils/units';
+import { GB, MB } from '../../utils/units';
 
 const video = createFileEntry({ path: 'DCIM/holiday.mp4', sizeBytes: 80 * MB });
 const offlineMap = createFileEntry({ path: 'Maps/region.map', sizeBytes: 20 * MB });
@@ -26,6 +27,36 @@ describe('Storage', () => {
     await pressButton('Allow media only');
 
     expect(await screen.findByText("Includes files Sparebyte can't see")).toBeOnTheScreen();
+  });
+
+  it("splits System/apps without counting an app's media twice", async () => {
+    const storageStats = { appBytes: GB, dataBytes: 5 * GB, cacheBytes: 0 };
+    const media = createFileEntry({
+      path: 'Android/media/com.example.chat/a.mp4',
+      sizeBytes: 4 * GB,
+    });
+    await renderApp({
+      fileSystem: createFakeFileSystem([media]),
+      installedApps: createFakeInstalledApps({ apps: [createFakeApp('Chat', { storageStats })] }),
+    });
+    await openTool('Storage');
+    await screen.findByText('a.mp4');
+
+    await pressButton(/^System\/apps/);
+
+    expect(await screen.findByText('2 GB')).toBeOnTheScreen();
+    expect(screen.getByText('58 GB')).toBeOnTheScreen();
+  });
+
+  it('says how many large files it leaves out', async () => {
+    const files = Array.from({ length: 51 }, (_, fileIndex) =>
+      createFileEntry({ path: `${fileIndex}.zip`, sizeBytes: 20 * MB }),
+    );
+    await renderApp({ fileSystem: createFakeFileSystem(files) });
+
+    await openTool('Storage');
+
+    expect(await screen.findByText(/^50 largest of 51/)).toBeOnTheScreen();
   });
 
   it('walks again when all-files access is granted', async () => {

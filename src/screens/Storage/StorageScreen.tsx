@@ -18,7 +18,7 @@ import { refreshDiskSpace } from '../../store/storageStatusSlice';
 export function StorageScreen() {
   return (
     <StorageAccessGate
-      title="Storage"
+      title={t`Storage`}
       requiredAccess="media"
       explanation={t`Sparebyte needs all-files access to show what fills your storage.`}
     >
@@ -41,7 +41,7 @@ function StorageContent() {
 
   function renderBody() {
     if (indexState.status === 'absent') {
-      return <LoadingState label="Reading your storage…" />;
+      return <LoadingState label={t`Reading your storage…`} />;
     }
     if (indexState.status === 'failed' || !diskSpace) {
       return (
@@ -55,12 +55,12 @@ function StorageContent() {
 
   return (
     <Screen
-      title="Storage"
+      title={t`Storage`}
       subtitle={getVolumeName(volume)}
       headerActions={
         <IconButton
           icon="refresh"
-          label="Rescan"
+          label={t`Rescan`}
           disabled={isWalking(indexState)}
           onPress={rescanStorage}
         />

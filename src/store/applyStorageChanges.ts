@@ -49,7 +49,9 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
 /** Updates what outlasts the process: exclusions, kept copies, hashes, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database }) => {
-    const moves = changes.filter((change) => change.type === 'moved');
+    const moves = changes.filter(
+      (change) => change.type === 'moved' || change.type === 'transferred',
+    );
     if (moves.length > 0) {
       dispatch(moveExcludedPaths(moves));
     }

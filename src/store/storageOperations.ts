@@ -21,10 +21,11 @@ import type { TrashItem } from '../domain/trash/trashLayout';
 import type { StorageEntry } from '../ports/fileSystem';
 import { reportError } from '../utils/errors';
 
-function runLoggedOperation(
+/** Runs `operation` as one cleanup of `tool`, and logs its failures. */
+export function runLoggedOperation<Result extends { failures: { path: string }[] }>(
   tool: CleanupTool,
-  operation: (context: OperationContext) => Promise<DeletionResult>,
-): AppThunk<Promise<DeletionResult>> {
+  operation: (context: OperationContext) => Promise<Result>,
+): AppThunk<Promise<Result>> {
   return async (dispatch) => {
     const cleanup = createCleanup(tool);
     const result = await dispatch(runOperation(operation, cleanup));

@@ -7,7 +7,7 @@ import { delay } from '../fakes/delay';
 /** Runs the app's launch sequence without rendering. A second call with the same services is a restart. */
 export async function launchStore(serviceOverrides = {}) {
   const services = { ...createFakeServices(), ...serviceOverrides };
-  const { store, persistor } = createAppStore(services);
+  const { store, persistor, database, indexStores } = createAppStore(services);
 
   /** Resolves once the writes that `action` causes have settled. */
   async function dispatchAndFlush(action) {
@@ -20,5 +20,5 @@ export async function launchStore(serviceOverrides = {}) {
   }
   await dispatchAndFlush(syncMutedApps());
   await dispatchAndFlush(syncNotificationHistory());
-  return { services, getState: store.getState, dispatchAndFlush };
+  return { services, database, indexStores, getState: store.getState, dispatchAndFlush };
 }

@@ -3,7 +3,7 @@ import { msg, t } from '@lingui/core/macro';
 
 import type { DeletionFailureReason } from '../../domain/operations/deletionChecks';
 import { MAX_NAME_BYTES, type NameFault } from '../../domain/operations/entryNames';
-import type { MoveFailureReason } from '../../domain/operations/moveEntries';
+import type { TransferFailureReason } from '../../domain/operations/transferFailures';
 
 const DELETION_FAILURE_MESSAGES: Record<DeletionFailureReason, MessageDescriptor> = {
   missing: msg`It was already gone`,
@@ -22,25 +22,43 @@ export function describeDeletionFailure(reason: DeletionFailureReason): string {
   return t(DELETION_FAILURE_MESSAGES[reason]);
 }
 
-export const MOVE_FAILURE_LABELS: Record<MoveFailureReason, string> = {
-  missing: 'It or its destination is no longer there.',
-  nameInUse: 'Another item in this folder already has that name.',
-  ownDescendant: "A folder can't be moved into itself.",
-  reserved: 'Android needs this folder.',
-  locked: 'It is in use or Android does not allow this change.',
+const MOVE_FAILURE_MESSAGES: Record<TransferFailureReason, MessageDescriptor> = {
+  missing: msg`It or its destination is no longer there.`,
+  nameInUse: msg`Another item in this folder already has that name.`,
+  ownDescendant: msg`A folder can't be moved or copied into itself.`,
+  reserved: msg`Android needs this folder.`,
+  locked: msg`It is in use or Android does not allow this change.`,
+  volumeRemoved: msg`The card or drive was removed. Insert it and try again.`,
+  volumeFull: msg`There is not enough free space at the destination.`,
+  readOnly: msg`The card or drive is read-only. Check its lock switch, or try another one.`,
+  fileTooLarge: msg`The card or drive is formatted as FAT32, which can't hold a file of 4.3 GB or more.`,
+  corrupted: msg`The copy read back differently from the original, so it was discarded. The card or drive may be worn out or fake.`,
+  noLocationAccess: msg`Android would erase where it was taken. Allow Sparebyte all photos and videos in Android Settings, then try again.`,
+  changed: msg`It changed in the meantime, so it stayed where it was.`,
+  sourceKept: msg`It was copied, but the original couldn't be deleted.`,
+  ioError: msg`It couldn't be read or written. The card or drive may be loose or damaged.`,
 };
+
+/** Also describes the failure of a copy, a rename or a new directory. */
+export function describeMoveFailure(reason: TransferFailureReason): string {
+  return t(MOVE_FAILURE_MESSAGES[reason]);
+}
 
 export function describeNameFault(fault: NameFault): string {
   switch (fault.code) {
     case 'empty':
-      return 'Enter a name.';
+      return t`Enter a name.`;
     case 'onlyDots':
-      return "A name can't be just one or two dots.";
-    case 'forbiddenCharacter':
-      return `A name can't contain “${fault.character}”.`;
+      return t`A name can't be just one or two dots.`;
+    case 'forbiddenCharacter': {
+      const { character } = fault;
+      return t`A name can't contain “${character}”.`;
+    }
     case 'controlCharacter':
-      return "A name can't contain a line break, a tab or another invisible character.";
-    case 'tooLong':
-      return `This name is too long: it takes ${fault.byteCount} bytes, and Android allows ${MAX_NAME_BYTES}.`;
+      return t`A name can't contain a line break, a tab or another invisible character.`;
+    case 'tooLong': {
+      const { byteCount } = fault;
+      return t`This name is too long: it takes ${byteCount} bytes, and Android allows ${MAX_NAME_BYTES}.`;
+    }
   }
 }

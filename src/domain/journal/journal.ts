@@ -9,8 +9,8 @@ const ROWS_PER_PAGE = 500;
 
 /** What one cleanup did with one of the user's files or directories. */
 export interface JournalEntry {
-  /** `trashed` later becomes `restored` or `purged`. */
-  action: 'deleted' | 'replaced' | 'trashed' | 'restored' | 'purged';
+  /** `moved` is to another volume. `trashed` later becomes `restored` or `purged`. */
+  action: 'deleted' | 'replaced' | 'moved' | 'trashed' | 'restored' | 'purged';
   path: string;
   sizeBytes: number;
   freedBytes: number;
@@ -29,6 +29,12 @@ function toJournalEntry(change: StorageChange): JournalEntry | null {
     case 'replaced': {
       const { path, sizeBytes } = change.entry;
       return { ...fields, action: change.type, path, sizeBytes };
+    }
+    case 'transferred': {
+      const { path, type, sizeBytes } = change.target;
+      return type === 'file'
+        ? { ...fields, action: 'moved', path: change.sourcePath, sizeBytes, keptCopyPath: path }
+        : null;
     }
     case 'trashed': {
       const { path: trashPath, sizeBytes } = change.target;
@@ -84,7 +90,7 @@ export async function amendJournal(
       appendToGroup(pairsBySql, LEAVE_TRASH_SQL, [change.sourcePath, 'restored']);
     } else if (change.type === 'purged') {
       appendToGroup(pairsBySql, LEAVE_TRASH_SQL, [change.entry.path, 'purged']);
-    } else if (change.type === 'moved') {
+    } else if (change.type === 'moved' || change.type === 'transferred') {
       appendToGroup(pairsBySql, MOVE_KEPT_COPY_SQL, [change.sourcePath, change.target.path]);
     }
   }

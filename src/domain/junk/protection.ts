@@ -43,11 +43,15 @@ export function isProtectedFileName(name: string): boolean {
   return SYSTEM_NAME_PATTERN.test(name) || PROTECTED_SUFFIX_PATTERN.test(name);
 }
 
+export function isProtectedDirectoryName(name: string): boolean {
+  return PROTECTED_DIRECTORY_PATTERN.test(name);
+}
+
 type DirectoryPredicate = (directory: IndexedDirectory) => boolean;
 
 function hasProtectedName(directory: IndexedDirectory, isExempt?: DirectoryPredicate): boolean {
   const { name } = directory;
-  if (!PROTECTED_DIRECTORY_PATTERN.test(name) || isJunkDirectoryName(name)) {
+  if (!isProtectedDirectoryName(name) || isJunkDirectoryName(name)) {
     return false;
   }
   return BACKUP_OR_VAULT_PATTERN.test(name) || !isExempt?.(directory);

@@ -15,6 +15,8 @@ export type StorageChange =
   /** `entry` was deleted, and `keptCopy` was created to take its role. */
   | { type: 'replaced'; entry: StorageEntry; keptCopy: StorageEntry }
   | ({ type: 'moved' } & EntryMove)
+  /** A move to another volume. A directory follows its files, each of which has its own change. */
+  | ({ type: 'transferred'; isFromPhone: boolean } & EntryMove)
   /** `target` is in the trash. With `isReplacement`, `keptCopy` was created to take its role. */
   | ({ type: 'trashed'; keptCopy?: StorageEntry; isReplacement?: boolean } & EntryMove)
   /** `sourcePath` is in the trash. `target` is at `originalPath` unless that name was in use. */
@@ -38,6 +40,7 @@ export function listPathUpdates(change: StorageChange): PathUpdate[] {
     case 'purged':
       return [[change.entry.path, null]];
     case 'moved':
+    case 'transferred':
     case 'trashed':
     case 'restored':
       return [
@@ -59,6 +62,8 @@ export function getFreedBytes(change: StorageChange): number {
       return change.entry.sizeBytes;
     case 'replaced':
       return change.entry.sizeBytes - change.keptCopy.sizeBytes;
+    case 'transferred':
+      return change.isFromPhone ? change.target.sizeBytes : 0;
     case 'trashed':
       return change.isReplacement && change.keptCopy ? -change.keptCopy.sizeBytes : 0;
     default:

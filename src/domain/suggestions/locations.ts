@@ -6,6 +6,7 @@ export function getDirectoryKey(rootPath: string, directoryPath: string): string
   return `${getRelativePath(rootPath, directoryPath).toLowerCase()}/`;
 }
 
+export const DOWNLOADS_PATTERN = /^downloads?\//;
 export const SCREENSHOTS_PATTERN = /^((pictures|dcim)\/)?screenshots\//;
 /** `DCIM/Camera`, or a numbered camera directory such as `DCIM/100ANDRO`. */
 const CAMERA_PATTERN = /^dcim\/(camera|\d{3}\w{5})\//;

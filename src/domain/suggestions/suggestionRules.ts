@@ -1,6 +1,6 @@
 import { isOldChatBackup } from './chatBackups';
 import { CHAT_DOCUMENTS_PATTERN, CHAT_MEDIA_PATTERN, createWhatsAppPattern } from './chatMedia';
-import { SCREENSHOTS_PATTERN } from './locations';
+import { DOWNLOADS_PATTERN, SCREENSHOTS_PATTERN } from './locations';
 import type { SuggestionKind } from './suggestion';
 import { isVisualCategory } from '../../utils/fileCategories';
 import { MB } from '../../utils/units';
@@ -23,7 +23,6 @@ export interface SuggestionRule {
 }
 
 const TRASHED_NAME_PATTERN = /^\.trashed-/i;
-const DOWNLOADS_PATTERN = /^downloads?\//;
 /** Android's own recorder saves "screen-20260314-093000.mp4" directly in Movies. */
 const RECORDING_NAME_PATTERN = /^screen-\d{8}-\d{6}[\d-]*\.mp4$/i;
 

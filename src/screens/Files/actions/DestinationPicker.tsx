@@ -9,7 +9,7 @@ import { LoadingState } from '../../../components/LoadingState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { EntryRow } from '../../../components/storage/EntryRow';
-import { MOVE_FAILURE_LABELS } from '../../../components/storage/failureMessages';
+import { describeMoveFailure } from '../../../components/storage/failureMessages';
 import { VirtualList } from '../../../components/VirtualList';
 import { useVolume } from '../../../context/VolumeContext';
 import { isMoveIntoItself } from '../../../domain/operations/moveEntries';
@@ -41,7 +41,7 @@ function describeInvalidDestination(
     return 'Choose a folder, or tap Internal storage.';
   }
   if (entries.some((entry) => isMoveIntoItself(entry, directoryPath))) {
-    return MOVE_FAILURE_LABELS.ownDescendant;
+    return describeMoveFailure('ownDescendant');
   }
   const isSourceDirectory = entries.every((entry) => getParentPath(entry.path) === directoryPath);
   return isSourceDirectory ? 'Already in this folder. Choose another one.' : null;

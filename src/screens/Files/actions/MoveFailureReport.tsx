@@ -2,7 +2,7 @@ import { describeMove } from './actionMessages';
 import { EmptyState } from '../../../components/EmptyState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
-import { MOVE_FAILURE_LABELS } from '../../../components/storage/failureMessages';
+import { describeMoveFailure } from '../../../components/storage/failureMessages';
 import { FailureRow } from '../../../components/storage/FailureRow';
 import { VirtualList } from '../../../components/VirtualList';
 import type { MoveResult } from '../../../domain/operations/moveEntries';
@@ -17,7 +17,7 @@ export function MoveFailureReport({ result, onDone }: { result: MoveResult; onDo
         data={result.failures}
         keyExtractor={(failure) => failure.path}
         renderItem={({ item }) => (
-          <FailureRow path={item.path} message={MOVE_FAILURE_LABELS[item.reason]} />
+          <FailureRow path={item.path} message={describeMoveFailure(item.reason)} />
         )}
         ListHeaderComponent={
           <EmptyState

@@ -4,7 +4,7 @@ import { AppDialog } from '../../../components/AppDialog';
 import { AppText } from '../../../components/AppText';
 import {
   describeNameFault,
-  MOVE_FAILURE_LABELS,
+  describeMoveFailure,
 } from '../../../components/storage/failureMessages';
 import { TextField } from '../../../components/TextField';
 import { getStem, validateName } from '../../../domain/operations/entryNames';
@@ -44,7 +44,7 @@ function describeFailure({ path, failureReason }: RenameResult): string | null {
     case 'ignored':
       return 'Android kept the old name.';
     default:
-      return MOVE_FAILURE_LABELS[failureReason];
+      return describeMoveFailure(failureReason);
   }
 }
 

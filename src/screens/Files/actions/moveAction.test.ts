@@ -99,7 +99,7 @@ describe('Move', () => {
 
     await browseToAlbum('Album');
 
-    expect(screen.getByText("A folder can't be moved into itself.")).toBeOnTheScreen();
+    expect(screen.getByText("A folder can't be moved or copied into itself.")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Move here' })).toBeDisabled();
   });
 

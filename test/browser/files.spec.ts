@@ -38,6 +38,7 @@ test('restores the scroll position of the parent directory', async ({ page }) =>
 test('scrolls to the last of 2,020 files', async ({ page }) => {
   await tapElement(page.getByRole('button', { name: /^DCIM/ }));
   await tapElement(page.getByRole('button', { name: /^Camera/ }));
+  await tapElement(page.getByRole('button', { name: 'Show as list' }));
   await page.getByRole('button', { name: /^IMG_/ }).first().hover();
 
   await expect(async () => {

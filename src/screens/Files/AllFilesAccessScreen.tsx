@@ -17,7 +17,7 @@ export function AllFilesAccessScreen({ navigation }: ScreenProps<'AllFilesAccess
 
   return (
     <AccessNeeded
-      title="All-files access"
+      title={t`All-files access`}
       requiredAccess="all"
       explanation={t`Sparebyte needs all-files access to rename or move items, and to delete folders.`}
     />

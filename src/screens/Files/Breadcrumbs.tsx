@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -40,7 +41,7 @@ export function Breadcrumbs({ directoryPath, onSelect }: Props) {
                 <Icon name="chevron-right" color={colors.secondaryText} size={18} />
               )}
               <Touchable
-                aria-label={`Go to ${name}`}
+                aria-label={t`Go to ${name}`}
                 onPress={() => onSelect(path)}
                 style={styles.segment}
               >

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { BrowserView } from './listing/browserView';
 import { OptionsMenu } from '../../components/OptionsMenu';
 
@@ -12,14 +14,14 @@ export function BrowserMenu({ view, onViewChange, onRescan }: Props) {
   return (
     <OptionsMenu
       icon="dots-vertical"
-      label="More options"
+      label={t`More options`}
       options={[
         {
-          label: showsHidden ? 'Hide hidden files' : 'Show hidden files',
+          label: showsHidden ? t`Hide hidden files` : t`Show hidden files`,
           icon: showsHidden ? 'eye-off-outline' : 'eye-outline',
           onPress: () => onViewChange({ ...view, showsHidden: !showsHidden }),
         },
-        { label: 'Rescan', icon: 'refresh', onPress: onRescan },
+        { label: t`Rescan`, icon: 'refresh', onPress: onRescan },
       ]}
     />
   );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatDate } from '../../utils/formatDate';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 import { getParentPath } from '../../utils/paths';
 
 interface Props {
@@ -33,6 +34,10 @@ function getDirectoryTotals(index: StorageIndex | null, path: string) {
   return { totalBytes, totalFileCount, parentFraction };
 }
 
+function describeFileCount(count: number): string {
+  return plural(count, { one: '# file', other: '# files' });
+}
+
 export const BrowserRow = memo(function BrowserRow({
   entry,
   view,
@@ -50,7 +55,7 @@ export const BrowserRow = memo(function BrowserRow({
       sizeLabel={totals ? formatBytes(totals.totalBytes) : undefined}
       detail={
         totals && view.order.key !== 'date'
-          ? formatCount(totals.totalFileCount, 'file')
+          ? describeFileCount(totals.totalFileCount)
           : formatDate(entry.modifiedMs)
       }
       isSelected={isSelected}
@@ -64,7 +69,11 @@ export const BrowserRow = memo(function BrowserRow({
       )}
       {!isFiltered && totals && (
         <View aria-hidden>
-          <ProgressBar label="Share of this folder" fraction={totals.parentFraction} height={4} />
+          <ProgressBar
+            label={t`Share of this folder`}
+            fraction={totals.parentFraction}
+            height={4}
+          />
         </View>
       )}
     </EntryRow>

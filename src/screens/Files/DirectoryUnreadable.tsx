@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 
@@ -7,9 +9,9 @@ export function DirectoryUnreadable({ onRetry }: { onRetry: () => void }) {
       <EmptyState
         icon="folder-lock-outline"
         accent="orange"
-        title="Couldn't open this folder"
-        description="Android keeps it private, or it was moved or deleted."
-        action={{ label: 'Try again', onPress: onRetry }}
+        title={t`Couldn't open this folder`}
+        description={t`Android keeps it private, or it was moved or deleted.`}
+        action={{ label: t`Try again`, onPress: onRetry }}
       />
     </ScrollContent>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { isFilteredView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,14 +11,14 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
   const { view, hiddenEntries } = list;
   const isMediaOnly = useAppSelector((state) => state.storageStatus.access === 'media');
   if (isScanning && isFilteredView(view)) {
-    return <LoadingState label="Files appear here as the scan finds them." />;
+    return <LoadingState label={t`Files appear here as the scan finds them.`} />;
   }
   if (hiddenEntries.length > 0) {
     return (
       <EmptyState
         icon="eye-off-outline"
-        title="Only hidden items"
-        description="Files and folders are hidden when their name starts with a dot."
+        title={t`Only hidden items`}
+        description={t`Files and folders are hidden when their name starts with a dot.`}
       />
     );
   }
@@ -24,8 +26,8 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
     return (
       <EmptyState
         icon="folder-lock-outline"
-        title="No media found"
-        description="Documents and other files need all-files access to show up here."
+        title={t`No media found`}
+        description={t`Documents and other files need all-files access to show up here.`}
       />
     );
   }
@@ -33,8 +35,8 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
     return (
       <EmptyState
         icon="magnify"
-        title="No matches"
-        description="Try part of the name. If the file is new, choose Rescan in the menu."
+        title={t`No matches`}
+        description={t`Try part of the name. If the file is new, choose Rescan in the menu.`}
       />
     );
   }
@@ -42,16 +44,16 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
     return (
       <EmptyState
         {...CATEGORY_APPEARANCE[view.category]}
-        title="No files of this type"
-        description="Choose another type above."
+        title={t`No files of this type`}
+        description={t`Choose another type above.`}
       />
     );
   }
   return (
     <EmptyState
       icon="folder-open-outline"
-      title="This folder is empty"
-      description="Files you save or move here will show up in this list."
+      title={t`This folder is empty`}
+      description={t`Files you save or move here will show up in this list.`}
     />
   );
 }

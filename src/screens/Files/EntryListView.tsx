@@ -1,6 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { plural, t } from '@lingui/core/macro';
 
 import { BrowserRow } from './BrowserRow';
 import { EmptyList } from './EmptyList';
@@ -10,58 +8,41 @@ import { sumEntryBytes } from './listing/entrySizes';
 import { Banner } from '../../components/Banner';
 import { PillButton } from '../../components/PillButton';
 import { IndexProgress } from '../../components/storage/IndexProgress';
+import { FileList } from '../../components/storage/list/FileList';
 import { MediaOnlyBanner } from '../../components/storage/MediaOnlyBanner';
-import { VirtualList } from '../../components/VirtualList';
-import { isSelected, type Selection } from '../../domain/storage/selection';
+import { getSelectionState, isSelected, type Selection } from '../../domain/storage/selection';
 import { useStorageIndex } from '../../hooks/useStorageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
-import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
+import { formatBytes, formatInteger } from '../../utils/formatNumber';
 
 interface Props {
   list: EntryList;
-  /** Null outside multi-select. */
-  selection: Selection | null;
-  /** Returns the path of the row that the list starts at. */
-  getInitialTopPath: () => string | undefined;
-  onTopPathChange: (path: string) => void;
+  selection: Selection;
+  getInitialTopKey: () => string | undefined;
+  onTopKeyChange: (key: string) => void;
   onOpen: (entry: StorageEntry) => void;
   onToggle: (entry: StorageEntry) => void;
+  onToggleMonth: (groupKey: string) => void;
   onShowHidden: () => void;
 }
 
 export function EntryListView({
   list,
   selection,
-  getInitialTopPath,
-  onTopPathChange,
+  getInitialTopKey,
+  onTopKeyChange,
   onOpen,
   onToggle,
+  onToggleMonth,
   onShowHidden,
 }: Props) {
-  const { view, entries, matchCount, hiddenEntries } = list;
+  const { view, entries, grid, matchCount, hiddenEntries } = list;
   const indexState = useStorageIndex();
   const index = 'index' in indexState ? indexState.index : null;
   const isScanning = indexState.status === 'scanning';
-  const listRef = useRef<FlashListRef<StorageEntry>>(null);
-  const [initialTopIndex] = useState(() => {
-    const topPath = getInitialTopPath();
-    return topPath ? entries.findIndex((entry) => entry.path === topPath) : 0;
-  });
-
-  /** Reports the row whose top edge is nearest to the top of the viewport. */
-  function reportTopPath({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const flashList = listRef.current;
-    const rowIndex = flashList?.getFirstVisibleIndex() ?? 0;
-    const rowLayout = flashList?.getLayout(rowIndex);
-    if (!flashList || !rowLayout) {
-      return;
-    }
-    const rowCenterY = flashList.getFirstItemOffset() + rowLayout.y + rowLayout.height / 2;
-    const topEntry = entries[nativeEvent.contentOffset.y > rowCenterY ? rowIndex + 1 : rowIndex];
-    if (topEntry) {
-      onTopPathChange(topEntry.path);
-    }
-  }
+  const isSelecting = getSelectionState(selection) !== false;
+  const shownCount = formatInteger(entries.length);
+  const hiddenCount = hiddenEntries.length;
 
   const header = (
     <>
@@ -70,16 +51,16 @@ export function EntryListView({
       {(isFilteredView(view) || !isScanning) && <IndexProgress indexState={indexState} />}
       {matchCount > entries.length && (
         <Banner
-          message={`Showing the first ${formatInteger(entries.length)}. Type more of the name to narrow the search.`}
+          message={t`Showing the first ${shownCount}. Type more of the name to narrow the search.`}
         />
       )}
     </>
   );
   // A search has no total size, because it lists a directory together with its content.
   const hiddenBytes = isSearchView(view) ? 0 : sumEntryBytes(hiddenEntries, index);
-  const footer = hiddenEntries.length > 0 && !selection && (
+  const footer = hiddenCount > 0 && !isSelecting && (
     <PillButton
-      label={`Show ${formatCount(hiddenEntries.length, 'hidden item')}`}
+      label={plural(hiddenCount, { one: 'Show # hidden item', other: 'Show # hidden items' })}
       detail={hiddenBytes > 0 ? formatBytes(hiddenBytes) : undefined}
       variant="text"
       onPress={onShowHidden}
@@ -87,23 +68,21 @@ export function EntryListView({
   );
 
   return (
-    <VirtualList
-      ref={listRef}
-      data={entries}
-      renderItem={({ item }) => (
+    <FileList
+      entries={grid ? grid.directories : entries}
+      renderEntry={(entry) => (
         <BrowserRow
-          entry={item}
+          entry={entry}
           view={view}
-          index={item.type === 'directory' ? index : null}
-          isSelected={selection ? isSelected(selection, item) : undefined}
+          index={entry.type === 'directory' ? index : null}
+          isSelected={isSelecting ? isSelected(selection, entry) : undefined}
           onOpen={onOpen}
           onToggle={onToggle}
         />
       )}
-      keyExtractor={(entry) => entry.path}
-      getItemType={(entry) => entry.type}
-      initialScrollIndex={initialTopIndex > 0 ? initialTopIndex : undefined}
-      onScroll={reportTopPath}
+      grid={grid ? { months: grid.months, selection, onOpen, onToggle, onToggleMonth } : undefined}
+      getInitialTopKey={getInitialTopKey}
+      onTopKeyChange={onTopKeyChange}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyList list={list} isScanning={isScanning} />}
       ListFooterComponent={footer || null}

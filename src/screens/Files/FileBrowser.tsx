@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 
 import { ActionDialog } from './actions/ActionDialog';
@@ -7,16 +8,17 @@ import { useEntryActions } from './actions/useEntryActions';
 import { BrowserMenu } from './BrowserMenu';
 import { describeList, describeSelection } from './browserTitles';
 import { BrowserToolbar } from './BrowserToolbar';
+import { BrowserViewer } from './BrowserViewer';
 import { DirectoryUnreadable } from './DirectoryUnreadable';
 import { EntryListView } from './EntryListView';
 import {
   type BrowserView,
   enterDirectory,
   getBackView,
-  getScrollKey,
   isFilteredView,
   isSearchView,
 } from './listing/browserView';
+import { getScrollKey, isMediaFile } from './listing/entryList';
 import { canRepresentView, useEntryList } from './listing/useEntryList';
 import { useListSelection } from './listing/useListSelection';
 import { useThrottledIndex } from './listing/useThrottledIndex';
@@ -42,10 +44,18 @@ export function FileBrowser({ view, onViewChange }: Props) {
   const indexState = useThrottledIndex();
   const index = 'index' in indexState ? indexState.index : null;
   const { latestList, hasListingFailed, reloadListing } = useEntryList(view, index);
-  const { shownList, selection, selectionState, toggleEntry, toggleAll, clearSelection } =
-    useListSelection(latestList);
+  const {
+    shownList,
+    selection,
+    selectionState,
+    toggleEntry,
+    toggleMonth,
+    toggleAll,
+    clearSelection,
+  } = useListSelection(latestList);
   const actions = useEntryActions({ clearSelection, reloadListing });
-  const [topPathByScrollKey] = useState(() => new Map<string, string>());
+  const [topKeyByScrollKey] = useState(() => new Map<string, string>());
+  const [viewedFile, setViewedFile] = useState<StorageEntry | null>(null);
 
   const isSelecting = selectionState !== false;
   const backView = getBackView(view, rootPath);
@@ -66,14 +76,21 @@ export function FileBrowser({ view, onViewChange }: Props) {
   });
 
   const openEntry = useCallback(
-    ({ type, path }: StorageEntry) =>
-      type === 'directory' ? onViewChange(enterDirectory(view, path)) : openFile(path),
+    (entry: StorageEntry) => {
+      if (entry.type === 'directory') {
+        onViewChange(enterDirectory(view, entry.path));
+      } else if (isMediaFile(entry)) {
+        setViewedFile(entry);
+      } else {
+        openFile(entry.path);
+      }
+    },
     [view, onViewChange, openFile],
   );
 
   function changeView(nextView: BrowserView): void {
     if (nextView.order !== view.order) {
-      topPathByScrollKey.clear();
+      topKeyByScrollKey.clear();
     }
     clearSelection();
     onViewChange(nextView);
@@ -89,18 +106,19 @@ export function FileBrowser({ view, onViewChange }: Props) {
       return <DirectoryUnreadable onRetry={rescanStorage} />;
     }
     if (!list) {
-      return <LoadingState label={isSearchView(view) ? 'Searching…' : 'Loading files…'} />;
+      return <LoadingState label={isSearchView(view) ? t`Searching…` : t`Loading files…`} />;
     }
-    const scrollKey = getScrollKey(list.view);
+    const scrollKey = getScrollKey(list);
     return (
       <EntryListView
         key={scrollKey}
         list={list}
-        selection={isSelecting ? selection : null}
-        getInitialTopPath={() => topPathByScrollKey.get(scrollKey) ?? view.revealedPath}
-        onTopPathChange={(path) => topPathByScrollKey.set(scrollKey, path)}
+        selection={selection}
+        getInitialTopKey={() => topKeyByScrollKey.get(scrollKey) ?? view.revealedPath}
+        onTopKeyChange={(key) => topKeyByScrollKey.set(scrollKey, key)}
         onOpen={openEntry}
         onToggle={toggleEntry}
+        onToggleMonth={toggleMonth}
         onShowHidden={() => changeView({ ...view, showsHidden: true })}
       />
     );
@@ -118,7 +136,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
   }
   if (actions.state.status === 'reportingDeletion') {
     return (
-      <CleanupResult title="Files" result={actions.state.result} onDone={actions.cancelAction} />
+      <CleanupResult title={t`Files`} result={actions.state.result} onDone={actions.cancelAction} />
     );
   }
   return (
@@ -142,8 +160,24 @@ export function FileBrowser({ view, onViewChange }: Props) {
         )
       }
     >
-      <BrowserToolbar view={view} index={index} disabled={isSelecting} onViewChange={changeView} />
+      <BrowserToolbar
+        view={view}
+        list={list}
+        index={index}
+        disabled={isSelecting}
+        onViewChange={changeView}
+      />
       {renderBody()}
+      {viewedFile && shownList && (
+        <BrowserViewer
+          files={shownList.mediaFiles}
+          initialFile={viewedFile}
+          selection={selection}
+          onToggle={toggleEntry}
+          onAction={actions.startAction}
+          onClose={() => setViewedFile(null)}
+        />
+      )}
       <ActionDialog actions={actions} />
     </Screen>
   );

@@ -13,7 +13,7 @@ export function FilesScreen({ route }: ScreenProps<'Files'>) {
   const [view, setView] = useState(() => createInitialView(rootPath, route.params));
   return (
     <StorageAccessGate
-      title="Files"
+      title={t`Files`}
       requiredAccess="media"
       explanation={t`Sparebyte needs all-files access to show and manage your files.`}
     >

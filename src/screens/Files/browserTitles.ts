@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { type BrowserView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
@@ -10,7 +12,7 @@ import {
 } from '../../domain/storage/selection';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { isWalking, type StorageIndexState } from '../../domain/storage/storageIndexStore';
-import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 
 interface Titles {
@@ -22,7 +24,7 @@ function getViewTitle({ category, directoryPath }: BrowserView, rootPath: string
   if (category) {
     return getCategoryTitle(category);
   }
-  return directoryPath === rootPath ? 'Files' : getBaseName(directoryPath);
+  return directoryPath === rootPath ? t`Files` : getBaseName(directoryPath);
 }
 
 export function describeList(
@@ -36,15 +38,22 @@ export function describeList(
     return { title };
   }
   if (isSearchView(view)) {
-    return { title, subtitle: formatCount(list.matchCount, 'match', 'matches') };
+    const { matchCount } = list;
+    return { title, subtitle: plural(matchCount, { one: '# match', other: '# matches' }) };
   }
-  const count = formatCount(list.entries.length, view.category ? 'file' : 'item');
+  const count = list.entries.length;
+  const countText = view.category
+    ? plural(count, { one: '# file', other: '# files' })
+    : plural(count, { one: '# item', other: '# items' });
   if (indexState.status !== 'ready') {
-    return { title, subtitle: isWalking(indexState) ? `${count} · Scanning…` : count };
+    return {
+      title,
+      subtitle: isWalking(indexState) ? `${countText} · ${t`Scanning…`}` : countText,
+    };
   }
   // The hidden entries count, as they do in the row of this directory in its parent.
   const totalBytes = sumEntryBytes(list.entries.concat(list.hiddenEntries), indexState.index);
-  return { title, subtitle: `${formatBytes(totalBytes)} · ${count}` };
+  return { title, subtitle: `${formatBytes(totalBytes)} · ${countText}` };
 }
 
 function sumSelectedBytes(
@@ -57,7 +66,7 @@ function sumSelectedBytes(
     return sumEntryBytes(removeNestedEntries(getSelectedEntries(selection)), index);
   }
   const directoryBytes = sumEntryBytes(getSelectedEntries(selection, 'directory'), index);
-  return getSelectionTotals(selection, 'file').sizeBytes + directoryBytes;
+  return getSelectionTotals(selection).sizeBytes + directoryBytes;
 }
 
 export function describeSelection(
@@ -65,8 +74,9 @@ export function describeSelection(
   selection: Selection,
   index: StorageIndex | null,
 ): Titles {
+  const { count } = getSelectionTotals(selection);
   return {
-    title: `${formatInteger(getSelectionTotals(selection).count)} selected`,
+    title: plural(count, { one: '# selected', other: '# selected' }),
     subtitle: formatBytes(sumSelectedBytes(view, selection, index)),
   };
 }

@@ -4,38 +4,47 @@ import { createFileEntry } from '../../../test/fakes/fileTree';
 import { openFiles, selectEntries } from '../../../test/support/fileBrowser';
 import { pressCheckbox } from '../../../test/support/renderApp';
 import { EntryRow } from '../../components/storage/EntryRow';
+import { EntryThumbnail } from '../../components/storage/EntryThumbnail';
 import { getBaseName } from '../../utils/paths';
 
 jest.mock('../../components/storage/EntryRow', () => ({
   EntryRow: jest.fn(jest.requireActual('../../components/storage/EntryRow').EntryRow),
 }));
+jest.mock('../../components/storage/EntryThumbnail', () => ({ EntryThumbnail: jest.fn() }));
 
-const files = Array.from({ length: 20_000 }, (_, index) =>
-  createFileEntry({ path: `IMG_${index}.jpg` }),
-);
-
-function getRenderedNames() {
-  return EntryRow.mock.calls.map(([props]) => getBaseName(props.entry.path));
+function createFiles(extension) {
+  return Array.from({ length: 20_000 }, (_, index) =>
+    createFileEntry({ path: `file${index}.${extension}` }),
+  );
 }
 
-describe('a directory of 20,000 files', () => {
-  it('renders only the rows near the viewport', async () => {
-    await openFiles(files);
+function getRenderedNames(Component) {
+  return Component.mock.calls.map(([props]) => getBaseName(props.entry.path));
+}
 
-    await screen.findByText('IMG_0.jpg');
+beforeEach(() => jest.clearAllMocks());
+
+describe('a directory of 20,000 files', () => {
+  it.each([
+    ['rows', 'pdf', 50],
+    ['tiles', 'jpg', 150],
+  ])('renders only the %s near the viewport', async (_description, extension, maxCount) => {
+    await openFiles(createFiles(extension));
+
+    await screen.findAllByText('1 KB');
 
     expect(screen.getByText('20 MB · 20,000 items')).toBeOnTheScreen();
-    expect(new Set(getRenderedNames()).size).toBeLessThan(50);
+    expect(new Set(getRenderedNames(EntryThumbnail)).size).toBeLessThan(maxCount);
   });
 
   it('re-renders only the toggled row and the totals', async () => {
-    await openFiles(files);
-    await selectEntries('IMG_0.jpg', 'IMG_1.jpg');
+    await openFiles(createFiles('pdf'));
+    await selectEntries('file0.pdf', 'file1.pdf');
     EntryRow.mockClear();
 
-    await pressCheckbox('IMG_2.jpg');
+    await pressCheckbox('file2.pdf');
 
-    expect(getRenderedNames()).toEqual(['IMG_2.jpg']);
+    expect(getRenderedNames(EntryRow)).toEqual(['file2.pdf']);
     expect(screen.getByText('3 selected')).toBeOnTheScreen();
     expect(screen.getByText('3 KB')).toBeOnTheScreen();
   });

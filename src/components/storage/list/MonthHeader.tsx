@@ -31,7 +31,7 @@ export function MonthHeader({ month, selectionState, onToggle, children }: Props
           {title}
         </AppText>
         <AppText variant="detail" color="secondaryText">
-          {plural(count, { one: `${size} · # file`, other: `${size} · # files` })}
+          {plural(count, { one: `# file · ${size}`, other: `# files · ${size}` })}
         </AppText>
       </View>
       {children}

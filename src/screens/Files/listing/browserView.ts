@@ -15,6 +15,8 @@ export interface BrowserView {
   category?: FileCategory;
   query: string;
   order: SortOrder<SortKey>;
+  /** Until the user chooses, photos and videos are a grid. A search is always a list. */
+  layout?: 'list' | 'grid';
   showsHidden: boolean;
   /** The file that another tool asked to show. Sorting or opening a directory clears it. */
   revealedPath?: string;
@@ -37,21 +39,50 @@ export function createInitialView(
   rootPath: string,
   { category, revealedPath }: StackRoutes['Files'] = {},
 ): BrowserView {
-  const rootView = { directoryPath: rootPath, query: '', order: NAME_ORDER, showsHidden: false };
+  const rootView: BrowserView = {
+    directoryPath: rootPath,
+    query: '',
+    order: NAME_ORDER,
+    showsHidden: false,
+  };
   if (revealedPath) {
     const directoryPath = getParentPath(revealedPath);
     const showsHidden = isHiddenName(getBaseName(revealedPath));
-    return { ...rootView, directoryPath, order: SIZE_ORDER, showsHidden, revealedPath };
+    return {
+      ...rootView,
+      directoryPath,
+      order: SIZE_ORDER,
+      layout: 'list',
+      showsHidden,
+      revealedPath,
+    };
   }
   // The storage overview counts hidden files in a category, and the totals must agree.
   return category ? { ...rootView, category, order: SIZE_ORDER, showsHidden: true } : rootView;
 }
 
+/** A chosen grid does not carry over, because the next directory can hold anything. */
 export function enterDirectory(
-  { order, showsHidden }: BrowserView,
+  { order, layout, showsHidden }: BrowserView,
   directoryPath: string,
 ): BrowserView {
-  return { directoryPath, query: '', order, showsHidden };
+  return {
+    directoryPath,
+    query: '',
+    order,
+    layout: layout === 'list' ? 'list' : undefined,
+    showsHidden,
+  };
+}
+
+/** A grid is grouped by month, so any order but that of the date changes it to a list. */
+export function changeOrder(view: BrowserView, order: SortOrder<SortKey>): BrowserView {
+  const layout = order.key === 'date' ? view.layout : 'list';
+  return { ...view, order, layout, revealedPath: undefined };
+}
+
+export function getGridOrder({ order }: BrowserView): SortOrder<SortKey> {
+  return order.key === 'date' ? order : DATE_ORDER;
 }
 
 /** The view that the back button leads to, or null if it leaves the screen. */
@@ -61,9 +92,4 @@ export function getBackView(view: BrowserView, rootPath: string): BrowserView | 
   }
   const isStartView = view.directoryPath === rootPath || view.revealedPath !== undefined;
   return isStartView ? null : enterDirectory(view, getParentPath(view.directoryPath));
-}
-
-/** Views with the same key share a scroll position. */
-export function getScrollKey({ directoryPath, category, query, order }: BrowserView): string {
-  return JSON.stringify([directoryPath, category, query, order.key, order.direction]);
 }

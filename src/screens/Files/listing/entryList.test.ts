@@ -1,4 +1,4 @@
-import { createInitialView, SIZE_ORDER } from './browserView';
+import { changeOrder, createInitialView, SIZE_ORDER } from './browserView';
 import { listDirectoryEntries, listFilteredEntries, MAX_SEARCH_RESULT_COUNT } from './entryList';
 import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
 import { createFileEntry, ROOT_PATH, toAbsolutePath } from '../../../../test/fakes/fileTree';
@@ -71,6 +71,33 @@ describe('listDirectoryEntries', () => {
     ];
 
     expect(getNames(await listRoot(files, { order: SIZE_ORDER }))).toEqual(['B', 'A', 'large']);
+  });
+});
+
+describe('layout', () => {
+  const photos = Array.from({ length: 8 }, (_, index) =>
+    createFileEntry({ path: `${index}.jpg`, ageDays: (8 - index) * 40 }),
+  );
+  const documents = createFiles('a.pdf', 'b.pdf', 'c.pdf');
+
+  it('puts the photos of a directory in months, newest first, below its directories', async () => {
+    const { grid } = await listRoot([...photos, ...createFiles('Edits/a.txt')]);
+
+    expect(grid.directories).toMatchObject([{ path: toAbsolutePath('Edits') }]);
+    expect(grid.months.map(({ files }) => getBaseName(files[0].path)[0]).join('')).toBe('76543210');
+  });
+
+  it.each([
+    ['a few photos', photos.slice(1), {}],
+    ['photos among other files', [...photos, ...documents], {}],
+    ['photos that the user sorted by size', photos, changeOrder(rootView, SIZE_ORDER)],
+    ['documents, even after a grid was chosen', documents, { layout: 'grid' }],
+  ])('is a list for %s', async (_description, files, view) => {
+    expect((await listRoot(files, view)).grid).toBeNull();
+  });
+
+  it('is a list for a search', async () => {
+    expect((await filterIndex(photos, { query: 'jpg' })).grid).toBeNull();
   });
 });
 

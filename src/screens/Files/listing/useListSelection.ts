@@ -1,13 +1,14 @@
 import { useCallback, useState } from 'react';
 
 import type { EntryList } from './entryList';
+import { createMonthSelection } from '../../../domain/storage/months';
 import {
   createSelection,
   getSelectionState,
-  SELECT_ALL,
   SELECT_NONE,
   selectEntries,
   type Selection,
+  toggleAllEntries,
   toggleEntry,
 } from '../../../domain/storage/selection';
 import type { StorageEntry } from '../../../ports/fileSystem';
@@ -31,9 +32,14 @@ export function useListSelection(latestList: EntryList | null) {
   const selectionState = getSelectionState(selection);
 
   if (latestList && latestList !== shownList && !selectionState) {
-    const revealedPath = shownList ? undefined : latestList.view.revealedPath;
+    const { entries, grid, view } = latestList;
+    const revealedPath = shownList ? undefined : view.revealedPath;
     setShownList(latestList);
-    setSelection(createListSelection(latestList.entries, revealedPath));
+    setSelection(
+      grid
+        ? createMonthSelection(grid.months, SELECT_NONE, grid.directories)
+        : createListSelection(entries, revealedPath),
+    );
   }
 
   return {
@@ -44,10 +50,9 @@ export function useListSelection(latestList: EntryList | null) {
       (entry: StorageEntry) => setSelection((current) => toggleEntry(current, entry)),
       [],
     ),
-    toggleAll: () =>
-      setSelection((current) =>
-        selectEntries(current, getSelectionState(current) === true ? SELECT_NONE : SELECT_ALL),
-      ),
+    toggleMonth: (groupKey: string) =>
+      setSelection((current) => toggleAllEntries(current, groupKey)),
+    toggleAll: () => setSelection((current) => toggleAllEntries(current)),
     clearSelection: () => setSelection((current) => selectEntries(current, SELECT_NONE)),
   };
 }

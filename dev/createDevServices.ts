@@ -4,6 +4,7 @@ import { DrawnPhoto } from './fixture/DrawnPhoto';
 import { createHardwareFixture } from './fixture/hardware';
 import { createMediaFixture } from './fixture/media';
 import { createNotificationsFixture } from './fixture/notifications';
+import { createPhotoPixelsFixture } from './fixture/similarPhotos';
 import { createStorageFixture } from './fixture/storage';
 import type { Scenario } from './scenario';
 import type { Services } from '../src/ports/services';
@@ -24,6 +25,7 @@ export function createDevServices(scenario: Scenario): Services {
     ...createNotificationsFixture(scenario),
     fileSystem,
     permissions,
+    photoPixels: createPhotoPixelsFixture(),
     database: scenario === 'empty' ? fakeServices.database : createDatabaseFixture(fileSystem),
     mediaPreview: { ...fakeServices.mediaPreview, MediaImage: DrawnPhoto },
     keyValueStorage: {

@@ -6,6 +6,7 @@ import { runWithDatabase } from './databaseFile';
 import { createMediaReport } from './mediaReport';
 import { loadPackageSource } from './packagesFile';
 import { createScanReport } from './scanReport';
+import { createSimilarReport } from './similarReport';
 import {
   createDuplicatesReport,
   createSuggestionsReport,
@@ -19,7 +20,7 @@ import { formatCount } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
 const USAGE =
-  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--database <file>] [--duplicates] [--suggestions] [--media]';
+  'Usage: npm run --silent scan -- <root_directory> [--packages <file.json>] [--database <file>] [--duplicates] [--suggestions] [--similar] [--media]';
 
 /** npm runs a script in the project root, and reports the caller's directory as INIT_CWD. */
 function resolveArgumentPath(argument: string): string {
@@ -34,6 +35,7 @@ async function runScanCommand(): Promise<void> {
       database: { type: 'string' },
       duplicates: { type: 'boolean' },
       suggestions: { type: 'boolean' },
+      similar: { type: 'boolean' },
       media: { type: 'boolean' },
     },
   });
@@ -58,16 +60,19 @@ async function runScanCommand(): Promise<void> {
     await fileSystem.getDiskSpace(fileSystem.internalVolume),
     startedAt,
   );
-  if (values.duplicates || values.suggestions) {
+  if (values.duplicates || values.suggestions || values.similar) {
     const databasePath = values.database && resolveArgumentPath(values.database);
-    const inputs = await runWithDatabase(databasePath, (database) =>
-      findSuggestionInputs({ fileSystem, packages, database }, scan.index),
-    );
-    Object.assign(
-      report,
-      values.duplicates && createDuplicatesReport(inputs),
-      values.suggestions && (await createSuggestionsReport(inputs)),
-    );
+    await runWithDatabase(databasePath, async (database) => {
+      if (values.duplicates || values.suggestions) {
+        const inputs = await findSuggestionInputs({ fileSystem, packages, database }, scan.index);
+        Object.assign(
+          report,
+          values.duplicates && createDuplicatesReport(inputs),
+          values.suggestions && (await createSuggestionsReport(inputs)),
+        );
+      }
+      Object.assign(report, values.similar && (await createSimilarReport(database, scan.index)));
+    });
   }
   const media = values.media ? await createMediaReport(fileSystem, scan.index) : {};
   console.log(JSON.stringify({ ...report, ...media }, null, 2));

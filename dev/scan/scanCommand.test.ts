@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
+import sharp from 'sharp';
+
+import { renderScene } from '../../test/fakes/fakePhotoPixels';
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 
 function runScan(...commandArguments) {
@@ -39,6 +42,24 @@ describe('scan command', () => {
     const { stdout } = runScan(rootPath, '--packages', `${rootPath}/packages.json`);
 
     expect(JSON.parse(stdout).scanResult.items).toMatchObject([{ group: 'apk' }]);
+  });
+
+  it('adds similar groups, and decodes no photo again with a database', async () => {
+    const raw = { width: 800, height: 800, channels: 1 };
+    const photo = sharp(Buffer.from(renderScene({ sceneSeed: 1 }, 800)), { raw }).jpeg();
+    const rootPath = createTemporaryDirectory({
+      'a.jpg': await photo.clone().resize(400).toBuffer(),
+      'b.jpg': await photo.toBuffer(),
+      'damaged.jpg': 'abc',
+    });
+    const commandArguments = [rootPath, '--similar', '--database', `${rootPath}/scan.db`];
+    runScan(...commandArguments);
+
+    expect(JSON.parse(runScan(...commandArguments).stdout)).toMatchObject({
+      similarGroups: [[`${rootPath}/b.jpg`, `${rootPath}/a.jpg`]],
+      decodedPhotoCount: 0,
+      skippedPhotoCount: 1,
+    });
   });
 
   it('adds duplicate groups with the copy to keep first', () => {

@@ -15,6 +15,7 @@ import { createMediaPreviewAdapter } from './mediaPreviewAdapter';
 import { createMicrophoneAdapter } from './microphoneAdapter';
 import { createNotificationsAdapter } from './notificationsAdapter';
 import { createPermissionsAdapter } from './permissionsAdapter';
+import { createPhotoPixelsAdapter } from './photoPixelsAdapter';
 import { createSensorsAdapter } from './sensorsAdapter';
 import { createSharingAdapter } from './sharingAdapter';
 import { createSpeakerAdapter } from './speakerAdapter';
@@ -39,6 +40,7 @@ export function createAndroidServices(): Services {
     microphone: createMicrophoneAdapter(),
     notifications: createNotificationsAdapter(),
     permissions: createPermissionsAdapter(),
+    photoPixels: createPhotoPixelsAdapter(),
     sensors: createSensorsAdapter(),
     sharing: createSharingAdapter(),
     speaker: createSpeakerAdapter(),

@@ -14,6 +14,7 @@ import type { MediaPreviewPort } from './mediaPreview';
 import type { MicrophonePort } from './microphone';
 import type { NotificationPort } from './notifications';
 import type { PermissionsPort } from './permissions';
+import type { PhotoPixelsPort } from './photoPixels';
 import type { SensorPort } from './sensors';
 import type { SharingPort } from './sharing';
 import type { SpeakerPort } from './speaker';
@@ -37,6 +38,7 @@ export interface Services {
   microphone: MicrophonePort;
   notifications: NotificationPort;
   permissions: PermissionsPort;
+  photoPixels: PhotoPixelsPort;
   sensors: SensorPort;
   sharing: SharingPort;
   speaker: SpeakerPort;

@@ -7,7 +7,7 @@ import { refreshStorageAccess } from './storageStatusSlice';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createDirectoryEntry, createFileEntry, toAbsolutePath } from '../../test/fakes/fileTree';
-import { createHashCache } from '../domain/duplicates/hashCache';
+import { createFileCache } from '../domain/database/fileCache';
 import { MAX_CLEANUP_COUNT, readJournalEntries } from '../domain/journal/journal';
 import { createTimeSlicer } from '../utils/timeSlicer';
 import { MB } from '../utils/units';
@@ -61,8 +61,8 @@ describe('the stored hashes', () => {
       ['Old/a.mp4', 'Old/b'],
     ],
   ])('follow %s', async (_, action, expectedPaths) => {
-    const hashedFiles = [file, otherFile].map((entry) => ({ file: entry, hashes: ['hash'] }));
-    await createHashCache(database, createTimeSlicer()).saveHashes(hashedFiles);
+    const hashedFiles = [file, otherFile].map((entry) => [entry, 'hash']);
+    await createFileCache(database, 'hashes', createTimeSlicer()).saveValues(hashedFiles);
 
     await store.dispatch(action);
 

@@ -6,7 +6,7 @@ import { moveExcludedPaths, restoreExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
 import { invalidateTrash } from './trashSlice';
 import type { Database } from '../domain/database/database';
-import { moveHashes, removeHashes } from '../domain/duplicates/hashCache';
+import { moveCachedFiles, removeCachedFiles } from '../domain/database/fileCache';
 import {
   amendJournal,
   appendToJournal,
@@ -24,7 +24,7 @@ export function createCleanup(tool: CleanupTool): Cleanup {
   return { id: nanoid(), at: new Date().toISOString(), tool };
 }
 
-/** Makes the kept copies and the hashes, which are keyed by path, follow `changes`. */
+/** Makes the kept copies and the caches, which are keyed by path, follow `changes`. */
 async function updateFileRows(database: Database, changes: StorageChange[]): Promise<void> {
   // Removals come first, because a later change of the batch can move a file to a removed path.
   const removedPaths = changes
@@ -35,18 +35,18 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
     .map((change) => change.entry.path);
   if (removedPaths.length > 0) {
     removeKeptCopies(database, removedPaths).catch(createErrorHandler('removeKeptCopies'));
-    removeHashes(database, removedPaths).catch(createErrorHandler('removeHashes'));
+    removeCachedFiles(database, removedPaths).catch(createErrorHandler('removeCachedFiles'));
   }
   // A row also follows its file into the trash, where no query finds it, and back.
   const moves = changes.filter((change) => 'sourcePath' in change);
   if (moves.length > 0) {
     // If this fails, a moved copy is still recognized by its size and modification time.
     await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
-    moveHashes(database, moves).catch(createErrorHandler('moveHashes'));
+    moveCachedFiles(database, moves).catch(createErrorHandler('moveCachedFiles'));
   }
 }
 
-/** Updates what outlasts the process: exclusions, kept copies, hashes, journal, log and MediaStore. */
+/** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database }) => {
     const moves = changes.filter(

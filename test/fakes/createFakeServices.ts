@@ -14,6 +14,7 @@ import { createFakeMediaPreview } from './fakeMediaPreview';
 import { createFakeMicrophone } from './fakeMicrophone';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
+import { createFakePhotoPixels } from './fakePhotoPixels';
 import { createFakeSensors } from './fakeSensors';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeSpeaker } from './fakeSpeaker';
@@ -39,6 +40,7 @@ export function createFakeServices() {
     microphone: createFakeMicrophone(),
     notifications: createFakeNotifications(),
     permissions: createFakePermissions(),
+    photoPixels: createFakePhotoPixels(),
     sensors: createFakeSensors(),
     sharing: createFakeSharing(),
     speaker: createFakeSpeaker(),

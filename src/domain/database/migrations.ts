@@ -51,4 +51,13 @@ export const MIGRATIONS: string[][] = [
     'CREATE INDEX journal_by_trash_path ON journal (trash_path) WHERE trash_path IS NOT NULL',
     'CREATE INDEX journal_by_kept_copy ON journal (kept_copy_path) WHERE kept_copy_path IS NOT NULL',
   ],
+  [
+    // It has a rowid, because without one each row of this size would take a whole overflow page.
+    `CREATE TABLE photo_fingerprints (
+      path TEXT PRIMARY KEY,
+      size_bytes INTEGER NOT NULL,
+      modified_ms INTEGER NOT NULL,
+      fingerprint TEXT NOT NULL
+    )`,
+  ],
 ];

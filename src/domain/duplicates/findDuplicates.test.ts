@@ -1,5 +1,4 @@
 import { findDuplicates } from './findDuplicates';
-import { clearHashes, moveHashes } from './hashCache';
 import { delay } from '../../../test/fakes/delay';
 import { createFakeDatabase } from '../../../test/fakes/fakeDatabase';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
@@ -8,6 +7,7 @@ import { createNodeFileSystem } from '../../../test/fakes/nodeFileSystem';
 import { buildIndex } from '../../../test/support/buildIndex';
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory';
 import { createDatabase } from '../database/database';
+import { clearFileCaches, moveCachedFiles } from '../database/fileCache';
 
 const SIZE_BYTES = 200_000;
 
@@ -204,7 +204,7 @@ describe('stored hashes', () => {
     const [sourcePath, path] = [source, target].map(toAbsolutePath);
     await fileSystem.moveEntry(sourcePath, path);
 
-    await moveHashes(database, [{ sourcePath, target: { path } }]);
+    await moveCachedFiles(database, [{ sourcePath, target: { path } }]);
 
     expect(await runSearch(fileSystem)).toMatchObject({ hashedBytes: 0, groups: [[{}, {}]] });
   });
@@ -218,7 +218,7 @@ describe('stored hashes', () => {
   });
 
   it.each([
-    ['are cleared', () => clearHashes(database)],
+    ['are cleared', () => clearFileCaches(database)],
     ['are unreadable', () => databasePort.setFailure('database is locked')],
   ])('are computed again when they %s', async (_state, discardHashes) => {
     await discardHashes();

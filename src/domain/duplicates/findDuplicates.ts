@@ -1,12 +1,12 @@
 import { type CandidateOptions, groupCandidatesBySize } from './duplicateCandidates';
-import { createHashCache, type HashedFile } from './hashCache';
-import { createRangeHasher, getCoveredBytes } from './rangeHasher';
+import { createRangeHasher, getCoveredBytes, type HashedFile } from './rangeHasher';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { appendToGroup } from '../../utils/grouping';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
+import { createFileCache } from '../database/fileCache';
 import { type StorageIndex, sumSizes } from '../storage/storageIndex';
 
 const HASH_CONCURRENCY = 8;
@@ -68,7 +68,7 @@ export async function findDuplicates(
   const reportProgress = throttleProgress(options.onProgress);
   const sizeGroups = await groupCandidatesBySize(index, options);
   const slicer = createTimeSlicer(signal);
-  const hashCache = createHashCache(database, slicer);
+  const hashCache = createFileCache(database, 'hashes', slicer);
   const hasher = createRangeHasher(fileSystem, hashCache);
   const groups: DuplicateGroup[] = [];
   const uncomparedGroups: StorageEntry[][] = [];
@@ -112,7 +112,7 @@ export async function findDuplicates(
   }
 
   async function compareBatch(batch: HashedFile[][]): Promise<void> {
-    await hashCache.loadHashes(batch.flat());
+    await hasher.loadHashes(batch.flat());
     let sets = batch;
     for (let rangeIndex = 0; sets.length > 0; rangeIndex += 1) {
       await forEachConcurrently(sets.flat(), { concurrency: HASH_CONCURRENCY, signal }, (file) =>
@@ -130,7 +130,7 @@ export async function findDuplicates(
     files.forEach((file) => candidatePaths.add(file.path));
     candidateBytes += sumSizes(files);
   });
-  await hashCache.pruneHashes(index.root.path, candidatePaths);
+  await hashCache.pruneRows(index.root.path, candidatePaths);
   for (const batch of listBatches(sizeGroups)) {
     await compareBatch(batch).finally(hasher.saveNewHashes);
   }

@@ -1,7 +1,7 @@
-import type { HashCache, HashedFile } from './hashCache';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { getErrorCode, reportError } from '../../utils/errors';
 import { MB } from '../../utils/units';
+import type { FileCache } from '../database/fileCache';
 
 // Stored hashes depend on the ranges, so a change to them needs a migration that empties the table.
 const SAMPLE_COUNT = 3;
@@ -13,6 +13,13 @@ const CHUNK_BYTES = 32 * MB;
 
 /** Bounds the reading that is lost if the process ends. */
 const MAX_UNSAVED_BYTES = 250 * MB;
+const HASH_SEPARATOR = '|';
+
+export interface HashedFile {
+  file: StorageEntry;
+  /** The hashes of its first byte ranges, in the order in which they are compared. */
+  hashes: string[];
+}
 
 /** Returns how many bytes of `file` the chunks among its first `rangeCount` ranges cover. */
 export function getCoveredBytes(file: StorageEntry, rangeCount: number): number {
@@ -32,18 +39,27 @@ function getRange(file: StorageEntry, rangeIndex: number) {
 /** Reads the byte ranges of one search, and passes their hashes on to `hashCache`. */
 export function createRangeHasher(
   fileSystem: Pick<FileSystemPort, 'hashFileRange'>,
-  hashCache: HashCache,
+  hashCache: FileCache,
 ) {
   const unsavedFiles = new Set<HashedFile>();
   let hashedBytes = 0;
   let savedBytes = 0;
   let hasReadFailure = false;
 
+  async function loadHashes(files: HashedFile[]): Promise<void> {
+    const values = await hashCache.loadValues(files.map(({ file }) => file));
+    for (const hashedFile of files) {
+      hashedFile.hashes = values.get(hashedFile.file)?.split(HASH_SEPARATOR) ?? [];
+    }
+  }
+
   function saveNewHashes(): Promise<void> {
     const files = [...unsavedFiles];
     unsavedFiles.clear();
     savedBytes = hashedBytes;
-    return hashCache.saveHashes(files);
+    return hashCache.saveValues(
+      files.map(({ file, hashes }) => [file, hashes.join(HASH_SEPARATOR)]),
+    );
   }
 
   function recordFailure(error: unknown): void {
@@ -72,5 +88,10 @@ export function createRangeHasher(
     }
   }
 
-  return { hashNextRange, saveNewHashes, getStatistics: () => ({ hashedBytes, hasReadFailure }) };
+  return {
+    loadHashes,
+    hashNextRange,
+    saveNewHashes,
+    getStatistics: () => ({ hashedBytes, hasReadFailure }),
+  };
 }

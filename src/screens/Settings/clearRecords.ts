@@ -1,4 +1,4 @@
-import { clearHashes } from '../../domain/duplicates/hashCache';
+import { clearFileCaches } from '../../domain/database/fileCache';
 import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
@@ -22,7 +22,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
         // Last, so that a failing database keeps nothing else from being cleared.
         await clearJournal(database);
         await clearDailyTotals(database);
-        await clearHashes(database);
+        await clearFileCaches(database);
         dispatch(showMessage('History cleared.'));
       }
     } catch (error) {

@@ -5,7 +5,7 @@ import version1Rows from '../fixtures/storedFormatV1.json';
 import { selectEntries } from '../support/fileBrowser';
 import { createMediaDevice } from '../support/mediaDevice';
 import { createVideo } from '../support/mediaSamples';
-import { advanceTime, readStoredSessions, startTest } from '../support/phoneTests';
+import { advanceTime, readStoredSessions, skipTests, startTest } from '../support/phoneTests';
 import {
   openTool,
   pressButton,
@@ -94,11 +94,12 @@ describe('Double tap confirms nothing', () => {
     const services = await renderApp();
     await openTool('Phone tests');
     await pressButton('Run all');
+    await skipTests(2);
 
     await doubleTap('Skip', 'Skip');
 
     expect(await readStoredSessions(services)).toMatchObject([
-      { results: [{ testId: 'display' }] },
+      { results: [{ testId: 'display' }, { testId: 'multiTouch' }, { testId: 'speaker' }] },
     ]);
   });
 

@@ -31,6 +31,7 @@ export type StackRoutes = {
     | (VolumeParams & { category?: FileCategory; growth?: GrowthFilter; revealedPath?: string })
     | undefined;
   AllFilesAccess: undefined;
+  Trash: undefined;
   /** Without `paths`, the user picks the media. */
   Compressor: { paths: string[] } | undefined;
   Apps: { filter: 'unused' } | undefined;
@@ -44,6 +45,7 @@ export type StackRoutes = {
   Notifications: undefined;
   ExcludedPaths: undefined;
   CleanupHistory: undefined;
+  CleanupDetail: { cleanupId: string };
   About: undefined;
   Diagnostics: undefined;
 };

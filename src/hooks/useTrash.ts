@@ -14,14 +14,18 @@ export function useTrashRevision(): number {
 
 /**
  * The trash of `volume`, or of all mounted volumes. Other apps can change it, so it is read again on
- * each return to the screen.
+ * each return to the screen. It is empty without all-files access.
  */
 export function useTrash(volume?: Volume): AsyncResult<TrashContent> {
   const { fileSystem } = useServices();
   const volumes = useAppSelector((state) => state.storageStatus.volumes);
+  const hasAccess = useAppSelector((state) => state.storageStatus.access === 'all');
   const loadTrash = useCallback(
-    (signal: AbortSignal) => listTrash(fileSystem, volume ? [volume] : volumes, signal),
-    [fileSystem, volume, volumes],
+    (signal: AbortSignal) => {
+      const requestedVolumes = volume ? [volume] : volumes;
+      return listTrash(fileSystem, hasAccess ? requestedVolumes : [], signal);
+    },
+    [fileSystem, volume, volumes, hasAccess],
   );
   return useAsyncResult('listTrash', loadTrash, {
     isPaused: !useIsScreenVisible(),

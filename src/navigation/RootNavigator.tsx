@@ -20,11 +20,13 @@ import { PhoneTestsScreen } from '../screens/PhoneTests/PhoneTestsScreen';
 import { TestRunnerScreen } from '../screens/PhoneTests/TestRunnerScreen';
 import { ReportDetailScreen } from '../screens/Reports/ReportDetailScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { CleanupDetailScreen } from '../screens/Settings/CleanupDetailScreen';
 import { CleanupHistoryScreen } from '../screens/Settings/CleanupHistoryScreen';
 import { DiagnosticsScreen } from '../screens/Settings/DiagnosticsScreen';
 import { ExcludedPathsScreen } from '../screens/Settings/ExcludedPathsScreen';
 import { SpeakerScreen } from '../screens/Speaker/SpeakerScreen';
 import { StorageScreen } from '../screens/Storage/StorageScreen';
+import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -58,6 +60,7 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
           <Stack.Screen name="Files" component={FilesScreen} />
         </Stack.Group>
         <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
+        <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Compressor" component={CompressorScreen} />
         <Stack.Screen name="Apps" component={AppsScreen} />
         <Stack.Screen name="AppDetail" component={AppDetailScreen} />
@@ -69,6 +72,7 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="ExcludedPaths" component={ExcludedPathsScreen} />
         <Stack.Screen name="CleanupHistory" component={CleanupHistoryScreen} />
+        <Stack.Screen name="CleanupDetail" component={CleanupDetailScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
       </Stack.Navigator>

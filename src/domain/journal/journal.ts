@@ -1,11 +1,11 @@
 import { appendToGroup } from '../../utils/grouping';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
+import { ROWS_PER_PAGE } from '../database/pages';
 import { getFreedBytes, type StorageChange } from '../storage/storageChange';
 
 /** The cleanup log and the journal both keep this many cleanups. */
 export const MAX_CLEANUP_COUNT = 100;
-const ROWS_PER_PAGE = 500;
 
 /** What one cleanup did with one of the user's files or directories. */
 export interface JournalEntry {

@@ -59,6 +59,9 @@ export async function updateIndex(
 
 /** Returns the path of the one file or empty directory that `change` removes, if it does no more. */
 function getRemovedPath(change: StorageChange): string | null {
+  if (change.type === 'trashed') {
+    return change.sourcePath;
+  }
   return change.type === 'deleted' ? change.entry.path : null;
 }
 

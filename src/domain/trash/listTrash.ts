@@ -5,12 +5,13 @@ import { getParentPath, joinPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { DAY_MS } from '../../utils/units';
 import { listDescendants } from '../storage/entryTree';
+import { sumSizes } from '../storage/storageIndex';
 
 /** Nothing expires. Home points out the items that have been in the trash for longer than this. */
 export const OLD_ITEM_AGE_DAYS = 30;
 
 export interface TrashContent {
-  /** Files and empty directories, the latest deletion first. */
+  /** Files and empty directories, in no particular order. */
   items: TrashItem[];
   sizeBytes: number;
   oldItemCount: number;
@@ -57,7 +58,7 @@ async function listVolumeTrash(
   return { items, unreadableCount: unreadablePaths.size };
 }
 
-/** Reads the trash directories of `volumes` from storage. */
+/** Reads the trash directories of `volumes` from storage. It rejects only after an abort. */
 export async function listTrash(
   fileSystem: FileSystemPort,
   volumes: readonly Volume[],
@@ -69,8 +70,8 @@ export async function listTrash(
   const items = listings.flatMap((listing) => listing.items);
   const cutoffMs = Date.now() - OLD_ITEM_AGE_DAYS * DAY_MS;
   return {
-    items: items.sort((left, right) => (right.deletedMs ?? 0) - (left.deletedMs ?? 0)),
-    sizeBytes: items.reduce((total, item) => total + item.sizeBytes, 0),
+    items,
+    sizeBytes: sumSizes(items),
     oldItemCount: items.filter(({ deletedMs }) => deletedMs !== null && deletedMs < cutoffMs)
       .length,
     unreadableCount: listings.reduce((total, listing) => total + listing.unreadableCount, 0),

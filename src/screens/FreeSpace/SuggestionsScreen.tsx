@@ -16,6 +16,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
 import { IndexProgress } from '../../components/storage/IndexProgress';
 import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
+import { TrashLink } from '../../components/storage/TrashRow';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { getFinishedIndex, isWalking } from '../../domain/storage/storageIndexStore';
 import { rankSuggestions } from '../../domain/suggestions/suggestion';
@@ -102,6 +103,7 @@ export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScree
           <DatabaseFaultBanner title="Your own files are left out" onRetry={keptCopyState.reload} />
         )}
         {renderSuggestions()}
+        <TrashLink />
         {(unusedApps.status === 'usageAccessMissing' || unusedApps.status === 'failed') && (
           <Banner
             message="Unused apps are not included, because Sparebyte can't read app usage yet."

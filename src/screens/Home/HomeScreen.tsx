@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { FreeSpaceCard } from '../../components/storage/FreeSpaceCard';
+import { TrashLink } from '../../components/storage/TrashRow';
 import { useDiskSpace } from '../../context/VolumeContext';
 import { getUsedFraction } from '../../domain/storage/storageSnapshot';
 import { formatBytes } from '../../utils/formatNumber';
@@ -30,6 +31,7 @@ export function HomeScreen() {
           />
         )}
         <FreeSpaceCard />
+        <TrashLink />
         <ToolGrid />
       </ScrollContent>
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { CleanupLogRow } from './CleanupLogRow';
@@ -7,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { StatCards } from '../../components/StatCards';
 import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
 import { VirtualList } from '../../components/VirtualList';
+import { formatFreedBytes } from '../../i18n/describeDeletion';
 import { useAppSelector } from '../../store/hooks';
-import { formatBytes } from '../../utils/formatNumber';
 
 export function CleanupHistoryScreen() {
   const navigation = useNavigation();
@@ -18,11 +19,11 @@ export function CleanupHistoryScreen() {
   const header = (
     <>
       <PersistenceFaultBanner collectionName="cleanupLog" />
-      {databaseFault && <DatabaseFaultBanner title="Some details are not recorded" />}
+      {databaseFault && <DatabaseFaultBanner title={t`Some details are not recorded`} />}
       {entries.length > 0 && (
         <StatCards
           statistics={[
-            { label: 'Total space freed', value: formatBytes(totalFreedBytes), color: 'success' },
+            { label: t`Total space freed`, value: formatFreedBytes(totalFreedBytes), color: 'success' },
           ]}
         />
       )}
@@ -30,7 +31,7 @@ export function CleanupHistoryScreen() {
   );
 
   return (
-    <Screen title="Cleanup history">
+    <Screen title={t`Cleanup history`}>
       <VirtualList
         data={entries}
         keyExtractor={(log) => log.id}
@@ -40,9 +41,9 @@ export function CleanupHistoryScreen() {
           <EmptyState
             icon="broom"
             accent="green"
-            title="No cleanups yet"
-            description="Each cleanup is listed here with the space it freed."
-            action={{ label: 'Find junk', onPress: () => navigation.navigate('JunkScan') }}
+            title={t`No cleanups yet`}
+            description={t`Each cleanup is listed here with its files and the space it freed.`}
+            action={{ label: t`Find junk`, onPress: () => navigation.navigate('JunkScan') }}
           />
         }
       />

@@ -1,40 +1,51 @@
-import { useRecyclingState } from '@shopify/flash-list';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 
 import { RecordRow } from './RecordRow';
-import { AppText } from '../../components/AppText';
-import { PillButton } from '../../components/PillButton';
-import { useVolume } from '../../context/VolumeContext';
-import type { CleanupLog } from '../../store/cleanupLogSlice';
+import { formatFreedBytes } from '../../i18n/describeDeletion';
+import type { CleanupLog, CleanupTool } from '../../store/cleanupLogSlice';
 import { formatDateTime } from '../../utils/formatDate';
-import { formatBytes, formatCount, formatInteger } from '../../utils/formatNumber';
-import { getRelativePath } from '../../utils/paths';
+import { formatBytes } from '../../utils/formatNumber';
+
+const TOOL_TITLES: Record<CleanupTool, MessageDescriptor> = {
+  junkScan: msg`Junk scan`,
+  files: msg`Files`,
+  freeSpace: msg`Free up space`,
+  compressor: msg`Compressor`,
+  trash: msg`Trash`,
+};
+
+export function getCleanupTitle({ tool }: CleanupLog): string {
+  return tool ? t(TOOL_TITLES[tool]) : t`Cleanup`;
+}
+
+function describeSizes({ freedBytes, trashedBytes }: CleanupLog): string {
+  const size = formatFreedBytes(freedBytes);
+  if (trashedBytes === undefined) {
+    return t`${size} freed`;
+  }
+  const trashedSize = formatBytes(trashedBytes);
+  return freedBytes > 0 ? t`${size} freed, ${trashedSize} to Trash` : t`${trashedSize} to Trash`;
+}
+
+function describeCounts({ itemCount, failedCount }: CleanupLog): string {
+  const items = plural(itemCount, { one: '# item', other: '# items' });
+  return failedCount > 0
+    ? `${items} · ${plural(failedCount, { one: '# not deleted', other: '# not deleted' })}`
+    : items;
+}
 
 export function CleanupLogRow({ log }: { log: CleanupLog }) {
-  const { rootPath } = useVolume();
-  const [isExpanded, setIsExpanded] = useRecyclingState(false, [log.id]);
+  const navigation = useNavigation();
   const hasFailures = log.failedCount > 0;
-  const unlistedCount = log.failedCount - log.failedPaths.length;
-
   return (
     <RecordRow
       icon={hasFailures ? 'alert-outline' : 'check'}
       accent={hasFailures ? 'orange' : 'green'}
-      title={`${formatBytes(log.freedBytes)} · ${formatCount(log.itemCount, 'item')}`}
-      description={formatDateTime(log.at)}
-    >
-      {isExpanded && (
-        <AppText variant="detail" color="secondaryText">
-          {log.failedPaths.map((path) => getRelativePath(rootPath, path)).join('\n')}
-          {unlistedCount > 0 && `\nand ${formatInteger(unlistedCount)} more`}
-        </AppText>
-      )}
-      {hasFailures && (
-        <PillButton
-          label={isExpanded ? 'Hide' : `Show ${formatInteger(log.failedCount)} not deleted`}
-          variant="text"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </RecordRow>
+      title={describeSizes(log)}
+      description={`${getCleanupTitle(log)} · ${describeCounts(log)}\n${formatDateTime(log.at)}`}
+      onPress={() => navigation.navigate('CleanupDetail', { cleanupId: log.id })}
+    />
   );
 }

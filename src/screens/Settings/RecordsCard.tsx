@@ -6,8 +6,9 @@ import { AppDialog } from '../../components/AppDialog';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { AppThunk } from '../../store/createAppStore';
+import { formatFreedBytes } from '../../i18n/describeDeletion';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatCount } from '../../utils/formatNumber';
 
 export function RecordsCard() {
   const navigation = useNavigation();
@@ -33,7 +34,7 @@ export function RecordsCard() {
         accent="green"
         title="Cleanup history"
         description={
-          entries.length > 0 ? `${formatBytes(totalFreedBytes)} freed in total` : 'No cleanups yet'
+          entries.length > 0 ? `${formatFreedBytes(totalFreedBytes)} freed in total` : 'No cleanups yet'
         }
         onPress={() => navigation.navigate('CleanupHistory')}
       />

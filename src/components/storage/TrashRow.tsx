@@ -1,0 +1,59 @@
+import { plural, t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { TrashContent } from '../../domain/trash/listTrash';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useTrash } from '../../hooks/useTrash';
+import type { Volume } from '../../ports/fileSystem';
+import type { Theme } from '../../theme/themes';
+import { formatBytes } from '../../utils/formatNumber';
+import { ListRow } from '../ListRow';
+
+export const TRASH_APPEARANCE = { icon: 'trash-can-outline', accent: 'red' } as const;
+
+function describeTrash(trash: TrashContent | undefined): string {
+  if (!trash || trash.items.length === 0) {
+    return t`Restore deleted files`;
+  }
+  const { oldItemCount } = trash;
+  const count = trash.items.length;
+  return oldItemCount > 0
+    ? plural(oldItemCount, { one: '# over 30 days old', other: '# over 30 days old' })
+    : plural(count, { one: '# item', other: '# items' });
+}
+
+/** The link to Trash inside a `Card`. `trash` is undefined until it has been read. */
+export function TrashRow({ trash }: { trash: TrashContent | undefined }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      {...TRASH_APPEARANCE}
+      title={t`Trash`}
+      description={describeTrash(trash)}
+      valueText={trash?.items.length ? formatBytes(trash.sizeBytes) : undefined}
+      onPress={() => navigation.navigate('Trash')}
+    />
+  );
+}
+
+/** A `TrashRow` on its own, with the figures of `volume` or else of all volumes. */
+export function TrashLink({ volume }: { volume?: Volume }) {
+  const styles = useThemedStyles(createStyles);
+  const trash = useTrash(volume).value;
+  return (
+    <View style={styles.surface}>
+      <TrashRow trash={trash} />
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }: Theme) =>
+  StyleSheet.create({
+    surface: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.lg,
+      backgroundColor: colors.surface,
+    },
+  });

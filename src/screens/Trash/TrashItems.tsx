@@ -1,0 +1,94 @@
+import { t } from '@lingui/core/macro';
+import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
+
+import type { ListedItem, TrashList } from './useTrashList';
+import { type FileGrid, FileList } from '../../components/storage/list/FileList';
+import { SelectableRow } from '../../components/storage/list/SelectableRow';
+import { FileViewer } from '../../components/storage/viewer/FileViewer';
+import {
+  isSelected,
+  type Selection,
+  toggleAllEntries,
+  toggleEntry,
+} from '../../domain/storage/selection';
+import { formatDate } from '../../utils/formatDate';
+
+interface Props {
+  list: TrashList;
+  selection: Selection<ListedItem>;
+  setSelection: Dispatch<SetStateAction<Selection<ListedItem>>>;
+  isGrid: boolean;
+  header: ReactElement;
+  onRestore: (items: ListedItem[]) => void;
+  onPurge: (items: ListedItem[]) => void;
+}
+
+function describeDeletionDate({ deletedMs }: ListedItem): string {
+  if (deletedMs === null) {
+    return t`Added by another app`;
+  }
+  const date = formatDate(deletedMs);
+  return t`Deleted ${date}`;
+}
+
+/** The rows or the grid, and the viewer that opens from them. */
+export function TrashItems({
+  list,
+  selection,
+  setSelection,
+  isGrid,
+  header,
+  onRestore,
+  onPurge,
+}: Props) {
+  const [previewedFile, setPreviewedFile] = useState<ListedItem | null>(null);
+  const files = isGrid
+    ? list.months.flatMap((month) => month.files)
+    : list.items.filter((item) => item.type === 'file');
+
+  function toggleItem(item: ListedItem): void {
+    setSelection((current) => toggleEntry(current, item));
+  }
+
+  const grid: FileGrid<ListedItem> = {
+    months: list.months,
+    selection,
+    onOpen: setPreviewedFile,
+    onToggle: toggleItem,
+    onToggleMonth: (groupKey) => setSelection((current) => toggleAllEntries(current, groupKey)),
+  };
+
+  return (
+    <>
+      <FileList
+        key={String(isGrid)}
+        entries={isGrid ? list.directories : list.items}
+        renderEntry={(item) => (
+          <SelectableRow
+            entry={item}
+            detail={describeDeletionDate(item)}
+            isSelected={isSelected(selection, item)}
+            onPress={toggleItem}
+            onPreview={setPreviewedFile}
+          />
+        )}
+        grid={isGrid ? grid : undefined}
+        ListHeaderComponent={header}
+      />
+      {previewedFile && (
+        <FileViewer
+          files={files}
+          initialFile={previewedFile}
+          isSelected={(file) => isSelected(selection, file)}
+          onToggle={toggleItem}
+          describeFile={describeDeletionDate}
+          getActions={(file) => [
+            { icon: 'restore', label: t`Restore`, onPress: () => onRestore([file]) },
+            { icon: 'delete-forever-outline', label: t`Delete forever`, onPress: () => onPurge([file]) },
+          ]}
+          onClose={() => setPreviewedFile(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -19,7 +19,10 @@ function describeTrash(trash: TrashContent | undefined): string {
   const { oldItemCount } = trash;
   const count = trash.items.length;
   return oldItemCount > 0
-    ? plural(oldItemCount, { one: '# over 30 days old', other: '# over 30 days old' })
+    ? plural(oldItemCount, {
+        one: '# item is over 30 days old',
+        other: '# items are over 30 days old',
+      })
     : plural(count, { one: '# item', other: '# items' });
 }
 

@@ -8,7 +8,7 @@ import { listDescendants } from '../storage/entryTree';
 import { sumSizes } from '../storage/storageIndex';
 
 /** Nothing expires. Home points out the items that have been in the trash for longer than this. */
-export const OLD_ITEM_AGE_DAYS = 30;
+const OLD_ITEM_AGE_DAYS = 30;
 
 export interface TrashContent {
   /** Files and empty directories, in no particular order. */

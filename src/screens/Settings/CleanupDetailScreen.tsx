@@ -21,7 +21,9 @@ import { formatDateTime } from '../../utils/formatDate';
 export function CleanupDetailScreen({ route }: ScreenProps<'CleanupDetail'>) {
   const { cleanupId } = route.params;
   const database = useDatabase();
-  const log = useAppSelector((state) => state.cleanupLog.entries.find(({ id }) => id === cleanupId));
+  const log = useAppSelector((state) =>
+    state.cleanupLog.entries.find(({ id }) => id === cleanupId),
+  );
   const journal = useAsyncResult(
     'readJournal',
     useCallback((signal) => readJournalEntries(database, cleanupId, signal), [database, cleanupId]),

@@ -41,7 +41,10 @@ function useFileStatus({ action, trashPath }: CleanupFile): FileStatus {
   const canReadTrash = useAppSelector((state) => state.storageStatus.access === 'all');
   const { status, value } = useAsyncResult(
     'getEntryInfo',
-    useCallback(async () => trashPath && fileSystem.getEntryInfo(trashPath), [fileSystem, trashPath]),
+    useCallback(
+      async () => trashPath && fileSystem.getEntryInfo(trashPath),
+      [fileSystem, trashPath],
+    ),
     { isPaused: !trashPath || !canReadTrash },
   );
   return status === 'loaded' && !value ? 'leftTrash' : action;

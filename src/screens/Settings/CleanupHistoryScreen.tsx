@@ -23,7 +23,11 @@ export function CleanupHistoryScreen() {
       {entries.length > 0 && (
         <StatCards
           statistics={[
-            { label: t`Total space freed`, value: formatFreedBytes(totalFreedBytes), color: 'success' },
+            {
+              label: t`Total space freed`,
+              value: formatFreedBytes(totalFreedBytes),
+              color: 'success',
+            },
           ]}
         />
       )}

@@ -5,8 +5,8 @@ import { clearHistory, resetTests } from './clearRecords';
 import { AppDialog } from '../../components/AppDialog';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import type { AppThunk } from '../../store/createAppStore';
 import { formatFreedBytes } from '../../i18n/describeDeletion';
+import type { AppThunk } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatCount } from '../../utils/formatNumber';
 
@@ -34,7 +34,9 @@ export function RecordsCard() {
         accent="green"
         title="Cleanup history"
         description={
-          entries.length > 0 ? `${formatFreedBytes(totalFreedBytes)} freed in total` : 'No cleanups yet'
+          entries.length > 0
+            ? `${formatFreedBytes(totalFreedBytes)} freed in total`
+            : 'No cleanups yet'
         }
         onPress={() => navigation.navigate('CleanupHistory')}
       />

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 
-import type { ListedItem, TrashList } from './useTrashList';
+import type { ListedItem, TrashList } from './trashList';
 import { type FileGrid, FileList } from '../../components/storage/list/FileList';
 import { SelectableRow } from '../../components/storage/list/SelectableRow';
 import { FileViewer } from '../../components/storage/viewer/FileViewer';
@@ -84,7 +84,11 @@ export function TrashItems({
           describeFile={describeDeletionDate}
           getActions={(file) => [
             { icon: 'restore', label: t`Restore`, onPress: () => onRestore([file]) },
-            { icon: 'delete-forever-outline', label: t`Delete forever`, onPress: () => onPurge([file]) },
+            {
+              icon: 'delete-forever-outline',
+              label: t`Delete forever`,
+              onPress: () => onPurge([file]),
+            },
           ]}
           onClose={() => setPreviewedFile(null)}
         />

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrashItems } from './TrashItems';
-import { type ListedItem, useTrashList } from './useTrashList';
+import type { ListedItem } from './trashList';
+import { useTrashList } from './useTrashList';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { type AsyncResult, useAsyncResult } from './useAsyncResult';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from '../context/ServicesContext';
+import { useVolumes } from '../context/VolumeContext';
 import { listTrash, type TrashContent } from '../domain/trash/listTrash';
 import type { Volume } from '../ports/fileSystem';
 import { useAppSelector } from '../store/hooks';
@@ -18,7 +19,7 @@ export function useTrashRevision(): number {
  */
 export function useTrash(volume?: Volume): AsyncResult<TrashContent> {
   const { fileSystem } = useServices();
-  const volumes = useAppSelector((state) => state.storageStatus.volumes);
+  const volumes = useVolumes();
   const hasAccess = useAppSelector((state) => state.storageStatus.access === 'all');
   const loadTrash = useCallback(
     (signal: AbortSignal) => {

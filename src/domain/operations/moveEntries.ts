@@ -7,6 +7,7 @@ import { getBaseName, getParentPath, isDescendantPath, joinPath } from '../../ut
 import { throttleProgress } from '../../utils/throttleProgress';
 import type { EntryMove } from '../storage/storageChange';
 import { isReservedPath } from '../storage/volumes';
+import { isInTrash } from '../trash/trashLayout';
 
 export type MoveFailureReason = 'missing' | 'nameInUse' | 'ownDescendant' | 'reserved' | 'locked';
 
@@ -99,8 +100,7 @@ export async function moveEntries(
   let processedCount = 0;
 
   /** Resolves to the new path, or to null if the entry is skipped. */
-  async function moveToTarget(entry: StorageEntry): Promise<string | null> {
-    const targetPath = joinPath(targetDirectoryPath, getBaseName(entry.path));
+  async function moveToTarget(entry: StorageEntry, targetPath: string): Promise<string | null> {
     if (targetPath === entry.path) {
       return null;
     }
@@ -122,13 +122,15 @@ export async function moveEntries(
   }
 
   async function processEntry(entry: StorageEntry): Promise<void> {
-    if (isReservedPath(volumes, entry.path)) {
+    const targetPath = joinPath(targetDirectoryPath, getBaseName(entry.path));
+    const entersTrash = volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath));
+    if (entersTrash || isReservedPath(volumes, entry.path)) {
       failures.push({ path: entry.path, reason: 'reserved' });
     } else if (isMoveIntoItself(entry, targetDirectoryPath)) {
       failures.push({ path: entry.path, reason: 'ownDescendant' });
     } else {
       try {
-        const path = await moveToTarget(entry);
+        const path = await moveToTarget(entry, targetPath);
         if (path !== null) {
           const move = { sourcePath: entry.path, target: { ...entry, path } };
           recordChange({ type: 'moved', ...move });

@@ -16,6 +16,7 @@ import { scanJunk } from '../../src/domain/junk/scanJunk';
 import { countUnreadableDirectories } from '../../src/domain/storage/storageIndex';
 import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
 import { MAX_DEPTH, MAX_ENTRY_COUNT } from '../../src/domain/storage/walkStorage';
+import { listTrash } from '../../src/domain/trash/listTrash';
 import { formatCount } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
@@ -58,6 +59,7 @@ async function runScanCommand(): Promise<void> {
   const report = createScanReport(
     scan,
     await fileSystem.getDiskSpace(fileSystem.internalVolume),
+    (await listTrash(fileSystem, [fileSystem.internalVolume])).sizeBytes,
     startedAt,
   );
   if (values.duplicates || values.suggestions || values.similar) {

@@ -15,12 +15,22 @@ function formatEntry({ path, sizeBytes, modifiedMs }: StorageEntry) {
 }
 
 /** Converts a scan to the JSON format that docs/scan-command.md describes. */
-export function createScanReport(scan: JunkScanResult, diskSpace: DiskSpace, startedAt: string) {
+export function createScanReport(
+  scan: JunkScanResult,
+  diskSpace: DiskSpace,
+  trashBytes: number,
+  startedAt: string,
+) {
   const finishedAt = new Date().toISOString();
   const items = Object.values(scan.itemsByGroup)
     .flat()
     .sort((left, right) => (left.path < right.path ? -1 : 1));
-  const snapshot = createStorageSnapshot(scan.index, diskSpace, DEFAULT_LARGE_FILE_MB * MB);
+  const snapshot = createStorageSnapshot(
+    scan.index,
+    diskSpace,
+    DEFAULT_LARGE_FILE_MB * MB,
+    trashBytes,
+  );
   return {
     scanResult: {
       id: randomUUID(),
@@ -39,6 +49,7 @@ export function createScanReport(scan: JunkScanResult, diskSpace: DiskSpace, sta
       at: finishedAt,
       ...diskSpace,
       byCategory: snapshot.byCategory,
+      trashBytes,
       largest: snapshot.largest.map(formatEntry),
     },
   };

@@ -3,15 +3,26 @@ import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFileEntry } from '../../../test/fakes/fileTree';
 import { buildIndex } from '../../../test/support/buildIndex';
 
-async function createSnapshot(sizesByPath, largeFileBytes = 1) {
+async function createSnapshot(sizesByPath, largeFileBytes = 1, trashBytes = 0) {
   const files = Object.entries(sizesByPath).map(([path, sizeBytes]) =>
     createFileEntry({ path, sizeBytes }),
   );
   const index = await buildIndex(createFakeFileSystem(files));
-  return createStorageSnapshot(index, { totalBytes: 1000, freeBytes: 900 }, largeFileBytes);
+  return createStorageSnapshot(
+    index,
+    { totalBytes: 1000, freeBytes: 900 },
+    largeFileBytes,
+    trashBytes,
+  );
 }
 
 describe('createStorageSnapshot', () => {
+  it('does not count the trash as System/apps', async () => {
+    const snapshot = await createSnapshot({ 'a.jpg': 10, 'Sparebyte Trash/b.jpg': 30 }, 1, 30);
+
+    expect(snapshot.byCategory).toMatchObject({ images: 10, system: 60 });
+  });
+
   it('splits the used space into the eight categories', async () => {
     const snapshot = await createSnapshot({
       'a.JPG': 1,

@@ -14,6 +14,8 @@ export interface StorageSnapshot extends DiskSpace {
   fileCounts: Record<FileCategory, number>;
   /** In bytes. */
   byCategory: Record<StorageCategory, number>;
+  /** The used space that is in none of the categories. */
+  trashBytes: number;
   /** The largest of the `largeFileCount` files that reach the threshold. */
   largest: StorageEntry[];
   largeFileCount: number;
@@ -31,6 +33,7 @@ export function createStorageSnapshot(
   index: StorageIndex,
   diskSpace: DiskSpace,
   largeFileBytes: number,
+  trashBytes = 0,
 ): StorageSnapshot {
   const { totalsByCategory } = index;
   const largeFiles = findFilesBySize(index, largeFileBytes).sort(
@@ -42,8 +45,9 @@ export function createStorageSnapshot(
     byCategory: {
       ...mapFileCategories((category) => totalsByCategory[category].sizeBytes),
       // Sparse files can make the files' total exceed the used space.
-      system: Math.max(0, getUsedBytes(diskSpace) - index.root.totalBytes),
+      system: Math.max(0, getUsedBytes(diskSpace) - index.root.totalBytes - trashBytes),
     },
+    trashBytes,
     largest: largeFiles.slice(0, LARGEST_FILE_COUNT),
     largeFileCount: largeFiles.length,
   };

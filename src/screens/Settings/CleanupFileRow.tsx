@@ -29,6 +29,7 @@ const STATUS_APPEARANCE: Record<
   failed: { label: msg`Not deleted`, icon: 'alert-outline', accent: 'orange' },
   deleted: { label: msg`Deleted`, icon: 'delete-forever-outline', accent: 'gray' },
   replaced: { label: msg`Replaced`, icon: 'swap-horizontal', accent: 'purple' },
+  moved: { label: msg`Moved`, icon: 'micro-sd', accent: 'blue' },
   trashed: { label: msg`In Trash`, icon: 'trash-can-outline', accent: 'red' },
   leftTrash: { label: msg`No longer in Trash`, icon: 'help', accent: 'gray' },
   restored: { label: msg`Restored`, icon: 'restore', accent: 'green' },
@@ -63,7 +64,9 @@ export function CleanupFileRow({ file }: { file: CleanupFile }) {
   if (file.keptCopyPath) {
     const name = getBaseName(file.keptCopyPath);
     const directory = formatDirectory(getParentPath(file.keptCopyPath));
-    lines.push(t`Kept instead: “${name}” in ${directory}`);
+    lines.push(
+      status === 'moved' ? t`Now in ${directory}` : t`Kept instead: “${name}” in ${directory}`,
+    );
   }
   return (
     <RecordRow

@@ -6,15 +6,18 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { RingChart } from '../../components/RingChart';
 import { CATEGORY_APPEARANCE, getCategoryTitle } from '../../components/storage/categoryAppearance';
+import { TRASH_APPEARANCE, TrashRow } from '../../components/storage/TrashRow';
 import { useVolume } from '../../context/VolumeContext';
-import type { StorageIndex } from '../../domain/storage/storageIndex';
+import { type StorageIndex, sumSizes } from '../../domain/storage/storageIndex';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
-import { FILE_CATEGORIES, STORAGE_CATEGORIES } from '../../utils/fileCategories';
+import type { TrashContent } from '../../domain/trash/listTrash';
+import { FILE_CATEGORIES } from '../../utils/fileCategories';
 import { formatBytes } from '../../utils/formatNumber';
 
 interface Props {
   index: StorageIndex;
   snapshot: StorageSnapshot;
+  trash: TrashContent | undefined;
   isComplete: boolean;
 }
 
@@ -22,24 +25,29 @@ function describeFileCount(count: number): string {
   return plural(count, { one: '# file', other: '# files' });
 }
 
-export function CategoryCard({ index, snapshot, isComplete }: Props) {
+export function CategoryCard({ index, snapshot, trash, isComplete }: Props) {
   const navigation = useNavigation();
   const { rootPath } = useVolume();
   const { byCategory, totalBytes, freeBytes } = snapshot;
   const totalSize = formatBytes(totalBytes);
-  const chartBytes = Object.values(byCategory).reduce(
-    (sum, sizeBytes) => sum + sizeBytes,
-    freeBytes,
-  );
+  const slices = [
+    ...FILE_CATEGORIES.map((category) => ({
+      ...CATEGORY_APPEARANCE[category],
+      sizeBytes: byCategory[category],
+    })),
+    { ...TRASH_APPEARANCE, sizeBytes: snapshot.trashBytes },
+    { ...CATEGORY_APPEARANCE.system, sizeBytes: byCategory.system },
+  ];
+  const chartBytes = sumSizes(slices) + freeBytes;
 
   return (
     <Card>
       <RingChart
         value={formatBytes(getUsedBytes(snapshot))}
         caption={t`of ${totalSize} used`}
-        segments={STORAGE_CATEGORIES.map((category) => ({
-          fraction: byCategory[category] / chartBytes,
-          accent: CATEGORY_APPEARANCE[category].accent,
+        segments={slices.map(({ accent, sizeBytes }) => ({
+          accent,
+          fraction: sizeBytes / chartBytes,
         }))}
       />
       {FILE_CATEGORIES.map((category) => (
@@ -52,6 +60,7 @@ export function CategoryCard({ index, snapshot, isComplete }: Props) {
           onPress={() => navigation.navigate('Files', { category, rootPath })}
         />
       ))}
+      <TrashRow trash={trash} />
       <SystemRow index={index} systemBytes={byCategory.system} isComplete={isComplete} />
     </Card>
   );

@@ -10,12 +10,14 @@ import { IndexProgress } from '../../components/storage/IndexProgress';
 import { MediaOnlyBanner } from '../../components/storage/MediaOnlyBanner';
 import { ScanCoverageNote } from '../../components/storage/ScanCoverageNote';
 import { VirtualList } from '../../components/VirtualList';
+import { useVolume } from '../../context/VolumeContext';
 import { getFinishedIndex, type StorageIndexState } from '../../domain/storage/storageIndexStore';
 import {
   createStorageSnapshot,
   getUsedBytes,
   type StorageSnapshot,
 } from '../../domain/storage/storageSnapshot';
+import { useTrash } from '../../hooks/useTrash';
 import type { DiskSpace } from '../../ports/fileSystem';
 import { useAppSelector } from '../../store/hooks';
 import { formatBytes, formatInteger } from '../../utils/formatNumber';
@@ -44,7 +46,8 @@ function describeLargeFiles(
 export function StorageOverview({ indexState, diskSpace }: Props) {
   const thresholdBytes = useAppSelector((state) => state.settings.largeFileMb) * MB;
   const { index } = indexState;
-  const snapshot = createStorageSnapshot(index, diskSpace, thresholdBytes);
+  const trash = useTrash(useVolume()).value;
+  const snapshot = createStorageSnapshot(index, diskSpace, thresholdBytes, trash?.sizeBytes);
   const isScanning = indexState.status === 'scanning';
   const isComplete = indexState.status === 'ready' && indexState.outcome === 'complete';
 
@@ -52,7 +55,7 @@ export function StorageOverview({ indexState, diskSpace }: Props) {
     <>
       <MediaOnlyBanner />
       <IndexProgress indexState={indexState} />
-      <CategoryCard index={index} snapshot={snapshot} isComplete={isComplete} />
+      <CategoryCard index={index} snapshot={snapshot} trash={trash} isComplete={isComplete} />
       <FreeSpaceCard />
       <GrowthCard index={getFinishedIndex(indexState)} usedBytes={getUsedBytes(diskSpace)} />
       <View>

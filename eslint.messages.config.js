@@ -5,7 +5,8 @@ const linguiPlugin = require('eslint-plugin-lingui');
 /** A single token that is not a capitalized word: a code, key, icon, unit symbol, color or path. */
 const CODE_PATTERN = '^(?![A-Z][a-z]+([-.…:!?].*)?$)\\S+$';
 
-const TEXT_PROPERTY = '/^(label|title|description|message|placeholder)$|(-l|L)abel$|Text$/';
+const TEXT_PROPERTY =
+  '/^(label|title|description|message|placeholder)$|(-l|L)abel$|(?<!danger)Text$/';
 
 /** Text that `no-unlocalized-strings` is set to ignore: a `name`, or a single lowercase word. */
 const BARE_TEXT_SELECTORS = [

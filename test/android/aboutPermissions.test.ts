@@ -6,6 +6,8 @@ describe('About', () => {
   it('explains exactly the permissions that docs/privacy.md lists', () => {
     const expectedTitles = readDocumentedPermissions().map((row) => row.title);
 
-    expect(new Set(PERMISSION_PURPOSES.map((row) => row.title))).toEqual(new Set(expectedTitles));
+    expect(new Set(PERMISSION_PURPOSES.map((row) => row.title.message))).toEqual(
+      new Set(expectedTitles),
+    );
   });
 });

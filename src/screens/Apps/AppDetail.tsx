@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { SizeBreakdown } from './SizeBreakdown';
@@ -32,10 +33,10 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
 
   return (
     <Screen
-      title="App details"
+      title={t`App details`}
       footer={
         <PillButton
-          label="Uninstall"
+          label={t`Uninstall`}
           detail={sizes ? formatBytes(sizes.totalBytes) : undefined}
           variant="danger"
           onPress={uninstallApp}
@@ -49,13 +50,18 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
             <AppText role="heading" variant="heading" style={styles.label}>
               {app.label}
             </AppText>
-            {app.hasLauncherEntry && <PillButton label="Open" variant="text" onPress={openApp} />}
+            {app.hasLauncherEntry && (
+              <PillButton label={t`Open`} variant="text" onPress={openApp} />
+            )}
           </View>
-          <FieldRow label="Package" value={app.packageName} />
-          <FieldRow label="Version" value={app.versionName} />
-          <FieldRow label="Installed" value={formatDate(app.installedAtMs)} />
+          <FieldRow label={t`Package`} value={app.packageName} />
+          <FieldRow label={t`Version`} value={app.versionName} />
           <FieldRow
-            label="Last used"
+            label={t({ message: 'Installed', context: 'install date' })}
+            value={formatDate(app.installedAtMs)}
+          />
+          <FieldRow
+            label={t`Last used`}
             value={app.lastUsedAtMs === null ? null : formatDate(app.lastUsedAtMs)}
           />
         </Card>
@@ -65,19 +71,19 @@ export function AppDetail({ app, sizes, hasUsageAccess, onReload }: Props) {
           <UsageAccessBanner onReturn={onReload} />
         )}
         <AppText variant="detail" color="secondaryText" align="center">
-          Uninstalling also deletes the data and any photos that the app keeps in its own folders.
+          {t`Uninstalling also deletes the data and any photos that the app keeps in its own folders.`}
         </AppText>
         <Card>
           <ListRow
             icon="cog-outline"
-            title="App info"
-            description="Clear its cache or data"
+            title={t`App info`}
+            description={t`Clear its cache or data`}
             onPress={openAppInfo}
           />
           <ListRow
             icon="share-variant-outline"
             accent="purple"
-            title="Share package name"
+            title={t`Share package name`}
             onPress={sharePackageName}
           />
         </Card>

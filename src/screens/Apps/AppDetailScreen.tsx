@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppDetail } from './AppDetail';
 import { AppsUnreadable } from './AppsUnreadable';
 import { useAppDetail } from './useAppDetail';
@@ -21,17 +23,17 @@ export function AppDetailScreen({ route, navigation }: ScreenProps<'AppDetail'>)
     );
   }
   return (
-    <Screen title="App details">
-      {!detail && !hasFailed && <LoadingState label="Reading the app's details…" />}
-      {hasFailed && <AppsUnreadable title="Couldn't load this app" onRetry={reloadApp} />}
+    <Screen title={t`App details`}>
+      {!detail && !hasFailed && <LoadingState label={t`Reading the app's details…`} />}
+      {hasFailed && <AppsUnreadable title={t`Couldn't load this app`} onRetry={reloadApp} />}
       {detail?.app === null && (
         <ScrollContent>
           <EmptyState
             icon="delete-outline"
             accent="green"
-            title="No longer installed"
-            description="This app has been removed from your phone."
-            action={{ label: 'Back to apps', onPress: navigation.goBack }}
+            title={t`No longer installed`}
+            description={t`This app has been removed from your phone.`}
+            action={{ label: t`Back to apps`, onPress: navigation.goBack }}
           />
         </ScrollContent>
       )}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
@@ -19,16 +20,20 @@ import {
 } from '../../domain/apps/appSizes';
 import { isUnusedApp, UNUSED_AFTER_DAYS } from '../../domain/apps/unusedApps';
 import type { UserApp } from '../../domain/apps/userApps';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 import type { SortOrder } from '../../utils/sortOrder';
 
-const SORT_OPTIONS: SortOption<AppSortKey>[] = [
-  { key: 'size', label: 'Size', direction: 'descending' },
-  { key: 'name', label: 'Name', direction: 'ascending' },
-  { key: 'installDate', label: 'Install date', direction: 'descending' },
-  { key: 'lastUse', label: 'Last use', direction: 'ascending' },
-  { key: 'cacheSize', label: 'Cache size', direction: 'descending' },
-];
+const DEFAULT_ORDER: SortOrder<AppSortKey> = { key: 'size', direction: 'descending' };
+
+function listSortOptions(): SortOption<AppSortKey>[] {
+  return [
+    { ...DEFAULT_ORDER, label: t`Size` },
+    { key: 'name', label: t`Name`, direction: 'ascending' },
+    { key: 'installDate', label: t`Install date`, direction: 'descending' },
+    { key: 'lastUse', label: t`Last use`, direction: 'ascending' },
+    { key: 'cacheSize', label: t`Cache size`, direction: 'descending' },
+  ];
+}
 
 interface Props {
   appsByLabel: UserApp[];
@@ -46,28 +51,39 @@ export function AppList({
   onReload,
 }: Props) {
   const listRef = useRef<FlashListRef<AppEntry>>(null);
+  const [initialApps] = useState(appsByLabel);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(initialFilter);
-  const [order, setOrder] = useState<SortOrder<AppSortKey>>(SORT_OPTIONS[0]);
+  const [order, setOrder] = useState<SortOrder<AppSortKey>>(DEFAULT_ORDER);
 
   const allApps = attachSizes(appsByLabel, sizesByPackage);
   const unusedApps = allApps.filter(isUnusedApp);
   const unusedBytes = sumTotalBytes(unusedApps);
+  const unusedSize = formatBytes(unusedBytes);
   const listedApps = sortApps(searchApps(filter === 'unused' ? unusedApps : allApps, query), order);
   const filterOptions: FilterOption<AppFilter>[] = [
-    { value: 'all', label: 'All', count: allApps.length },
-    { value: 'unused', label: 'Unused', count: hasUsageAccess ? unusedApps.length : undefined },
+    { value: 'all', label: t({ message: 'All', context: 'apps' }), count: allApps.length },
+    {
+      value: 'unused',
+      label: t({ message: 'Unused', context: 'apps' }),
+      count: hasUsageAccess ? unusedApps.length : undefined,
+    },
   ];
 
   function isSizePending({ packageName }: AppEntry): boolean {
     return hasUsageAccess && !sizesByPackage.has(packageName);
   }
 
+  function isMatchUninstalled(): boolean {
+    return searchApps(initialApps, query).length > 0 && searchApps(allApps, query).length === 0;
+  }
+
   function describeTotals(): string {
-    const countText = formatCount(listedApps.length, 'app');
+    const appCount = listedApps.length;
     if (listedApps.some(isSizePending)) {
-      return `${countText} · measuring…`;
+      return plural(appCount, { one: '# app · measuring…', other: '# apps · measuring…' });
     }
+    const countText = plural(appCount, { one: '# app', other: '# apps' });
     const totalBytes = sumTotalBytes(listedApps);
     return totalBytes > 0 ? `${formatBytes(totalBytes)} · ${countText}` : countText;
   }
@@ -79,9 +95,9 @@ export function AppList({
 
   return (
     <Screen
-      title="Apps"
+      title={t`Apps`}
       subtitle={describeTotals()}
-      headerActions={<SortMenu options={SORT_OPTIONS} order={order} onChange={changeOrder} />}
+      headerActions={<SortMenu options={listSortOptions()} order={order} onChange={changeOrder} />}
     >
       <VirtualList
         ref={listRef}
@@ -90,9 +106,9 @@ export function AppList({
         renderItem={({ item }) => <AppRow app={item} isSizePending={isSizePending(item)} />}
         ListHeaderComponent={
           <>
-            <SearchField label="Search apps" value={query} onChangeText={setQuery} />
+            <SearchField label={t`Search apps`} value={query} onChangeText={setQuery} />
             <FilterBar
-              label="Apps to show"
+              label={t`Apps to show`}
               options={filterOptions}
               selectedValue={filter}
               onSelect={setFilter}
@@ -102,14 +118,20 @@ export function AppList({
               <Banner
                 icon="sleep"
                 accent="orange"
-                title={`Free up to ${formatBytes(unusedBytes)}`}
-                message={`Not opened for ${UNUSED_AFTER_DAYS} days. A keyboard or widget may still be in use.`}
+                title={t`Free up to ${unusedSize}`}
+                message={t`Not opened for ${UNUSED_AFTER_DAYS} days. A keyboard or widget may still be in use.`}
               />
             )}
           </>
         }
         ListEmptyComponent={
-          <AppListEmptyState query={query} filter={filter} hasUsageAccess={hasUsageAccess} />
+          <AppListEmptyState
+            query={query}
+            filter={filter}
+            hasUsageAccess={hasUsageAccess}
+            isMatchUninstalled={isMatchUninstalled()}
+            onClearQuery={() => setQuery('')}
+          />
         }
       />
     </Screen>

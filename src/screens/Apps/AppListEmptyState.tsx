@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { AppFilter } from './appListQuery';
 import { EmptyState } from '../../components/EmptyState';
 import { UNUSED_AFTER_DAYS } from '../../domain/apps/unusedApps';
@@ -6,24 +8,45 @@ interface Props {
   query: string;
   filter: AppFilter;
   hasUsageAccess: boolean;
+  /** True if every app that matched `query` has been uninstalled since the list opened. */
+  isMatchUninstalled: boolean;
+  onClearQuery: () => void;
 }
 
-export function AppListEmptyState({ query, filter, hasUsageAccess }: Props) {
+export function AppListEmptyState({
+  query,
+  filter,
+  hasUsageAccess,
+  isMatchUninstalled,
+  onClearQuery,
+}: Props) {
+  const hasQuery = query.trim() !== '';
   if (filter === 'unused' && !hasUsageAccess) {
     return (
       <EmptyState
         icon="clock-outline"
-        title="Last use is unknown"
-        description="Unused apps appear here once you allow usage access."
+        title={t`Last use is unknown`}
+        description={t`Unused apps appear here once you allow usage access.`}
       />
     );
   }
-  if (query.trim() !== '') {
+  if (hasQuery && isMatchUninstalled) {
+    return (
+      <EmptyState
+        icon="delete-outline"
+        accent="green"
+        title={t`No longer installed`}
+        description={t`This app has been removed from your phone.`}
+        action={{ label: t`Back to apps`, onPress: onClearQuery }}
+      />
+    );
+  }
+  if (hasQuery) {
     return (
       <EmptyState
         icon="magnify"
-        title={filter === 'unused' ? 'No unused app matches' : 'No app matches'}
-        description="Check the spelling. Apps that came with your phone aren't listed."
+        title={filter === 'unused' ? t`No unused app matches` : t`No app matches`}
+        description={t`Check the spelling. Apps that came with your phone aren't listed.`}
       />
     );
   }
@@ -32,8 +55,8 @@ export function AppListEmptyState({ query, filter, hasUsageAccess }: Props) {
       <EmptyState
         icon="check"
         accent="green"
-        title="No unused apps"
-        description={`An app appears here ${UNUSED_AFTER_DAYS} days after you last opened it.`}
+        title={t`No unused apps`}
+        description={t`An app appears here ${UNUSED_AFTER_DAYS} days after you last opened it.`}
       />
     );
   }
@@ -41,8 +64,8 @@ export function AppListEmptyState({ query, filter, hasUsageAccess }: Props) {
     <EmptyState
       icon="view-grid-outline"
       accent="orange"
-      title="No apps yet"
-      description="Apps that you install appear here."
+      title={t`No apps yet`}
+      description={t`Apps that you install appear here.`}
     />
   );
 }

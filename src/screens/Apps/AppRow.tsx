@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,7 @@ export function AppRow({ app, isSizePending }: Props) {
   const navigation = useNavigation();
   const isFontLarge = useIsFontLarge();
   const { packageName, label, versionName, installedAtMs, lastUsedAtMs, sizes } = app;
+  const installDate = formatDate(installedAtMs);
 
   return (
     <RowSurface>
@@ -47,8 +49,9 @@ export function AppRow({ app, isSizePending }: Props) {
               </AppText>
             )}
             <AppText variant="caption" color="secondaryText">
-              Installed {formatDate(installedAtMs)}
-              {versionName ? ` · Version ${versionName}` : null}
+              {versionName
+                ? t`Installed ${installDate} · Version ${versionName}`
+                : t`Installed ${installDate}`}
             </AppText>
           </View>
         </View>
@@ -58,7 +61,7 @@ export function AppRow({ app, isSizePending }: Props) {
               <View key={part.field} style={styles.sizePart}>
                 <Swatch accent={part.accent} />
                 <AppText variant="caption" color="secondaryText">
-                  {part.label} {formatBytes(sizes[part.field])}
+                  {t(part.label)} {formatBytes(sizes[part.field])}
                 </AppText>
               </View>
             ))}
@@ -81,7 +84,7 @@ function TotalSize({ app: { sizes }, isSizePending }: Props) {
     <AppText
       variant="label"
       color="secondaryText"
-      aria-label={isSizePending ? 'Measuring size' : 'Size unavailable'}
+      aria-label={isSizePending ? t`Measuring size` : t`Size unavailable`}
     >
       {isSizePending ? '…' : UNAVAILABLE_TEXT}
     </AppText>

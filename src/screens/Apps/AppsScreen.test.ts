@@ -43,6 +43,18 @@ describe('AppsScreen', () => {
     );
   });
 
+  it('leads back to the list after the only match of a search is uninstalled', async () => {
+    await openAppManager(createInstalledApps());
+    await searchFor('chess');
+    await pressButton(/^Chess/);
+    await pressButton(/^Uninstall/);
+    await screen.findByText('0 apps');
+
+    await pressButton('Back to apps');
+
+    expect(getListedAppLabels()).toEqual(['Email']);
+  });
+
   it('lists only unused apps under Unused, with their total size', async () => {
     await openAppManager(createInstalledApps());
 

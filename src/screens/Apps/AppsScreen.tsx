@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AppList } from './AppList';
 import { AppsUnreadable } from './AppsUnreadable';
 import { useAppList } from './useAppList';
@@ -20,11 +22,11 @@ export function AppsScreen({ route }: ScreenProps<'Apps'>) {
     );
   }
   return (
-    <Screen title="Apps">
+    <Screen title={t`Apps`}>
       {hasFailed ? (
-        <AppsUnreadable title="Couldn't list your apps" onRetry={reloadApps} />
+        <AppsUnreadable title={t`Couldn't list your apps`} onRetry={reloadApps} />
       ) : (
-        <LoadingState label="Finding your apps…" />
+        <LoadingState label={t`Finding your apps…`} />
       )}
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 
@@ -8,8 +10,8 @@ export function AppsUnreadable({ title, onRetry }: { title: string; onRetry: () 
         icon="alert-circle-outline"
         accent="red"
         title={title}
-        description="Android didn't answer. This can happen while apps are updating."
-        action={{ label: 'Try again', onPress: onRetry }}
+        description={t`Android didn't answer. This can happen while apps are updating.`}
+        action={{ label: t`Try again`, onPress: onRetry }}
       />
     </ScrollContent>
   );

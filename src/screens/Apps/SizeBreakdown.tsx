@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -20,14 +21,15 @@ export function SizeBreakdown({ sizes }: { sizes: AppSizes | null | undefined })
   if (sizes === undefined) {
     return (
       <Card>
-        <LoadingState label="Measuring size…" />
+        <LoadingState label={t`Measuring size…`} />
       </Card>
     );
   }
+  const totalSize = sizes && formatBytes(sizes.totalBytes);
   return (
     <Card>
       <AppText role="heading" variant="heading">
-        {sizes ? `Takes up ${formatBytes(sizes.totalBytes)}` : 'Size unavailable'}
+        {totalSize ? t`Takes up ${totalSize}` : t`Size unavailable`}
       </AppText>
       {sizes && (
         <View style={styles.bar}>
@@ -43,7 +45,7 @@ export function SizeBreakdown({ sizes }: { sizes: AppSizes | null | undefined })
         <View key={field} style={styles.legendRow}>
           <Swatch accent={accent} />
           <View style={styles.legendText}>
-            <FieldRow label={label} value={sizes && formatBytes(sizes[field])} />
+            <FieldRow label={t(label)} value={sizes && formatBytes(sizes[field])} />
           </View>
         </View>
       ))}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../context/ServicesContext';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
@@ -16,7 +18,7 @@ export function UsageAccessBanner({ onReturn }: { onReturn: () => void }) {
         showError(
           'requestUsageAccess',
           error,
-          'Open Android Settings and search for "Usage access".',
+          t`Open Android Settings and search for "Usage access".`,
         ),
       );
     });
@@ -25,9 +27,9 @@ export function UsageAccessBanner({ onReturn }: { onReturn: () => void }) {
   return (
     <Banner
       icon="chart-timeline-variant"
-      title="See sizes and unused apps"
-      message="Allow usage access for Sparebyte to see each app's size and when you last used it. None of it leaves your phone."
-      action={{ label: 'Allow usage access', onPress: requestUsageAccess }}
+      title={t`See sizes and unused apps`}
+      message={t`Allow usage access for Sparebyte to see each app's size and when you last used it. None of it leaves your phone.`}
+      action={{ label: t`Allow usage access`, onPress: requestUsageAccess }}
     />
   );
 }

@@ -43,7 +43,10 @@ export function sortApps(
   });
 }
 
-export function searchApps(apps: readonly AppEntry[], query: string): AppEntry[] {
+export function searchApps<App extends { label: string }>(
+  apps: readonly App[],
+  query: string,
+): App[] {
   const normalizedQuery = normalizeSearchText(query.trim());
   return apps.filter(({ label }) => normalizeSearchText(label).includes(normalizedQuery));
 }

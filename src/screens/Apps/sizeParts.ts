@@ -1,5 +1,6 @@
+import { msg } from '@lingui/core/macro';
 export const SIZE_PARTS = [
-  { field: 'appBytes', label: 'App', accent: 'blue' },
-  { field: 'dataBytes', label: 'Data', accent: 'green' },
-  { field: 'cacheBytes', label: 'Cache', accent: 'orange' },
+  { field: 'appBytes', label: msg`App`, accent: 'blue' },
+  { field: 'dataBytes', label: msg`Data`, accent: 'green' },
+  { field: 'cacheBytes', label: msg`Cache`, accent: 'orange' },
 ] as const;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '../../context/ServicesContext';
@@ -21,9 +22,9 @@ export function useAppActions({ packageName, label }: InstalledApp) {
   async function uninstallApp(): Promise<void> {
     const outcome = await installedApps.requestUninstall(packageName);
     if (outcome === 'failed') {
-      dispatch(showMessage(`${label} wasn't uninstalled. You can also try from App info.`));
+      dispatch(showMessage(t`${label} wasn't uninstalled. You can also try from App info.`));
     } else if (outcome === 'uninstalled') {
-      dispatch(showMessage(`${label} was uninstalled.`));
+      dispatch(showMessage(t`${label} was uninstalled.`));
       // Android deletes these directories with the app.
       const paths = volumes.map(({ rootPath }) => `${rootPath}/Android/media/${packageName}`);
       dispatch(applyStorageChanges(paths.map((path) => ({ type: 'vanished', path }))));
@@ -36,24 +37,24 @@ export function useAppActions({ packageName, label }: InstalledApp) {
 
   return {
     openApp: () =>
-      runAction('openApp', () => installedApps.openApp(packageName), `Couldn't open ${label}.`),
+      runAction('openApp', () => installedApps.openApp(packageName), t`Couldn't open ${label}.`),
     openAppInfo: () =>
       runAction(
         'openAppInfo',
         () => installedApps.openAppInfo(packageName),
-        `Open Android Settings, then Apps, ${label}.`,
+        t`Open Android Settings, then Apps, ${label}.`,
       ),
     sharePackageName: () =>
       runAction(
         'sharePackageName',
         () => sharing.shareText(packageName),
-        "Couldn't share the package name.",
+        t`Couldn't share the package name.`,
       ),
     uninstallApp: () =>
       runAction(
         'uninstallApp',
         uninstallApp,
-        "Android didn't open that dialog. Uninstall from App info.",
+        t`Android didn't open that dialog. Uninstall from App info.`,
       ),
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 
 import { buildDeviceSections, formatSectionsAsText } from './deviceSections';
@@ -25,8 +26,8 @@ export function DeviceInfoScreen() {
 
   if (!readings) {
     return (
-      <Screen title="Device info">
-        <LoadingState label="Reading your phone's details…" />
+      <Screen title={t`Device info`}>
+        <LoadingState label={t`Reading your phone's details…`} />
       </Screen>
     );
   }
@@ -35,16 +36,19 @@ export function DeviceInfoScreen() {
 
   function copySections(): void {
     sharing.copyText(formatSectionsAsText(sections)).then(
-      () => dispatch(showMessage('Device info copied.')),
-      (error) => dispatch(showError('copyText', error, "Couldn't copy. Try again.")),
+      () => dispatch(showMessage(t`Device info copied.`)),
+      (error) => dispatch(showError('copyText', error, t`Couldn't copy. Try again.`)),
     );
   }
 
   return (
-    <Screen title="Device info" footer={<PillButton label="Copy all" onPress={copySections} />}>
+    <Screen
+      title={t`Device info`}
+      footer={<PillButton label={t`Copy all`} onPress={copySections} />}
+    >
       <ScrollContent>
         {sections.map((section) => (
-          <SectionCard key={section.title} section={section} />
+          <SectionCard key={section.id} section={section} />
         ))}
       </ScrollContent>
     </Screen>

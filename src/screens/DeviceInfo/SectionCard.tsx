@@ -9,22 +9,22 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
 const SECTION_BADGES = {
-  Device: { icon: 'cellphone', accent: 'teal' },
-  System: { icon: 'android', accent: 'green' },
-  Display: { icon: 'cellphone-screenshot', accent: 'purple' },
-  Memory: { icon: 'memory', accent: 'orange' },
-  Storage: { icon: 'chart-donut', accent: 'blue' },
-  Battery: { icon: 'battery-70', accent: 'green' },
-  CPU: { icon: 'chip', accent: 'pink' },
-  Sensors: { icon: 'access-point', accent: 'amber' },
+  device: { icon: 'cellphone', accent: 'teal' },
+  system: { icon: 'android', accent: 'green' },
+  display: { icon: 'cellphone-screenshot', accent: 'purple' },
+  memory: { icon: 'memory', accent: 'orange' },
+  storage: { icon: 'chart-donut', accent: 'blue' },
+  battery: { icon: 'battery-70', accent: 'green' },
+  cpu: { icon: 'chip', accent: 'pink' },
+  sensors: { icon: 'access-point', accent: 'amber' },
 } as const;
 
-export function SectionCard({ section: { title, fields } }: { section: DeviceSection }) {
+export function SectionCard({ section: { id, title, fields } }: { section: DeviceSection }) {
   const styles = useThemedStyles(createStyles);
   return (
     <Card>
       <View style={styles.heading}>
-        <IconBadge {...SECTION_BADGES[title]} />
+        <IconBadge {...SECTION_BADGES[id]} />
         <AppText role="heading" variant="heading">
           {title}
         </AppText>

@@ -1,4 +1,8 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
 import { getUsedBytes } from '../../domain/storage/storageSnapshot';
+import { formatList } from '../../i18n/formatText';
 import type {
   BatteryHealth,
   BatteryStatus,
@@ -9,6 +13,7 @@ import type {
 import type { DiskSpace } from '../../ports/fileSystem';
 import {
   formatBytes,
+  formatDecimal,
   formatInteger,
   formatPercent,
   UNAVAILABLE_TEXT,
@@ -27,24 +32,25 @@ interface DeviceField {
 }
 
 export interface DeviceSection {
-  title: 'Device' | 'System' | 'Display' | 'Memory' | 'Storage' | 'Battery' | 'CPU' | 'Sensors';
+  id: 'device' | 'system' | 'display' | 'memory' | 'storage' | 'battery' | 'cpu' | 'sensors';
+  title: string;
   fields: DeviceField[];
 }
 
-const HEALTH_LABELS: Record<BatteryHealth, string> = {
-  good: 'Good',
-  overheated: 'Overheated',
-  dead: 'Dead',
-  overVoltage: 'Over voltage',
-  failure: 'Faulty',
-  cold: 'Too cold',
+const HEALTH_LABELS: Record<BatteryHealth, MessageDescriptor> = {
+  good: msg({ message: 'Good', context: 'battery health' }),
+  overheated: msg`Overheated`,
+  dead: msg({ message: 'Dead', context: 'battery health' }),
+  overVoltage: msg`Over voltage`,
+  failure: msg`Faulty`,
+  cold: msg`Too cold`,
 };
 
-const CHARGING_LABELS: Record<ChargingState, string> = {
-  charging: 'Yes',
-  full: 'Fully charged',
-  paused: 'Plugged in, not charging',
-  unplugged: 'No',
+const CHARGING_LABELS: Record<ChargingState, MessageDescriptor> = {
+  charging: msg`Yes`,
+  full: msg`Fully charged`,
+  paused: msg`Plugged in, not charging`,
+  unplugged: msg`No`,
 };
 
 function createField<Value>(
@@ -56,7 +62,12 @@ function createField<Value>(
 }
 
 function formatResolution({ displayWidthPx, displayHeightPx }: DeviceDetails): string | null {
-  return displayWidthPx && displayHeightPx ? `${displayWidthPx} × ${displayHeightPx} px` : null;
+  return displayWidthPx && displayHeightPx ? t`${displayWidthPx} × ${displayHeightPx} px` : null;
+}
+
+function formatRefreshRate(refreshRateHz: number): string {
+  const frequency = formatInteger(Math.round(refreshRateHz));
+  return t`${frequency} Hz`;
 }
 
 export function buildDeviceSections(
@@ -65,65 +76,83 @@ export function buildDeviceSections(
 ): DeviceSection[] {
   return [
     {
-      title: 'Device',
+      id: 'device',
+      title: t`Device`,
       fields: [
-        createField('Model', details.model),
-        createField('Manufacturer', details.manufacturer),
-        createField('Board', details.board),
+        createField(t`Model`, details.model),
+        createField(t`Manufacturer`, details.manufacturer),
+        createField(t({ message: 'Board', context: 'mainboard' }), details.board),
       ],
     },
     {
-      title: 'System',
+      id: 'system',
+      title: t`System`,
       fields: [
-        createField('Android version', details.androidVersion),
-        createField('Security patch', details.securityPatch),
-        createField('Build', details.buildId),
+        createField(t`Android version`, details.androidVersion),
+        createField(t`Security patch`, details.securityPatch),
+        createField(t({ message: 'Build', context: 'system build number' }), details.buildId),
       ],
     },
     {
-      title: 'Display',
+      id: 'display',
+      title: t({ message: 'Display', context: 'screen' }),
       fields: [
-        createField('Resolution', formatResolution(details)),
-        createField('Density', details.densityDpi, (dpi) => `${dpi} dpi`),
-        createField('Refresh rate', details.refreshRateHz, (hertz) => `${Math.round(hertz)} Hz`),
+        createField(t`Resolution`, formatResolution(details)),
+        createField(t`Density`, details.densityDpi, (dpi) => t`${dpi} dpi`),
+        createField(t`Refresh rate`, details.refreshRateHz, formatRefreshRate),
       ],
     },
     {
-      title: 'Memory',
+      id: 'memory',
+      title: t`Memory`,
       fields: [
-        createField('Total RAM', memory.totalBytes, formatBytes),
-        createField('Available RAM', memory.availableBytes, formatBytes),
+        createField(t`Total RAM`, memory.totalBytes, formatBytes),
+        createField(t`Available RAM`, memory.availableBytes, formatBytes),
       ],
     },
     {
-      title: 'Storage',
+      id: 'storage',
+      title: t`Storage`,
       fields: [
-        createField('Total', diskSpace, (space) => formatBytes(space.totalBytes)),
-        createField('Used', diskSpace, (space) => formatBytes(getUsedBytes(space))),
-        createField('Free', diskSpace, (space) => formatBytes(space.freeBytes)),
+        createField(t`Total`, diskSpace, (space) => formatBytes(space.totalBytes)),
+        createField(t({ message: 'Used', context: 'storage space' }), diskSpace, (space) =>
+          formatBytes(getUsedBytes(space)),
+        ),
+        createField(t({ message: 'Free', context: 'storage space' }), diskSpace, (space) =>
+          formatBytes(space.freeBytes),
+        ),
       ],
     },
     {
-      title: 'Battery',
+      id: 'battery',
+      title: t`Battery`,
       fields: [
-        createField('Level', battery.level, formatPercent),
-        createField('Health', battery.health, (health) => HEALTH_LABELS[health]),
-        createField('Charge cycles', battery.cycleCount, formatInteger),
-        createField('Temperature', battery.temperatureCelsius, (celsius) => `${celsius} °C`),
-        createField('Charging', battery.chargingState, (state) => CHARGING_LABELS[state]),
+        createField(t({ message: 'Level', context: 'battery' }), battery.level, formatPercent),
+        createField(t({ message: 'Health', context: 'battery' }), battery.health, (health) =>
+          t(HEALTH_LABELS[health]),
+        ),
+        createField(t`Charge cycles`, battery.cycleCount, formatInteger),
+        createField(
+          t`Temperature`,
+          battery.temperatureCelsius,
+          (celsius) => `${formatDecimal(celsius, 1)} °C`,
+        ),
+        createField(t`Charging`, battery.chargingState, (state) => t(CHARGING_LABELS[state])),
       ],
     },
     {
-      title: 'CPU',
+      id: 'cpu',
+      title: t`CPU`,
       fields: [
-        createField('Cores', details.cpuCoreCount),
-        createField('ABI', details.abis, (abis) => abis.join(', ')),
+        createField(t`Cores`, details.cpuCoreCount),
+        createField(t`ABI`, details.abis, formatList),
       ],
     },
     {
-      title: 'Sensors',
+      id: 'sensors',
+      title: t`Sensors`,
       fields: [
-        createField('Sensors found', details.sensors, (sensors) => String(sensors.length)),
+        createField(t`Sensors found`, details.sensors, (sensors) => String(sensors.length)),
         ...(details.sensors ?? []).map(({ name, vendor }) => createField(name, vendor || null)),
       ],
     },

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { PERMISSION_PURPOSES } from './permissionPurposes';
 import { version } from '../../../package.json';
 import { AppText } from '../../components/AppText';
@@ -10,29 +12,29 @@ import type { ScreenProps } from '../../routes';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   return (
-    <Screen title="About Sparebyte" subtitle={`Version ${version}`}>
+    <Screen title={t`About Sparebyte`} subtitle={t`Version ${version}`}>
       <ScrollContent>
         <EmptyState
           icon="shield-check-outline"
           accent="green"
-          title="Nothing leaves this phone"
-          description="Sparebyte has no internet access, account, ads or tracking. Another app gets something only when you share, copy or open it."
+          title={t`Nothing leaves this phone`}
+          description={t`Sparebyte has no internet access, account, ads or tracking. Another app gets something only when you share, copy or open it.`}
         />
         <Card>
           <ListRow
             icon="text-box-search-outline"
             accent="orange"
-            title="Error log"
-            description="See or share what went wrong"
+            title={t`Error log`}
+            description={t`See or share what went wrong`}
             onPress={() => navigation.navigate('Diagnostics')}
           />
         </Card>
         <AppText role="heading" variant="heading">
-          What each permission is for
+          {t`What each permission is for`}
         </AppText>
         <Card>
-          {PERMISSION_PURPOSES.map((purpose) => (
-            <ListRow key={purpose.title} {...purpose} />
+          {PERMISSION_PURPOSES.map(({ title, description, ...badge }) => (
+            <ListRow key={title.id} {...badge} title={t(title)} description={t(description)} />
           ))}
         </Card>
       </ScrollContent>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
@@ -6,7 +7,6 @@ import { SliderField } from '../../components/SliderField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { MAX_LARGE_FILE_MB, MIN_LARGE_FILE_MB, updateSettings } from '../../store/settingsSlice';
-import { formatCount } from '../../utils/formatNumber';
 
 const LARGE_FILE_RANGE = {
   minimumValue: MIN_LARGE_FILE_MB,
@@ -25,8 +25,8 @@ export function CleaningCard() {
       <SliderField
         icon="weight"
         accent="orange"
-        title="Large files"
-        description="This size and up"
+        title={t`Large files`}
+        description={t`This size and up`}
         unit="MB"
         range={LARGE_FILE_RANGE}
         value={settings.largeFileMb}
@@ -35,17 +35,19 @@ export function CleaningCard() {
       <SwitchRow
         icon="image-multiple-outline"
         accent="teal"
-        title="Keep originals"
-        description="After compressing"
+        title={t`Keep originals`}
+        description={t`After compressing`}
         value={settings.keepOriginalDefault}
         onValueChange={(keepOriginalDefault) => dispatch(updateSettings({ keepOriginalDefault }))}
       />
       <ListRow
         icon="eye-off-outline"
         accent="amber"
-        title="Excluded items"
+        title={t`Excluded items`}
         description={
-          excludedCount > 0 ? `${formatCount(excludedCount, 'item')} never shown` : 'None'
+          excludedCount > 0
+            ? plural(excludedCount, { one: '# item never shown', other: '# items never shown' })
+            : t({ message: 'None', context: 'excluded items' })
         }
         onPress={() => navigation.navigate('ExcludedPaths')}
       />

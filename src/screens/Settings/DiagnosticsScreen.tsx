@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 
 import { RecordRow } from './RecordRow';
@@ -16,23 +17,20 @@ import { type DiagnosticsEntry, listDiagnostics } from '../../store/diagnosticsL
 import { useAppDispatch } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
 import { formatDateTime } from '../../utils/formatDate';
-import { formatCount } from '../../utils/formatNumber';
-
-const TITLE = 'Error log';
 
 function describeEntry({ code, count, firstAtMs, lastAtMs }: DiagnosticsEntry): string {
-  const times =
-    count === 1
-      ? formatDateTime(lastAtMs)
-      : `Last: ${formatDateTime(lastAtMs)}\nFirst: ${formatDateTime(firstAtMs)}`;
-  return `${code} · ${formatCount(count, 'time')}\n${times}`;
+  const firstTime = formatDateTime(firstAtMs);
+  const lastTime = formatDateTime(lastAtMs);
+  const countText = plural(count, { one: '# time', other: '# times' });
+  const timeLines = count === 1 ? [lastTime] : [t`Last: ${lastTime}`, t`First: ${firstTime}`];
+  return [`${code} · ${countText}`, ...timeLines].join('\n');
 }
 
 function formatLogText(entries: DiagnosticsEntry[]): string {
   const lines = entries.map(({ operation, code, count, firstAtMs, lastAtMs }) => {
     const firstAt = new Date(firstAtMs).toISOString();
     const lastAt = new Date(lastAtMs).toISOString();
-    return `${lastAt} ${operation} ${code} count=${count} first=${firstAt}`;
+    return [lastAt, operation, code, `count=${count}`, `first=${firstAt}`].join(' ');
   });
   return [`Sparebyte ${version}`, ...lines].join('\n');
 }
@@ -46,26 +44,26 @@ export function DiagnosticsScreen() {
 
   function shareText(text: string): void {
     runTask(() => sharing.shareText(text)).catch((error) =>
-      dispatch(showError('shareDiagnostics', error, "Couldn't share the log. Try again.")),
+      dispatch(showError('shareDiagnostics', error, t`Couldn't share the log. Try again.`)),
     );
   }
 
   if (!entries) {
     return (
-      <Screen title={TITLE}>
-        <LoadingState label="Loading the log…" />
+      <Screen title={t`Error log`}>
+        <LoadingState label={t`Loading the log…`} />
       </Screen>
     );
   }
   if (entries.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t`Error log`}>
         <ScrollContent>
           <EmptyState
             icon="check-circle-outline"
             accent="green"
-            title="No errors"
-            description="If something goes wrong, it is listed here for you to share when you ask for help."
+            title={t`No errors`}
+            description={t`If something goes wrong, it is listed here for you to share when you ask for help.`}
           />
         </ScrollContent>
       </Screen>
@@ -73,8 +71,8 @@ export function DiagnosticsScreen() {
   }
   return (
     <Screen
-      title={TITLE}
-      footer={<PillButton label="Share log" onPress={() => shareText(formatLogText(entries))} />}
+      title={t`Error log`}
+      footer={<PillButton label={t`Share log`} onPress={() => shareText(formatLogText(entries))} />}
     >
       <VirtualList
         data={entries}
@@ -85,7 +83,7 @@ export function DiagnosticsScreen() {
         ListHeaderComponent={
           <Banner
             icon="shield-check-outline"
-            message="Share this log when you ask for help. It never holds file names or notification text."
+            message={t`Share this log when you ask for help. It never holds file names or notification text.`}
           />
         }
       />

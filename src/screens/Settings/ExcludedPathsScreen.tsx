@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { RecordRow } from './RecordRow';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,17 +18,18 @@ export function ExcludedPathsScreen() {
   const excludedPaths = useAppSelector((state) => state.settings.excludedPaths);
 
   function renderRow({ item: path }: { item: string }) {
+    const name = getBaseName(path);
     return (
       <RecordRow
         icon="eye-off-outline"
         accent="amber"
-        title={getBaseName(path)}
+        title={name}
         description={formatDirectory(getParentPath(path))}
         trailing={
           <IconButton
             icon="close"
             variant="plain"
-            label={`Stop excluding ${getBaseName(path)}`}
+            label={t`Stop excluding ${name}`}
             onPress={() => dispatch(removeExcludedPath(path))}
           />
         }
@@ -35,24 +38,24 @@ export function ExcludedPathsScreen() {
   }
 
   return (
-    <ExcludedPathsGate title="Excluded items">
-      <Screen title="Excluded items">
+    <ExcludedPathsGate title={t`Excluded items`}>
+      <Screen title={t`Excluded items`}>
         <VirtualList
           data={excludedPaths}
           keyExtractor={(path) => path}
           renderItem={renderRow}
           ListHeaderComponent={
             excludedPaths.length > 0 ? (
-              <Banner message="Sparebyte never suggests deleting these. Taking one off this list doesn't delete it." />
+              <Banner
+                message={t`Sparebyte never suggests deleting these. Taking one off this list doesn't delete it.`}
+              />
             ) : null
           }
           ListEmptyComponent={
             <EmptyState
               icon="eye-off-outline"
-              title="Nothing excluded"
-              description={
-                'Choose "Never show this" on a scan result to leave it out of later scans.'
-              }
+              title={t`Nothing excluded`}
+              description={t`Choose "Never show this" on a scan result to leave it out of later scans.`}
             />
           }
         />

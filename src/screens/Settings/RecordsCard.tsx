@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -8,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { formatFreedBytes } from '../../i18n/describeDeletion';
 import type { AppThunk } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { formatCount } from '../../utils/formatNumber';
 
 export function RecordsCard() {
   const navigation = useNavigation();
@@ -17,6 +17,8 @@ export function RecordsCard() {
   const recordCount = useAppSelector((state) => state.notificationHistory.records?.length ?? 0);
   const sessionCount = useAppSelector((state) => state.testSessions.sessions.length);
   const [dialogName, setDialogName] = useState<'clearHistory' | 'resetTests' | null>(null);
+  const cleanupCount = entries.length;
+  const freedSize = formatFreedBytes(totalFreedBytes);
 
   function closeDialog(): void {
     setDialogName(null);
@@ -32,44 +34,51 @@ export function RecordsCard() {
       <ListRow
         icon="broom"
         accent="green"
-        title="Cleanup history"
-        description={
-          entries.length > 0
-            ? `${formatFreedBytes(totalFreedBytes)} freed in total`
-            : 'No cleanups yet'
-        }
+        title={t`Cleanup history`}
+        description={cleanupCount > 0 ? t`${freedSize} freed in total` : t`No cleanups yet`}
         onPress={() => navigation.navigate('CleanupHistory')}
       />
       <ListRow
         icon="delete-clock-outline"
         accent="red"
-        title="Clear history"
-        description="Notifications, cleanups and error log"
+        title={t`Clear history`}
+        description={t`Notifications, cleanups and error log`}
         onPress={() => setDialogName('clearHistory')}
       />
       <ListRow
         icon="restart"
         accent="red"
-        title="Reset tests"
-        description={sessionCount > 0 ? formatCount(sessionCount, 'test report') : 'No reports yet'}
+        title={t`Reset tests`}
+        description={
+          sessionCount > 0
+            ? plural(sessionCount, { one: '# test report', other: '# test reports' })
+            : t`No reports yet`
+        }
         onPress={sessionCount > 0 ? () => setDialogName('resetTests') : undefined}
       />
       {dialogName === 'clearHistory' && (
         <AppDialog
-          title="Clear history?"
-          message={`This removes your notification history (${formatCount(recordCount, 'notification')}), your cleanup history (${formatCount(entries.length, 'cleanup')}) with its total, and the error log. Your files and muted apps stay. This can't be undone.`}
+          title={t`Clear history?`}
+          message={t`This removes your notification history (${plural(recordCount, { one: '# notification', other: '# notifications' })}), your cleanup history (${plural(cleanupCount, { one: '# cleanup', other: '# cleanups' })}) with its total, and the error log. Your files and muted apps stay. This can't be undone.`}
           actions={[
-            { label: 'Clear', variant: 'danger', onPress: () => confirmRemoval(clearHistory()) },
+            {
+              label: t({ message: 'Clear', context: 'erase history' }),
+              variant: 'danger',
+              onPress: () => confirmRemoval(clearHistory()),
+            },
           ]}
           onCancel={closeDialog}
         />
       )}
       {dialogName === 'resetTests' && (
         <AppDialog
-          title="Reset tests?"
-          message={`This removes ${formatCount(sessionCount, 'test report')}, with all results and notes. This can't be undone.`}
+          title={t`Reset tests?`}
+          message={plural(sessionCount, {
+            one: "This removes # test report, with all results and notes. This can't be undone.",
+            other: "This removes # test reports, with all results and notes. This can't be undone.",
+          })}
           actions={[
-            { label: 'Reset', variant: 'danger', onPress: () => confirmRemoval(resetTests()) },
+            { label: t`Reset`, variant: 'danger', onPress: () => confirmRemoval(resetTests()) },
           ]}
           onCancel={closeDialog}
         />

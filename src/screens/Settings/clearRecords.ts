@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { clearFileCaches } from '../../domain/database/fileCache';
 import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
@@ -23,10 +25,10 @@ export function clearHistory(): AppThunk<Promise<void>> {
         await clearJournal(database);
         await clearDailyTotals(database);
         await clearFileCaches(database);
-        dispatch(showMessage('History cleared.'));
+        dispatch(showMessage(t`History cleared.`));
       }
     } catch (error) {
-      dispatch(showError('clearHistory', error, "Couldn't clear all of your history. Try again."));
+      dispatch(showError('clearHistory', error, t`Couldn't clear all of your history. Try again.`));
     }
   };
 }
@@ -36,12 +38,12 @@ export function resetTests(): AppThunk<Promise<void>> {
     try {
       await services.keyValueStorage.removeItem(getBackupKey(getSliceKey('testSessions')));
     } catch (error) {
-      dispatch(showError('resetTests', error, "Couldn't reset your tests. Try again."));
+      dispatch(showError('resetTests', error, t`Couldn't reset your tests. Try again.`));
       return;
     }
     if (dispatch(checkCollectionLoaded('testSessions'))) {
       dispatch(clearTestSessions());
-      dispatch(showMessage('Tests reset.'));
+      dispatch(showMessage(t`Tests reset.`));
     }
   };
 }

@@ -1,77 +1,85 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
 import type { ListRowProps } from '../../components/ListRow';
 
+interface PermissionPurpose extends Pick<ListRowProps, 'icon' | 'accent'> {
+  title: MessageDescriptor;
+  description: MessageDescriptor;
+}
+
 /** Covers every permission in the manifest, under the names that Android's Settings uses. */
-export const PERMISSION_PURPOSES: ListRowProps[] = [
+export const PERMISSION_PURPOSES: PermissionPurpose[] = [
   {
     icon: 'folder-key-outline',
     accent: 'amber',
-    title: 'All files access',
-    description: 'To measure your storage, find junk and manage files.',
+    title: msg`All files access`,
+    description: msg`To measure your storage, find junk and manage files.`,
   },
   {
     icon: 'image-multiple-outline',
     accent: 'purple',
-    title: 'Photos, videos and audio',
-    description: 'To work with your media if you allow media only.',
+    title: msg`Photos, videos and audio`,
+    description: msg`To work with your media if you allow media only.`,
   },
   {
     icon: 'image-marker-outline',
     accent: 'purple',
-    title: 'Media location',
-    description: 'To keep the place where a photo or video was taken when you compress it.',
+    title: msg`Media location`,
+    description: msg`To keep the place where a photo or video was taken when you compress it.`,
   },
   {
     icon: 'view-grid-outline',
     accent: 'orange',
-    title: 'Installed apps',
-    description: 'To list your apps and spot installers you no longer need.',
+    title: msg`Installed apps`,
+    description: msg`To list your apps and spot installers you no longer need.`,
   },
   {
     icon: 'chart-timeline-variant',
     accent: 'orange',
-    title: 'Usage access',
-    description: "To show each app's size and when you last used it.",
+    title: msg`Usage access`,
+    description: msg`To show each app's size and when you last used it.`,
   },
   {
     icon: 'delete-outline',
     accent: 'orange',
-    title: 'Uninstall requests',
-    description: "To open Android's uninstall dialog for an app you choose.",
+    title: msg`Uninstall requests`,
+    description: msg`To open Android's uninstall dialog for an app you choose.`,
   },
   {
     icon: 'bell-outline',
     accent: 'red',
-    title: 'Notification access',
-    description: 'To list, dismiss and mute notifications and keep their history.',
+    title: msg`Notification access`,
+    description: msg`To list, dismiss and mute notifications and keep their history.`,
   },
   {
     icon: 'camera-outline',
     accent: 'teal',
-    title: 'Camera',
-    description: 'To test the cameras and the flashlight.',
+    title: msg`Camera`,
+    description: msg`To test the cameras and the flashlight.`,
   },
   {
     icon: 'microphone-outline',
     accent: 'teal',
-    title: 'Microphone',
-    description: 'To record and play back a few seconds in the microphone test.',
+    title: msg`Microphone`,
+    description: msg`To record and play back a few seconds in the microphone test.`,
   },
   {
     icon: 'crosshairs-gps',
     accent: 'teal',
-    title: 'Location',
-    description: 'To check that the phone gets a GPS fix.',
+    title: msg`Location`,
+    description: msg`To check that the phone gets a GPS fix.`,
   },
   {
     icon: 'bluetooth',
     accent: 'teal',
-    title: 'Nearby devices and Wi-Fi',
-    description: 'To check that Bluetooth and Wi-Fi are on in their tests.',
+    title: msg`Nearby devices and Wi-Fi`,
+    description: msg`To check that Bluetooth and Wi-Fi are on in their tests.`,
   },
   {
     icon: 'volume-vibrate',
     accent: 'pink',
-    title: 'Audio settings and vibration',
-    description: 'To set the speaker volume and test the earpiece and vibration.',
+    title: msg`Audio settings and vibration`,
+    description: msg`To set the speaker volume and test the earpiece and vibration.`,
   },
 ];

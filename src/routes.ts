@@ -10,6 +10,12 @@ export interface GrowthFilter {
   endMs: number;
 }
 
+/** The photos and videos of a swipe review. `camera` is everything below DCIM. */
+export type SwipeSource =
+  | { kind: 'directory'; directoryPath: string }
+  | { kind: 'category'; category: FileCategory }
+  | { kind: 'camera' };
+
 export type TabRoutes = {
   Home: undefined;
   Reports: undefined;
@@ -30,6 +36,9 @@ export type StackRoutes = {
   Files:
     | (VolumeParams & { category?: FileCategory; growth?: GrowthFilter; revealedPath?: string })
     | undefined;
+  SwipeMonths: VolumeParams | undefined;
+  /** Without `monthStartMs`, it covers all of `source`. */
+  SwipeReview: VolumeParams & { source: SwipeSource; monthStartMs?: number };
   AllFilesAccess: undefined;
   Trash: undefined;
   /** Without `paths`, the user picks the media. */

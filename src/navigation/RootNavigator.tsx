@@ -26,6 +26,8 @@ import { DiagnosticsScreen } from '../screens/Settings/DiagnosticsScreen';
 import { ExcludedPathsScreen } from '../screens/Settings/ExcludedPathsScreen';
 import { SpeakerScreen } from '../screens/Speaker/SpeakerScreen';
 import { StorageScreen } from '../screens/Storage/StorageScreen';
+import { SwipeMonthsScreen } from '../screens/SwipeReview/SwipeMonthsScreen';
+import { SwipeReviewScreen } from '../screens/SwipeReview/SwipeReviewScreen';
 import { TrashScreen } from '../screens/Trash/TrashScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
 
@@ -58,6 +60,8 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="JunkScan" component={JunkScanScreen} />
           <Stack.Screen name="Files" component={FilesScreen} />
+          <Stack.Screen name="SwipeMonths" component={SwipeMonthsScreen} />
+          <Stack.Screen name="SwipeReview" component={SwipeReviewScreen} />
         </Stack.Group>
         <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />

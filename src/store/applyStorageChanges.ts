@@ -17,6 +17,7 @@ import { moveKeptCopies, removeKeptCopies } from '../domain/keptCopies/keptCopyT
 import type { OperationContext } from '../domain/operations/operationContext';
 import { scanChangedMedia } from '../domain/storage/scanChangedMedia';
 import { getTrashedBytes, type StorageChange } from '../domain/storage/storageChange';
+import { removeDecisions } from '../domain/swipeReview/decisionTable';
 import { createBatcher } from '../utils/batcher';
 import { createErrorHandler } from '../utils/errors';
 
@@ -24,7 +25,7 @@ export function createCleanup(tool: CleanupTool): Cleanup {
   return { id: nanoid(), at: new Date().toISOString(), tool };
 }
 
-/** Makes the kept copies and the caches, which are keyed by path, follow `changes`. */
+/** Makes the kept copies, caches and swipe decisions, which are keyed by path, follow `changes`. */
 async function updateFileRows(database: Database, changes: StorageChange[]): Promise<void> {
   // Removals come first, because a later change of the batch can move a file to a removed path.
   const removedPaths = changes
@@ -44,6 +45,9 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
     await moveKeptCopies(database, moves).catch(createErrorHandler('moveKeptCopies'));
     moveCachedFiles(database, moves).catch(createErrorHandler('moveCachedFiles'));
   }
+  // A file that the user has moved, or restores from the trash, is no longer marked as discarded.
+  const vacatedPaths = removedPaths.concat(moves.map((move) => move.sourcePath));
+  removeDecisions(database, vacatedPaths).catch(createErrorHandler('removeSwipeDecisions'));
 }
 
 /** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */

@@ -60,4 +60,13 @@ export const MIGRATIONS: string[][] = [
       fingerprint TEXT NOT NULL
     )`,
   ],
+  [
+    `CREATE TABLE swipe_decisions (
+      id INTEGER PRIMARY KEY,
+      path TEXT NOT NULL UNIQUE,
+      size_bytes INTEGER NOT NULL,
+      modified_ms INTEGER NOT NULL,
+      decision TEXT NOT NULL
+    )`,
+  ],
 ];

@@ -1,28 +1,27 @@
 import { t } from '@lingui/core/macro';
 
 import type { BrowserView } from './listing/browserView';
-import { OptionsMenu } from '../../components/OptionsMenu';
+import { type MenuOption, OptionsMenu } from '../../components/OptionsMenu';
 
 interface Props {
   view: BrowserView;
   onViewChange: (view: BrowserView) => void;
   onRescan: () => void;
+  onSwipeReview?: () => void;
 }
 
-export function BrowserMenu({ view, onViewChange, onRescan }: Props) {
+export function BrowserMenu({ view, onViewChange, onRescan, onSwipeReview }: Props) {
   const { showsHidden } = view;
-  return (
-    <OptionsMenu
-      icon="dots-vertical"
-      label={t`More options`}
-      options={[
-        {
-          label: showsHidden ? t`Hide hidden files` : t`Show hidden files`,
-          icon: showsHidden ? 'eye-off-outline' : 'eye-outline',
-          onPress: () => onViewChange({ ...view, showsHidden: !showsHidden }),
-        },
-        { label: t`Rescan`, icon: 'refresh', onPress: onRescan },
-      ]}
-    />
-  );
+  const options: MenuOption[] = [
+    {
+      label: showsHidden ? t`Hide hidden files` : t`Show hidden files`,
+      icon: showsHidden ? 'eye-off-outline' : 'eye-outline',
+      onPress: () => onViewChange({ ...view, showsHidden: !showsHidden }),
+    },
+    { label: t`Rescan`, icon: 'refresh', onPress: onRescan },
+  ];
+  if (onSwipeReview) {
+    options.unshift({ label: t`Swipe review`, icon: 'cards-outline', onPress: onSwipeReview });
+  }
+  return <OptionsMenu icon="dots-vertical" label={t`More options`} options={options} />;
 }

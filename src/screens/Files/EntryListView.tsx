@@ -23,6 +23,7 @@ interface Props {
   onOpen: (entry: StorageEntry) => void;
   onToggle: (entry: StorageEntry) => void;
   onToggleMonth: (groupKey: string) => void;
+  onSwipeReview?: (monthStartMs: number) => void;
   onShowHidden: () => void;
 }
 
@@ -34,6 +35,7 @@ export function EntryListView({
   onOpen,
   onToggle,
   onToggleMonth,
+  onSwipeReview,
   onShowHidden,
 }: Props) {
   const { view, entries, grid, matchCount, hiddenEntries } = list;
@@ -80,7 +82,18 @@ export function EntryListView({
           onToggle={onToggle}
         />
       )}
-      grid={grid ? { months: grid.months, selection, onOpen, onToggle, onToggleMonth } : undefined}
+      grid={
+        grid
+          ? {
+              months: grid.months,
+              selection,
+              onOpen,
+              onToggle,
+              onToggleMonth,
+              onSwipeReview: isSelecting ? undefined : onSwipeReview,
+            }
+          : undefined
+      }
       getInitialTopKey={getInitialTopKey}
       onTopKeyChange={onTopKeyChange}
       ListHeaderComponent={header}

@@ -22,12 +22,13 @@ import { getScrollKey, isMediaFile } from './listing/entryList';
 import { canRepresentView, useEntryList } from './listing/useEntryList';
 import { useListSelection } from './listing/useListSelection';
 import { useThrottledIndex } from './listing/useThrottledIndex';
-import { useBackAction } from './useBackAction';
+import { useSwipeReviewLink } from './useSwipeReviewLink';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SelectAllPill } from '../../components/SelectAllPill';
 import { CleanupResult } from '../../components/storage/CleanupResult';
 import { useVolume } from '../../context/VolumeContext';
+import { useBackAction } from '../../hooks/useBackAction';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import { useIndexStore } from '../../hooks/useStorageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
@@ -61,6 +62,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
   const backView = getBackView(view, rootPath);
   const hasFailed = isFilteredView(view) ? indexState.status === 'failed' : hasListingFailed;
   const list = shownList && canRepresentView(shownList, view) ? shownList : null;
+  const openSwipeReview = useSwipeReviewLink(list);
 
   // MoveFlow handles the back button itself.
   const { status: actionStatus } = actions.state;
@@ -119,6 +121,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
         onOpen={openEntry}
         onToggle={toggleEntry}
         onToggleMonth={toggleMonth}
+        onSwipeReview={openSwipeReview}
         onShowHidden={() => changeView({ ...view, showsHidden: true })}
       />
     );
@@ -148,7 +151,12 @@ export function FileBrowser({ view, onViewChange }: Props) {
         isSelecting ? (
           <SelectAllPill isAllSelected={selectionState === true} onPress={toggleAll} />
         ) : (
-          <BrowserMenu view={view} onViewChange={changeView} onRescan={rescanStorage} />
+          <BrowserMenu
+            view={view}
+            onViewChange={changeView}
+            onRescan={rescanStorage}
+            onSwipeReview={openSwipeReview}
+          />
         )
       }
       footer={

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import { clearFileCaches } from '../../domain/database/fileCache';
 import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
+import { clearDecisions } from '../../domain/swipeReview/decisionTable';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
 import type { AppThunk } from '../../store/createAppStore';
 import { showError, showMessage } from '../../store/messageSlice';
@@ -24,6 +25,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
         // Last, so that a failing database keeps nothing else from being cleared.
         await clearJournal(database);
         await clearDailyTotals(database);
+        await clearDecisions(database);
         await clearFileCaches(database);
         dispatch(showMessage(t`History cleared.`));
       }

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
 import { FileTile } from './FileTile';
@@ -20,7 +20,8 @@ export interface FileGrid<File extends DisplayEntry> {
   onOpen: (file: File) => void;
   onToggle: (file: File) => void;
   onToggleMonth: (groupKey: string) => void;
-  renderMonthAction?: (month: MonthGroup<File>) => ReactNode;
+  /** Adds a button to each month. */
+  onSwipeReview?: (monthStartMs: number) => void;
 }
 
 interface Props<Entry extends DisplayEntry> extends Pick<
@@ -29,7 +30,7 @@ interface Props<Entry extends DisplayEntry> extends Pick<
 > {
   /** Each is one row, above the grid. */
   entries?: readonly Entry[];
-  renderEntry: (entry: Entry) => ReactElement;
+  renderEntry?: (entry: Entry) => ReactElement;
   grid?: FileGrid<Entry>;
   /** Returns where the list starts: an entry's path, or a value given to `onTopKeyChange`. */
   getInitialTopKey?: () => string | undefined;
@@ -74,7 +75,7 @@ export function FileList<Entry extends DisplayEntry>({
 
   function renderRow({ item: row }: { item: ListRow<Entry> }) {
     if (row.type === 'entry') {
-      return renderEntry(row.entry);
+      return renderEntry?.(row.entry) ?? null;
     }
     if (!grid) {
       return null;
@@ -85,9 +86,8 @@ export function FileList<Entry extends DisplayEntry>({
           month={row.month}
           selectionState={getSelectionState(grid.selection, row.month.key)}
           onToggle={grid.onToggleMonth}
-        >
-          {grid.renderMonthAction?.(row.month)}
-        </MonthHeader>
+          onSwipeReview={grid.onSwipeReview}
+        />
       );
     }
     return (

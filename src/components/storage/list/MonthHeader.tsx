@@ -1,5 +1,4 @@
-import { plural } from '@lingui/core/macro';
-import type { PropsWithChildren } from 'react';
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import type { MonthGroup } from '../../../domain/storage/months';
@@ -10,16 +9,17 @@ import { formatMonth } from '../../../utils/formatDate';
 import { formatBytes } from '../../../utils/formatNumber';
 import { AppText } from '../../AppText';
 import { CheckboxMark } from '../../CheckboxMark';
+import { ClampedText } from '../../ClampedText';
 import { Touchable } from '../../Touchable';
 
-interface Props extends PropsWithChildren {
+interface Props {
   month: MonthGroup;
   selectionState: SelectionState;
   onToggle: (groupKey: string) => void;
+  onSwipeReview?: (monthStartMs: number) => void;
 }
 
-/** The title, totals and checkbox of a month. `children` are further controls. */
-export function MonthHeader({ month, selectionState, onToggle, children }: Props) {
+export function MonthHeader({ month, selectionState, onToggle, onSwipeReview }: Props) {
   const styles = useThemedStyles(createStyles);
   const title = formatMonth(month.startMs);
   const size = formatBytes(month.sizeBytes);
@@ -34,13 +34,23 @@ export function MonthHeader({ month, selectionState, onToggle, children }: Props
           {plural(count, { one: `# file · ${size}`, other: `# files · ${size}` })}
         </AppText>
       </View>
-      {children}
+      {onSwipeReview && (
+        <Touchable
+          aria-label={t`Swipe through ${title}`}
+          onPress={() => onSwipeReview(month.startMs)}
+          style={styles.control}
+        >
+          <ClampedText variant="label" color="primary">
+            {t({ message: 'Swipe', comment: 'Starts the swipe review of a month' })}
+          </ClampedText>
+        </Touchable>
+      )}
       <Touchable
         role="checkbox"
         aria-label={title}
         aria-checked={selectionState}
         onPress={() => onToggle(month.key)}
-        style={styles.checkbox}
+        style={styles.control}
       >
         <CheckboxMark selectionState={selectionState} />
       </Touchable>
@@ -50,10 +60,15 @@ export function MonthHeader({ month, selectionState, onToggle, children }: Props
 
 const createStyles = ({ spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.xs,
+    },
     text: { flex: 1 },
-    checkbox: {
-      width: minTouchSize,
+    control: {
+      minWidth: minTouchSize,
       height: minTouchSize,
       alignItems: 'center',
       justifyContent: 'center',

@@ -14,6 +14,7 @@ import { VirtualList } from '../../../components/VirtualList';
 import { useVolume } from '../../../context/VolumeContext';
 import { isMoveIntoItself } from '../../../domain/operations/moveEntries';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
+import { useBackAction } from '../../../hooks/useBackAction';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
@@ -24,7 +25,6 @@ import { DirectoryUnreadable } from '../DirectoryUnreadable';
 import { NAME_ORDER } from '../listing/browserView';
 import { listDirectoryEntries } from '../listing/entryList';
 import { useDirectoryListing } from '../listing/useDirectoryListing';
-import { useBackAction } from '../useBackAction';
 
 interface Props {
   entries: StorageEntry[];

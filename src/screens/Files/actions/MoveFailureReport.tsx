@@ -6,8 +6,8 @@ import { describeMoveFailure } from '../../../components/storage/failureMessages
 import { FailureRow } from '../../../components/storage/FailureRow';
 import { VirtualList } from '../../../components/VirtualList';
 import type { MoveResult } from '../../../domain/operations/moveEntries';
+import { useBackAction } from '../../../hooks/useBackAction';
 import { formatCount } from '../../../utils/formatNumber';
-import { useBackAction } from '../useBackAction';
 
 export function MoveFailureReport({ result, onDone }: { result: MoveResult; onDone: () => void }) {
   useBackAction(true, onDone);

@@ -1,4 +1,4 @@
-const SCENARIOS = ['default', 'no-access', 'media-only', 'empty', 'large'] as const;
+const SCENARIOS = ['default', 'no-access', 'media-only', 'empty', 'large', 'sd-card'] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
 

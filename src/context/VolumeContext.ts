@@ -1,4 +1,5 @@
 import { createRequiredContext } from './createRequiredContext';
+import { findDefaultCard } from '../domain/operations/moveToCard';
 import type { DiskSpace, Volume } from '../ports/fileSystem';
 import { useAppSelector } from '../store/hooks';
 
@@ -8,6 +9,12 @@ export const [VolumeProvider, useVolume] = createRequiredContext<Volume>('Volume
 /** The mounted volumes, with the internal one first. */
 export function useVolumes(): Volume[] {
   return useAppSelector((state) => state.storageStatus.volumes);
+}
+
+/** The target of "Move to SD card". Undefined without a card, and in a tool that shows one. */
+export function useTargetCard(): Volume | undefined {
+  const volumes = useVolumes();
+  return useVolume().kind === 'internal' ? findDefaultCard(volumes) : undefined;
 }
 
 /** The figures of the volume of `useVolume`, or null until they have been read. */

@@ -31,22 +31,31 @@ export function findDefaultCard(volumes: readonly Volume[]): Volume | undefined 
     .sort((left, right) => getRank(left) - getRank(right))[0];
 }
 
-/**
- * True for the user's own photos, videos and downloads below `rootPath`. False for a file that an
- * app looks for at its path, such as chat media.
- */
-export function isMovableToCard(rootPath: string, { type, path }: StorageEntry): boolean {
-  const name = getBaseName(path);
-  const directoryKey = getDirectoryKey(rootPath, getParentPath(path));
-  const isPersonal = DOWNLOADS_PATTERN.test(directoryKey)
-    ? !UNFINISHED_DOWNLOAD_PATTERN.test(name)
-    : PERSONAL_MEDIA_PATTERN.test(directoryKey) && isVisualCategory(getFileCategory(name));
+/** False for a directory in which an app looks for its files, such as one of chat media. */
+export function canHoldMovableFiles(rootPath: string, directoryPath: string): boolean {
+  const directoryKey = getDirectoryKey(rootPath, directoryPath);
   return (
-    type === 'file' &&
-    isPersonal &&
-    isSuggestableName(name) &&
+    (DOWNLOADS_PATTERN.test(directoryKey) || PERSONAL_MEDIA_PATTERN.test(directoryKey)) &&
     !CHAT_MEDIA_PATTERN.test(directoryKey) &&
     !directoryKey.split('/').some(isProtectedDirectoryName)
+  );
+}
+
+/** True for the user's own photos, videos and downloads below `rootPath`. */
+export function isMovableToCard(rootPath: string, { type, path }: StorageEntry): boolean {
+  const name = getBaseName(path);
+  const directoryPath = getParentPath(path);
+  if (
+    type !== 'file' ||
+    !canHoldMovableFiles(rootPath, directoryPath) ||
+    !isSuggestableName(name)
+  ) {
+    return false;
+  }
+  return (
+    isVisualCategory(getFileCategory(name)) ||
+    (DOWNLOADS_PATTERN.test(getDirectoryKey(rootPath, directoryPath)) &&
+      !UNFINISHED_DOWNLOAD_PATTERN.test(name))
   );
 }
 

@@ -1,16 +1,23 @@
 import { t } from '@lingui/core/macro';
 
-import type { BrowserView } from './listing/browserView';
+import { type BrowserView, isFilteredView } from './listing/browserView';
 import { type MenuOption, OptionsMenu } from '../../components/OptionsMenu';
 
 interface Props {
   view: BrowserView;
   onViewChange: (view: BrowserView) => void;
   onRescan: () => void;
+  onNewDirectory: (parentPath: string) => void;
   onSwipeReview?: () => void;
 }
 
-export function BrowserMenu({ view, onViewChange, onRescan, onSwipeReview }: Props) {
+export function BrowserMenu({
+  view,
+  onViewChange,
+  onRescan,
+  onNewDirectory,
+  onSwipeReview,
+}: Props) {
   const { showsHidden } = view;
   const options: MenuOption[] = [
     {
@@ -20,6 +27,13 @@ export function BrowserMenu({ view, onViewChange, onRescan, onSwipeReview }: Pro
     },
     { label: t`Rescan`, icon: 'refresh', onPress: onRescan },
   ];
+  if (!isFilteredView(view)) {
+    options.unshift({
+      label: t`New folder`,
+      icon: 'folder-plus-outline',
+      onPress: () => onNewDirectory(view.directoryPath),
+    });
+  }
   if (onSwipeReview) {
     options.unshift({ label: t`Swipe review`, icon: 'cards-outline', onPress: onSwipeReview });
   }

@@ -130,10 +130,11 @@ export function FileBrowser({ view, onViewChange }: Props) {
   if (actions.state.status === 'moving') {
     return (
       <MoveFlow
+        mode={actions.state.mode}
         entries={actions.state.entries}
         showsHidden={view.showsHidden}
         onCancel={actions.cancelAction}
-        onFinished={actions.finishAction}
+        onFinished={actions.finishTransfer}
       />
     );
   }
@@ -156,6 +157,7 @@ export function FileBrowser({ view, onViewChange }: Props) {
             onViewChange={changeView}
             onRescan={rescanStorage}
             onSwipeReview={openSwipeReview}
+            onNewDirectory={actions.startDirectoryCreation}
           />
         )
       }

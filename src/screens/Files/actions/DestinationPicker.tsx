@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeEntries } from './actionMessages';
+import { NewDirectoryDialog } from './NewDirectoryDialog';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -10,16 +12,20 @@ import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { EntryRow } from '../../../components/storage/EntryRow';
 import { describeMoveFailure } from '../../../components/storage/failureMessages';
+import { VolumeSwitch } from '../../../components/storage/VolumeSwitch';
 import { VirtualList } from '../../../components/VirtualList';
-import { useVolume } from '../../../context/VolumeContext';
+import { useVolume, useVolumes, VolumeProvider } from '../../../context/VolumeContext';
 import { isMoveIntoItself } from '../../../domain/operations/moveEntries';
+import type { TransferMode } from '../../../domain/operations/transferFile';
+import { findVolume } from '../../../domain/storage/volumes';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useBackAction } from '../../../hooks/useBackAction';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
 import { formatDate } from '../../../utils/formatDate';
-import { getParentPath } from '../../../utils/paths';
+import { getParentPath, joinPath } from '../../../utils/paths';
 import { Breadcrumbs } from '../Breadcrumbs';
 import { DirectoryUnreadable } from '../DirectoryUnreadable';
 import { NAME_ORDER } from '../listing/browserView';
@@ -27,6 +33,7 @@ import { listDirectoryEntries } from '../listing/entryList';
 import { useDirectoryListing } from '../listing/useDirectoryListing';
 
 interface Props {
+  mode: TransferMode;
   entries: StorageEntry[];
   showsHidden: boolean;
   onChoose: (directoryPath: string, listing: DirectoryListing) => void;
@@ -34,25 +41,31 @@ interface Props {
 }
 
 function describeInvalidDestination(
+  mode: TransferMode,
   entries: StorageEntry[],
-  directoryPath: string | null,
+  directoryPath: string,
 ): string | null {
-  if (directoryPath === null) {
-    return 'Choose a folder, or tap Internal storage.';
-  }
   if (entries.some((entry) => isMoveIntoItself(entry, directoryPath))) {
     return describeMoveFailure('ownDescendant');
   }
   const isSourceDirectory = entries.every((entry) => getParentPath(entry.path) === directoryPath);
-  return isSourceDirectory ? 'Already in this folder. Choose another one.' : null;
+  return mode === 'move' && isSourceDirectory
+    ? t`Already in this folder. Choose another one.`
+    : null;
 }
 
-export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: Props) {
+export function DestinationPicker({ mode, entries, showsHidden, onChoose, onCancel }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { rootPath } = useVolume();
+  const sourceVolume = useVolume();
+  const volumes = useVolumes();
+  const [isCreating, setIsCreating] = useState(false);
   // "Move here" appears where Move was, so with a default a double tap would start the move.
   const [chosenPath, setChosenPath] = useState<string | null>(null);
-  const directoryPath = chosenPath ?? rootPath;
+  // Undefined again once the chosen card has been removed.
+  const chosenVolume = chosenPath === null ? undefined : findVolume(volumes, chosenPath);
+  const volume = chosenVolume ?? sourceVolume;
+  const { rootPath } = volume;
+  const directoryPath = chosenVolume && chosenPath ? chosenPath : rootPath;
   const { listing, hasFailed, reloadListing } = useDirectoryListing(directoryPath);
   const { value: list } = useAsyncResult(
     'listDestinations',
@@ -61,18 +74,26 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
       return listing && listDirectoryEntries(view, { ...listing, fileNames: [] }, null);
     }, [directoryPath, listing, showsHidden]),
   );
-  const invalidMessage = describeInvalidDestination(entries, chosenPath);
+  const volumeName = getVolumeName(volume);
+  const invalidMessage = chosenVolume
+    ? describeInvalidDestination(mode, entries, directoryPath)
+    : t`Choose a folder, or tap ${volumeName}.`;
 
   useBackAction(true, () =>
     directoryPath === rootPath ? onCancel() : setChosenPath(getParentPath(directoryPath)),
   );
+
+  function enterNewDirectory(name: string): void {
+    setIsCreating(false);
+    setChosenPath(joinPath(directoryPath, name));
+  }
 
   function renderBody() {
     if (hasFailed) {
       return <DirectoryUnreadable onRetry={reloadListing} />;
     }
     if (list?.view.directoryPath !== directoryPath) {
-      return <LoadingState label="Loading folders…" />;
+      return <LoadingState label={t`Loading folders…`} />;
     }
     return (
       <VirtualList
@@ -88,8 +109,8 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
         ListEmptyComponent={
           <EmptyState
             icon="folder-open-outline"
-            title="No folders inside"
-            description="Choose this folder, or go back to pick another."
+            title={t`No folders inside`}
+            description={t`Choose this folder, or go back to pick another.`}
           />
         }
       />
@@ -104,7 +125,7 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
         </AppText>
       ) : null}
       <PillButton
-        label="Move here"
+        label={mode === 'copy' ? t`Copy here` : t`Move here`}
         disabled={!listing || invalidMessage !== null}
         onPress={() => listing && onChoose(directoryPath, listing)}
       />
@@ -113,15 +134,38 @@ export function DestinationPicker({ entries, showsHidden, onChoose, onCancel }: 
 
   return (
     <Screen
-      title="Move to…"
+      title={mode === 'copy' ? t`Copy to…` : t`Move to…`}
       subtitle={describeEntries(entries)}
-      headerActions={<IconButton icon="close" label="Cancel move" onPress={onCancel} />}
+      headerActions={
+        <>
+          <IconButton
+            icon="folder-plus-outline"
+            label={t`New folder`}
+            onPress={() => setIsCreating(true)}
+          />
+          <IconButton
+            icon="close"
+            label={mode === 'copy' ? t`Cancel copy` : t`Cancel move`}
+            onPress={onCancel}
+          />
+        </>
+      }
       footer={footer}
     >
-      <View style={styles.breadcrumbs}>
-        <Breadcrumbs directoryPath={directoryPath} onSelect={setChosenPath} />
-      </View>
+      <VolumeProvider value={volume}>
+        <VolumeSwitch onSelect={(nextVolume) => setChosenPath(nextVolume.rootPath)} />
+        <View style={styles.breadcrumbs}>
+          <Breadcrumbs directoryPath={directoryPath} onSelect={setChosenPath} />
+        </View>
+      </VolumeProvider>
       {renderBody()}
+      {isCreating && (
+        <NewDirectoryDialog
+          parentPath={directoryPath}
+          onCancel={() => setIsCreating(false)}
+          onCreated={enterNewDirectory}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,56 +1,102 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { describeEntries, describeMove } from './actionMessages';
+import { describeConflicts } from './actionMessages';
 import { DestinationPicker } from './DestinationPicker';
-import { MoveFailureReport } from './MoveFailureReport';
 import { AppDialog } from '../../../components/AppDialog';
-import { ProgressBar } from '../../../components/ProgressBar';
-import {
-  type ConflictPolicy,
-  findNameConflicts,
-  type MoveResult,
-} from '../../../domain/operations/moveEntries';
+import type { PillButtonProps } from '../../../components/PillButton';
+import { ProgressDialog } from '../../../components/storage/ProgressDialog';
+import { TransferProgressDialog } from '../../../components/storage/TransferProgressDialog';
+import { useVolume } from '../../../context/VolumeContext';
+import { findNameConflicts } from '../../../domain/operations/moveEntries';
+import type { TransferResult } from '../../../domain/operations/transferEntries';
+import type { TransferMode } from '../../../domain/operations/transferFile';
+import type { TransferProgress } from '../../../domain/operations/transferProgress';
+import type { TransferConflictPolicy } from '../../../domain/operations/transferToDirectory';
+import { findVolume } from '../../../domain/storage/volumes';
 import { useExclusiveTask } from '../../../hooks/useExclusiveTask';
 import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
 import { useAppDispatch } from '../../../store/hooks';
 import { runMove } from '../../../store/storageOperations';
-import { formatInteger } from '../../../utils/formatNumber';
+import { runTransfer } from '../../../store/transferOperations';
 
 type MoveState =
   | { status: 'choosing' }
   | { status: 'resolvingConflicts'; directoryPath: string; conflicts: StorageEntry[] }
-  | { status: 'moving'; processedCount: number }
-  | { status: 'failed'; result: MoveResult };
+  | { status: 'renaming'; processedCount: number }
+  | { status: 'transferring'; progress: TransferProgress | null };
 
 interface Props {
+  mode: TransferMode;
   entries: StorageEntry[];
   showsHidden: boolean;
-  /** Called if the user leaves before anything is moved. */
+  /** Called if the user leaves before anything is moved or copied. */
   onCancel: () => void;
-  onFinished: (message?: string) => void;
+  onFinished: (mode: TransferMode, result: TransferResult) => void;
 }
 
-/** Takes the place of the browser from the choice of a destination to the result. */
-export function MoveFlow({ entries, showsHidden, onCancel, onFinished }: Props) {
+interface ConflictDialogProps {
+  conflicts: StorageEntry[];
+  canMerge: boolean;
+  onResolve: (policy: TransferConflictPolicy) => void;
+  onCancel: () => void;
+}
+
+function ConflictDialog({ conflicts, canMerge, onResolve, onCancel }: ConflictDialogProps) {
+  const actions: PillButtonProps[] = [
+    { label: t`Skip`, variant: 'text', onPress: () => onResolve('skip') },
+    {
+      label: t`Keep both`,
+      variant: canMerge ? 'text' : 'primary',
+      onPress: () => onResolve('keepBoth'),
+    },
+    ...(canMerge ? [{ label: t`Merge`, onPress: () => onResolve('merge') }] : []),
+  ];
+  return (
+    <AppDialog
+      title={t`Name already in use`}
+      message={describeConflicts(conflicts, canMerge)}
+      actions={actions}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** Takes the place of the browser from the choice of a destination until a move or copy ends. */
+export function MoveFlow({ mode, entries, showsHidden, onCancel, onFinished }: Props) {
   const dispatch = useAppDispatch();
+  const volume = useVolume();
   const { runTask, abortTask } = useExclusiveTask();
   const [state, setState] = useState<MoveState>({ status: 'choosing' });
 
-  function showProgress(processedCount: number): void {
-    setState({ status: 'moving', processedCount });
+  /** A move within one volume copies no bytes. */
+  function isRename(directoryPath: string): boolean {
+    return mode === 'move' && findVolume([volume], directoryPath) !== undefined;
   }
 
-  function startMove(directoryPath: string, conflictPolicy: ConflictPolicy): void {
-    runTask(async (signal) => {
-      showProgress(0);
-      const options = { conflictPolicy, signal, onProgress: showProgress };
-      const result = await dispatch(runMove(entries, directoryPath, options));
-      if (result.failures.length > 0) {
-        setState({ status: 'failed', result });
-      } else {
-        onFinished(describeMove(result));
-      }
-    });
+  function runOperation(
+    directoryPath: string,
+    conflictPolicy: TransferConflictPolicy,
+    signal: AbortSignal,
+  ): Promise<TransferResult> {
+    if (isRename(directoryPath) && conflictPolicy !== 'merge') {
+      const onProgress = (processedCount: number) =>
+        setState({ status: 'renaming', processedCount });
+      onProgress(0);
+      return dispatch(runMove(entries, directoryPath, { conflictPolicy, signal, onProgress }));
+    }
+    const onProgress = (progress: TransferProgress | null) =>
+      setState({ status: 'transferring', progress });
+    onProgress(null);
+    return dispatch(
+      runTransfer(entries, directoryPath, { mode, conflictPolicy, signal, onProgress }),
+    );
+  }
+
+  function startOperation(directoryPath: string, conflictPolicy: TransferConflictPolicy): void {
+    runTask(async (signal) =>
+      onFinished(mode, await runOperation(directoryPath, conflictPolicy, signal)),
+    );
   }
 
   function chooseDestination(directoryPath: string, listing: DirectoryListing): void {
@@ -58,45 +104,44 @@ export function MoveFlow({ entries, showsHidden, onCancel, onFinished }: Props) 
     if (conflicts.length > 0) {
       setState({ status: 'resolvingConflicts', directoryPath, conflicts });
     } else {
-      startMove(directoryPath, 'skip');
+      startOperation(directoryPath, 'skip');
     }
   }
 
-  if (state.status === 'failed') {
-    return <MoveFailureReport result={state.result} onDone={onFinished} />;
-  }
   return (
     <>
       <DestinationPicker
+        mode={mode}
         entries={entries}
         showsHidden={showsHidden}
         onChoose={chooseDestination}
         onCancel={onCancel}
       />
       {state.status === 'resolvingConflicts' && (
-        <AppDialog
-          title="Name already in use"
-          message={`${describeEntries(state.conflicts)} would share a name with another item in this folder. Keep both adds a number to the name. Nothing is replaced.`}
-          actions={[
-            {
-              label: 'Skip',
-              variant: 'text',
-              onPress: () => startMove(state.directoryPath, 'skip'),
-            },
-            { label: 'Keep both', onPress: () => startMove(state.directoryPath, 'keepBoth') },
-          ]}
+        <ConflictDialog
+          conflicts={state.conflicts}
+          canMerge={
+            !isRename(state.directoryPath) &&
+            state.conflicts.some(({ type }) => type === 'directory')
+          }
+          onResolve={(policy) => startOperation(state.directoryPath, policy)}
           onCancel={() => setState({ status: 'choosing' })}
         />
       )}
-      {state.status === 'moving' && (
-        <AppDialog
-          title="Moving…"
-          message={`${formatInteger(state.processedCount)} of ${formatInteger(entries.length)}`}
+      {state.status === 'renaming' && (
+        <ProgressDialog
+          title={t`Moving…`}
+          processedCount={state.processedCount}
+          totalCount={entries.length}
           onCancel={abortTask}
-          isDismissable={false}
-        >
-          <ProgressBar label="Moving" fraction={state.processedCount / entries.length} />
-        </AppDialog>
+        />
+      )}
+      {state.status === 'transferring' && (
+        <TransferProgressDialog
+          title={mode === 'copy' ? t`Copying…` : t`Moving…`}
+          progress={state.progress}
+          onCancel={abortTask}
+        />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -5,17 +6,52 @@ import { describeUnavailability, type EntryAction } from './actionRules';
 import { ClampedText } from '../../../components/ClampedText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useTargetCard, useVolume } from '../../../context/VolumeContext';
 import type { Selection } from '../../../domain/storage/selection';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { getCardMoveLabel } from '../../../i18n/describeTransfer';
+import type { Volume } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
 
-const BUTTONS: { action: EntryAction; label: string; icon: IconName }[] = [
-  { action: 'share', label: 'Share', icon: 'share-variant-outline' },
-  { action: 'move', label: 'Move', icon: 'folder-move-outline' },
-  { action: 'rename', label: 'Rename', icon: 'pencil-outline' },
-  { action: 'compress', label: 'Compress', icon: 'arrow-collapse' },
-  { action: 'delete', label: 'Delete', icon: 'trash-can-outline' },
-];
+interface ActionButton {
+  action: EntryAction;
+  icon: IconName;
+  label: string;
+  spokenLabel: string;
+}
+
+/** With `card`, the two actions that free space get a row of their own. */
+function listButtonRows(card: Volume | undefined): ActionButton[][] {
+  const buttons: ActionButton[] = [
+    {
+      action: 'share',
+      icon: 'share-variant-outline',
+      label: t`Share`,
+      spokenLabel: t`Share selected`,
+    },
+    { action: 'move', icon: 'folder-move-outline', label: t`Move`, spokenLabel: t`Move selected` },
+    { action: 'copy', icon: 'content-copy', label: t`Copy`, spokenLabel: t`Copy selected` },
+    { action: 'rename', icon: 'pencil-outline', label: t`Rename`, spokenLabel: t`Rename selected` },
+    {
+      action: 'compress',
+      icon: 'arrow-collapse',
+      label: t`Compress`,
+      spokenLabel: t`Compress selected`,
+    },
+  ];
+  const deleteButton: ActionButton = {
+    action: 'delete',
+    icon: 'trash-can-outline',
+    label: t`Delete`,
+    spokenLabel: t`Delete selected`,
+  };
+  if (!card) {
+    return [[...buttons, deleteButton]];
+  }
+  const label = getCardMoveLabel(card);
+  const icon = card.kind === 'usbDrive' ? 'usb-flash-drive-outline' : 'micro-sd';
+  return [buttons, [{ action: 'moveToCard', icon, label, spokenLabel: label }, deleteButton]];
+}
 
 interface Props {
   selection: Selection;
@@ -26,26 +62,35 @@ interface Props {
 export function SelectionActions({ selection, onAction }: Props) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
+  const { rootPath } = useVolume();
+  const card = useTargetCard();
+
+  function renderButton({ action, icon, label, spokenLabel }: ActionButton) {
+    const unavailableMessage = describeUnavailability(action, selection, rootPath);
+    const color = action === 'delete' ? 'danger' : 'primary';
+    return (
+      <Touchable
+        key={action}
+        aria-label={spokenLabel}
+        accessibilityHint={unavailableMessage ?? undefined}
+        onPress={() => onAction(action)}
+        style={[styles.button, unavailableMessage !== null && styles.unavailable]}
+      >
+        <Icon name={icon} color={colors[color]} />
+        <ClampedText variant="caption" color={color}>
+          {label}
+        </ClampedText>
+      </Touchable>
+    );
+  }
+
   return (
     <View style={styles.bar}>
-      {BUTTONS.map(({ action, label, icon }) => {
-        const unavailableMessage = describeUnavailability(action, selection);
-        const color = action === 'delete' ? 'danger' : 'primary';
-        return (
-          <Touchable
-            key={action}
-            aria-label={`${label} selected`}
-            accessibilityHint={unavailableMessage ?? undefined}
-            onPress={() => onAction(action)}
-            style={[styles.button, unavailableMessage !== null && styles.unavailable]}
-          >
-            <Icon name={icon} color={colors[color]} />
-            <ClampedText variant="caption" color={color}>
-              {label}
-            </ClampedText>
-          </Touchable>
-        );
-      })}
+      {listButtonRows(card).map((buttons) => (
+        <View key={buttons[0].action} style={styles.row}>
+          {buttons.map(renderButton)}
+        </View>
+      ))}
     </View>
   );
 }
@@ -60,13 +105,12 @@ const createStyles = ({
 }: Theme) =>
   StyleSheet.create({
     bar: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
       paddingHorizontal: spacing.xs,
       borderRadius: radii.xl,
       backgroundColor: colors.surface,
       boxShadow: cardShadow,
     },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
     button: {
       flexGrow: 1,
       minWidth: minTouchSize,

@@ -1,5 +1,5 @@
 import { describeUnavailability } from './actionRules';
-import { createDirectoryEntry, createFileEntry } from '../../../../test/fakes/fileTree';
+import { createDirectoryEntry, createFileEntry, ROOT_PATH } from '../../../../test/fakes/fileTree';
 import { createSelection, SELECT_ALL } from '../../../domain/storage/selection';
 
 function createPhotos(count) {
@@ -7,7 +7,7 @@ function createPhotos(count) {
 }
 
 function getRefusal(action, entries) {
-  return describeUnavailability(action, createSelection(entries, SELECT_ALL));
+  return describeUnavailability(action, createSelection(entries, SELECT_ALL), ROOT_PATH);
 }
 
 describe('describeUnavailability', () => {
@@ -31,6 +31,14 @@ describe('describeUnavailability', () => {
       );
     },
   );
+
+  it.each([
+    ['DCIM', true, createDirectoryEntry],
+    ['WhatsApp/Media', false, createDirectoryEntry],
+    ['Pictures/Telegram/a.jpg', false, createFileEntry],
+  ])('offers a move to the card for %s: %s', (path, isOffered, createEntry) => {
+    expect(getRefusal('moveToCard', [createEntry({ path })]) === null).toBe(isOffered);
+  });
 
   it('refuses to share a directory', () => {
     expect(getRefusal('share', [createDirectoryEntry({ path: 'Trip' })])).toMatch(

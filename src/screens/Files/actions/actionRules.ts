@@ -1,3 +1,6 @@
+import { t } from '@lingui/core/macro';
+
+import { canHoldMovableFiles, isMovableToCard } from '../../../domain/operations/moveToCard';
 import {
   getSelectedEntries,
   getSelectionTotals,
@@ -10,8 +13,12 @@ import { getBaseName } from '../../../utils/paths';
 
 /** The URIs of one share must fit in a Binder transaction, whose buffer is 1 MB. */
 const MAX_SHARE_COUNT = 100;
+/** A larger selection is checked on a press, so that a toggle stays cheap. */
+const MAX_PRECHECK_COUNT = 1000;
 
-export type EntryAction = 'share' | 'move' | 'rename' | 'compress' | 'delete';
+/** An action that writes to storage. */
+export type ChangeAction = 'move' | 'copy' | 'rename' | 'moveToCard' | 'delete';
+export type EntryAction = ChangeAction | 'share' | 'compress';
 
 function isFile(entry: StorageEntry): boolean {
   return entry.type === 'file';
@@ -21,23 +28,42 @@ function isPhotoOrVideo(entry: StorageEntry): boolean {
   return isFile(entry) && isVisualCategory(getFileCategory(getBaseName(entry.path)));
 }
 
+function isCardCandidate(rootPath: string, entry: StorageEntry): boolean {
+  return isFile(entry)
+    ? isMovableToCard(rootPath, entry)
+    : canHoldMovableFiles(rootPath, entry.path);
+}
+
+export function describeCardRule(): string {
+  return t`This moves only your own photos, videos and downloads. Apps may need other files where they are.`;
+}
+
 /** Tells the user why `action` does not apply to `selection`, or returns null. */
-export function describeUnavailability(action: EntryAction, selection: Selection): string | null {
+export function describeUnavailability(
+  action: EntryAction,
+  selection: Selection,
+  rootPath: string,
+): string | null {
   const { count } = getSelectionTotals(selection);
   switch (action) {
     case 'share':
       if (count > MAX_SHARE_COUNT) {
-        return `You can share up to ${MAX_SHARE_COUNT} files at a time.`;
+        return t`You can share up to ${MAX_SHARE_COUNT} files at a time.`;
       }
       return getSelectedEntries(selection).every(isFile)
         ? null
-        : "Folders can't be shared. Select only files.";
+        : t`Folders can't be shared. Select only files.`;
     case 'compress':
       return getSelectedEntries(selection).every(isPhotoOrVideo)
         ? null
-        : 'Only photos and videos can be compressed.';
+        : t`Only photos and videos can be compressed.`;
     case 'rename':
-      return count === 1 ? null : 'Select just one item to rename it.';
+      return count === 1 ? null : t`Select just one item to rename it.`;
+    case 'moveToCard':
+      return count > MAX_PRECHECK_COUNT ||
+        getSelectedEntries(selection).some((entry) => isCardCandidate(rootPath, entry))
+        ? null
+        : describeCardRule();
     default:
       return null;
   }
@@ -51,15 +77,11 @@ export function describeReservedEntry(
   const reservedEntry = entries.find(
     (entry) => !isFile(entry) && isReservedPath(volumes, entry.path),
   );
-  return reservedEntry
-    ? `Android needs the ${getBaseName(reservedEntry.path)} folder. Open it to manage what's inside.`
-    : null;
+  const name = reservedEntry && getBaseName(reservedEntry.path);
+  return name ? t`Android needs the ${name} folder. Open it to manage what's inside.` : null;
 }
 
 /** With media access, Android offers only the deletion of files, through its consent dialog. */
-export function needsAllFilesAccess(
-  action: 'move' | 'rename' | 'delete',
-  entries: StorageEntry[],
-): boolean {
+export function needsAllFilesAccess(action: ChangeAction, entries: StorageEntry[]): boolean {
   return action !== 'delete' || !entries.every(isFile);
 }

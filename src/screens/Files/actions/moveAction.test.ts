@@ -110,7 +110,7 @@ describe('Move', () => {
     await moveToAlbum('a.jpg');
 
     await screen.findByText('1 item could not be moved');
-    expect(await screen.findByText('a.jpg')).toBeOnTheScreen();
+    expect(await screen.findByText('“a.jpg”')).toBeOnTheScreen();
     expect(fileSystem.hasEntry(photo.path)).toBe(true);
   });
 

@@ -19,7 +19,7 @@ export function createDevServices(scenario: Scenario): Services {
 
   return {
     ...fakeServices,
-    ...createAppsFixture(scenario),
+    ...createAppsFixture(scenario, fileSystem),
     ...createMediaFixture(fileSystem),
     ...createHardwareFixture(scenario),
     ...createNotificationsFixture(scenario),

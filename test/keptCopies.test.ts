@@ -2,22 +2,19 @@ import * as fc from 'fast-check';
 
 import { createFakeServices } from './fakes/createFakeServices';
 import { createFakeFileSystem } from './fakes/fakeFileSystem';
-import { createDirectoryEntry, createFileEntry, toAbsolutePath } from './fakes/fileTree';
+import { createDirectoryEntry, createFileEntry, ROOT_PATH, toAbsolutePath } from './fakes/fileTree';
 import { findDuplicates } from '../src/domain/duplicates/findDuplicates';
 import { findSelectedJunk } from '../src/domain/junk/selectedJunk';
 import { findKeptCopies } from '../src/domain/keptCopies/findKeptCopies';
 import { saveChosenCopy, saveKeptCopies } from '../src/domain/keptCopies/keptCopyTable';
+import { chooseSuggestion, createPlan } from '../src/domain/plan/plan';
+import { listPlanSteps } from '../src/domain/plan/planSteps';
 import { isSelectedByAll } from '../src/domain/suggestions/duplicatePolicy';
 import { findFileSuggestions } from '../src/domain/suggestions/findFileSuggestions';
 import { rankSuggestions } from '../src/domain/suggestions/suggestion';
-import { createReviewList, NO_FILTER } from '../src/screens/FreeSpace/review/reviewList';
-import {
-  createDeletionRequest,
-  createReviewState,
-  reduceReview,
-} from '../src/screens/FreeSpace/review/reviewState';
 import { createAppStore } from '../src/store/createAppStore';
 import { replaceStaleCopies } from '../src/store/replaceStaleCopies';
+import { runPlan } from '../src/store/runPlan';
 import { runCleanup, runMove, runRename } from '../src/store/storageOperations';
 import { refreshStorageAccess } from '../src/store/storageStatusSlice';
 import { MB } from '../src/utils/units';
@@ -67,12 +64,13 @@ async function launchFreeSpace(services) {
     );
   }
 
-  async function deleteAll(suggestion) {
-    const list = await createReviewList(suggestion.files, NO_FILTER);
-    const actions = [{ type: 'setList', list }, { type: 'selectAll' }];
-    const { selection } = actions.reduce(reduceReview, createReviewState(suggestion));
-    const { entries, keptCopies } = createDeletionRequest(selection);
-    return store.dispatch(runCleanup('freeSpace', entries, { keptCopies }));
+  async function deleteAll(suggestions) {
+    const { parts } = await createPlan(
+      suggestions.reduce(chooseSuggestion, new Map()),
+      suggestions,
+    );
+    const { steps } = await listPlanSteps(parts, ROOT_PATH, { removal: 'delete' });
+    return store.dispatch(runPlan(steps));
   }
 
   return { dispatch: store.dispatch, database, listSuggestions, listOfferedPaths, deleteAll };
@@ -237,7 +235,7 @@ describe('"All" in every suggestion', () => {
   const step = fc.record({
     isAfterRestart: fc.boolean(),
     searchStatus: fc.constantFrom('running', 'cancelled', 'finished'),
-    suggestionIndex: fc.nat(),
+    suggestionIndexes: fc.array(fc.nat(), { minLength: 1, maxLength: 6 }),
   });
 
   function createGroup(copies, setIndex) {
@@ -251,19 +249,18 @@ describe('"All" in every suggestion', () => {
     );
   }
 
-  it('leaves a copy of every duplicate, in any order and with restarts', async () => {
+  it('leaves a copy of every duplicate, in any plans, in any order and with restarts', async () => {
     const steps = fc.array(step, { minLength: 6, maxLength: 10 });
     const property = fc.asyncProperty(copySets, steps, async (sets, userSteps) => {
       const groups = sets.map(createGroup);
       const services = createServices(groups.flat());
       let app = await launchFreeSpace(services);
 
-      for (const { isAfterRestart, searchStatus, suggestionIndex } of userSteps) {
+      for (const { isAfterRestart, searchStatus, suggestionIndexes } of userSteps) {
         app = isAfterRestart ? await launchFreeSpace(services) : app;
         const suggestions = await app.listSuggestions(searchStatus);
-        if (suggestions.length > 0) {
-          await app.deleteAll(suggestions[suggestionIndex % suggestions.length]);
-        }
+        const plannedIndexes = suggestionIndexes.map((index) => index % suggestions.length);
+        await app.deleteAll(suggestions.filter((_, index) => plannedIndexes.includes(index)));
       }
 
       const hasCopy = (group) => group.some(({ path }) => services.fileSystem.hasEntry(path));

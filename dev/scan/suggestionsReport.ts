@@ -4,7 +4,7 @@ import type { Database } from '../../src/domain/database/database';
 import { findDuplicates } from '../../src/domain/duplicates/findDuplicates';
 import type { PackageSource } from '../../src/domain/junk/junkFiles';
 import { findSelectedJunk } from '../../src/domain/junk/selectedJunk';
-import { findKeptCopies, type KeptCopies } from '../../src/domain/keptCopies/findKeptCopies';
+import { findKeptCopies, NO_KEPT_COPIES } from '../../src/domain/keptCopies/findKeptCopies';
 import { readMp4 } from '../../src/domain/media/formats/mp4';
 import type { StorageIndex } from '../../src/domain/storage/storageIndex';
 import { DEFAULT_LARGE_FILE_MB } from '../../src/domain/storage/storageSnapshot';
@@ -16,8 +16,6 @@ import type { VideoProperties } from '../../src/ports/mediaCodec';
 import { createErrorHandler } from '../../src/utils/errors';
 import { MB } from '../../src/utils/units';
 import { nodeMediaReader } from '../../test/fakes/nodeMedia';
-
-const NO_KEPT_COPIES: KeptCopies = { paths: new Set(), chosenPaths: new Set() };
 
 interface Dependencies {
   fileSystem: FileSystemPort;

@@ -21,6 +21,8 @@ export interface Settings {
   excludedPaths: string[];
   /** True from a load that found `excludedPaths` damaged until the user acknowledges the loss. */
   hasLostExcludedPaths?: boolean;
+  /** The free space that the user needs on the internal volume. `setAt` is ISO 8601. */
+  spaceTarget?: { freeBytes: number; setAt: string };
 }
 
 const initialState: Settings = {

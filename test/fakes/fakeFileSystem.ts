@@ -211,6 +211,8 @@ export function createFakeFileSystem(
     },
     /** Removes an entry, as another app would. */
     removeEntry,
+    /** Changes the free space of the volume of a path, as an app's private files would. */
+    addFreeBytes: rules.addFreeBytes,
     /** Makes every write to `path` fail. */
     lockFile(path: string): void {
       lockedPaths.add(path);

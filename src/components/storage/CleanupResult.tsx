@@ -23,10 +23,12 @@ interface Props extends PropsWithChildren {
   /** The tool's screen title. */
   title: string;
   result: DeletionResult;
+  /** Replaces the headline of `result`, for a cleanup that did more than delete. */
+  headline?: Headline;
   onDone: () => void;
 }
 
-type Headline = ComponentProps<typeof EmptyState>;
+export type Headline = ComponentProps<typeof EmptyState>;
 
 function describeResult({ trashedItems, failures, cancelledCount }: DeletionResult): string {
   const failedCount = failures.length;
@@ -70,7 +72,7 @@ function getUndoHeadline(undoResult: RestoreResult): Headline {
 }
 
 /** The screen after a deletion. Freed bytes and measured free space are separate figures. */
-export function CleanupResult({ title, result, onDone, children }: Props) {
+export function CleanupResult({ title, result, headline, onDone, children }: Props) {
   const diskSpace = useDiskSpace();
   const [undoResult, setUndoResult] = useState<RestoreResult | null>(null);
   const restore = useRestore(setUndoResult);
@@ -81,7 +83,9 @@ export function CleanupResult({ title, result, onDone, children }: Props) {
   const summary = (
     <>
       <EmptyState
-        {...(undoResult ? getUndoHeadline(undoResult) : getHeadline(result, deletedCount))}
+        {...(undoResult
+          ? getUndoHeadline(undoResult)
+          : (headline ?? getHeadline(result, deletedCount)))}
       />
       <StatCards
         statistics={[

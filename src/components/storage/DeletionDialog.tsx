@@ -162,7 +162,7 @@ interface TrashFailureProps {
 }
 
 /** Permanent deletion is never a fallback: it takes this second confirmation. */
-function TrashFailureDialog({ entries, result, onKeep, onDelete }: TrashFailureProps) {
+export function TrashFailureDialog({ entries, result, onKeep, onDelete }: TrashFailureProps) {
   const count = entries.length;
   const paths = new Set(entries.map((entry) => entry.path));
   const failures = result.failures

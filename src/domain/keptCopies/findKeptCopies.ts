@@ -14,6 +14,8 @@ export interface KeptCopies {
   chosenPaths: ReadonlySet<string>;
 }
 
+export const NO_KEPT_COPIES: KeptCopies = { paths: new Set(), chosenPaths: new Set() };
+
 /** What a rename or a move leaves unchanged. */
 function getAttributesKey({ sizeBytes, modifiedMs }: KeptCopyRow | StorageEntry): string {
   return `${sizeBytes}:${modifiedMs}`;

@@ -129,12 +129,17 @@ export function removeEntry<Entry extends StorageEntry>(
   }));
 }
 
+/** Returns a rule that matches the paths of `entries`. */
+export function createPathRule(entries: readonly StorageEntry[]): SelectionRule<StorageEntry> {
+  const paths = new Set(entries.map((entry) => entry.path));
+  return paths.size === 0 ? SELECT_NONE : (entry) => paths.has(entry.path);
+}
+
 /** Returns a rule that matches the paths that are selected now. */
 export function createSelectedPathRule<Entry extends StorageEntry>(
   selection: Selection<Entry>,
 ): SelectionRule<Entry> {
-  const selectedPaths = new Set(getSelectedEntries(selection).map((entry) => entry.path));
-  return selectedPaths.size === 0 ? SELECT_NONE : (entry) => selectedPaths.has(entry.path);
+  return createPathRule(getSelectedEntries(selection));
 }
 
 /** Moves the selection to another list, in which exactly the same paths stay selected. */

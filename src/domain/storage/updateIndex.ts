@@ -57,10 +57,10 @@ export async function updateIndex(
   return newDirectoriesByStep.length > 0;
 }
 
-/** Returns the path of the one file or empty directory that `change` removes, if it does no more. */
-function getRemovedPath(change: StorageChange): string | null {
-  if (change.type === 'trashed') {
-    return change.sourcePath;
+/** Returns the one file or empty directory that `change` takes from `index`, if it does no more. */
+function getRemovedPath(index: StorageIndex, change: StorageChange): string | null {
+  if (change.type === 'trashed' || change.type === 'transferred') {
+    return change.sourcePath.startsWith(joinPath(index.root.path, '')) ? change.sourcePath : null;
   }
   return change.type === 'deleted' ? change.entry.path : null;
 }
@@ -70,7 +70,7 @@ export function createNextVersion(
   index: StorageIndex,
   changes: readonly StorageChange[],
 ): StorageIndex {
-  const removedPaths = changes.map(getRemovedPath);
+  const removedPaths = changes.map((change) => getRemovedPath(index, change));
   if (!removedPaths.every((path) => path !== null)) {
     return { ...index, removals: undefined };
   }

@@ -1,5 +1,5 @@
 import { findFileSuggestions } from './findFileSuggestions';
-import { countSuggestionsToReach, rankSuggestions } from './suggestion';
+import { rankSuggestions } from './suggestion';
 import { createFakeDatabase } from '../../../test/fakes/fakeDatabase';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
@@ -114,23 +114,18 @@ describe('findFileSuggestions', () => {
     ]);
   });
 
+  it("gives a file in Android's trash its original name", async () => {
+    const [{ files }] = await findSuggestions([
+      createFileEntry({ path: 'DCIM/.trashed-1801-2-a.jpg' }),
+    ]);
+
+    expect(files).toMatchObject([{ displayPath: toAbsolutePath('DCIM/2-a.jpg') }]);
+  });
+
   it('counts the estimated saving of a video, not its size', async () => {
     const [{ sizeBytes }] = await findSuggestions([createCaseEntry(['DCIM/minute.mp4', 200, 1])]);
 
     expect(sizeBytes).toBeGreaterThan(170 * MB);
     expect(sizeBytes).toBeLessThan(190 * MB);
-  });
-});
-
-describe('countSuggestionsToReach', () => {
-  it.each([
-    [0, 0],
-    [3, 1],
-    [4, 2],
-    [99, 3],
-  ])('takes for %i bytes the first %i suggestions', (targetBytes, expectedCount) => {
-    const suggestions = [{ sizeBytes: 3 }, { sizeBytes: 2 }, { sizeBytes: 9 }];
-
-    expect(countSuggestionsToReach(suggestions, targetBytes)).toBe(expectedCount);
   });
 });

@@ -2,7 +2,7 @@ import { isOldChatBackup } from './chatBackups';
 import { classifyFiles } from './classifyFiles';
 import { isSelectedByAll, listCopies } from './duplicatePolicy';
 import type { SuggestedFile, Suggestion, SuggestionKind } from './suggestion';
-import { OLD_FILE_AGE_DAYS } from './suggestionRules';
+import { addOriginalPath, OLD_FILE_AGE_DAYS } from './suggestionRules';
 import { estimateVideoSavings, type VideoSavingsOptions } from './videoSavings';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { getBaseName, getParentPath } from '../../utils/paths';
@@ -11,7 +11,9 @@ import { DAY_MS } from '../../utils/units';
 import { groupCandidatesBySize } from '../duplicates/duplicateCandidates';
 import type { DuplicateGroup, Duplicates } from '../duplicates/findDuplicates';
 import type { SelectedJunk } from '../junk/selectedJunk';
-import type { KeptCopies } from '../keptCopies/findKeptCopies';
+import { forEachUnprotectedFile } from '../junk/suggestableFiles';
+import { type KeptCopies, NO_KEPT_COPIES } from '../keptCopies/findKeptCopies';
+import { isMovableToCard } from '../operations/moveToCard';
 import type { StorageIndex } from '../storage/storageIndex';
 
 interface CandidateOptions extends VideoSavingsOptions {
@@ -20,12 +22,15 @@ interface CandidateOptions extends VideoSavingsOptions {
   duplicates: Duplicates | null;
   excludedPaths: readonly string[];
   largeFileBytes: number;
+  /** Adds `movableFiles`. */
+  hasCard?: boolean;
 }
 
 /** What the rules offer, kept copies included. It stays valid while the index only loses files. */
 export interface Candidates {
   filesByKind: Map<SuggestionKind, SuggestedFile[]>;
-  duplicateGroups: DuplicateGroup[];
+  /** The result of `listCopies` while no file of the group is a kept copy or removed. */
+  copiesByGroup: Map<DuplicateGroup, SuggestedFile[]>;
 }
 
 /**
@@ -46,7 +51,24 @@ async function findPossibleCopyPaths(
   return paths;
 }
 
-/** The expensive step: it applies every rule to every file. No file is in two of its lists. */
+async function findMovableFiles(
+  index: StorageIndex,
+  { excludedPaths, signal }: CandidateOptions,
+): Promise<StorageEntry[]> {
+  const files: StorageEntry[] = [];
+  function addIfMovable(file: StorageEntry): void {
+    if (isMovableToCard(index.root.path, file)) {
+      files.push(file);
+    }
+  }
+  await forEachUnprotectedFile(index, excludedPaths, addIfMovable, signal);
+  return files;
+}
+
+/**
+ * The expensive step: it applies every rule to every file. No file is in two of its lists, apart
+ * from `movableFiles`, which deletes nothing.
+ */
 export async function findCandidates(
   index: StorageIndex,
   options: CandidateOptions,
@@ -70,7 +92,16 @@ export async function findCandidates(
     'largeFiles',
     largeFiles.filter((file) => !savings.has(file) && file.modifiedMs <= cutoffMs),
   );
-  return { filesByKind, duplicateGroups: duplicates?.groups ?? [] };
+  filesByKind.set('trash', (filesByKind.get('trash') ?? []).map(addOriginalPath));
+  if (options.hasCard) {
+    filesByKind.set('movableFiles', await findMovableFiles(index, options));
+  }
+
+  const copiesByGroup = new Map<DuplicateGroup, SuggestedFile[]>();
+  await createTimeSlicer(options.signal).forEach(duplicates?.groups ?? [], (group) => {
+    copiesByGroup.set(group, listCopies(group, index.root.path, NO_KEPT_COPIES));
+  });
+  return { filesByKind, copiesByGroup };
 }
 
 /** Lists the `files` for which `isOffered` holds, and counts those of them that "All" selects. */
@@ -101,7 +132,7 @@ async function createSuggestion(
  */
 export async function createSuggestions(
   index: StorageIndex,
-  { filesByKind, duplicateGroups }: Candidates,
+  { filesByKind, copiesByGroup }: Candidates,
   keptCopies: KeptCopies | null,
   signal?: AbortSignal,
 ): Promise<Suggestion[]> {
@@ -123,9 +154,12 @@ export async function createSuggestions(
   }
 
   const copies: SuggestedFile[] = [];
-  await slicer.forEach(duplicateGroups, (group) => {
+  await slicer.forEach([...copiesByGroup], ([group, initialCopies]) => {
     const remainingGroup = group.filter(({ path }) => !removedPaths.has(path));
-    listCopies(remainingGroup, index.root.path, keptCopies).forEach((file) => copies.push(file));
+    const groupCopies = group.every(isOffered)
+      ? initialCopies
+      : listCopies(remainingGroup, index.root.path, keptCopies);
+    groupCopies.forEach((file) => copies.push(file));
   });
   const suggestions = [await createSuggestion('duplicates', copies, slicer)];
   for (const [kind, files] of filesByKind) {

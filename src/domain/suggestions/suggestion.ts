@@ -1,5 +1,6 @@
 import type { ChatSource } from './chatMedia';
 import type { StorageEntry } from '../../ports/fileSystem';
+import type { AppWithMedia } from '../apps/appMedia';
 
 /** From the safest to the most personal. `trash` is that of other apps. */
 const SUGGESTION_KINDS = [
@@ -7,6 +8,7 @@ const SUGGESTION_KINDS = [
   'phoneLogs',
   'chatLeftovers',
   'duplicates',
+  'ownTrash',
   'trash',
   'unfinishedDownloads',
   'oldChatBackups',
@@ -18,13 +20,14 @@ const SUGGESTION_KINDS = [
   'chatMedia',
   'compressibleVideos',
   'largeFiles',
+  'movableFiles',
 ] as const;
 
 export type SuggestionKind = (typeof SUGGESTION_KINDS)[number];
 
 /** True for the kinds whose files are deleted directly. All others are personal. */
 export function isDisposableKind(kind: SuggestionKind): boolean {
-  return kind === 'junk' || kind === 'duplicates' || kind === 'trash';
+  return kind === 'junk' || kind === 'duplicates' || kind === 'ownTrash' || kind === 'trash';
 }
 
 export interface SuggestedFile extends StorageEntry {
@@ -34,6 +37,8 @@ export interface SuggestedFile extends StorageEntry {
   isInInbox?: boolean;
   /** For a file in the media directories of a chat app. */
   chat?: ChatSource;
+  /** For a file in Android's trash: its path before it was deleted. */
+  displayPath?: string;
   /** For a video to compress: the estimated saving. */
   savedBytes?: number;
 }
@@ -46,7 +51,7 @@ export interface Suggestion {
   itemCount: number;
   /** Empty for `unusedApps`. */
   files: SuggestedFile[];
-  apps?: { packageName: string; label: string }[];
+  apps?: AppWithMedia[];
 }
 
 export function rankSuggestions(suggestions: Suggestion[]): Suggestion[] {
@@ -56,13 +61,6 @@ export function rankSuggestions(suggestions: Suggestion[]): Suggestion[] {
     .sort((left, right) => getRank(left) - getRank(right));
 }
 
-/** Returns how many of the ranked `suggestions` it takes to free `targetBytes`, or else all. */
-export function countSuggestionsToReach(suggestions: Suggestion[], targetBytes: number): number {
-  let count = 0;
-  let totalBytes = 0;
-  while (count < suggestions.length && totalBytes < targetBytes) {
-    totalBytes += suggestions[count].sizeBytes;
-    count += 1;
-  }
-  return count;
+export function countItems(suggestions: readonly Suggestion[]): number {
+  return suggestions.reduce((count, { itemCount }) => count + itemCount, 0);
 }

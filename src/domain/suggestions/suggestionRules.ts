@@ -1,8 +1,9 @@
 import { isOldChatBackup } from './chatBackups';
 import { CHAT_DOCUMENTS_PATTERN, CHAT_MEDIA_PATTERN, createWhatsAppPattern } from './chatMedia';
 import { DOWNLOADS_PATTERN, SCREENSHOTS_PATTERN } from './locations';
-import type { SuggestionKind } from './suggestion';
+import type { SuggestedFile, SuggestionKind } from './suggestion';
 import { isVisualCategory } from '../../utils/fileCategories';
+import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
 import { MB } from '../../utils/units';
 import { isAbandonedDownload } from '../junk/fileRules';
 import { isProtectedFileName } from '../junk/protection';
@@ -22,7 +23,8 @@ export interface SuggestionRule {
   matches: (file: IndexedFile, ageMs: number, directory: IndexedDirectory) => boolean;
 }
 
-const TRASHED_NAME_PATTERN = /^\.trashed-/i;
+/** Android's trash renames a file to ".trashed-<expiry time>-<name>". */
+const TRASHED_NAME_PATTERN = /^\.trashed-(\d+-)?/i;
 /** Android's own recorder saves "screen-20260314-093000.mp4" directly in Movies. */
 const RECORDING_NAME_PATTERN = /^screen-\d{8}-\d{6}[\d-]*\.mp4$/i;
 
@@ -104,3 +106,8 @@ export const SUGGESTION_RULES: SuggestionRule[] = [
     matches: ({ name, sizeBytes }) => sizeBytes >= 100 * MB && isSuggestableName(name),
   },
 ];
+
+export function addOriginalPath(file: SuggestedFile): SuggestedFile {
+  const originalName = getBaseName(file.path).replace(TRASHED_NAME_PATTERN, '');
+  return { ...file, displayPath: joinPath(getParentPath(file.path), originalName) };
+}

@@ -26,11 +26,18 @@ export function mergeRetryResult(
 ): DeletionResult {
   const retriedPaths = new Set(retriedEntries.map((entry) => entry.path));
   const otherFailures = result.failures.filter(({ path }) => !retriedPaths.has(path));
+  return mergeDeletionResults({ ...result, failures: otherFailures }, retryResult);
+}
+
+export function mergeDeletionResults(
+  first: DeletionResult,
+  second: DeletionResult,
+): DeletionResult {
   return {
-    deletedPaths: result.deletedPaths.concat(retryResult.deletedPaths),
-    trashedItems: result.trashedItems.concat(retryResult.trashedItems),
-    failures: otherFailures.concat(retryResult.failures),
-    freedBytes: result.freedBytes + retryResult.freedBytes,
-    cancelledCount: result.cancelledCount + retryResult.cancelledCount,
+    deletedPaths: first.deletedPaths.concat(second.deletedPaths),
+    trashedItems: first.trashedItems.concat(second.trashedItems),
+    failures: first.failures.concat(second.failures),
+    freedBytes: first.freedBytes + second.freedBytes,
+    cancelledCount: first.cancelledCount + second.cancelledCount,
   };
 }

@@ -8,6 +8,7 @@ import {
   changeOrder,
   DATE_ORDER,
   enterDirectory,
+  isFilesOnlyView,
   getGridOrder,
   isSearchView,
   NAME_ORDER,
@@ -51,7 +52,7 @@ export function BrowserToolbar({ view, list, index, disabled, onViewChange }: Pr
 
   return (
     <View aria-hidden={disabled} style={[styles.toolbar, disabled && styles.disabled]}>
-      {view.directoryPath === rootPath && !view.category && (
+      {view.directoryPath === rootPath && !isFilesOnlyView(view) && (
         <VolumePicker volumes={volumes} selectedVolume={volume} onSelect={showVolume} />
       )}
       <View style={styles.row}>

@@ -40,6 +40,15 @@ export function EmptyList({ list, isScanning }: { list: EntryList; isScanning: b
       />
     );
   }
+  if (view.growth) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t`No recent files left`}
+        description={t`Older files in this folder are not shown here.`}
+      />
+    );
+  }
   if (view.category) {
     return (
       <EmptyState

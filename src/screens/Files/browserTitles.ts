@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { type BrowserView, isSearchView } from './listing/browserView';
+import { type BrowserView, isFilesOnlyView, isSearchView } from './listing/browserView';
 import type { EntryList } from './listing/entryList';
 import { sumEntryBytes } from './listing/entrySizes';
 import { getCategoryTitle } from '../../components/storage/categoryAppearance';
@@ -20,7 +20,11 @@ interface Titles {
   subtitle?: string;
 }
 
-function getViewTitle({ category, directoryPath }: BrowserView, rootPath: string): string {
+function getViewTitle({ category, growth, directoryPath }: BrowserView, rootPath: string): string {
+  if (growth) {
+    const { dayCount } = growth;
+    return plural(dayCount, { one: 'Last # day', other: 'Last # days' });
+  }
   if (category) {
     return getCategoryTitle(category);
   }
@@ -42,7 +46,7 @@ export function describeList(
     return { title, subtitle: plural(matchCount, { one: '# match', other: '# matches' }) };
   }
   const count = list.entries.length;
-  const countText = view.category
+  const countText = isFilesOnlyView(view)
     ? plural(count, { one: '# file', other: '# files' })
     : plural(count, { one: '# item', other: '# items' });
   if (indexState.status !== 'ready') {

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import type { DuplicateSearch } from './useDuplicateSearch';
@@ -8,14 +9,14 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
 const STATUS_TEXTS = {
-  running: { message: 'Looking for duplicates…', actionLabel: 'Cancel' },
+  running: { message: msg`Looking for duplicates…`, actionLabel: msg`Cancel` },
   cancelled: {
-    message: 'Stopped looking for duplicates. Files that may have a copy are left out.',
-    actionLabel: 'Resume',
+    message: msg`Stopped looking for duplicates. Files that may have a copy are left out.`,
+    actionLabel: msg`Resume`,
   },
   failed: {
-    message: "Couldn't finish looking for duplicates. Files that may have a copy are left out.",
-    actionLabel: 'Retry',
+    message: msg`Couldn't finish looking for duplicates. Files that may have a copy are left out.`,
+    actionLabel: msg`Retry`,
   },
 };
 
@@ -31,12 +32,12 @@ export function DuplicateSearchStatus({ search }: { search: DuplicateSearch }) {
     <View style={styles.bar}>
       <View style={styles.progress}>
         <AppText variant="detail" color="secondaryText">
-          {message}
+          {t(message)}
         </AppText>
-        {isRunning && <ProgressBar label="Looking for duplicates" fraction={search.fraction} />}
+        {isRunning && <ProgressBar label={t`Looking for duplicates`} fraction={search.fraction} />}
       </View>
       <PillButton
-        label={actionLabel}
+        label={t(actionLabel)}
         variant="text"
         onPress={isRunning ? search.cancelSearch : search.restartSearch}
       />

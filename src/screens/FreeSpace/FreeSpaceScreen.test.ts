@@ -7,8 +7,9 @@ import {
   createFakeInstalledApps,
   getTimeDaysAgo,
 } from '../../../test/fakes/fakeInstalledApps';
-import { createFileEntry } from '../../../test/fakes/fileTree';
-import { pressButton, pressCheckbox, pressRadio, renderApp } from '../../../test/support/renderApp';
+import { createFileEntry, ROOT_PATH } from '../../../test/fakes/fileTree';
+import { confirmPlan, openFreeSpace } from '../../../test/support/freeSpace';
+import { pressButton, pressCheckbox, pressRadio } from '../../../test/support/renderApp';
 import { MB } from '../../utils/units';
 
 const original = createFileEntry({
@@ -20,18 +21,9 @@ const copy = createFileEntry({ path: 'Download/copy.jpg', sizeBytes: 4 * MB, con
 const oldArchive = createFileEntry({ path: 'Download/a.zip', sizeBytes: 600 * MB, ageDays: 400 });
 const oldDocument = createFileEntry({ path: 'Download/b.pdf', sizeBytes: MB, ageDays: 100 });
 
-async function openFreeSpace(entries, serviceOverrides) {
-  const services = await renderApp({
-    fileSystem: createFakeFileSystem(entries),
-    ...serviceOverrides,
-  });
-  await pressButton(/^Free up space/);
-  return services;
-}
-
 async function deleteOneFile() {
-  await pressButton(/^Delete 1 file/);
-  await pressButton(/^Delete( now)?$/);
+  await pressButton(/^Add 1 to plan/);
+  await confirmPlan();
   await pressButton('Done');
 }
 
@@ -59,7 +51,7 @@ describe('Free up space', () => {
 
     await pressButton(/^Old downloads/);
 
-    expect(await screen.findByRole('button', { name: 'Select files to delete' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Select what to add' })).toBeDisabled();
   });
 
   it('deletes only the files that the filter shows', async () => {
@@ -93,7 +85,7 @@ describe('Free up space', () => {
   it('keeps an extra copy whose kept copy has vanished', async () => {
     const { fileSystem } = await openFreeSpace([original, copy]);
     await pressButton(/^Duplicates/);
-    await pressButton('Select all extra copies');
+    await pressCheckbox('Select all');
 
     fileSystem.removeEntry(original.path);
     await deleteOneFile();
@@ -125,16 +117,51 @@ describe('Free up space', () => {
     expect(await screen.findByText('Old downloads')).toBeOnTheScreen();
   });
 
-  it('shows the progress toward a target without a new walk', async () => {
+  it('updates the suggestions after a plan without a new walk or search', async () => {
     const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
-    await pressRadio('1 GB');
-
     await pressButton(/^Old downloads/);
     await pressCheckbox(/^a.zip/);
+    const suggestionsModule = jest.requireActual('../../domain/suggestions/findFileSuggestions');
+    const findCandidates = jest.spyOn(suggestionsModule, 'findCandidates');
+    fileSystem.listedPaths.length = 0;
+
     await deleteOneFile();
 
-    expect(await screen.findByText(/^600 MB freed, 400 MB to go/)).toBeOnTheScreen();
-    expect(fileSystem.listedPaths).toHaveLength(2);
+    expect(await screen.findByText('1 MB · 1 file')).toBeOnTheScreen();
+    expect(fileSystem.listedPaths).not.toContain(ROOT_PATH);
+    expect(findCandidates).not.toHaveBeenCalled();
+  });
+
+  it('adds up the chat media chosen under two app filters', async () => {
+    const paths = ['Movies/Viber/a.mp4', 'Movies/LINE/b.mp4', 'Movies/Telegram/c.mp4'];
+    await openFreeSpace(paths.map((path) => createFileEntry({ path })));
+    await pressButton(/^Chat media/);
+
+    for (const appName of ['Viber', 'LINE']) {
+      await pressRadio(appName);
+      await pressCheckbox('Select all');
+    }
+    await pressButton('Back');
+
+    expect(await screen.findByText('2 selected · 2 KB')).toBeOnTheScreen();
+  });
+
+  it('opens junk by group, with the reason for each item', async () => {
+    await openFreeSpace([createFileEntry({ path: 'App/cache/a.tmp' })]);
+    await pressButton(/^Junk/);
+
+    await pressButton(/^Temp files/);
+
+    expect(screen.getByText('Temporary file in a cache or temp folder')).toBeOnTheScreen();
+  });
+
+  it("opens Android's dialog for app caches", async () => {
+    const { installedApps } = await openFreeSpace([]);
+    const requestCacheClear = jest.spyOn(installedApps, 'requestCacheClear');
+
+    await pressButton(/^App caches/);
+
+    expect(requestCacheClear).toHaveBeenCalledTimes(1);
   });
 
   it('drops an excluded file from the suggestions', async () => {

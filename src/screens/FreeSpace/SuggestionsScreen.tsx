@@ -1,117 +1,141 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
+import { SuggestionList } from './cards/SuggestionList';
 import { DuplicateSearchStatus } from './DuplicateSearchStatus';
-import type { ReviewScreenProps } from './review/ReviewScreen';
-import { SuggestionList } from './SuggestionList';
-import { TargetCard } from './TargetCard';
-import { useFileSuggestions } from './useFileSuggestions';
-import { useSpaceTarget } from './useSpaceTarget';
-import { useUnusedApps } from './useUnusedApps';
+import { DroppedFilesBanner } from './plan/PlanNotes';
+import type { PlanState } from './plan/usePlan';
+import { TargetCard } from './target/TargetCard';
+import type { SuggestionState } from './useSuggestions';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SelectionButton } from '../../components/SelectionButton';
 import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
 import { IndexProgress } from '../../components/storage/IndexProgress';
 import { StorageUnreadable } from '../../components/storage/StorageUnreadable';
-import { TrashLink } from '../../components/storage/TrashRow';
-import { sumSizes } from '../../domain/storage/storageIndex';
-import { getFinishedIndex, isWalking } from '../../domain/storage/storageIndexStore';
-import { rankSuggestions } from '../../domain/suggestions/suggestion';
-import { useIndexStore, useStorageIndex } from '../../hooks/useStorageIndex';
+import { useDiskSpace } from '../../context/VolumeContext';
+import { isWalking } from '../../domain/storage/storageIndexStore';
+import type { Suggestion } from '../../domain/suggestions/suggestion';
+import { useIndexStore } from '../../hooks/useStorageIndex';
+import type { DiskSpace } from '../../ports/fileSystem';
 import { formatBytes } from '../../utils/formatNumber';
 
-export function SuggestionsScreen({ onReview }: { onReview: (review: ReviewScreenProps) => void }) {
+interface Props {
+  suggestionState: SuggestionState;
+  planState: PlanState;
+  onOpenSuggestion: (suggestion: Suggestion) => void;
+  onOpenPlan: () => void;
+}
+
+function describeDiskSpace({ freeBytes, totalBytes }: DiskSpace): string {
+  const freeSize = formatBytes(freeBytes);
+  const totalSize = formatBytes(totalBytes);
+  return t`${freeSize} free of ${totalSize}`;
+}
+
+export function SuggestionsScreen({
+  suggestionState,
+  planState,
+  onOpenSuggestion,
+  onOpenPlan,
+}: Props) {
   const navigation = useNavigation();
   const indexStore = useIndexStore();
-  const indexState = useStorageIndex();
-  const index = getFinishedIndex(indexState);
-  const { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState } =
-    useFileSuggestions(index);
-  const unusedApps = useUnusedApps();
-  const target = useSpaceTarget();
-  const suggestions =
-    fileSuggestions && rankSuggestions([...fileSuggestions, unusedApps.suggestion]);
-  const isJunkOnly = keptCopyState.status === 'failed';
-  const isSearchIncomplete = ['cancelled', 'failed'].includes(duplicateSearch.status);
-
-  function openUnusedApps(): void {
-    navigation.navigate('Apps', { filter: 'unused' });
-  }
+  const diskSpace = useDiskSpace();
+  const { suggestions, indexState, appsStatus, duplicateSearch, keptCopyState } = suggestionState;
+  const { plan } = planState;
+  const hasFailed = indexState.status === 'failed' || suggestionState.hasFailed;
 
   function renderSuggestions() {
-    if (indexState.status === 'failed' || hasFailed) {
+    if (hasFailed) {
       return <StorageUnreadable onRetry={indexStore.startScan} />;
     }
-    const mayFindMore = isSearching || unusedApps.status === 'loading';
+    const mayFindMore = suggestionState.isSearching || appsStatus === 'loading';
     if (!suggestions || (suggestions.length === 0 && mayFindMore)) {
-      return <LoadingState label="Looking for space to free…" />;
-    }
-    if (suggestions.length === 0 && isSearchIncomplete) {
-      return (
-        <EmptyState
-          icon="content-copy"
-          title="No suggestions so far"
-          description="Some files have not been checked for duplicates."
-        />
-      );
-    }
-    if (suggestions.length === 0) {
-      return isJunkOnly ? null : (
-        <EmptyState
-          icon="check-circle-outline"
-          accent="green"
-          title="Nothing to suggest"
-          description="No junk, duplicates, chat media or old files turned up."
-        />
-      );
+      return <LoadingState label={t`Looking for space to free…`} />;
     }
     return (
       <>
-        <TargetCard target={target} availableBytes={sumSizes(suggestions)} />
-        <SuggestionList
-          suggestions={suggestions}
-          target={target}
-          onOpen={(suggestion) =>
-            suggestion.apps
-              ? openUnusedApps()
-              : onReview({ suggestion, onChooseCopy: keptCopyState.chooseCopy })
-          }
-        />
+        {diskSpace && (
+          <TargetCard diskSpace={diskSpace} suggestions={suggestions} planState={planState} />
+        )}
+        {!suggestionState.isSearching && <DroppedFilesBanner paths={plan.droppedPaths} />}
+        {suggestions.length === 0 && <NoSuggestions suggestionState={suggestionState} />}
+        <SuggestionList suggestions={suggestions} planState={planState} onOpen={onOpenSuggestion} />
       </>
     );
   }
 
   return (
     <Screen
-      title="Free up space"
-      subtitle={suggestions?.length ? `Up to ${formatBytes(sumSizes(suggestions))}` : undefined}
+      title={t`Free up space`}
+      subtitle={diskSpace ? describeDiskSpace(diskSpace) : undefined}
       headerActions={
         <IconButton
           icon="refresh"
-          label="Rescan"
+          label={t`Rescan`}
           disabled={isWalking(indexState)}
           onPress={indexStore.startScan}
         />
       }
+      footer={
+        !hasFailed &&
+        !!suggestions?.length && (
+          <SelectionButton
+            selectedCount={plan.parts.length}
+            emptyLabel={t`Select what to clear`}
+            label={t`Review plan`}
+            detail={formatBytes(plan.sizeBytes)}
+            onPress={onOpenPlan}
+          />
+        )
+      }
     >
       <ScrollContent>
         <IndexProgress indexState={indexState} />
-        {isJunkOnly && (
-          <DatabaseFaultBanner title="Your own files are left out" onRetry={keptCopyState.reload} />
+        {keptCopyState.status === 'failed' && (
+          <DatabaseFaultBanner
+            title={t`Your own files are left out`}
+            onRetry={keptCopyState.reload}
+          />
         )}
         {renderSuggestions()}
-        <TrashLink />
-        {(unusedApps.status === 'usageAccessMissing' || unusedApps.status === 'failed') && (
+        {(appsStatus === 'usageAccessMissing' || appsStatus === 'failed') && (
           <Banner
-            message="Unused apps are not included, because Sparebyte can't read app usage yet."
-            action={{ label: 'Open Apps', onPress: openUnusedApps }}
+            message={t`Unused apps are not included, because Sparebyte can't read app usage yet.`}
+            action={{
+              label: t`Open Apps`,
+              onPress: () => navigation.navigate('Apps', { filter: 'unused' }),
+            }}
           />
         )}
       </ScrollContent>
       <DuplicateSearchStatus search={duplicateSearch} />
     </Screen>
+  );
+}
+
+function NoSuggestions({ suggestionState }: Pick<Props, 'suggestionState'>) {
+  const { duplicateSearch, keptCopyState } = suggestionState;
+  if (duplicateSearch.status === 'cancelled' || duplicateSearch.status === 'failed') {
+    return (
+      <EmptyState
+        icon="content-copy"
+        title={t`No suggestions so far`}
+        description={t`Some files have not been checked for duplicates.`}
+      />
+    );
+  }
+  return keptCopyState.status === 'failed' ? null : (
+    <EmptyState
+      icon="check-circle-outline"
+      accent="green"
+      title={t`Nothing to suggest`}
+      description={t`No junk, duplicates, chat media or old files turned up.`}
+    />
   );
 }

@@ -1,11 +1,15 @@
 import type { MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { msg, plural, t } from '@lingui/core/macro';
 
 import type { IconName } from '../../components/Icon';
-import type { SuggestionKind } from '../../domain/suggestions/suggestion';
+import type { Suggestion, SuggestionKind } from '../../domain/suggestions/suggestion';
 import type { AccentName } from '../../theme/themes';
 
+/** `keeping` has the ways that keep the files. The `minorLeftovers` share one card. */
+export type SectionName = 'keeping' | 'leftovers' | 'minorLeftovers' | 'personal';
+
 interface TopicAppearance {
+  section: SectionName;
   title: MessageDescriptor;
   reason: MessageDescriptor;
   icon: IconName;
@@ -16,54 +20,70 @@ interface TopicAppearance {
 
 const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   junk: {
+    section: 'leftovers',
     title: msg`Junk`,
     reason: msg`Leftovers that apps no longer need`,
     icon: 'broom',
     accent: 'green',
   },
   phoneLogs: {
+    section: 'minorLeftovers',
     title: msg`Phone logs`,
     reason: msg`Debug records, over a day old`,
     icon: 'text-box-outline',
     accent: 'orange',
   },
   chatLeftovers: {
+    section: 'minorLeftovers',
     title: msg`Chat leftovers`,
     reason: msg`WhatsApp's expired statuses and temp files`,
     icon: 'chat-remove-outline',
     accent: 'teal',
   },
   duplicates: {
+    section: 'leftovers',
     title: msg`Duplicates`,
     reason: msg`Exact copies; one of each stays`,
     icon: 'content-copy',
     accent: 'purple',
   },
+  ownTrash: {
+    section: 'leftovers',
+    title: msg`Trash`,
+    reason: msg`What you moved there with Sparebyte`,
+    icon: 'trash-can-outline',
+    accent: 'red',
+  },
   trash: {
+    section: 'leftovers',
     title: msg`Other apps' trash`,
     reason: msg`Deleted, but still taking space`,
     icon: 'delete-clock-outline',
     accent: 'gray',
   },
   unfinishedDownloads: {
+    section: 'minorLeftovers',
     title: msg`Unfinished downloads`,
     reason: msg`Stopped over a week ago`,
     icon: 'download-off-outline',
     accent: 'amber',
   },
   oldChatBackups: {
+    section: 'minorLeftovers',
     title: msg`Old chat backups`,
     reason: msg`WhatsApp's two newest backups stay`,
     icon: 'backup-restore',
     accent: 'blue',
   },
   unusedApps: {
+    section: 'personal',
     title: msg`Unused apps`,
     reason: msg`Not opened for 90 days`,
     icon: 'view-grid-outline',
     accent: 'orange',
   },
   similarPhotos: {
+    section: 'personal',
     title: msg`Similar photos`,
     reason: msg`Retakes and resized copies; the best stays`,
     icon: 'image-multiple-outline',
@@ -71,6 +91,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
     isVisual: true,
   },
   oldScreenshots: {
+    section: 'personal',
     title: msg`Old screenshots`,
     reason: msg`And screen recordings, over 90 days old`,
     icon: 'cellphone-screenshot',
@@ -78,18 +99,21 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
     isVisual: true,
   },
   oldDownloads: {
+    section: 'personal',
     title: msg`Old downloads`,
     reason: msg`In Download, unchanged for 90 days`,
     icon: 'download-outline',
     accent: 'teal',
   },
   largeDownloads: {
+    section: 'personal',
     title: msg`Large downloads`,
     reason: msg`100 MB or more, over a week old`,
     icon: 'download-box-outline',
     accent: 'amber',
   },
   chatMedia: {
+    section: 'personal',
     title: msg`Chat media`,
     reason: msg`Sent and received in your chats`,
     icon: 'chat-outline',
@@ -97,13 +121,23 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
     isVisual: true,
   },
   compressibleVideos: {
+    section: 'keeping',
     title: msg`Videos to compress`,
     reason: msg`Saved if you replace them at 720p`,
     icon: 'arrow-collapse',
     accent: 'purple',
     isVisual: true,
   },
+  movableFiles: {
+    section: 'keeping',
+    title: msg`Move to a card or drive`,
+    reason: msg`Your own photos, videos and downloads`,
+    icon: 'micro-sd',
+    accent: 'blue',
+    isVisual: true,
+  },
   largeFiles: {
+    section: 'personal',
     title: msg`Large old files`,
     reason: msg`Unchanged for 90 days`,
     icon: 'archive-clock-outline',
@@ -114,4 +148,13 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
 export function getTopicAppearance({ kind }: { kind: SuggestionKind }) {
   const appearance = TOPIC_APPEARANCE[kind];
   return { ...appearance, title: t(appearance.title), reason: t(appearance.reason) };
+}
+
+export function describeItemCount({
+  itemCount: count,
+  apps,
+}: Pick<Suggestion, 'itemCount' | 'apps'>): string {
+  return apps
+    ? plural(count, { one: '# app', other: '# apps' })
+    : plural(count, { one: '# file', other: '# files' });
 }

@@ -4,7 +4,9 @@ import { useDuplicateSearch } from './useDuplicateSearch';
 import { useKeptCopies } from './useKeptCopies';
 import { useStaleCopyCheck } from './useStaleCopyCheck';
 import { useServices } from '../../context/ServicesContext';
+import { useVolumes } from '../../context/VolumeContext';
 import { findSelectedJunk } from '../../domain/junk/selectedJunk';
+import { findDefaultCard } from '../../domain/operations/moveToCard';
 import { getBaseIndex, type StorageIndex } from '../../domain/storage/storageIndex';
 import { createSuggestions, findCandidates } from '../../domain/suggestions/findFileSuggestions';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
@@ -21,6 +23,7 @@ const savingsCache = new Map<string, number>();
 export function useFileSuggestions(index: StorageIndex | null) {
   const { installedApps, mediaCodec } = useServices();
   const { excludedPaths, largeFileMb } = useAppSelector((state) => state.settings);
+  const hasCard = findDefaultCard(useVolumes()) !== undefined;
   const baseIndex = index && getBaseIndex(index);
 
   const loadJunk = useCallback(
@@ -32,7 +35,6 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const junk = junkResult.status === 'loaded' ? junkResult.value : null;
 
   const keptCopyState = useKeptCopies(index);
-  const isLoadingKeptCopies = keptCopyState.status === 'loading';
   const keptCopies = keptCopyState.value ?? null;
   const duplicateSearch = useDuplicateSearch(
     baseIndex,
@@ -49,27 +51,30 @@ export function useFileSuggestions(index: StorageIndex | null) {
         duplicates,
         excludedPaths,
         largeFileBytes: largeFileMb * MB,
+        hasCard,
         mediaCodec,
         savingsCache,
         signal,
       }),
-    [baseIndex, duplicates, excludedPaths, junk, largeFileMb, mediaCodec],
+    [baseIndex, duplicates, excludedPaths, hasCard, junk, largeFileMb, mediaCodec],
   );
   const candidatesResult = useAsyncResult('findCandidates', loadCandidates);
   const candidates = junk && candidatesResult.value;
 
   const loadSuggestions = useCallback(
     async (signal: AbortSignal) =>
-      index && candidates && !isLoadingKeptCopies
-        ? createSuggestions(index, candidates, keptCopies, signal)
-        : null,
-    [candidates, index, isLoadingKeptCopies, keptCopies],
+      index && candidates && createSuggestions(index, candidates, keptCopies, signal),
+    [candidates, index, keptCopies],
   );
-  const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions);
+  const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions, {
+    isPaused: !candidates || keptCopyState.status === 'loading',
+  });
   useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
 
   const statuses = [junkResult.status, candidatesResult.status, status];
   const isSearching = statuses.includes('loading') || duplicateSearch.status === 'running';
   const hasFailed = statuses.includes('failed');
-  return { fileSuggestions, isSearching, hasFailed, duplicateSearch, keptCopyState };
+  // Otherwise `fileSuggestions` are the previous ones, which may be shown but not acted on.
+  const isCurrent = status === 'loaded';
+  return { fileSuggestions, isCurrent, isSearching, hasFailed, duplicateSearch, keptCopyState };
 }

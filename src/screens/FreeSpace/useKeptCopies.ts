@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 
 import { useDatabase } from '../../context/DatabaseContext';
@@ -37,13 +38,7 @@ export function useKeptCopies(index: StorageIndex | null) {
 
   const chooseCopy: ChooseCopy = (file, previousCopy) => {
     saveChosenCopy(database, file, previousCopy).catch((error) => {
-      dispatch(
-        showError(
-          'saveChosenCopy',
-          error,
-          "Couldn't save your choice. It holds until you leave this list.",
-        ),
-      );
+      dispatch(showError('saveChosenCopy', error, t`Couldn't save your choice. Try again.`));
     });
     // The database runs its calls in order, so this read follows the write.
     result.reload();

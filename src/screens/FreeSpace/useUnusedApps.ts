@@ -1,32 +1,27 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { findUnusedApps, type UnusedAppsResult } from '../../domain/apps/unusedApps';
-import type { Suggestion } from '../../domain/suggestions/suggestion';
+import { separateAppMedia } from '../../domain/apps/appMedia';
+import { findUnusedApps } from '../../domain/apps/unusedApps';
+import { createPart } from '../../domain/plan/plan';
+import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
-type UnusedAppsState = UnusedAppsResult | { status: 'loading' | 'failed' };
-
-/** Reads the apps each time the screen becomes visible, as after a visit to the Apps tool. */
-export function useUnusedApps(): { status: UnusedAppsState['status']; suggestion: Suggestion } {
+/**
+ * Reads the apps each time the screen becomes visible, as after Android's uninstall dialog. Their
+ * sizes leave out their media, which other suggestions count.
+ */
+export function useUnusedApps(index: StorageIndex | null) {
   const { installedApps } = useServices();
-  const isScreenVisible = useIsScreenVisible();
   const loadApps = useCallback(() => findUnusedApps(installedApps), [installedApps]);
-  const result = useAsyncResult('findUnusedApps', loadApps, { isPaused: !isScreenVisible });
-
-  const state: UnusedAppsState = result.value ?? {
-    status: result.status === 'failed' ? 'failed' : 'loading',
-  };
-  const { apps, totalBytes } = state.status === 'loaded' ? state : { apps: [], totalBytes: 0 };
-  return {
-    status: state.status,
-    suggestion: {
-      kind: 'unusedApps',
-      apps,
-      files: [],
-      itemCount: apps.length,
-      sizeBytes: totalBytes,
-    },
-  };
+  const { status, value } = useAsyncResult('findUnusedApps', loadApps, {
+    isPaused: !useIsScreenVisible(),
+  });
+  const suggestion = useMemo(() => {
+    const apps = index && value?.status === 'loaded' ? separateAppMedia(value.apps, index) : [];
+    apps.sort((left, right) => right.sizeBytes - left.sizeBytes);
+    return createPart('unusedApps', { apps });
+  }, [index, value]);
+  return { status: value?.status ?? status, suggestion };
 }

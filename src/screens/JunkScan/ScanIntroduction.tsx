@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 
-import { getGroupAppearance } from './groupAppearance';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { getGroupAppearance } from '../../components/storage/junk/groupAppearance';
 import { VolumeSwitch } from '../../components/storage/VolumeSwitch';
 import { JUNK_GROUPS } from '../../domain/junk/junkItem';
 

@@ -21,6 +21,7 @@ const settingsSchema = z.object({
   speakerMaxVolumeConsent: z.boolean(),
   excludedPaths: z.array(z.string().startsWith('/')),
   hasLostExcludedPaths: z.boolean().optional(),
+  spaceTarget: z.object({ freeBytes: z.int().positive(), setAt: timeSchema }).optional(),
 }) satisfies z.ZodType<Settings>;
 
 const cleanupLogSchema = z.object({

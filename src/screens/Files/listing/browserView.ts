@@ -1,4 +1,4 @@
-import type { StackRoutes } from '../../../routes';
+import type { GrowthFilter, StackRoutes } from '../../../routes';
 import type { FileCategory } from '../../../utils/fileCategories';
 import { getBaseName, getParentPath } from '../../../utils/paths';
 import type { SortOrder } from '../../../utils/sortOrder';
@@ -9,10 +9,11 @@ export const NAME_ORDER: SortOrder<SortKey> = { key: 'name', direction: 'ascendi
 export const SIZE_ORDER: SortOrder<SortKey> = { key: 'size', direction: 'descending' };
 export const DATE_ORDER: SortOrder<SortKey> = { key: 'date', direction: 'descending' };
 
-/** What the browser lists. `category` and `query` filter everything below `directoryPath`. */
+/** What the browser lists. `category`, `growth` and `query` filter all that is below `directoryPath`. */
 export interface BrowserView {
   directoryPath: string;
   category?: FileCategory;
+  growth?: GrowthFilter;
   query: string;
   order: SortOrder<SortKey>;
   /** Until the user chooses, photos and videos are a grid. A search is always a list. */
@@ -30,14 +31,19 @@ export function isSearchView(view: BrowserView): boolean {
   return view.query.trim() !== '';
 }
 
+/** True for the files behind one row of Storage, which are listed without any directory. */
+export function isFilesOnlyView(view: BrowserView): boolean {
+  return view.category !== undefined || view.growth !== undefined;
+}
+
 /** A filtered view reads the index; any other reads the listing of its directory. */
 export function isFilteredView(view: BrowserView): boolean {
-  return view.category !== undefined || isSearchView(view);
+  return isFilesOnlyView(view) || isSearchView(view);
 }
 
 export function createInitialView(
   rootPath: string,
-  { category, revealedPath }: StackRoutes['Files'] = {},
+  { category, growth, revealedPath }: StackRoutes['Files'] = {},
 ): BrowserView {
   const rootView: BrowserView = {
     directoryPath: rootPath,
@@ -57,7 +63,11 @@ export function createInitialView(
       revealedPath,
     };
   }
-  // The storage overview counts hidden files in a category, and the totals must agree.
+  // The storage overview counts hidden files, and the totals must agree.
+  if (growth) {
+    const { directoryPath } = growth;
+    return { ...rootView, directoryPath, growth, order: SIZE_ORDER, showsHidden: true };
+  }
   return category ? { ...rootView, category, order: SIZE_ORDER, showsHidden: true } : rootView;
 }
 
@@ -90,6 +100,6 @@ export function getBackView(view: BrowserView, rootPath: string): BrowserView | 
   if (view.query !== '') {
     return { ...view, query: '' };
   }
-  const isStartView = view.directoryPath === rootPath || view.revealedPath !== undefined;
+  const isStartView = view.directoryPath === rootPath || view.revealedPath || view.growth;
   return isStartView ? null : enterDirectory(view, getParentPath(view.directoryPath));
 }

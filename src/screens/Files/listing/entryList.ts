@@ -1,5 +1,6 @@
-import { type BrowserView, getGridOrder, isSearchView } from './browserView';
+import { type BrowserView, getGridOrder, isFilesOnlyView, isSearchView } from './browserView';
 import { sortEntries } from './sortEntries';
+import { matchesGrowthFilter } from '../../../domain/growth/directoryGrowth';
 import {
   forEachDescendant,
   forEachListedEntry,
@@ -113,7 +114,7 @@ export async function listDirectoryEntries(
 }
 
 /**
- * Finds the entries below `view.directoryPath` that match its category and query. `listing`, if it
+ * Finds the entries below `view.directoryPath` that match its filters and query. `listing`, if it
  * has loaded, replaces the index at the top level, so a search finds each row that the user saw.
  */
 export async function listFilteredEntries(
@@ -124,26 +125,27 @@ export async function listFilteredEntries(
 ): Promise<EntryList> {
   const { addEntry, buildList } = createListBuilder(view, index);
   const matchesQuery = createWordMatcher(view.query);
-  const { category, directoryPath } = view;
+  const { category, growth, directoryPath } = view;
 
   function addIfMatching(entry: StorageEntry, name: string): void {
     if (matchesQuery(name)) {
       addEntry(entry, name);
     }
   }
-  function visitFile(file: IndexedFile): void {
-    if (!category || file.category === category) {
+  function visitFile(file: IndexedFile, directory: IndexedDirectory): void {
+    const isInCategory = !category || file.category === category;
+    if (isInCategory && (!growth || matchesGrowthFilter(growth, file, directory))) {
       addIfMatching(file, file.name);
     }
   }
   function visitDirectory(directory: IndexedDirectory): void {
-    if (!category) {
+    if (!isFilesOnlyView(view)) {
       addIfMatching(getDirectoryEntry(directory), directory.name);
     }
   }
 
   let indexedPaths = [directoryPath];
-  if (listing && !category) {
+  if (listing && !isFilesOnlyView(view)) {
     await forEachListedEntry(directoryPath, listing, addIfMatching, signal);
     indexedPaths = listing.directoryNames.map((name) => joinPath(directoryPath, name));
   }

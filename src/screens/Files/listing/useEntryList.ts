@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
-import { type BrowserView, isFilteredView, isSearchView } from './browserView';
+import { type BrowserView, isFilesOnlyView, isFilteredView, isSearchView } from './browserView';
 import { type EntryList, listDirectoryEntries, listFilteredEntries } from './entryList';
 import { useDirectoryListing } from './useDirectoryListing';
 import type { StorageIndex } from '../../../domain/storage/storageIndex';
@@ -16,6 +16,7 @@ export function canRepresentView(list: EntryList, view: BrowserView): boolean {
   return (
     list.view.directoryPath === view.directoryPath &&
     list.view.category === view.category &&
+    list.view.growth === view.growth &&
     isSearchView(list.view) === isSearchView(view) &&
     (list.view === view || list.entries.length <= MAX_INSTANT_SORT_COUNT)
   );
@@ -38,7 +39,7 @@ export function useEntryList(view: BrowserView, index: StorageIndex | null) {
   );
 
   // A source that the view does not use is null, so that its changes do not rebuild the list.
-  const sourceListing = view.category ? null : listing;
+  const sourceListing = isFilesOnlyView(view) ? null : listing;
   const sourceIndex = isFilteredView(view) || view.order.key === 'size' ? index : null;
   const { value } = useAsyncResult(
     'listEntries',

@@ -1,12 +1,25 @@
+import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import type { Dispatch } from 'react';
 import { View } from 'react-native';
 
-import type { ReviewFilter, ReviewList } from './reviewList';
+import type { ChatFilter, ReviewFilter, ReviewList } from './reviewList';
 import type { ReviewAction } from './reviewState';
 import { FilterBar } from '../../../components/FilterBar';
 import { getCategoryTitle } from '../../../components/storage/categoryAppearance';
+import { CHAT_APPS } from '../../../domain/suggestions/chatMedia';
 import { FILE_CATEGORIES } from '../../../utils/fileCategories';
+
+const CHAT_LABELS: Record<ChatFilter, MessageDescriptor> = {
+  whatsApp: msg`WhatsApp`,
+  whatsAppBusiness: msg`WhatsApp Business`,
+  telegram: msg`Telegram`,
+  viber: msg`Viber`,
+  messenger: msg`Messenger`,
+  line: msg`LINE`,
+  weChat: msg`WeChat`,
+  sent: msg`Sent by you`,
+};
 
 const AGE_OPTIONS = [
   { value: null, label: msg`Any age` },
@@ -15,12 +28,15 @@ const AGE_OPTIONS = [
   { value: 365, label: msg`Over 1 year` },
 ];
 
-interface Props extends Pick<ReviewList, 'countsByCategory'> {
+interface Props extends Pick<ReviewList, 'countsByCategory' | 'chatSources'> {
   filter: ReviewFilter;
   dispatch: Dispatch<ReviewAction>;
 }
 
-export function ReviewFilters({ filter, countsByCategory, dispatch }: Props) {
+export function ReviewFilters({ filter, countsByCategory, chatSources, dispatch }: Props) {
+  const chatOptions = [...CHAT_APPS, 'sent' as const]
+    .filter((value) => chatSources.has(value) || value === filter.chatSource)
+    .map((value) => ({ value, label: t(CHAT_LABELS[value]) }));
   const categoryOptions = FILE_CATEGORIES.map((category) => ({
     value: category,
     label: getCategoryTitle(category),
@@ -33,6 +49,14 @@ export function ReviewFilters({ filter, countsByCategory, dispatch }: Props) {
 
   return (
     <View>
+      {(chatOptions.length > 1 || filter.chatSource !== null) && (
+        <FilterBar
+          label={t`Chat app`}
+          options={[{ value: null, label: t`All chats` }, ...chatOptions]}
+          selectedValue={filter.chatSource}
+          onSelect={(chatSource) => updateFilter({ chatSource })}
+        />
+      )}
       {(categoryOptions.length > 1 || filter.category !== null) && (
         <FilterBar
           label={t({ message: 'Type', context: 'of a file' })}

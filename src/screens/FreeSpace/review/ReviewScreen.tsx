@@ -1,21 +1,21 @@
 import { plural, t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ReviewActions } from './ReviewActions';
 import { ReviewFiles } from './ReviewFiles';
 import { ReviewFilters } from './ReviewFilters';
+import { ReviewFooter, type ReviewProps } from './ReviewFooter';
 import { createReviewList } from './reviewList';
-import { createReviewState, reduceReview } from './reviewState';
+import { createReviewState, listSelectedFiles, reduceReview } from './reviewState';
 import { ReviewViewer } from './ReviewViewer';
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
-import { CleanupResult } from '../../../components/storage/CleanupResult';
 import { LayoutButton } from '../../../components/storage/list/LayoutButton';
-import type { DeletionResult } from '../../../domain/operations/deleteEntries';
-import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
+import { getSelectionTotals } from '../../../domain/storage/selection';
+import { sumSizes } from '../../../domain/storage/storageIndex';
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
@@ -24,25 +24,22 @@ import { getTopicAppearance } from '../topicAppearance';
 import type { ChooseCopy } from '../useKeptCopies';
 import { useStaleCopyCheck } from '../useStaleCopyCheck';
 
-export interface ReviewScreenProps {
-  suggestion: Suggestion;
+interface Props extends ReviewProps {
   onChooseCopy: ChooseCopy;
 }
 
-/** The one review screen for every suggestion that consists of files. */
-export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
+/** Chooses among the files of a suggestion, in a list or a grid. */
+export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy }: Props) {
   const styles = useThemedStyles(createStyles);
-  const navigation = useNavigation();
   const { title, isVisual = false } = getTopicAppearance(suggestion);
-  const [{ files, filter, list, selection }, dispatch] = useReducer(
+  const [state, dispatch] = useReducer(
     reduceReview,
-    suggestion,
-    createReviewState,
+    createReviewState(suggestion.files, plannedItems.files),
   );
+  const { files, filter, list, selection, hiddenFiles } = state;
   const [isGrid, setIsGrid] = useState(isVisual);
   const [previewedFile, setPreviewedFile] = useState<SuggestedFile | null>(null);
-  const [deletionResult, setDeletionResult] = useState<DeletionResult | null>(null);
-  const { status, value: latestList } = useAsyncResult(
+  const { value: latestList } = useAsyncResult(
     'buildReviewList',
     useCallback((signal) => createReviewList(files, filter, signal), [files, filter]),
   );
@@ -55,9 +52,6 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
     [isGrid, list],
   );
 
-  if (deletionResult) {
-    return <CleanupResult title={title} result={deletionResult} onDone={navigation.goBack} />;
-  }
   if (!list) {
     return (
       <Screen title={title}>
@@ -69,6 +63,9 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
   const { selectableFiles, selectableBytes, selectAllFiles } = list;
   const size = formatBytes(selectableBytes);
   const count = selectableFiles.length;
+  const shownTotals = getSelectionTotals(selection);
+  const hiddenCount = hiddenFiles.length;
+  const isAllSelected = shownTotals.count > 0 && shownTotals.count >= selectAllFiles.length;
   return (
     <Screen
       title={title}
@@ -80,13 +77,18 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
         )
       }
       footer={
-        <ReviewActions
-          kind={suggestion.kind}
-          selection={selection}
-          selectAllFiles={selectAllFiles}
-          isListStale={status === 'loading'}
-          dispatch={dispatch}
-          onDeleted={setDeletionResult}
+        <ReviewFooter
+          suggestion={suggestion}
+          selectedTotals={{
+            count: shownTotals.count + hiddenCount,
+            sizeBytes: shownTotals.sizeBytes + sumSizes(hiddenFiles),
+          }}
+          listSelectedItems={() => ({ files: listSelectedFiles(state) })}
+          selectAll={{
+            isAllSelected,
+            onPress: () => dispatch({ type: isAllSelected ? 'clearSelection' : 'selectAll' }),
+          }}
+          onChoose={onChoose}
         />
       }
     >
@@ -99,8 +101,18 @@ export function ReviewScreen({ suggestion, onChooseCopy }: ReviewScreenProps) {
             <ReviewFilters
               filter={filter}
               countsByCategory={list.countsByCategory}
+              chatSources={list.chatSources}
               dispatch={dispatch}
             />
+            {hiddenCount > 0 && (
+              <Banner
+                message={plural(hiddenCount, {
+                  one: '# file outside this filter is also selected.',
+                  other: '# files outside this filter are also selected.',
+                })}
+                action={{ label: t`Deselect`, onPress: () => dispatch({ type: 'deselectHidden' }) }}
+              />
+            )}
             {selectAllFiles.length < selectableFiles.length && (
               <AppText variant="detail" color="secondaryText" style={styles.note}>
                 {t`Select all skips copies that may be needed where they are, such as a ringtone or an album photo. Tap one to select it.`}

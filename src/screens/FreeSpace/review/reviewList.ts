@@ -1,4 +1,5 @@
 import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../../domain/storage/months';
+import type { ChatApp } from '../../../domain/suggestions/chatMedia';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import {
@@ -11,13 +12,17 @@ import { sortInSlices } from '../../../utils/sortInSlices';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
 import { DAY_MS } from '../../../utils/units';
 
+/** The files of one chat app, or those that the user sent in any. */
+export type ChatFilter = ChatApp | 'sent';
+
 /** A null field matches every file. */
 export interface ReviewFilter {
+  chatSource: ChatFilter | null;
   category: FileCategory | null;
   minAgeDays: number | null;
 }
 
-export const NO_FILTER: ReviewFilter = { category: null, minAgeDays: null };
+export const NO_FILTER: ReviewFilter = { chatSource: null, category: null, minAgeDays: null };
 
 export interface ReviewList {
   /** Largest first. A visible duplicate is next to its kept copy, whatever the filter. */
@@ -29,8 +34,17 @@ export interface ReviewList {
   months: MonthGroup<SuggestedFile>[];
   /** The subset of `selectableFiles` that "All" selects. */
   selectAllFiles: SuggestedFile[];
-  /** Counts the selectable files that match the age filter. */
+  /** Counts the selectable files that match the other filters. */
   countsByCategory: Record<FileCategory, number>;
+  /** The values of `chatSource` that match any file. */
+  chatSources: Set<ChatFilter>;
+}
+
+function listChatSources({ chat }: SuggestedFile): ChatFilter[] {
+  if (!chat) {
+    return [];
+  }
+  return chat.isSent ? [chat.app, 'sent'] : [chat.app];
 }
 
 export async function createReviewList(
@@ -46,6 +60,7 @@ export async function createReviewList(
     selectableBytes: 0,
     selectAllFiles: [],
     countsByCategory: mapFileCategories(() => 0),
+    chatSources: new Set(),
   };
   const sortedFiles = await sortInSlices(
     files,
@@ -56,7 +71,10 @@ export async function createReviewList(
   const visibleKeptCopies = new Set<SuggestedFile['keptCopy']>();
 
   await slicer.forEach(sortedFiles, (file) => {
-    if (isKeptCopy(file) || file.modifiedMs > cutoffMs) {
+    const chatSources = listChatSources(file);
+    chatSources.forEach((source) => list.chatSources.add(source));
+    const isOtherSource = filter.chatSource && !chatSources.includes(filter.chatSource);
+    if (isKeptCopy(file) || file.modifiedMs > cutoffMs || isOtherSource) {
       return;
     }
     const category = getFileCategory(getBaseName(file.path));

@@ -1,9 +1,11 @@
 import { NO_FILTER, type ReviewFilter, type ReviewList } from './reviewList';
 import { createMonthSelection } from '../../../domain/storage/months';
 import {
+  createPathRule,
   createSelectedPathRule,
   createSelection,
   getSelectedEntries,
+  getSelectionTotals,
   SELECT_NONE,
   selectEntries,
   type Selection,
@@ -11,39 +13,39 @@ import {
   toggleEntry,
 } from '../../../domain/storage/selection';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
-import type {
-  SuggestedFile,
-  Suggestion,
-  SuggestionKind,
-} from '../../../domain/suggestions/suggestion';
+import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { appendToGroup } from '../../../utils/grouping';
 
 export interface ReviewState {
-  kind: SuggestionKind;
   files: SuggestedFile[];
   filter: ReviewFilter;
   /** Built from `files` and `filter` asynchronously, so it lags behind them until `setList`. */
   list: ReviewList | null;
   /** Within `list.selectableFiles`. */
   selection: Selection<SuggestedFile>;
+  /** The selected files that are not in `list`. */
+  hiddenFiles: SuggestedFile[];
 }
 
 export type ReviewAction =
   | { type: 'toggleFile' | 'keepCopy'; file: SuggestedFile }
   | { type: 'toggleMonth'; groupKey: string }
   | { type: 'removeFiles'; paths: string[] }
-  | { type: 'selectAll' | 'clearSelection' }
+  | { type: 'selectAll' | 'clearSelection' | 'deselectHidden' }
   | { type: 'setFilter'; filter: ReviewFilter }
   | { type: 'setList'; list: ReviewList };
 
-export function createReviewState({ kind, files }: Suggestion): ReviewState {
+export function createReviewState(
+  files: SuggestedFile[],
+  selectedFiles: SuggestedFile[] = [],
+): ReviewState {
   return {
-    kind,
     files,
     filter: NO_FILTER,
     list: null,
     selection: createSelection<SuggestedFile>([], SELECT_NONE),
+    hiddenFiles: selectedFiles,
   };
 }
 
@@ -76,11 +78,26 @@ function removeFiles(files: SuggestedFile[], paths: string[]): SuggestedFile[] {
   });
 }
 
-/** Only junk starts out selected. A later list adds no file to the selection. */
+/** Every selected file, whether the filter shows it or not. */
+export function listSelectedFiles({ selection, hiddenFiles }: ReviewState): SuggestedFile[] {
+  return getSelectedEntries(selection).concat(hiddenFiles);
+}
+
+/** The same files stay selected: `list` only decides which of them are hidden. */
 function setList(state: ReviewState, list: ReviewList): ReviewState {
-  const initialRule = state.kind === 'junk' ? isSelectedByAll : SELECT_NONE;
-  const rule = state.list ? createSelectedPathRule(state.selection) : initialRule;
-  return { ...state, list, selection: createMonthSelection(list.months, rule) };
+  const selectedFiles = listSelectedFiles(state);
+  const selection = createMonthSelection(list.months, createPathRule(selectedFiles));
+  if (getSelectionTotals(selection).count === selectedFiles.length) {
+    return { ...state, list, selection, hiddenFiles: [] };
+  }
+  const isShown = createSelectedPathRule(selection);
+  return { ...state, list, selection, hiddenFiles: selectedFiles.filter((file) => !isShown(file)) };
+}
+
+function deselectPaths(selection: Selection<SuggestedFile>, paths: string[]) {
+  return getSelectedEntries(selection)
+    .filter((file) => paths.includes(file.path))
+    .reduce(toggleEntry, selection);
 }
 
 export function reduceReview(state: ReviewState, action: ReviewAction): ReviewState {
@@ -96,29 +113,23 @@ export function reduceReview(state: ReviewState, action: ReviewAction): ReviewSt
       return { ...state, selection: selectEntries(selection, isSelectedByAll) };
     case 'clearSelection':
       return { ...state, selection: selectEntries(selection, SELECT_NONE) };
+    case 'deselectHidden':
+      return { ...state, hiddenFiles: [] };
     case 'setFilter':
-      return { ...state, filter: action.filter, selection: selectEntries(selection, SELECT_NONE) };
+      return { ...state, filter: action.filter };
     case 'keepCopy':
-      return { ...state, files: keepCopy(files, action.file) };
+      return {
+        ...state,
+        files: keepCopy(files, action.file),
+        selection: deselectPaths(selection, [action.file.path]),
+      };
     case 'removeFiles':
-      return { ...state, files: removeFiles(files, action.paths) };
+      return {
+        ...state,
+        files: removeFiles(files, action.paths),
+        selection: deselectPaths(selection, action.paths),
+      };
     case 'setList':
       return setList(state, action.list);
   }
-}
-
-export interface DeletionRequest {
-  entries: SuggestedFile[];
-  keptCopies?: Map<string, StorageEntry>;
-}
-
-export function createDeletionRequest(selection: Selection<SuggestedFile>): DeletionRequest {
-  const entries = getSelectedEntries(selection);
-  const keptCopies = new Map<string, StorageEntry>();
-  for (const { path, keptCopy } of entries) {
-    if (keptCopy) {
-      keptCopies.set(path, keptCopy);
-    }
-  }
-  return keptCopies.size > 0 ? { entries, keptCopies } : { entries };
 }

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
-import type { Appearance } from '../../components/storage/categoryAppearance';
-import type { JunkGroup } from '../../domain/junk/junkItem';
+import type { JunkGroup } from '../../../domain/junk/junkItem';
+import type { Appearance } from '../categoryAppearance';
 
 type GroupAppearance = Appearance & { description: string };
 

@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { formatItemCount, getGroupAppearance } from './groupAppearance';
-import { AppText } from '../../components/AppText';
-import { CheckboxMark } from '../../components/CheckboxMark';
-import { Icon } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { RowSurface } from '../../components/RowSurface';
-import { Touchable } from '../../components/Touchable';
-import type { JunkGroup, JunkItem } from '../../domain/junk/junkItem';
+import type { JunkGroup, JunkItem } from '../../../domain/junk/junkItem';
 import {
   getSelectionState,
   getSelectionTotals,
   type Selection,
-} from '../../domain/storage/selection';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
-import type { Theme } from '../../theme/themes';
-import { formatBytes } from '../../utils/formatNumber';
+} from '../../../domain/storage/selection';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { Theme } from '../../../theme/themes';
+import { formatBytes } from '../../../utils/formatNumber';
+import { AppText } from '../../AppText';
+import { CheckboxMark } from '../../CheckboxMark';
+import { Icon } from '../../Icon';
+import { IconBadge } from '../../IconBadge';
+import { RowSurface } from '../../RowSurface';
+import { Touchable } from '../../Touchable';
 
 /** One group of the review list. */
 export interface ReviewSection {

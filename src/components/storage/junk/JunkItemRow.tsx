@@ -2,12 +2,12 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import { memo } from 'react';
 
-import { AppText } from '../../components/AppText';
-import { OptionsMenu } from '../../components/OptionsMenu';
-import { EntryRow } from '../../components/storage/EntryRow';
-import type { JunkItem, JunkReason } from '../../domain/junk/junkItem';
-import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
-import { getBaseName, getParentPath } from '../../utils/paths';
+import type { JunkItem, JunkReason } from '../../../domain/junk/junkItem';
+import { useDirectoryFormatter } from '../../../hooks/useDirectoryFormatter';
+import { getBaseName, getParentPath } from '../../../utils/paths';
+import { AppText } from '../../AppText';
+import { OptionsMenu } from '../../OptionsMenu';
+import { EntryRow } from '../EntryRow';
 
 const REASON_TEXTS: Record<JunkReason, MessageDescriptor> = {
   thumbnail: msg`Preview that the gallery can make again`,

@@ -1,0 +1,107 @@
+import { createPart, type PlanPart } from './plan';
+import { appendToGroup } from '../../utils/grouping';
+import { isDescendantPath } from '../../utils/paths';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+import { isMovableToCard } from '../operations/moveToCard';
+import { sumSizes } from '../storage/storageIndex';
+import {
+  isDisposableKind,
+  type SuggestedFile,
+  type SuggestionKind,
+} from '../suggestions/suggestion';
+
+export const PLAN_ACTIONS = ['delete', 'trash', 'move', 'uninstall'] as const;
+
+export type PlanAction = (typeof PLAN_ACTIONS)[number];
+
+/** The items of one suggestion to which one action applies. */
+export interface PlanStep extends PlanPart {
+  action: PlanAction;
+}
+
+export interface PlanSteps {
+  steps: PlanStep[];
+  /** Chosen files that stay, because the plan would otherwise leave no copy of something. */
+  withheldCount: number;
+}
+
+/** What the user has decided for personal files. */
+export interface Disposal {
+  /** Moves those that a card can take. `removal` applies to the others. */
+  movesToCard: boolean;
+  removal: 'delete' | 'trash';
+}
+
+/** True if the `Disposal` decides what happens to the items of `kind`. */
+export function isPersonalKind(kind: SuggestionKind): boolean {
+  return !isDisposableKind(kind) && kind !== 'movableFiles' && kind !== 'unusedApps';
+}
+
+/** Gives each item of `parts` one action. A file that is in two parts belongs to the first. */
+export async function listPlanSteps(
+  parts: readonly PlanPart[],
+  rootPath: string,
+  { movesToCard, removal }: Disposal,
+  signal?: AbortSignal,
+): Promise<PlanSteps> {
+  const slicer = createTimeSlicer(signal);
+  const apps = parts.flatMap((part) => part.apps ?? []);
+  const keptPaths = new Set<string>();
+  for (const { files } of parts) {
+    await slicer.forEach(files, ({ keptCopy }) => keptCopy && keptPaths.add(keptCopy.path));
+  }
+
+  function getAction(kind: SuggestionKind, file: SuggestedFile): PlanAction {
+    if (isPersonalKind(kind)) {
+      return movesToCard && isMovableToCard(rootPath, file) ? 'move' : removal;
+    }
+    return kind === 'movableFiles' ? 'move' : 'delete';
+  }
+
+  /** True if another file relies on `file` staying, or if its own kept copy goes with an app. */
+  function mustStay({ path, keptCopy }: SuggestedFile): boolean {
+    return (
+      keptPaths.has(path) ||
+      (!!keptCopy && apps.some(({ mediaPath }) => isDescendantPath(mediaPath, keptCopy.path)))
+    );
+  }
+
+  const steps: PlanStep[] = [];
+  const assignedPaths = new Set<string>();
+  const withheldPaths = new Set<string>();
+  for (const part of parts) {
+    const filesByAction = new Map<PlanAction, SuggestedFile[]>();
+    await slicer.forEach(part.files, (file) => {
+      const action = getAction(part.kind, file);
+      if (assignedPaths.has(file.path)) {
+        return;
+      }
+      if (action !== 'move' && (withheldPaths.has(file.path) || mustStay(file))) {
+        withheldPaths.add(file.path);
+      } else {
+        assignedPaths.add(file.path);
+        appendToGroup(filesByAction, action, file);
+      }
+    });
+    filesByAction.forEach((files, action) => {
+      steps.push({ ...createPart(part.kind, { files }), action });
+    });
+    if (part.apps) {
+      steps.push({ ...part, action: 'uninstall' });
+    }
+  }
+  return { steps, withheldCount: withheldPaths.size };
+}
+
+export function filterSteps(steps: readonly PlanStep[], ...actions: PlanAction[]): PlanStep[] {
+  return steps.filter(({ action }) => actions.includes(action));
+}
+
+/** A file in the trash has freed nothing. */
+export function sumFreedBytes(steps: readonly PlanStep[]): number {
+  return sumSizes(filterSteps(steps, 'delete', 'move', 'uninstall'));
+}
+
+export function listStepFiles(steps: readonly PlanStep[]): SuggestedFile[] {
+  return steps.reduce<SuggestedFile[]>((files, step) => files.concat(step.files), []);
+}

@@ -1,0 +1,78 @@
+import { t } from '@lingui/core/macro';
+
+import { describeUninstallResult } from './planMessages';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { CleanupResult, type Headline } from '../../../components/storage/CleanupResult';
+import { describeMoveFailure } from '../../../components/storage/failureMessages';
+import { FailureSummary } from '../../../components/storage/FailureSummary';
+import type { DeletionResult } from '../../../domain/operations/deleteEntries';
+import type { PlanStep } from '../../../domain/plan/planSteps';
+import { mergeDeletionResults } from '../../../domain/trash/untrashedEntries';
+import { describeDeletion, formatFreedBytes } from '../../../i18n/describeDeletion';
+import { describeTransfer } from '../../../i18n/describeTransfer';
+import { joinSentences } from '../../../i18n/formatText';
+import type { PlanResult } from '../../../store/runPlan';
+
+const NO_DELETION: DeletionResult = {
+  deletedPaths: [],
+  trashedItems: [],
+  failures: [],
+  freedBytes: 0,
+  cancelledCount: 0,
+};
+
+/** The paths that leave the plan after a run. What a cancel left untouched stays, except in Trash. */
+export function listProcessedPaths(steps: PlanStep[], { removal, move }: PlanResult): Set<string> {
+  const paths = new Set(removal?.deletedPaths);
+  removal?.failures.forEach(({ path }) => paths.add(path));
+  move?.moves.forEach(({ sourcePath }) => paths.add(sourcePath));
+  move?.failures.forEach(({ path }) => paths.add(path));
+  steps.find(({ kind }) => kind === 'ownTrash')?.files.forEach(({ path }) => paths.add(path));
+  return paths;
+}
+
+function getOutcome(result: PlanResult, deletion: DeletionResult): Omit<Headline, 'description'> {
+  const freedBytes = deletion.freedBytes + (result.move?.freedBytes ?? 0);
+  const size = formatFreedBytes(freedBytes);
+  if (freedBytes > 0 || deletion.deletedPaths.length > deletion.trashedItems.length) {
+    return { icon: 'check-bold', accent: 'green', title: t`${size} freed` };
+  }
+  if (result.uninstall?.uninstalled.length) {
+    return { icon: 'check-bold', accent: 'green', title: t`Apps uninstalled` };
+  }
+  return deletion.trashedItems.length > 0
+    ? { icon: 'trash-can-outline', accent: 'blue', title: t`Moved to Trash` }
+    : { icon: 'alert-outline', accent: 'orange', title: t`Nothing was changed` };
+}
+
+export function PlanResultScreen({ result, onDone }: { result: PlanResult; onDone: () => void }) {
+  const { purge, removal, move, uninstall, wasCancelled } = result;
+  const deletion = mergeDeletionResults(purge ?? NO_DELETION, removal ?? NO_DELETION);
+  const description = joinSentences(
+    wasCancelled && t`You cancelled.`,
+    (purge ?? removal) && describeDeletion(deletion),
+    move && describeTransfer('move', move),
+    uninstall && describeUninstallResult(uninstall),
+  );
+  const moveFailures = (move?.failures ?? []).map(({ path, reason }) => ({
+    path,
+    message: describeMoveFailure(reason),
+  }));
+
+  return (
+    <CleanupResult
+      title={t`Free up space`}
+      result={deletion}
+      headline={{ ...getOutcome(result, deletion), description }}
+      onDone={onDone}
+    >
+      {moveFailures.length > 0 && (
+        <Card>
+          <AppText role="heading" variant="heading">{t`Not moved`}</AppText>
+          <FailureSummary failures={moveFailures} />
+        </Card>
+      )}
+    </CleanupResult>
+  );
+}

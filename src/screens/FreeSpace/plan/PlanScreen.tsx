@@ -1,0 +1,124 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { PlanDialog } from './PlanDialog';
+import { describePlanAction } from './planMessages';
+import { DroppedFilesBanner, PlanNotes } from './PlanNotes';
+import { listProcessedPaths, PlanResultScreen } from './PlanResultScreen';
+import { ActionCard, DisposalPicker, PlanForecast } from './PlanSummary';
+import { EmptyState } from '../../../components/EmptyState';
+import { LoadingState } from '../../../components/LoadingState';
+import { PillButton } from '../../../components/PillButton';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { useVolume, useVolumes } from '../../../context/VolumeContext';
+import { findDefaultCard } from '../../../domain/operations/moveToCard';
+import type { Plan } from '../../../domain/plan/plan';
+import {
+  type Disposal,
+  isPersonalKind,
+  listPlanSteps,
+  PLAN_ACTIONS,
+  type PlanStep,
+} from '../../../domain/plan/planSteps';
+import { useAsyncResult } from '../../../hooks/useAsyncResult';
+import type { Volume } from '../../../ports/fileSystem';
+import type { PlanResult } from '../../../store/runPlan';
+
+const DEFAULT_DISPOSAL: Disposal = { movesToCard: false, removal: 'trash' };
+
+interface Props {
+  plan: Plan;
+  /** False while `plan` may still hold a file that no suggestion offers any more. */
+  isPlanCurrent: boolean;
+  /** Receives the paths that a run has removed, moved or reported as failed. */
+  onProcessed: (paths: ReadonlySet<string>) => void;
+}
+
+/** The one review of the whole plan, its confirmation and its result. */
+export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
+  const navigation = useNavigation();
+  const { rootPath } = useVolume();
+  const card = findDefaultCard(useVolumes());
+  const [chosenDisposal, setDisposal] = useState(DEFAULT_DISPOSAL);
+  // Files that were to move must not be deleted instead because the card was taken out.
+  const disposal = chosenDisposal.movesToCard && !card ? DEFAULT_DISPOSAL : chosenDisposal;
+  const { status, value: planSteps } = useAsyncResult(
+    'listPlanSteps',
+    useCallback(
+      (signal: AbortSignal) => listPlanSteps(plan.parts, rootPath, disposal, signal),
+      [disposal, plan.parts, rootPath],
+    ),
+  );
+  // A copy, so that exactly what the dialog names is what runs.
+  const [request, setRequest] = useState<{ steps: PlanStep[]; card?: Volume } | null>(null);
+  const [result, setResult] = useState<PlanResult | null>(null);
+
+  if (result) {
+    return <PlanResultScreen result={result} onDone={navigation.goBack} />;
+  }
+
+  function renderSteps() {
+    if (!planSteps) {
+      return <LoadingState label={t`Adding it up…`} />;
+    }
+    const { steps } = planSteps;
+    if (plan.parts.length === 0) {
+      return (
+        <EmptyState
+          icon="playlist-remove"
+          title={t`Your plan is empty`}
+          description={t`Go back to add a suggestion.`}
+        />
+      );
+    }
+    return (
+      <>
+        <PlanForecast steps={steps} />
+        {plan.parts.some(({ kind }) => isPersonalKind(kind)) && (
+          <DisposalPicker disposal={disposal} card={card} onChange={setDisposal} />
+        )}
+        <PlanNotes
+          {...planSteps}
+          card={card}
+          onDeleteNow={() => setDisposal({ ...disposal, removal: 'delete' })}
+        />
+        {PLAN_ACTIONS.map((action) => (
+          <ActionCard key={action} action={action} steps={steps} card={card} />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t`Your plan`}
+      subtitle={t`Nothing happens until you confirm`}
+      footer={
+        !!planSteps?.steps.length && (
+          <PillButton
+            {...describePlanAction(planSteps.steps)}
+            disabled={!isPlanCurrent || status !== 'loaded'}
+            onPress={() => setRequest({ steps: planSteps.steps, card })}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        {!request && <DroppedFilesBanner paths={plan.droppedPaths} />}
+        {renderSteps()}
+      </ScrollContent>
+      {request && (
+        <PlanDialog
+          {...request}
+          onCancel={() => setRequest(null)}
+          onFinished={(planResult) => {
+            onProcessed(listProcessedPaths(request.steps, planResult));
+            setResult(planResult);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

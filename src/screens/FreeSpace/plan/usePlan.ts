@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react';
+
+import {
+  type Choices,
+  chooseItems,
+  chooseSuggestion,
+  createPlan,
+  type Plan,
+  type PlanItems,
+  removeChosenFiles,
+} from '../../../domain/plan/plan';
+import type { Suggestion } from '../../../domain/suggestions/suggestion';
+import { useAsyncResult } from '../../../hooks/useAsyncResult';
+
+const EMPTY_PLAN: Plan = { parts: [], sizeBytes: 0, droppedPaths: [] };
+
+export type PlanState = ReturnType<typeof usePlan>;
+
+/** Holds the user's choices, and applies them again whenever `suggestions` change. */
+export function usePlan(suggestions: Suggestion[] | null) {
+  const [choices, setChoices] = useState<Choices>(new Map());
+  const { status, value: plan = EMPTY_PLAN } = useAsyncResult(
+    'createPlan',
+    useCallback(
+      (signal: AbortSignal) => createPlan(choices, suggestions ?? [], signal),
+      [choices, suggestions],
+    ),
+  );
+
+  function setItems(suggestion: Suggestion, items: PlanItems): void {
+    setChoices((current) => chooseItems(current, suggestion, items));
+  }
+
+  function addSuggestions(addedSuggestions: Suggestion[]): void {
+    setChoices((current) => addedSuggestions.reduce(chooseSuggestion, current));
+  }
+
+  function removeSuggestions(removedSuggestions: Suggestion[]): void {
+    removedSuggestions.forEach((suggestion) => setItems(suggestion, {}));
+  }
+
+  function removeFiles(paths: ReadonlySet<string>): void {
+    setChoices((current) => removeChosenFiles(current, paths));
+  }
+
+  const isCurrent = status === 'loaded';
+  return { plan, isCurrent, setItems, addSuggestions, removeSuggestions, removeFiles };
+}

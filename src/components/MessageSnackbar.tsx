@@ -35,7 +35,7 @@ export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => vo
   const trashedItems = isDeletion ? content.result.trashedItems : [];
   const undoAction =
     trashedItems.length > 0
-      ? { label: t`Undo`, onPress: guardPress(() => onUndo(trashedItems)) }
+      ? { label: t`Undo`, contentStyle: styles.action, onPress: guardPress(() => onUndo(trashedItems)) }
       : undefined;
   return (
     <Snackbar
@@ -54,8 +54,9 @@ export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => vo
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ radii, spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
     // The opacity overrides Paper's fade, so the text is visible without an animation.
     snackbar: { opacity: 1, marginHorizontal: spacing.lg, borderRadius: radii.md },
+    action: { minHeight: minTouchSize },
   });

@@ -10,7 +10,7 @@ import { formatBytes } from '../utils/formatNumber';
 
 type EntryKind = FileCategory | 'directory';
 
-function formatKindCount(kind: EntryKind, count: number): string {
+function formatKindCount(kind: EntryKind, count: number, isFirst: boolean): string {
   switch (kind) {
     case 'images':
       return plural(count, { one: '# photo', other: '# photos' });
@@ -25,7 +25,7 @@ function formatKindCount(kind: EntryKind, count: number): string {
     case 'archives':
       return plural(count, { one: '# archive', other: '# archives' });
     case 'other':
-      return plural(count, { one: '# other file', other: '# other files' });
+      return isFirst ? plural(count, { one: '# file', other: '# files' }) : plural(count, { one: '# other file', other: '# other files' });
     case 'directory':
       return plural(count, { one: '# folder', other: '# folders' });
   }
@@ -43,7 +43,7 @@ export function describeKinds(entries: readonly StorageEntry[]): string {
   return formatList(
     [...countsByKind]
       .filter(([, count]) => count > 0)
-      .map(([kind, count]) => formatKindCount(kind, count)),
+      .map(([kind, count], index) => formatKindCount(kind, count, index === 0)),
   );
 }
 

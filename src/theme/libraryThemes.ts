@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import type { Theme } from './themes';
+import { darkTheme, lightTheme, type Theme } from './themes';
 
 export function createPaperTheme(
   { isDark, colors, typography }: Theme,
@@ -27,6 +27,7 @@ export function createPaperTheme(
       onSurfaceVariant: colors.secondaryText,
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
+      inversePrimary: (isDark ? lightTheme : darkTheme).colors.primary,
       backdrop: 'rgba(0, 0, 0, 0.55)',
       elevation: { ...baseTheme.colors.elevation, level2: overlaySurface, level3: overlaySurface },
     },

@@ -11,9 +11,7 @@ export const FILE_CATEGORIES = [
 export type FileCategory = (typeof FILE_CATEGORIES)[number];
 
 /** `system` is the used space that no visible file accounts for. */
-export const STORAGE_CATEGORIES = [...FILE_CATEGORIES, 'system'] as const;
-
-export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
+export type StorageCategory = FileCategory | 'system';
 
 export const RAW_EXTENSIONS = 'dng raw arw cr2 cr3 crw nef nrw orf pef raf rw2 srw'.split(' ');
 

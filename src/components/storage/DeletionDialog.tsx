@@ -149,7 +149,8 @@ export function DeletionDialog({
       {personalEntries.length > 0 && (
         <AppText variant="bodyStrong">{describeKindsAndSize(personalEntries)}</AppText>
       )}
-      <AppText color="secondaryText">{joinSentences(note, consequences)}</AppText>
+      {note ? <AppText color="secondaryText">{note}</AppText> : null}
+<AppText color="secondaryText">{consequences}</AppText>
     </AppDialog>
   );
 }

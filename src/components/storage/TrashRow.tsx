@@ -40,13 +40,21 @@ export function TrashRow({ trash }: { trash: TrashContent | undefined }) {
   );
 }
 
-/** A `TrashRow` on its own, with the figures of `volume` or else of all volumes. */
+/** The quiet link to Trash, with the figures of `volume` or else of all volumes. */
 export function TrashLink({ volume }: { volume?: Volume }) {
   const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
   const trash = useTrash(volume).value;
+  const size = formatBytes(trash?.sizeBytes ?? 0);
   return (
     <View style={styles.surface}>
-      <TrashRow trash={trash} />
+      <ListRow
+        icon={TRASH_APPEARANCE.icon}
+        accent="gray"
+        title={trash?.items.length ? t`Trash · ${size}` : t`Trash`}
+        description={describeTrash(trash)}
+        onPress={() => navigation.navigate('Trash')}
+      />
     </View>
   );
 }

@@ -123,9 +123,10 @@ export async function moveEntries(
 
   async function processEntry(entry: StorageEntry): Promise<void> {
     const targetPath = joinPath(targetDirectoryPath, getBaseName(entry.path));
-    const entersTrash = volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath));
-    if (entersTrash || isReservedPath(volumes, entry.path)) {
+    if (isReservedPath(volumes, entry.path)) {
       failures.push({ path: entry.path, reason: 'reserved' });
+    } else if (volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath))) {
+      failures.push({ path: entry.path, reason: 'nameInUse' });
     } else if (isMoveIntoItself(entry, targetDirectoryPath)) {
       failures.push({ path: entry.path, reason: 'ownDescendant' });
     } else {

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 
 import type { ListedItem, TrashList } from './trashList';
+import { AppText } from '../../components/AppText';
 import { type FileGrid, FileList } from '../../components/storage/list/FileList';
 import { SelectableRow } from '../../components/storage/list/SelectableRow';
 import { FileViewer } from '../../components/storage/viewer/FileViewer';
@@ -66,11 +67,12 @@ export function TrashItems({
         renderEntry={(item) => (
           <SelectableRow
             entry={item}
-            detail={describeDeletionDate(item)}
+            detail={formatDate(item.modifiedMs)}
             isSelected={isSelected(selection, item)}
             onPress={toggleItem}
             onPreview={setPreviewedFile}
-          />
+          >
+<AppText variant="caption" color="secondaryText">{describeDeletionDate(item)}</AppText></SelectableRow>
         )}
         grid={isGrid ? grid : undefined}
         ListHeaderComponent={header}

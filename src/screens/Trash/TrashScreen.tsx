@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrashItems } from './TrashItems';
-import type { ListedItem } from './trashList';
+import type { ListedItem, TrashList } from './trashList';
 import { useTrashList } from './useTrashList';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -45,11 +45,16 @@ export function TrashScreen() {
   );
 }
 
-function describeTotals({ count, sizeBytes }: Totals, isSelection: boolean): string {
-  const size = formatBytes(sizeBytes);
-  return isSelection
-    ? plural(count, { one: `${size} · # selected`, other: `${size} · # selected` })
-    : plural(count, { one: `${size} · # item`, other: `${size} · # items` });
+function describeHeader(list: TrashList, selectedTotals: Totals) {
+  const selectedCount = selectedTotals.count;
+  if (selectedCount > 0) {
+    const title = plural(selectedCount, { one: '# selected', other: '# selected' });
+    return { title, subtitle: formatBytes(selectedTotals.sizeBytes) };
+  }
+  const count = list.items.length;
+  const size = formatBytes(list.sizeBytes);
+  const totals = plural(count, { one: `${size} · # item`, other: `${size} · # items` });
+  return { title: t`Trash`, subtitle: count > 0 ? totals : undefined };
 }
 
 function TrashContent() {
@@ -87,19 +92,15 @@ function TrashContent() {
   const hasItems = list.items.length > 0;
   const selectionState = getSelectionState(selection);
   const isSelecting = selectionState !== false;
-  const totals = isSelecting
-    ? getSelectionTotals(selection)
-    : { count: list.items.length, sizeBytes: list.sizeBytes };
   const getTargetItems = () => (isSelecting ? getSelectedEntries(selection) : list.items);
 
-  const headerActions = (
-    <>
-      <LayoutButton isGrid={isGrid} onPress={() => setIsGrid(!isGrid)} />
-      <SelectAllPill
-        isAllSelected={selectionState === true}
-        onPress={() => setSelection(toggleAllEntries(selection))}
-      />
-    </>
+  const headerActions = isSelecting ? (
+    <SelectAllPill
+      isAllSelected={selectionState === true}
+      onPress={() => setSelection(toggleAllEntries(selection))}
+    />
+  ) : (
+    <LayoutButton isGrid={isGrid} onPress={() => setIsGrid(!isGrid)} />
   );
   const footer = (
     <View style={styles.actions}>
@@ -128,8 +129,7 @@ function TrashContent() {
 
   return (
     <Screen
-      title={t`Trash`}
-      subtitle={hasItems ? describeTotals(totals, isSelecting) : undefined}
+      {...describeHeader(list, getSelectionTotals(selection))}
       headerActions={hasItems && headerActions}
       footer={hasItems && footer}
     >

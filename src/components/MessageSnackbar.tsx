@@ -35,7 +35,11 @@ export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => vo
   const trashedItems = isDeletion ? content.result.trashedItems : [];
   const undoAction =
     trashedItems.length > 0
-      ? { label: t`Undo`, contentStyle: styles.action, onPress: guardPress(() => onUndo(trashedItems)) }
+      ? {
+          label: t`Undo`,
+          contentStyle: styles.action,
+          onPress: guardPress(() => onUndo(trashedItems)),
+        }
       : undefined;
   return (
     <Snackbar

@@ -25,7 +25,9 @@ function formatKindCount(kind: EntryKind, count: number, isFirst: boolean): stri
     case 'archives':
       return plural(count, { one: '# archive', other: '# archives' });
     case 'other':
-      return isFirst ? plural(count, { one: '# file', other: '# files' }) : plural(count, { one: '# other file', other: '# other files' });
+      return isFirst
+        ? plural(count, { one: '# file', other: '# files' })
+        : plural(count, { one: '# other file', other: '# other files' });
     case 'directory':
       return plural(count, { one: '# folder', other: '# folders' });
   }

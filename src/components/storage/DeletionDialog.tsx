@@ -150,7 +150,7 @@ export function DeletionDialog({
         <AppText variant="bodyStrong">{describeKindsAndSize(personalEntries)}</AppText>
       )}
       {note ? <AppText color="secondaryText">{note}</AppText> : null}
-<AppText color="secondaryText">{consequences}</AppText>
+      <AppText color="secondaryText">{consequences}</AppText>
     </AppDialog>
   );
 }

@@ -61,6 +61,23 @@ export function findNameConflicts(
   });
 }
 
+/** Resolves to false, and moves nothing, if another entry is at `targetPath`. */
+export async function moveIfUnused(
+  fileSystem: FileSystemPort,
+  entry: StorageEntry,
+  targetPath: string,
+): Promise<boolean> {
+  try {
+    await fileSystem.moveEntry(entry.path, targetPath);
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) !== 'EEXIST') {
+      throw error;
+    }
+    return false;
+  }
+}
+
 /** Moves `entry` to the first unused numbered variant of `targetPath` from `firstNumber` on. */
 export async function moveToNumberedPath(
   fileSystem: FileSystemPort,
@@ -75,13 +92,8 @@ export async function moveToNumberedPath(
     if (path.toLowerCase() === entry.path.toLowerCase()) {
       continue;
     }
-    try {
-      await fileSystem.moveEntry(entry.path, path);
+    if (await moveIfUnused(fileSystem, entry, path)) {
       return { path, sequenceNumber };
-    } catch (error) {
-      if (getErrorCode(error) !== 'EEXIST') {
-        throw error;
-      }
     }
   }
 }
@@ -104,13 +116,8 @@ export async function moveEntries(
     if (targetPath === entry.path) {
       return null;
     }
-    try {
-      await fileSystem.moveEntry(entry.path, targetPath);
+    if (await moveIfUnused(fileSystem, entry, targetPath)) {
       return targetPath;
-    } catch (error) {
-      if (getErrorCode(error) !== 'EEXIST') {
-        throw error;
-      }
     }
     if (conflictPolicy === 'skip') {
       return null;

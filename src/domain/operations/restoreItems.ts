@@ -1,5 +1,5 @@
 import { createNumberedName } from './entryNames';
-import { moveToNumberedPath } from './moveEntries';
+import { moveIfUnused, moveToNumberedPath } from './moveEntries';
 import type { OperationContext } from './operationContext';
 import { pruneTrashDirectories } from './trashWriter';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
@@ -46,22 +46,6 @@ async function ensureSubdirectory(
   }
 }
 
-async function moveToUnusedPath(
-  fileSystem: FileSystemPort,
-  file: StorageEntry,
-  targetPath: string,
-): Promise<string> {
-  try {
-    await fileSystem.moveEntry(file.path, targetPath);
-    return targetPath;
-  } catch (error) {
-    if (getErrorCode(error) !== 'EEXIST') {
-      throw error;
-    }
-    return (await moveToNumberedPath(fileSystem, file, targetPath)).path;
-  }
-}
-
 /**
  * Renames each of `items` to its original path, which is read from its path in the trash. It never
  * replaces an entry, never deletes a file and never rejects. An item that fails stays in the trash.
@@ -93,7 +77,11 @@ export async function restoreItems(
     }
     const parentPath = await ensureDirectory(getParentPath(originalPath));
     vacatedDirectoryPaths.add(getParentPath(entry.path));
-    return moveToUnusedPath(fileSystem, entry, joinPath(parentPath, getBaseName(originalPath)));
+    const targetPath = joinPath(parentPath, getBaseName(originalPath));
+    if (await moveIfUnused(fileSystem, entry, targetPath)) {
+      return targetPath;
+    }
+    return (await moveToNumberedPath(fileSystem, entry, targetPath)).path;
   }
 
   async function checkAndRestore(sourcePath: string): Promise<RestoreFailureReason | null> {

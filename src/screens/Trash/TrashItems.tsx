@@ -72,7 +72,10 @@ export function TrashItems({
             onPress={toggleItem}
             onPreview={setPreviewedFile}
           >
-<AppText variant="caption" color="secondaryText">{describeDeletionDate(item)}</AppText></SelectableRow>
+            <AppText variant="caption" color="secondaryText">
+              {describeDeletionDate(item)}
+            </AppText>
+          </SelectableRow>
         )}
         grid={isGrid ? grid : undefined}
         ListHeaderComponent={header}

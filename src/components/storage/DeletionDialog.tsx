@@ -51,7 +51,7 @@ type DialogState =
   | { status: 'deleting' | 'trashing'; totalCount: number; progress: DeletionProgress }
   | { status: 'trashFailed'; result: DeletionResult; untrashedEntries: StorageEntry[] };
 
-/** The only way to `deleteEntries`: confirms the count and size, then shows the progress. */
+/** Confirms the count and size of a deletion, then runs it and shows the progress. */
 export function DeletionDialog({
   tool,
   entries,

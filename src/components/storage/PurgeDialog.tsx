@@ -18,7 +18,7 @@ interface Props {
   onFinished: (result: DeletionResult) => void;
 }
 
-/** The only way to `purgeItems`, for both Delete forever and Empty trash. */
+/** Confirms and runs both Delete forever and Empty trash. */
 export function PurgeDialog({ items, onCancel, onFinished }: Props) {
   const dispatch = useAppDispatch();
   const { runTask, abortTask } = useExclusiveTask();

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { TrashContent } from '../../domain/trash/listTrash';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTrash } from '../../hooks/useTrash';
-import type { Volume } from '../../ports/fileSystem';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
 import { ListRow } from '../ListRow';
@@ -40,11 +39,11 @@ export function TrashRow({ trash }: { trash: TrashContent | undefined }) {
   );
 }
 
-/** The quiet link to Trash, with the figures of `volume` or else of all volumes. */
-export function TrashLink({ volume }: { volume?: Volume }) {
+/** The quiet link to Trash, with the figures of all volumes. */
+export function TrashLink() {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
-  const trash = useTrash(volume).value;
+  const trash = useTrash().value;
   const size = formatBytes(trash?.sizeBytes ?? 0);
   return (
     <View style={styles.surface}>

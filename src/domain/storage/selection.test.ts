@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
 import {
+  createSelectedPathRule,
   createSelection,
   getSelectedEntries,
   getSelectionState,
   getSelectionTotals,
   isSelected,
   removeEntry,
-  replaceEntries,
   SELECT_ALL,
   SELECT_NONE,
   selectEntries,
@@ -64,7 +64,9 @@ describe('selection', () => {
   );
 
   it('does not extend to an entry that joins the list', () => {
-    const selection = replaceEntries(createSelection([{ ...files[0] }], SELECT_ALL), files);
+    const rule = createSelectedPathRule(createSelection([{ ...files[0] }], SELECT_ALL));
+
+    const selection = createSelection(files, rule);
 
     expect(getSelectedEntries(selection)).toEqual([files[0]]);
   });

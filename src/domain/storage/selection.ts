@@ -135,19 +135,11 @@ export function createPathRule(entries: readonly StorageEntry[]): SelectionRule<
   return paths.size === 0 ? SELECT_NONE : (entry) => paths.has(entry.path);
 }
 
-/** Returns a rule that matches the paths that are selected now. */
+/** Returns a rule that matches the paths that are selected now, for use on another list. */
 export function createSelectedPathRule<Entry extends StorageEntry>(
   selection: Selection<Entry>,
 ): SelectionRule<Entry> {
   return createPathRule(getSelectedEntries(selection));
-}
-
-/** Moves the selection to another list, in which exactly the same paths stay selected. */
-export function replaceEntries<Entry extends StorageEntry>(
-  selection: Selection<Entry>,
-  entries: readonly Entry[],
-): Selection<Entry> {
-  return createSelection(entries, createSelectedPathRule(selection), selection.getGroupKey);
 }
 
 export function isSelected<Entry extends StorageEntry>(

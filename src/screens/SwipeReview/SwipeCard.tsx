@@ -89,6 +89,8 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     card: {
       ...StyleSheet.absoluteFill,
+      borderWidth: 2,
+      borderColor: colors.background,
       borderRadius: radii.xl,
       backgroundColor: colors.raisedSurface,
       overflow: 'hidden',

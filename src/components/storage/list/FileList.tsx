@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
 import { FileTile } from './FileTile';
@@ -12,6 +12,8 @@ import { VirtualList } from '../../VirtualList';
 import type { DisplayEntry } from '../displayEntry';
 
 const TILE_MARGIN_DP = 2;
+
+const MemoizedTile = memo(FileTile) as typeof FileTile;
 
 export interface FileGrid<File extends DisplayEntry> {
   months: readonly MonthGroup<File>[];
@@ -95,7 +97,7 @@ export function FileList<Entry extends DisplayEntry>({
         {/* Keyed by column, so that a recycled row keeps its views. */}
         {row.files.map((file, columnIndex) => (
           <View key={columnIndex} style={[styles.tile, { width: `${100 / columnCount}%` }]}>
-            <FileTile
+            <MemoizedTile
               file={file}
               isSelected={isSelected(grid.selection, file)}
               onOpen={grid.onOpen}

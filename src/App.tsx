@@ -12,9 +12,11 @@ import { AppThemeProvider } from './context/AppThemeProvider';
 import { DatabaseProvider } from './context/DatabaseContext';
 import { DoubleTapGuardProvider } from './context/DoubleTapGuardContext';
 import { FooterHeightProvider } from './context/FooterHeightContext';
+import { JobStoreProvider } from './context/JobStoreContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoresProvider } from './context/StorageIndexContext';
 import { VolumeProvider } from './context/VolumeContext';
+import { useCompressionRecovery } from './hooks/useCompressionRecovery';
 import { useDailyTotalRecording } from './hooks/useDailyTotalRecording';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { useNotificationSync } from './hooks/useNotificationSync';
@@ -27,7 +29,7 @@ import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
 
 export function App({ services }: { services: Services }) {
-  const [{ store, persistor, database, indexStores, diagnosticsLog }] = useState(() =>
+  const [{ store, persistor, database, indexStores, jobStore, diagnosticsLog }] = useState(() =>
     createAppStore(services),
   );
   // A layout effect runs before the first read of the stored records can fail.
@@ -41,7 +43,9 @@ export function App({ services }: { services: Services }) {
               <StoreProvider store={store}>
                 <PersistGate persistor={persistor}>
                   <VolumeProvider value={services.fileSystem.internalVolume}>
-                    <AppContent />
+                    <JobStoreProvider value={jobStore}>
+                      <AppContent />
+                    </JobStoreProvider>
                   </VolumeProvider>
                 </PersistGate>
               </StoreProvider>
@@ -62,6 +66,7 @@ function AppContent() {
   useTemporaryFileCleanup();
   useStorageStatusSync();
   useVolumeRecovery();
+  useCompressionRecovery();
 
   if (localeKey === null) {
     return null;

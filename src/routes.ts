@@ -43,6 +43,7 @@ export type StackRoutes = {
   Trash: undefined;
   /** Without `paths`, the user picks the media. */
   Compressor: { paths: string[] } | undefined;
+  ReadyToReplace: undefined;
   Apps: { filter: 'unused' } | undefined;
   AppDetail: { packageName: string };
   DeviceInfo: undefined;

@@ -16,8 +16,13 @@ const ENCODER_FILES = [
 ];
 const PICKED_FILES = ['cache/ImagePicker/1.picked/a.jpg', 'cache/ImagePicker/2.picked/a.jpg'];
 const OTHER_TOOL_FILES = ['cache/temporary/tone.wav'];
-const TEMPORARY_FILES = [...ENCODER_FILES, ...PICKED_FILES, ...OTHER_TOOL_FILES];
-const ALL_FILES = [...TEMPORARY_FILES, 'cache/ExponentAsset-1.ttf', 'storage/a #1.mp4'];
+const TEMPORARY_FILES = [...ENCODER_FILES, ...OTHER_TOOL_FILES];
+const ALL_FILES = [
+  ...TEMPORARY_FILES,
+  ...PICKED_FILES,
+  'cache/ExponentAsset-1.ttf',
+  'storage/a #1.mp4',
+];
 
 const adapter = createMediaFilesAdapter();
 let basePath;

@@ -55,7 +55,6 @@ export function createMediaFilesAdapter(): MediaFilesPort {
     deletePickedFiles,
     async deleteAllTemporaryFiles() {
       deleteChildren(getTemporaryDirectory());
-      await deletePickedFiles([]);
       await deleteEncoderFiles();
     },
   };

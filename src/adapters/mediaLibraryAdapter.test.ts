@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Album } from 'expo-media-library';
+import { Album, Query } from 'expo-media-library';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createMediaLibraryAdapter } from './mediaLibraryAdapter';
@@ -10,11 +10,23 @@ import { createTemporaryDirectory } from '../../test/support/temporaryDirectory'
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/support/nodeExpoFileSystem'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-media-library', () => ({ Album: { create: jest.fn() } }));
+jest.mock('expo-media-library', () => ({
+  Album: { create: jest.fn() },
+  AssetField: { MODIFICATION_TIME: 'modificationTime' },
+  Query: jest.fn(),
+}));
 
 const adapter = createMediaLibraryAdapter();
 const checkPermission = jest.spyOn(PermissionsAndroid, 'check');
 const requestPermissions = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
+const query = {
+  album: jest.fn().mockReturnThis(),
+  gte: jest.fn().mockReturnThis(),
+  exe: async () => [
+    createAsset(9, 'file:///album/a.mp4'),
+    createAsset(10, 'file:///album/a%20(1).mp4'),
+  ],
+};
 let cachePath;
 
 function createAsset(rowId, uri) {
@@ -34,12 +46,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   cachePath = createTemporaryDirectory({ '0.mp4': 'first', '1.mp4': 'second' });
   setCachePath(cachePath);
-  Album.create.mockResolvedValue({
-    getAssets: async () => [
-      createAsset(9, 'file:///album/a.mp4'),
-      createAsset(10, 'file:///album/a%20(1).mp4'),
-    ],
-  });
+  Album.create.mockResolvedValue({ id: 'album' });
+  Query.mockReturnValue(query);
 });
 
 describe('mediaLibraryAdapter', () => {
@@ -76,6 +84,23 @@ describe('mediaLibraryAdapter', () => {
 
   it('resolves to the path that Android gave the new asset', async () => {
     expect(await adapter.saveToAlbum(`${cachePath}/0.mp4`, 'a.mp4')).toBe('/album/a (1).mp4');
+  });
+
+  it("reads only the album's recently modified assets", async () => {
+    await adapter.saveToAlbum(`${cachePath}/0.mp4`, 'a.mp4');
+
+    expect(query.album).toHaveBeenCalledWith({ id: 'album' });
+    expect(query.gte).toHaveBeenCalledWith(
+      'modificationTime',
+      expect.closeTo(Date.now() - 60_000, -4),
+    );
+  });
+
+  it('checks location access without a prompt', async () => {
+    checkPermission.mockResolvedValue(false);
+
+    expect(await adapter.hasLocationAccess()).toBe(false);
+    expect(requestPermissions).not.toHaveBeenCalled();
   });
 
   it('refuses to move a file from outside the cache', async () => {

@@ -1,6 +1,6 @@
 import { Directory } from 'expo-file-system';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
-import { Album, type Asset } from 'expo-media-library';
+import { Album, type Asset, AssetField, Query } from 'expo-media-library';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
 import { getCachedFile, getChildFile, getJobDirectory } from './mediaCache';
@@ -9,6 +9,8 @@ import { toFilePath } from '../utils/fileUri';
 import { getBaseName } from '../utils/paths';
 
 const ALBUM_NAME = 'Compressed';
+/** Allows for MediaStore's whole seconds, and for a small correction of the clock. */
+const CLOCK_TOLERANCE_MS = 60_000;
 const LOCATION_PERMISSION = 'android.permission.ACCESS_MEDIA_LOCATION';
 
 /** Gives the copy its display name, in a directory of its own because names can repeat. */
@@ -30,6 +32,10 @@ function getRowId(asset: Asset): number {
   return Number(getBaseName(asset.id));
 }
 
+function hasLocationAccess(): Promise<boolean> {
+  return PermissionsAndroid.check(LOCATION_PERMISSION);
+}
+
 export function createMediaLibraryAdapter(): MediaLibraryPort {
   return {
     async pickMedia(maxItemCount) {
@@ -42,8 +48,9 @@ export function createMediaLibraryAdapter(): MediaLibraryPort {
       });
       return Promise.all((assets ?? []).map(renamePickedCopy));
     },
+    hasLocationAccess,
     async requestLocationAccess() {
-      if (await PermissionsAndroid.check(LOCATION_PERMISSION)) {
+      if (await hasLocationAccess()) {
         return true;
       }
       // It has no prompt of its own, so it is requested with the photo and video permissions.
@@ -52,15 +59,20 @@ export function createMediaLibraryAdapter(): MediaLibraryPort {
           ? ['android.permission.READ_EXTERNAL_STORAGE']
           : ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VIDEO'];
       await PermissionsAndroid.requestMultiple([...readPermissions, LOCATION_PERMISSION]);
-      return PermissionsAndroid.check(LOCATION_PERMISSION);
+      return hasLocationAccess();
     },
     async saveToAlbum(temporaryPath, fileName) {
       const namedFile = getChildFile(getJobDirectory(), fileName);
       await getCachedFile(temporaryPath).move(namedFile);
+      const minModifiedMs = Date.now() - CLOCK_TOLERANCE_MS;
       // Creating the asset in the album needs no consent dialog, while moving it there does.
       const album = await Album.create(ALBUM_NAME, [encodeUriMarks(namedFile.uri)]);
-      // The call does not return the new asset, but MediaStore's row IDs only grow.
-      const assets = await album.getAssets();
+      // The call does not return the new asset, but MediaStore's row IDs only grow. The time
+      // filter keeps a long queue from reading the whole album after each item.
+      const assets = await new Query()
+        .album(album)
+        .gte(AssetField.MODIFICATION_TIME, minModifiedMs)
+        .exe();
       const [newestAsset] = assets.sort((left, right) => getRowId(right) - getRowId(left));
       return toFilePath(await newestAsset.getUri());
     },

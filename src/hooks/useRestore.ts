@@ -16,7 +16,10 @@ type RestoreState =
 export type Restore = ReturnType<typeof useRestore>;
 
 /** Restores items of the trash. `RestoreDialog` shows its progress and failures. */
-export function useRestore(onFinished?: (result: RestoreResult) => void) {
+export function useRestore(
+  onFinished?: (result: RestoreResult) => void,
+  runOperation = runRestore,
+) {
   const dispatch = useAppDispatch();
   const { runTask, abortTask } = useExclusiveTask();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
@@ -28,7 +31,7 @@ export function useRestore(onFinished?: (result: RestoreResult) => void) {
 
     runTask(async (signal) => {
       onProgress(0);
-      const result = await dispatch(runRestore(items, { signal, onProgress }));
+      const result = await dispatch(runOperation(items, { signal, onProgress }));
       if (result.failures.length > 0) {
         setState({ status: 'failed', result });
       } else {

@@ -10,6 +10,7 @@ import type { StackRoutes } from '../routes';
 import { AppDetailScreen } from '../screens/Apps/AppDetailScreen';
 import { AppsScreen } from '../screens/Apps/AppsScreen';
 import { CompressorScreen } from '../screens/Compressor/CompressorScreen';
+import { ReadyToReplaceScreen } from '../screens/Compressor/ReadyToReplaceScreen';
 import { DeviceInfoScreen } from '../screens/DeviceInfo/DeviceInfoScreen';
 import { AllFilesAccessScreen } from '../screens/Files/AllFilesAccessScreen';
 import { FilesScreen } from '../screens/Files/FilesScreen';
@@ -66,6 +67,7 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
         <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Compressor" component={CompressorScreen} />
+        <Stack.Screen name="ReadyToReplace" component={ReadyToReplaceScreen} />
         <Stack.Screen name="Apps" component={AppsScreen} />
         <Stack.Screen name="AppDetail" component={AppDetailScreen} />
         <Stack.Screen name="DeviceInfo" component={DeviceInfoScreen} />

@@ -9,7 +9,10 @@ export interface MediaFilesPort {
   deleteEncoderFiles(): Promise<void>;
   /** Deletes the picker's copies, other than `keptPaths`. */
   deletePickedFiles(keptPaths: string[]): Promise<void>;
-  /** Deletes the temporary files of every tool, so it may run only at launch. */
+  /**
+   * Deletes the temporary files of every tool, so it may run only at launch. It leaves the picker's
+   * copies, which a stored job can still need.
+   */
   deleteAllTemporaryFiles(): Promise<void>;
 }
 

@@ -6,6 +6,8 @@ export interface MediaLibraryPort {
   pickMedia(maxItemCount: number): Promise<string[]>;
   /** Resolves to true if granted. Without it, Android zeroes the location in each file it serves. */
   requestLocationAccess(): Promise<boolean>;
+  /** Like `requestLocationAccess`, but never prompts. */
+  hasLocationAccess(): Promise<boolean>;
   /**
    * Adds a temporary file to the "Compressed" album, and resolves to its path there. Android
    * numbers a `fileName` that is taken. `temporaryPath` no longer exists afterwards.

@@ -5,6 +5,7 @@ import type { AppThunk } from './createAppStore';
 import { moveExcludedPaths, restoreExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
 import { invalidateTrash } from './trashSlice';
+import { moveJobFiles } from '../domain/compressionQueue/queueCommands';
 import type { Database } from '../domain/database/database';
 import { moveCachedFiles, removeCachedFiles } from '../domain/database/fileCache';
 import {
@@ -52,12 +53,13 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
 
 /** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, database }) => {
+  return async (dispatch, _getState, { services, database, jobStore }) => {
     const moves = changes.filter(
       (change) => change.type === 'moved' || change.type === 'transferred',
     );
     if (moves.length > 0) {
       dispatch(moveExcludedPaths(moves));
+      await moveJobFiles(jobStore, moves);
     }
     const restores = changes.filter((change) => change.type === 'restored');
     if (restores.length > 0) {

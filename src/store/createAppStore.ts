@@ -19,6 +19,7 @@ import { settingsSlice } from './settingsSlice';
 import { setDatabaseFault, setVolumes, storageStatusSlice } from './storageStatusSlice';
 import { testSessionsSlice } from './testSessionsSlice';
 import { trashSlice } from './trashSlice';
+import { createJobStore, type JobStore } from '../domain/compressionQueue/jobStore';
 import { createDatabase, type Database } from '../domain/database/database';
 import { createIndexStores, type IndexStores } from '../domain/storage/storageIndexStore';
 import type { Services } from '../ports/services';
@@ -28,6 +29,11 @@ interface ThunkDependencies {
   services: Services;
   database: Database;
   indexStores: IndexStores;
+  jobStore: JobStore;
+  /** Serializes the runs of the compression queue. */
+  encodingTasks: SerialQueue;
+  /** Keeps the recovery of replacements from overlapping a running one. */
+  replacementTasks: SerialQueue;
   historyPages: HistoryPages;
   /** Serializes the thunks that use `historyPages`. */
   historyTasks: SerialQueue;
@@ -61,10 +67,14 @@ export function createAppStore(services: Services) {
       store.dispatch(setDatabaseFault(fault));
     },
   });
+  const jobStore = createJobStore(database);
   const dependencies: ThunkDependencies = {
     services,
     database,
     indexStores,
+    jobStore,
+    encodingTasks: createSerialQueue(),
+    replacementTasks: createSerialQueue(),
     historyPages: createHistoryPages(services.keyValueStorage),
     historyTasks: createSerialQueue(),
     muteTasks: createSerialQueue(),
@@ -92,5 +102,12 @@ export function createAppStore(services: Services) {
     persistor.flush();
     persistence.retryFailedWrites();
   });
-  return { store, database, indexStores, persistor, diagnosticsLog: dependencies.diagnosticsLog };
+  return {
+    store,
+    database,
+    indexStores,
+    jobStore,
+    persistor,
+    diagnosticsLog: dependencies.diagnosticsLog,
+  };
 }

@@ -41,6 +41,7 @@ export function runCleanup(
   tool: CleanupTool,
   entries: readonly StorageEntry[],
   options: DeletionOptions = {},
+  operation = deleteEntries,
 ): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, getState, { database }) => {
     const { keptCopies } = options;
@@ -64,7 +65,7 @@ export function runCleanup(
     return dispatch(
       runLoggedOperation(tool, async (context) => {
         const deletionOptions = { ...options, needsSystemConsent };
-        const result = await deleteEntries(context, permittedEntries, deletionOptions);
+        const result = await operation(context, permittedEntries, deletionOptions);
         return { ...result, failures: refusals.concat(result.failures) };
       }),
     );

@@ -6,6 +6,7 @@ export function createFakeMediaLibrary(): MediaLibraryPort {
   return {
     pickMedia: async () => [],
     requestLocationAccess: async () => true,
+    hasLocationAccess: async () => true,
     saveToAlbum: (temporaryPath) => Promise.reject(createCodedError('ENOENT', temporaryPath)),
   };
 }

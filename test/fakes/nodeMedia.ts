@@ -91,10 +91,7 @@ export function createNodeMedia(rootPath: string, cachePath: string) {
     },
     deleteEncoderFiles: async () => deleteFiles(encoderDirectory),
     deletePickedFiles: async (keptPaths) => deleteFiles(pickerDirectory, keptPaths),
-    async deleteAllTemporaryFiles() {
-      deleteFiles(encoderDirectory);
-      deleteFiles(pickerDirectory);
-    },
+    deleteAllTemporaryFiles: async () => deleteFiles(encoderDirectory),
   };
 
   function copyPickedFile(path: string, index: number): string {
@@ -108,6 +105,7 @@ export function createNodeMedia(rootPath: string, cachePath: string) {
   const mediaLibrary: MediaLibraryPort = {
     pickMedia: async () => controls.pickedPaths.map(copyPickedFile),
     requestLocationAccess: async () => controls.hasLocationAccess,
+    hasLocationAccess: async () => controls.hasLocationAccess,
     async saveToAlbum(temporaryPath, fileName) {
       const savedPath = createUniquePath(`${rootPath}/Pictures/Compressed`, fileName);
       fs.renameSync(temporaryPath, savedPath);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTool, pressButton, renderApp } from './renderApp';
+import { selectEntries } from './fileBrowser';
+import { openTool, pressButton, pressCheckbox, renderApp } from './renderApp';
 
 /** Renders the app, opens the Compressor and answers the picker. Resolves to all services. */
 export async function pickMedia(serviceOverrides) {
@@ -14,4 +15,16 @@ export async function pickMedia(serviceOverrides) {
 export async function runBatch() {
   await pressButton(/^Start/);
   await screen.findByText(/^\d+ of \d+ compressed$/);
+}
+
+/** Renders the app, and sends all files in the storage root from Files to the Compressor. */
+export async function chooseAllInFiles(serviceOverrides, firstName = /^a\.mp4/) {
+  const services = await renderApp(serviceOverrides);
+  await openTool('Files');
+  await selectEntries(firstName);
+  if (screen.queryByRole('checkbox', { name: 'Select all', checked: false })) {
+    await pressCheckbox('Select all');
+  }
+  await pressButton(/^Compress/);
+  return services;
 }

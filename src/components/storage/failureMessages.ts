@@ -13,6 +13,7 @@ const DELETION_FAILURE_MESSAGES: Record<DeletionFailureReason, MessageDescriptor
   reserved: msg`Android needs this folder`,
   lastCopy: msg`The copy to keep is gone or has changed, so this one was kept`,
   unrecordedCopy: msg`Sparebyte couldn't save which copy stays. You can still delete this one in Files`,
+  copyNotMoved: msg`The copy couldn't be moved to its folder, which may be full or read-only`,
   trashUnavailable: msg`The “Sparebyte Trash” folder couldn't be created, so it was kept`,
   trashFull: msg`Storage is too full even to add a folder to the trash, so it was kept`,
   unmovable: msg`It is in use or Android does not allow moving it to Trash, so it was kept`,

@@ -5,12 +5,9 @@ import { appendToGroup } from '../../utils/grouping';
 import { isDescendantPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import { forEachFile } from '../storage/indexQueries';
+import { getAttributesKey } from '../keptCopies/findKeptCopies';
+import { findFilesWithSizes } from '../storage/indexQueries';
 import type { StorageIndex } from '../storage/storageIndex';
-
-function getAttributesKey({ sizeBytes, modifiedMs }: StorageEntry): string {
-  return `${sizeBytes}:${modifiedMs}`;
-}
 
 /**
  * Returns the paths in `index` that no suggestion may offer: each compressed copy, and each original
@@ -33,12 +30,9 @@ export async function findCompressedPaths(
   await slicer.forEach(jobs, (job) => sizes.add(job.source.sizeBytes).add(job.output.sizeBytes));
 
   const pathsByAttributes = new Map<string, string[]>();
-  function addIfCandidate(file: StorageEntry): void {
-    if (sizes.has(file.sizeBytes)) {
-      appendToGroup(pathsByAttributes, getAttributesKey(file), file.path);
-    }
-  }
-  await forEachFile([...index.directoriesByPath.values()], addIfCandidate, signal);
+  await slicer.forEach(await findFilesWithSizes(index, sizes, signal), (file) =>
+    appendToGroup(pathsByAttributes, getAttributesKey(file), file.path),
+  );
 
   const locateFile = (file: StorageEntry) => pathsByAttributes.get(getAttributesKey(file)) ?? [];
   await slicer.forEach(jobs, ({ source, output }) => {

@@ -1,6 +1,5 @@
 import type { StorageEntry } from '../../ports/fileSystem';
-import type { Loss } from '../media/losses';
-import type { FailureReason } from '../media/mediaError';
+import type { JobResult, PendingCopy, SavedCopy } from '../media/compressionJob';
 import type { PresetName } from '../media/presets';
 
 /** Why the original of a job must not be replaced. */
@@ -19,29 +18,14 @@ interface JobFields extends JobInput {
   isArchived: boolean;
 }
 
-export interface SavedCopy {
-  output: StorageEntry;
-  losses: Loss[];
-}
-
-/** A validated output that is about to be saved in the album. */
-export interface PendingCopy {
-  sizeBytes: number;
-  hash: string;
-  losses: Loss[];
-}
-
-/** The copy is at `stagingPath` while its original is removed, and then moves to `targetPath`. */
-export interface ReplacementPaths {
+interface ReplacementPaths {
+  /** Where the copy is while its original is removed: in the same directory, under an unused name. */
   stagingPath: string;
+  /** Where it ends if the original is gone. */
   targetPath: string;
+  /** Where it ends if the original stays. */
+  rollbackPath: string;
 }
-
-export type JobResult =
-  | ({ state: 'done' } & SavedCopy)
-  | { state: 'alreadyOptimized' }
-  | { state: 'cancelled' }
-  | { state: 'failed'; reason: FailureReason };
 
 export type JobStatus =
   | { state: 'queued' }
@@ -50,7 +34,7 @@ export type JobStatus =
   | { state: 'running'; attemptCount: number; pendingCopy?: PendingCopy }
   | JobResult
   | ({ state: 'replacing' } & SavedCopy & ReplacementPaths)
-  | { state: 'replaced'; output: StorageEntry };
+  | ({ state: 'replaced' } & SavedCopy);
 
 /** It is stored as JSON, so a change to this type needs a migration. */
 export type CompressionJob = JobFields & JobStatus;
@@ -74,4 +58,15 @@ export function isPending({ state }: CompressionJob): boolean {
 
 export function hasOutput(job: CompressionJob) {
   return 'output' in job;
+}
+
+export function isReplaceable(job: CompressionJob): job is DoneJob & { keepOnlyReason: null } {
+  return job.state === 'done' && job.keepOnlyReason === null;
+}
+
+/** Sums by how much each copy among `jobs` is smaller than its original. */
+export function sumSavedBytes(jobs: readonly CompressionJob[]): number {
+  return jobs
+    .filter(hasOutput)
+    .reduce((totalBytes, job) => totalBytes + job.source.sizeBytes - job.output.sizeBytes, 0);
 }

@@ -1,7 +1,6 @@
 import type { CompressionJob } from './job';
 import type { Database } from '../database/database';
-
-export const PAGE_JOB_COUNT = 500;
+import { ROWS_PER_PAGE } from '../database/pages';
 
 /** Resolves to the stored jobs in the order in which they were added. */
 export async function readJobs(database: Database): Promise<CompressionJob[]> {
@@ -10,10 +9,10 @@ export async function readJobs(database: Database): Promise<CompressionJob[]> {
   for (;;) {
     const rows = await database.queryRows<{ position: number; job: string }>(
       'SELECT position, job FROM compression_jobs WHERE position > ? ORDER BY position LIMIT ?',
-      [lastPosition, PAGE_JOB_COUNT],
+      [lastPosition, ROWS_PER_PAGE],
     );
     jobs.push(...rows.map((row) => JSON.parse(row.job)));
-    if (rows.length < PAGE_JOB_COUNT) {
+    if (rows.length < ROWS_PER_PAGE) {
       return jobs;
     }
     lastPosition = rows[rows.length - 1].position;

@@ -17,7 +17,7 @@ export interface KeptCopies {
 export const NO_KEPT_COPIES: KeptCopies = { paths: new Set(), chosenPaths: new Set() };
 
 /** What a rename or a move leaves unchanged. */
-function getAttributesKey({ sizeBytes, modifiedMs }: KeptCopyRow | StorageEntry): string {
+export function getAttributesKey({ sizeBytes, modifiedMs }: KeptCopyRow | StorageEntry): string {
   return `${sizeBytes}:${modifiedMs}`;
 }
 

@@ -1,4 +1,5 @@
-import type { JobOptions, JobStatus } from './compressionJob';
+import { saveAlbumCopy } from './albumCopy';
+import type { JobOptions, JobResult } from './compressionJob';
 import { createImageSteps } from './imageSteps';
 import { type MediaFile, type MediaServices, readFileEntry } from './inspectMedia';
 import { predictLosses } from './losses';
@@ -7,51 +8,34 @@ import { MIN_SOURCE_BYTES } from './presets';
 import { createVideoSteps } from './videoSteps';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
-import { getBaseName } from '../../utils/paths';
-import { copyModifiedTime } from '../operations/copyModifiedTime';
 
 /** A job holds the output twice, in the cache and in the album. */
-export function getRequiredFreeBytes(source: MediaFile): number {
-  return 2 * source.entry.sizeBytes;
+export function getRequiredFreeBytes(source: StorageEntry): number {
+  return 2 * source.sizeBytes;
 }
 
-async function assertUnchanged(fileSystem: FileSystemPort, entry: StorageEntry): Promise<void> {
+export async function assertUnchanged(
+  fileSystem: FileSystemPort,
+  entry: StorageEntry,
+): Promise<void> {
   const { sizeBytes, modifiedMs } = await readFileEntry(fileSystem, entry.path);
   if (sizeBytes !== entry.sizeBytes || modifiedMs !== entry.modifiedMs) {
     throw new MediaError('changed');
   }
 }
 
-/** Resolves to the path in the album, once the file there has the bytes that were validated. */
-async function saveVerifiedCopy(
-  { fileSystem, mediaLibrary }: MediaServices,
-  output: StorageEntry,
-  fileName: string,
-): Promise<string> {
-  const expectedHash = await fileSystem.hashFileRange(output.path, 0, output.sizeBytes);
-  const savedPath = await mediaLibrary.saveToAlbum(output.path, fileName);
-  const savedHash = await fileSystem
-    .hashFileRange(savedPath, 0, output.sizeBytes)
-    .catch(createErrorHandler('hashSavedCopy', null));
-  if (savedHash !== expectedHash) {
-    // The file is not deleted: with other bytes, it may be an earlier copy and not this job's.
-    throw new MediaError('savedCopyDiffers');
-  }
-  return savedPath;
-}
-
 async function runSteps(
   services: MediaServices,
   source: MediaFile,
   options: JobOptions,
-): Promise<JobStatus> {
+): Promise<JobResult> {
   const { fileSystem } = services;
   await assertUnchanged(fileSystem, source.entry);
   if (source.entry.sizeBytes < MIN_SOURCE_BYTES) {
     return { state: 'alreadyOptimized' };
   }
   const { freeBytes } = await fileSystem.getDiskSpace(fileSystem.internalVolume);
-  if (freeBytes < getRequiredFreeBytes(source)) {
+  if (freeBytes < getRequiredFreeBytes(source.entry)) {
     throw new MediaError('lowSpace');
   }
 
@@ -72,19 +56,20 @@ async function runSteps(
   if (output.sizeBytes >= source.entry.sizeBytes) {
     return { state: 'alreadyOptimized' };
   }
+  const hashing = fileSystem.hashFileRange(outputPath, 0, output.sizeBytes);
+  const pendingCopy = {
+    sizeBytes: output.sizeBytes,
+    hash: await attachFailureReason(hashing, 'saveFailed'),
+    losses: [...predictLosses(source, options.presetName), ...metadataLosses],
+  };
   if (options.signal.aborted) {
     return { state: 'cancelled' };
   }
 
-  const stem = getBaseName(source.entry.path).replace(/\.\w+$/, '');
-  const saving = saveVerifiedCopy(services, output, `${stem}.${steps.outputExtension}`);
-  const savedPath = await attachFailureReason(saving, 'saveFailed');
-  const losses = new Set([...predictLosses(source, options.presetName), ...metadataLosses]);
-  if (!(await copyModifiedTime(fileSystem, source.entry, savedPath))) {
-    losses.add('date');
-  }
-  const savedCopy = await readFileEntry(fileSystem, savedPath, 'saveFailed');
-  return { state: 'done', output: savedCopy, losses: [...losses] };
+  await options.onBeforeSave?.(pendingCopy);
+  const outputFile = { path: outputPath, extension: steps.outputExtension };
+  const saving = saveAlbumCopy(services, source.entry, outputFile, pendingCopy);
+  return { state: 'done', ...(await attachFailureReason(saving, 'saveFailed')) };
 }
 
 /** Saves a smaller copy of `source` in the album. It only reads `source`, and never rejects. */
@@ -92,7 +77,7 @@ export async function compressMedia(
   services: MediaServices,
   source: MediaFile,
   options: JobOptions,
-): Promise<JobStatus> {
+): Promise<JobResult> {
   try {
     return await runSteps(services, source, options);
   } catch (error) {

@@ -1,44 +1,32 @@
-import type { MediaFile } from './inspectMedia';
 import type { Loss } from './losses';
 import type { FailureReason } from './mediaError';
 import type { PresetName } from './presets';
 import type { StorageEntry } from '../../ports/fileSystem';
 
-/** Why the original of a job must not be replaced. */
-export type KeepOnlyReason = 'originalNotFound' | 'severalOriginals' | 'noLocationAccess';
-
-export interface JobInput {
-  /** The original, or the picker's copy if no single original was found. */
-  source: MediaFile;
-  keepOnlyReason: KeepOnlyReason | null;
+export interface SavedCopy {
+  output: StorageEntry;
+  losses: Loss[];
 }
 
-/** A file that cannot become a job. */
-export interface SkippedFile {
-  path: string;
-  reason: FailureReason;
+/** A validated output that is about to be saved in the album. */
+export interface PendingCopy {
+  sizeBytes: number;
+  hash: string;
+  losses: Loss[];
 }
 
-export interface PreparedBatch {
-  inputs: JobInput[];
-  skippedFiles: SkippedFile[];
-}
-
-export type JobStatus =
-  | { state: 'queued' }
-  | { state: 'running'; progress: number }
-  | { state: 'done'; output: StorageEntry; losses: Loss[] }
+export type JobResult =
+  | ({ state: 'done' } & SavedCopy)
   | { state: 'alreadyOptimized' }
   | { state: 'cancelled' }
   | { state: 'failed'; reason: FailureReason };
-
-export type CompressionJob = JobInput & JobStatus;
-export type DoneJob = Extract<CompressionJob, { state: 'done' }>;
 
 export interface JobOptions {
   presetName: PresetName;
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
+  /** Awaited before the output is saved. From then on, `signal` has no effect. */
+  onBeforeSave?: (pendingCopy: PendingCopy) => Promise<unknown>;
 }
 
 /** The steps of a job that differ between images and videos. */

@@ -1,7 +1,8 @@
 import type { Dimensions } from '../../ports/mediaCodec';
 import { KB } from '../../utils/units';
 
-export const MAX_COMPRESSION_ITEM_COUNT = 20;
+/** The system picker copies each item into the cache. Other selections have no limit. */
+export const MAX_PICKED_ITEM_COUNT = 20;
 /** A smaller source counts as already optimized, and is not encoded. */
 export const MIN_SOURCE_BYTES = 10 * KB;
 

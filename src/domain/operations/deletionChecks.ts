@@ -14,6 +14,7 @@ export type DeletionFailureReason =
   | 'reserved'
   | 'lastCopy'
   | 'unrecordedCopy'
+  | 'copyNotMoved'
   | (typeof TRASH_FAILURE_REASONS)[number];
 
 export function isTrashFailure(reason: DeletionFailureReason): boolean {

@@ -43,6 +43,12 @@ function truncateToBytes(text: string, maxBytes: number): string {
   return codePoints.join('');
 }
 
+/** Turns "a.heic" into "a.jpg", and shortens the stem as far as `MAX_NAME_BYTES` requires. */
+export function changeExtension(fileName: string, extension: string): string {
+  const suffix = `.${extension}`;
+  return truncateToBytes(getStem(fileName, 'file'), MAX_NAME_BYTES - suffix.length) + suffix;
+}
+
 /** Turns "a.jpg" into "a (2).jpg", and shortens the stem as far as `MAX_NAME_BYTES` requires. */
 export function createNumberedName(
   name: string,

@@ -1,35 +1,41 @@
-import { View } from 'react-native';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural, t } from '@lingui/core/macro';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { CautionList } from './CautionList';
-import { listCautions } from './messages';
+import { describeRequiredSpace, describeSkipReason, listCautions } from './messages';
 import { RadioCard } from './RadioCard';
-import { SkippedRows } from './SkippedRows';
 import { StatusRow } from './StatusRow';
+import { UnsavedJobsBanner } from './UnsavedJobsBanner';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { StatCards } from '../../components/StatCards';
-import type { PreparedBatch } from '../../domain/media/compressionJob';
-import { estimateOutputBytes } from '../../domain/media/estimateSize';
+import { FailureRow } from '../../components/storage/FailureRow';
+import { VirtualList } from '../../components/VirtualList';
+import { useDiskSpace } from '../../context/VolumeContext';
+import { planBatch, type PlannedItem } from '../../domain/compressionQueue/planBatch';
+import type { PreparedBatch, SkippedFile } from '../../domain/compressionQueue/prepareBatch';
 import { predictLosses } from '../../domain/media/losses';
 import { PRESET_NAMES, type PresetName, PRESETS } from '../../domain/media/presets';
-import { sumSizes } from '../../domain/storage/storageIndex';
-import { formatBytes, formatCount } from '../../utils/formatNumber';
+import { formatBytes, formatInteger } from '../../utils/formatNumber';
 
-const PRESET_TEXTS: Record<PresetName, { title: string; videoLabel: string }> = {
-  low: { title: 'Low: best quality', videoLabel: '1080p' },
-  medium: { title: 'Medium: balanced', videoLabel: '720p' },
-  high: { title: 'High: smallest files', videoLabel: '480p' },
+const PRESET_TEXTS: Record<PresetName, { title: MessageDescriptor; videoHeight: number }> = {
+  low: { title: msg`Low: best quality`, videoHeight: 1080 },
+  medium: { title: msg`Medium: balanced`, videoHeight: 720 },
+  high: { title: msg`High: smallest files`, videoHeight: 480 },
 };
 
-const PRESET_OPTIONS = PRESET_NAMES.map((value) => {
-  const { imageLongEdge } = PRESETS[value];
-  const { title, videoLabel } = PRESET_TEXTS[value];
-  const description = `${imageLongEdge} px photos, ${videoLabel} videos`;
-  return { value, title, description };
-});
+function listPresetOptions() {
+  return PRESET_NAMES.map((value) => {
+    const { imageLongEdge } = PRESETS[value];
+    const { title, videoHeight } = PRESET_TEXTS[value];
+    const description = t`${imageLongEdge} px photos, ${videoHeight}p videos`;
+    return { value, title: t(title), description };
+  });
+}
 
 interface Props {
   batch: PreparedBatch;
@@ -40,72 +46,138 @@ interface Props {
 }
 
 export function BatchSetup({ batch, presetName, onSelectPreset, onPickMedia, onStart }: Props) {
-  const { inputs, skippedFiles } = batch;
+  const { items, skippedFiles } = batch;
+  const freeBytes = useDiskSpace()?.freeBytes ?? Infinity;
 
-  if (inputs.length === 0) {
-    return (
-      <Screen title="Compressor" footer={<PillButton label="Choose again" onPress={onPickMedia} />}>
-        <ScrollContent>
-          <EmptyState
-            icon="image-off-outline"
-            accent="orange"
-            title="Nothing to compress"
-            description="Sparebyte takes JPEG, HEIC, AVIF, PNG and WebP photos, and MP4, MOV and 3GP videos."
-          />
-          <View>
-            <SkippedRows skippedFiles={skippedFiles} />
-          </View>
-        </ScrollContent>
-      </Screen>
-    );
+  if (items.length === 0) {
+    return <EmptyBatch skippedFiles={skippedFiles} onPickMedia={onPickMedia} />;
   }
 
-  const sourceBytes = sumSizes(inputs.map(({ source }) => source.entry));
-  const estimates = inputs.map(({ source }) => estimateOutputBytes(source, presetName));
-  const estimatedBytes = estimates.reduce((sum, sizeBytes) => sum + sizeBytes, 0);
-  const itemCountText = formatCount(inputs.length, 'item');
+  const { plannedItems, sourceBytes, estimatedBytes } = planBatch(items, presetName, freeBytes);
+  const blockedItems = plannedItems.filter((item) => !item.hasEnoughSpace);
+  const runnableItems = plannedItems.filter((item) => item.hasEnoughSpace);
+  const itemCount = items.length;
+  const skippedCount = formatInteger(skippedFiles.length);
+  const itemCountText = plural(itemCount, { one: '# item', other: '# items' });
+  const skippedCountText = t`${skippedCount} skipped`;
+
+  const header = (
+    <>
+      <StatCards
+        statistics={[
+          { label: t`Size now`, value: formatBytes(sourceBytes) },
+          { label: t`Estimated size`, value: formatBytes(estimatedBytes), color: 'success' },
+        ]}
+      />
+      <UnsavedJobsBanner />
+      {blockedItems.length > 0 && (
+        <LowSpaceBanner count={blockedItems.length} hasRunnableItems={runnableItems.length > 0} />
+      )}
+      <RadioCard
+        label={t`Compression`}
+        options={listPresetOptions()}
+        selectedValue={presetName}
+        onSelect={onSelectPreset}
+      />
+    </>
+  );
 
   return (
     <Screen
-      title="Compressor"
-      subtitle={
-        skippedFiles.length > 0
-          ? `${itemCountText} · ${skippedFiles.length} skipped`
-          : itemCountText
-      }
+      title={t`Compressor`}
+      subtitle={skippedFiles.length > 0 ? `${itemCountText} · ${skippedCountText}` : itemCountText}
       headerActions={
-        <IconButton icon="image-multiple-outline" label="Choose again" onPress={onPickMedia} />
+        <IconButton icon="image-multiple-outline" label={t`Choose again`} onPress={onPickMedia} />
       }
-      footer={<PillButton label="Start" detail={itemCountText} onPress={onStart} />}
+      footer={<PillButton label={t`Start`} detail={itemCountText} onPress={onStart} />}
     >
-      <ScrollContent>
-        <StatCards
-          statistics={[
-            { label: 'Size now', value: formatBytes(sourceBytes) },
-            { label: 'Estimated size', value: formatBytes(estimatedBytes), color: 'success' },
-          ]}
-        />
-        <RadioCard
-          label="Compression"
-          options={PRESET_OPTIONS}
-          selectedValue={presetName}
-          onSelect={onSelectPreset}
-        />
-        <View>
-          <SkippedRows skippedFiles={skippedFiles} />
-          {inputs.map(({ source, keepOnlyReason }, index) => (
-            <StatusRow
-              key={source.entry.path}
-              path={source.entry.path}
-              status={`${formatBytes(source.entry.sizeBytes)} → about ${formatBytes(estimates[index])}`}
-            >
-              <CautionList
-                cautions={listCautions(predictLosses(source, presetName), keepOnlyReason)}
-              />
-            </StatusRow>
-          ))}
-        </View>
-      </ScrollContent>
+      <VirtualList
+        data={[...skippedFiles, ...blockedItems, ...runnableItems]}
+        ListHeaderComponent={header}
+        getItemType={(row) => ('reason' in row ? 'skipped' : 'planned')}
+        renderItem={({ item: row }) =>
+          'reason' in row ? (
+            <SkippedRow {...row} />
+          ) : (
+            <PlannedRow {...row} presetName={presetName} />
+          )
+        }
+      />
     </Screen>
+  );
+}
+
+function EmptyBatch({
+  skippedFiles,
+  onPickMedia,
+}: Pick<Props, 'onPickMedia'> & Pick<PreparedBatch, 'skippedFiles'>) {
+  const navigation = useNavigation();
+  const header = skippedFiles.some(({ reason }) => reason === 'hasCopy') ? (
+    <EmptyState
+      icon="check-circle-outline"
+      accent="green"
+      title={t`Already compressed`}
+      description={t`Replace the originals with their copies to free the space.`}
+      action={{
+        label: t`Ready to replace`,
+        onPress: () => navigation.dispatch(StackActions.replace('ReadyToReplace')),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="image-off-outline"
+      accent="orange"
+      title={t`Nothing to compress`}
+      description={t`Sparebyte takes JPEG, HEIC, AVIF, PNG and WebP photos, and MP4, MOV and 3GP videos.`}
+    />
+  );
+  return (
+    <Screen
+      title={t`Compressor`}
+      footer={<PillButton label={t`Choose again`} variant="secondary" onPress={onPickMedia} />}
+    >
+      <VirtualList
+        data={skippedFiles}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <SkippedRow {...item} />}
+      />
+    </Screen>
+  );
+}
+
+function LowSpaceBanner({ count, hasRunnableItems }: { count: number; hasRunnableItems: boolean }) {
+  return (
+    <Banner
+      icon="alert-outline"
+      accent="orange"
+      title={plural(count, { one: "# item doesn't fit yet", other: "# items don't fit yet" })}
+      message={
+        hasRunnableItems
+          ? t`An item needs twice its size free. The others go first, and replacing their originals makes room.`
+          : t`An item needs twice its size free. Free up some space first.`
+      }
+    />
+  );
+}
+
+function SkippedRow({ path, reason }: SkippedFile) {
+  return <FailureRow path={path} message={describeSkipReason(reason)} />;
+}
+
+function PlannedRow({
+  item: { source, media, keepOnlyReason },
+  estimatedBytes,
+  hasEnoughSpace,
+  presetName,
+}: PlannedItem & Pick<Props, 'presetName'>) {
+  const sourceSize = formatBytes(source.sizeBytes);
+  const estimatedSize = formatBytes(estimatedBytes);
+  const cautions = listCautions(media ? predictLosses(media, presetName) : [], keepOnlyReason);
+  return (
+    <StatusRow path={source.path} status={t`${sourceSize} → about ${estimatedSize}`}>
+      <CautionList
+        cautions={hasEnoughSpace ? cautions : [describeRequiredSpace(source), ...cautions]}
+      />
+    </StatusRow>
   );
 }

@@ -1,61 +1,106 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 
-import { BatchResult } from './BatchResult';
 import { BatchSetup } from './BatchSetup';
+import { JobResults } from './JobResults';
 import { MediaChoice } from './MediaChoice';
-import { RunningBatch } from './RunningBatch';
-import { useCompressor } from './useCompressor';
+import { RetryBanner } from './RetryBanner';
+import { RunningQueue } from './RunningQueue';
+import { useMediaSelection } from './useMediaSelection';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
+import { useJobStore, useJobStoreState } from '../../context/JobStoreContext';
+import { hasOutput, isPending, type JobInput } from '../../domain/compressionQueue/job';
+import { enqueueJobs, listBatchJobs } from '../../domain/compressionQueue/queueCommands';
 import type { PresetName } from '../../domain/media/presets';
 import type { ScreenProps } from '../../routes';
+import { closeBatch } from '../../store/compressionQueue';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { formatInteger } from '../../utils/formatNumber';
 
-export function CompressorScreen({ route }: ScreenProps<'Compressor'>) {
+export function MediaAccessGate({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <StorageAccessGate
-      title="Compressor"
+      title={title}
       requiredAccess="media"
       explanation={t`Sparebyte needs all-files access to read your photos and videos with their date and location.`}
     >
-      <CompressorContent paths={route.params?.paths ?? []} />
+      {children}
     </StorageAccessGate>
   );
 }
 
-function CompressorContent({ paths }: { paths: string[] }) {
-  const { state, pickMedia, startBatch, cancelBatch, reopenBatch } = useCompressor(paths);
+export function CompressorScreen(props: ScreenProps<'Compressor'>) {
+  return (
+    <MediaAccessGate title={t`Compressor`}>
+      <CompressorContent {...props} />
+    </MediaAccessGate>
+  );
+}
+
+function CompressorContent({ navigation, route }: ScreenProps<'Compressor'>) {
+  const dispatch = useAppDispatch();
+  const keepOriginalDefault = useAppSelector((state) => state.settings.keepOriginalDefault);
+  const jobStore = useJobStore();
+  const { jobs, syncStatus } = useJobStoreState();
+  const batchJobs = useMemo(() => listBatchJobs(jobs), [jobs]);
+  const { selection, pickMedia, chooseFiles, clearSelection } = useMediaSelection(
+    route.params?.paths ?? [],
+  );
   const [presetName, setPresetName] = useState<PresetName>('medium');
 
-  switch (state.status) {
-    case 'choosing':
-      return <MediaChoice error={state.error} onPickMedia={pickMedia} />;
-    case 'preparing':
-      return (
-        <Screen title="Compressor">
-          <LoadingState label="Reading your photos and videos…" />
-        </Screen>
-      );
-    case 'ready':
-      return (
-        <BatchSetup
-          batch={state.batch}
-          presetName={presetName}
-          onSelectPreset={setPresetName}
-          onPickMedia={pickMedia}
-          onStart={() => startBatch(state.batch, presetName)}
-        />
-      );
-    case 'running':
-      return <RunningBatch jobs={state.jobs} onCancel={cancelBatch} />;
-    case 'finished':
-      return (
-        <BatchResult
-          jobs={state.jobs}
-          skippedFiles={state.batch.skippedFiles}
-          onRetry={() => reopenBatch(state.batch)}
-        />
-      );
+  useEffect(
+    () => () => {
+      dispatch(closeBatch());
+    },
+    [dispatch],
+  );
+
+  function startBatch(inputs: JobInput[]): void {
+    enqueueJobs(jobStore, inputs, presetName);
+    clearSelection();
+    // A language change remounts this screen, which must not offer the same files again.
+    navigation.setParams({ paths: [] });
   }
+
+  if (selection.status === 'preparing' || syncStatus === 'loading') {
+    return (
+      <Screen title={t`Compressor`}>
+        <LoadingState label={t`Reading your photos and videos…`} />
+      </Screen>
+    );
+  }
+  if (selection.status === 'ready') {
+    return (
+      <BatchSetup
+        batch={selection.batch}
+        presetName={presetName}
+        onSelectPreset={setPresetName}
+        onPickMedia={pickMedia}
+        onStart={() => startBatch(selection.batch.items)}
+      />
+    );
+  }
+  if (selection.status === 'pickerFailed' || batchJobs.length === 0) {
+    return (
+      <MediaChoice hasPickerFailed={selection.status === 'pickerFailed'} onPickMedia={pickMedia} />
+    );
+  }
+  if (batchJobs.some(isPending)) {
+    return <RunningQueue jobs={batchJobs} />;
+  }
+
+  const copyCount = formatInteger(batchJobs.filter(hasOutput).length);
+  const totalCount = formatInteger(batchJobs.length);
+  return (
+    <JobResults
+      title={t`Compressor`}
+      subtitle={t`${copyCount} of ${totalCount} compressed`}
+      jobs={batchJobs}
+      isReplaceDefault={!keepOriginalDefault}
+    >
+      <RetryBanner jobs={batchJobs} onChooseAgain={chooseFiles} />
+    </JobResults>
+  );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import type { DoneJob } from '../../domain/media/compressionJob';
+import type { DoneJob } from '../../domain/compressionQueue/job';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
@@ -18,22 +19,24 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
   const { mediaPreview } = useServices();
   const [visiblePath, setVisiblePath] = useState(job.output.path);
   const [isZoomed, setIsZoomed] = useState(false);
+  const sourceSize = formatBytes(job.source.sizeBytes);
+  const outputSize = formatBytes(job.output.sizeBytes);
   const versions = [
-    { value: job.source.entry.path, label: `Before · ${formatBytes(job.source.entry.sizeBytes)}` },
-    { value: job.output.path, label: `After · ${formatBytes(job.output.sizeBytes)}` },
+    { value: job.source.path, label: t`Before · ${sourceSize}` },
+    { value: job.output.path, label: t`After · ${outputSize}` },
   ];
 
   const zoomButton = (
     <IconButton
       icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-      label={isZoomed ? 'Zoom out' : 'Zoom in'}
+      label={isZoomed ? t`Zoom out` : t`Zoom in`}
       onPress={() => setIsZoomed(!isZoomed)}
     />
   );
   const versionPicker = (
     <View style={styles.versionPicker}>
       <FilterBar
-        label="Version"
+        label={t`Version`}
         isWrapping
         options={versions}
         selectedValue={visiblePath}
@@ -47,7 +50,7 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
       {/* A modal is a separate window, with insets of its own. */}
       <SafeAreaProvider style={styles.background}>
         <Screen
-          title="Before and after"
+          title={t`Before and after`}
           subtitle={getBaseName(job.output.path)}
           headerActions={zoomButton}
           footer={versionPicker}

@@ -1,7 +1,13 @@
-import { describeLosses } from './messages';
+import { t } from '@lingui/core/macro';
+
+import { formatLosses } from './lossMessages';
 import { DeletionDialog } from '../../components/storage/DeletionDialog';
-import type { DoneJob } from '../../domain/media/compressionJob';
+import { useJobStore } from '../../context/JobStoreContext';
+import { type DoneJob, isPending } from '../../domain/compressionQueue/job';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
+import { joinSentences } from '../../i18n/formatText';
+import { runReplacement } from '../../store/compressionQueue';
+import { useAppSelector } from '../../store/hooks';
 
 interface Props {
   jobs: DoneJob[];
@@ -9,18 +15,31 @@ interface Props {
   onFinished: (result: DeletionResult) => void;
 }
 
-/** Deletes the originals of `jobs`, each only while its saved copy is still intact. */
+/** Replaces the originals of `jobs`, each only while its saved copy is still intact. */
 export function ReplaceDialog({ jobs, ...dialogProps }: Props) {
-  const keptCopies = new Map(jobs.map((job) => [job.source.entry.path, job.output]));
-  const losses = [...new Set(jobs.flatMap((job) => job.losses))];
-  const lossNote = losses.length > 0 ? ` You will lose: ${describeLosses(losses)}.` : '';
+  const isInPlace = useAppSelector((state) => state.storageStatus.access === 'all');
+  const hasPendingJobs = useJobStore().getState().jobs.some(isPending);
+  const lossList = formatLosses([...new Set(jobs.flatMap((job) => job.losses))]);
+  const note = joinSentences(
+    isInPlace
+      ? t`Each smaller copy takes its original's folder, name and date.`
+      : t`The smaller copies stay in the Compressed album.`,
+    lossList !== '' && t`You will lose: ${lossList}.`,
+    isInPlace && hasPendingJobs && t`Only “Delete now” makes room for the remaining items.`,
+  );
+
   return (
     <DeletionDialog
       tool="compressor"
       {...dialogProps}
-      entries={jobs.map((job) => job.source.entry)}
-      note={`The smaller copies stay in the Compressed album.${lossNote}`}
-      options={{ needsSystemConsent: true, keptCopies, isReplacement: true }}
+      entries={jobs.map((job) => job.source)}
+      note={note}
+      runDeletion={(_tool, entries, options) => {
+        // After a failure of the trash, `entries` are only those that the user confirmed again.
+        const confirmedSources = new Set(entries);
+        const confirmedJobs = jobs.filter((job) => confirmedSources.has(job.source));
+        return runReplacement(confirmedJobs, options);
+      }}
     />
   );
 }

@@ -1,50 +1,57 @@
-import { useState } from 'react';
+import { t } from '@lingui/core/macro';
+import { useMemo, useState } from 'react';
 
-import type { DoneJob } from '../../domain/media/compressionJob';
-import type { DeletionFailure, DeletionResult } from '../../domain/operations/deleteEntries';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type Candidate, createReplaceSelection, setLossAccepted } from './replaceSelection';
+import type { CompressionJob } from '../../domain/compressionQueue/job';
+import type { Loss } from '../../domain/media/losses';
+import type { DeletionResult } from '../../domain/operations/deleteEntries';
+import { toggleEntry } from '../../domain/storage/selection';
+import { useAppDispatch } from '../../store/hooks';
 import { showMessage } from '../../store/messageSlice';
 
-/** Holds the choice between Keep and Replace, and what became of each original. */
-export function useReplacement(doneJobs: DoneJob[]) {
+type Outcome = Pick<DeletionResult, 'freedBytes' | 'trashedItems' | 'failures'>;
+
+const NO_OUTCOME: Outcome = { freedBytes: 0, trashedItems: [], failures: [] };
+
+/** Holds the choice between Keep and Replace, and the outcome of this screen's replacements. */
+export function useReplacement(jobs: CompressionJob[], isReplaceDefault: boolean) {
   const dispatch = useAppDispatch();
-  const keepOriginalDefault = useAppSelector((state) => state.settings.keepOriginalDefault);
-  const [isReplaceChosen, setIsReplaceChosen] = useState(!keepOriginalDefault);
-  const [requestedJobs, setRequestedJobs] = useState(() =>
-    doneJobs.filter((job) => job.losses.length === 0),
-  );
-  const [deletedPaths, setDeletedPaths] = useState<string[]>([]);
-  const [failures, setFailures] = useState<DeletionFailure[]>([]);
-
-  const replacedJobs = doneJobs.filter((job) => deletedPaths.includes(job.source.entry.path));
-  const replaceableJobs = doneJobs.filter(
-    (job) => job.keepOnlyReason === null && !replacedJobs.includes(job),
-  );
-
-  function toggleJob(job: DoneJob): void {
-    setRequestedJobs((jobs) =>
-      jobs.includes(job) ? jobs.filter((requestedJob) => requestedJob !== job) : [...jobs, job],
-    );
+  const [isReplaceChosen, setIsReplaceChosen] = useState(isReplaceDefault);
+  const [state, setState] = useState(() => createReplaceSelection(jobs));
+  const [outcome, setOutcome] = useState(NO_OUTCOME);
+  if (state.jobs !== jobs) {
+    setState(createReplaceSelection(jobs, state));
   }
+  const failuresByPath = useMemo(
+    () => new Map(outcome.failures.map(({ path, reason }) => [path, reason])),
+    [outcome.failures],
+  );
 
-  function recordDeletion(result: DeletionResult): void {
-    setDeletedPaths((paths) => [...paths, ...result.deletedPaths]);
-    setFailures(result.failures);
+  function recordResult(result: DeletionResult): void {
+    setOutcome({
+      // The figure of a replacement is negative while its originals are in the trash.
+      freedBytes: outcome.freedBytes + Math.max(0, result.freedBytes),
+      trashedItems: outcome.trashedItems.concat(result.trashedItems),
+      failures: result.failures,
+    });
     setIsReplaceChosen(false);
-    if (result.cancelledCount > 0) {
-      dispatch(showMessage('Nothing was deleted. You have both the originals and the copies.'));
+    if (result.cancelledCount > 0 && result.deletedPaths.length === 0) {
+      dispatch(showMessage(t`Nothing was replaced. You have both the originals and the copies.`));
     }
   }
 
   return {
-    isReplacing: isReplaceChosen && replaceableJobs.length > 0,
-    replaceableJobs,
-    selectedJobs: replaceableJobs.filter((job) => requestedJobs.includes(job)),
-    replacedJobs,
-    failures,
+    ...state,
+    ...outcome,
+    failuresByPath,
+    isReplacing: isReplaceChosen && state.candidatesByJobId.size > 0,
     setIsReplaceChosen,
-    toggleJob,
-    recordDeletion,
+    toggleCandidate: (candidate: Candidate) =>
+      setState({ ...state, selection: toggleEntry(state.selection, candidate) }),
+    setLossAccepted: (loss: Loss, isAccepted: boolean) =>
+      setState(setLossAccepted(state, loss, isAccepted)),
+    recordResult,
+    recordUndo: () => setOutcome({ ...outcome, trashedItems: [] }),
   };
 }
 

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { DiskSpaceCard, LOW_STORAGE_FRACTION } from './DiskSpaceCard';
+import { PausedQueueBanner } from './PausedQueueBanner';
 import { ToolGrid } from './ToolGrid';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
@@ -30,6 +31,7 @@ export function HomeScreen() {
             action={{ label: t`Find junk`, onPress: () => navigation.navigate('JunkScan') }}
           />
         )}
+        <PausedQueueBanner />
         <FreeSpaceCard />
         <TrashLink />
         <ToolGrid />

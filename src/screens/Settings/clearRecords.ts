@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { clearJobHistory } from '../../domain/compressionQueue/queueCommands';
 import { clearFileCaches } from '../../domain/database/fileCache';
 import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
@@ -15,7 +16,7 @@ import { clearTestSessions } from '../../store/testSessionsSlice';
 
 /** Removes the notification history, the cleanup log, its journal, the diagnostics and the hashes. */
 export function clearHistory(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, database, diagnosticsLog }) => {
+  return async (dispatch, _getState, { services, database, jobStore, diagnosticsLog }) => {
     try {
       await dispatch(clearNotificationHistory());
       await services.keyValueStorage.removeItem(getBackupKey(getSliceKey('cleanupLog')));
@@ -23,6 +24,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
       if (dispatch(checkCollectionLoaded('cleanupLog'))) {
         dispatch(clearCleanupLog());
         // Last, so that a failing database keeps nothing else from being cleared.
+        await clearJobHistory(jobStore, services.fileSystem);
         await clearJournal(database);
         await clearDailyTotals(database);
         await clearDecisions(database);

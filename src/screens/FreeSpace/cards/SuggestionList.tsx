@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { type CardActions, MinorSuggestionsCard, SuggestionCard } from './SuggestionCard';
 import { TopicCard } from './TopicCard';
 import { AppText } from '../../../components/AppText';
+import { ReadyToReplaceCard } from '../../../components/storage/ReadyToReplaceCard';
 import type { Suggestion } from '../../../domain/suggestions/suggestion';
 import { useCacheClear } from '../../../hooks/useCacheClear';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -32,6 +33,7 @@ export function SuggestionList({
   const keepingCards = renderCards('keeping');
   return (
     <>
+      <ReadyToReplaceCard />
       {keepingCards.length > 0 && <Section title={t`Keep your files`}>{keepingCards}</Section>}
       <Section title={t`Clear leftovers`}>
         {renderCards('leftovers')}

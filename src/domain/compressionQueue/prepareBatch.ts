@@ -1,0 +1,105 @@
+import type { CompressionJob, JobInput, KeepOnlyReason } from './job';
+import { findReadyJobs } from './readyJobs';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler, reportError } from '../../utils/errors';
+import { getFileCategory } from '../../utils/fileCategories';
+import { createTimeSlicer } from '../../utils/timeSlicer';
+import {
+  inspectMedia,
+  type MediaFile,
+  type MediaServices,
+  readFileEntry,
+} from '../media/inspectMedia';
+import { type FailureReason, getFailureReason } from '../media/mediaError';
+
+/** Inspecting a photo reads all of it, so a long batch is estimated from this many of each kind. */
+const MAX_SAMPLE_COUNT = 20;
+const STAT_CONCURRENCY = 8;
+
+export interface ChosenFile {
+  path: string;
+  keepOnlyReason: KeepOnlyReason | null;
+}
+
+export interface BatchItem extends JobInput {
+  isVideo: boolean;
+  /** Present if the item is in the inspected sample. */
+  media?: MediaFile;
+}
+
+export type SkipReason = FailureReason | 'hasCopy';
+
+/** A file that cannot become a job. */
+export interface SkippedFile {
+  path: string;
+  reason: SkipReason;
+}
+
+export interface PreparedBatch {
+  items: BatchItem[];
+  skippedFiles: SkippedFile[];
+}
+
+function sampleEvenly(items: BatchItem[]): BatchItem[] {
+  const stride = Math.ceil(items.length / MAX_SAMPLE_COUNT);
+  return items.filter((_item, index) => index % stride === 0);
+}
+
+/** Reads what the setup screen shows. It never rejects, and stops early once `signal` is aborted. */
+export async function prepareBatch(
+  services: MediaServices,
+  chosenFiles: readonly ChosenFile[],
+  { existingJobs, signal }: { existingJobs: readonly CompressionJob[]; signal?: AbortSignal },
+): Promise<PreparedBatch> {
+  const { fileSystem, mediaLibrary } = services;
+  // The grant decides what the following reads return, so it must come first.
+  const hasLocationAccess = await mediaLibrary
+    .requestLocationAccess()
+    .catch(createErrorHandler('requestLocationAccess', false));
+
+  // Two picked items can have the same original. The keys fix the order of the batch.
+  const itemsByPath = new Map<string, BatchItem | null>();
+  await createTimeSlicer().forEach(chosenFiles, ({ path }) => itemsByPath.set(path, null));
+  const listItems = () => [...itemsByPath.values()].filter((item) => item !== null);
+  const skippedFiles: SkippedFile[] = [];
+
+  function skipFile(path: string, reason: SkipReason): void {
+    if (itemsByPath.delete(path)) {
+      skippedFiles.push({ path, reason });
+    }
+  }
+
+  function skipUnreadableFile(path: string, error: unknown): void {
+    reportError('inspectMedia', error);
+    skipFile(path, getFailureReason(error, 'unreadable'));
+  }
+
+  async function readItem({ path, keepOnlyReason }: ChosenFile): Promise<void> {
+    itemsByPath.set(path, {
+      source: await readFileEntry(fileSystem, path),
+      keepOnlyReason: keepOnlyReason ?? (hasLocationAccess ? null : 'noLocationAccess'),
+      isVideo: getFileCategory(path) === 'videos',
+    });
+  }
+
+  async function inspectItem(item: BatchItem): Promise<void> {
+    item.media = await inspectMedia(services, item.source.path);
+  }
+
+  await forEachConcurrently(chosenFiles, { concurrency: STAT_CONCURRENCY, signal }, (file) =>
+    readItem(file).catch((error) => skipUnreadableFile(file.path, error)),
+  );
+
+  const earlierJobs = existingJobs.filter((job) => itemsByPath.has(job.source.path));
+  for (const { source } of await findReadyJobs(fileSystem, earlierJobs, signal)) {
+    skipFile(source.path, 'hasCopy');
+  }
+
+  const sample = [true, false].flatMap((isVideo) =>
+    sampleEvenly(listItems().filter((item) => item.isVideo === isVideo)),
+  );
+  await forEachConcurrently(sample, { concurrency: 1, signal }, (item) =>
+    inspectItem(item).catch((error) => skipUnreadableFile(item.source.path, error)),
+  );
+  return { items: listItems(), skippedFiles };
+}

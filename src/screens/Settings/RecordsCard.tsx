@@ -59,7 +59,7 @@ export function RecordsCard() {
       {dialogName === 'clearHistory' && (
         <AppDialog
           title={t`Clear history?`}
-          message={t`This removes your notification history (${plural(recordCount, { one: '# notification', other: '# notifications' })}), your cleanup history (${plural(cleanupCount, { one: '# cleanup', other: '# cleanups' })}) with its total and file names, and the error log. Your files, Trash and muted apps stay. This can't be undone.`}
+          message={t`This removes your notification history (${plural(recordCount, { one: '# notification', other: '# notifications' })}), your cleanup history (${plural(cleanupCount, { one: '# cleanup', other: '# cleanups' })}) with its total and file names, your swipe review progress and the error log. Your files, Trash and muted apps stay. This can't be undone.`}
           actions={[
             {
               label: t({ message: 'Clear', context: 'erase history' }),

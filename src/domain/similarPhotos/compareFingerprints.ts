@@ -1,7 +1,7 @@
 import { NO_MOTION, refineMotion, warpImage } from './alignImages';
 import { hasSameStructure } from './compareBlocks';
 import type { Fingerprint } from './fingerprint';
-import { halveImage, matchExposure } from './squareImage';
+import { halveImage, matchExposure, type SquareImage } from './squareImage';
 
 const MAX_ASPECT_DIFFERENCE = 0.03;
 const MAX_MEAN_CHROMA_DIFFERENCE = 14;
@@ -9,7 +9,7 @@ const MAX_MEAN_CHROMA_DIFFERENCE = 14;
 const MAX_COPY_DIFFERENCE = 5;
 
 const MIN_UNALIGNED_CORRELATION = 0.2;
-const MIN_ALIGNED_CORRELATION = 0.85;
+const MIN_ALIGNED_CORRELATION = 0.8;
 /** Bounds each parameter of `CameraMotion`. */
 const MAX_MOTION = 0.16;
 const MAX_EXPOSURE_RATIO = 2.2;
@@ -51,17 +51,22 @@ export function estimateSimilarity(left: Fingerprint, right: Fingerprint): numbe
 /** True for one scene, after a small camera motion and a change of exposure. */
 function isRetake(left: Fingerprint, right: Fingerprint): boolean {
   const aspectRatio = getAspectRatio(left);
-  const mediumLeft = halveImage(left.thumbnail);
-  const mediumRight = halveImage(right.thumbnail);
-  let motion = refineMotion(left.coarseThumbnail, right.coarseThumbnail, NO_MOTION, aspectRatio);
-  motion = refineMotion(mediumLeft, mediumRight, motion, aspectRatio);
-  const { correlation } = matchExposure(mediumLeft, warpImage(mediumRight, motion, aspectRatio));
-  if (correlation < MIN_ALIGNED_CORRELATION) {
-    return false;
+  let motion = NO_MOTION;
+
+  /** Refines `motion`, and returns the warped `image`, or null if it does not match `reference`. */
+  function alignImage(reference: SquareImage, image: SquareImage): Float32Array | null {
+    motion = refineMotion(reference, image, motion, aspectRatio);
+    const warped = warpImage(image, motion, aspectRatio);
+    return matchExposure(reference, warped).correlation >= MIN_ALIGNED_CORRELATION ? warped : null;
   }
 
-  motion = refineMotion(left.thumbnail, right.thumbnail, motion, aspectRatio);
-  const warped = warpImage(right.thumbnail, motion, aspectRatio);
+  const warped =
+    alignImage(left.coarseThumbnail, right.coarseThumbnail) &&
+    alignImage(halveImage(left.thumbnail), halveImage(right.thumbnail)) &&
+    alignImage(left.thumbnail, right.thumbnail);
+  if (!warped) {
+    return false;
+  }
   const { gain } = matchExposure(left.thumbnail, warped);
   return (
     motion.every((parameter) => Math.abs(parameter) <= MAX_MOTION) &&

@@ -56,10 +56,10 @@ const CRITERIA: Criterion[] = [
   { advantage: 'original', compare: (left, right) => right.file.modifiedMs - left.file.modifiedMs },
 ];
 
-/** Returns what makes `photo` better than `otherPhoto`, or null if it is not better. */
-export function findAdvantage(photo: Photo, otherPhoto: Photo): Advantage | null {
+/** Returns what makes `photo` better than `otherPhoto`, if it is. */
+export function findAdvantage(photo: Photo, otherPhoto: Photo): Advantage | undefined {
   const criterion = CRITERIA.find(({ compare }) => compare(photo, otherPhoto) !== 0);
-  return criterion && criterion.compare(photo, otherPhoto) > 0 ? criterion.advantage : null;
+  return criterion && criterion.compare(photo, otherPhoto) > 0 ? criterion.advantage : undefined;
 }
 
 export function findBestPhoto(photos: readonly Photo[]): Photo {

@@ -27,6 +27,16 @@ describe('the copy that stays', () => {
     expect(listCopiesAt([expectedPath, olderPath])[0].path).toBe(toAbsolutePath(expectedPath));
   });
 
+  it.each([
+    ['camera', ['DCIM/Camera/a.jpg', 'Trip/a.jpg']],
+    ['filed', ['Trip/a.jpg', 'Download/a.jpg']],
+    ['outsideApp', ['Download/a.jpg', `${WHATSAPP_IMAGES}/a.jpg`]],
+    ['name', ['Download/a.jpg', 'Download/a (1).jpg']],
+    ['age', ['A/a.jpg', 'B/a.jpg']],
+  ])('has the reason %s among %j', (expectedReason, paths) => {
+    expect(listCopiesAt(paths)[0].keepReason).toBe(expectedReason);
+  });
+
   it('is the oldest among equals', () => {
     expect(listCopiesAt(['A/a.jpg', 'B/a.jpg'])[0].path).toBe(toAbsolutePath('B/a.jpg'));
   });

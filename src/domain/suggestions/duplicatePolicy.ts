@@ -1,5 +1,5 @@
 import { type FileLocation, getFileLocation } from './locations';
-import type { SuggestedFile } from './suggestion';
+import type { KeepReason, SuggestedFile } from './suggestion';
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { DuplicateGroup } from '../duplicates/findDuplicates';
 import type { KeptCopies } from '../keptCopies/findKeptCopies';
@@ -24,20 +24,19 @@ function getUnsuffixedPath({ path }: StorageEntry): string {
   return path.replace(COPY_SUFFIX_PATTERN, '').toLowerCase();
 }
 
-/** Puts the copy that stays first. */
-export function sortByKeepPriority(
-  group: DuplicateGroup,
-  rootPath: string,
-  { paths, chosenPaths }: KeptCopies,
-): StorageEntry[] {
-  const rankedFiles = group.map((file) => ({
-    file,
-    choiceRank: chosenPaths.has(file.path) ? 0 : 1,
-    locationRank: LOCATION_RULES[getFileLocation(rootPath, file.path)].keepRank,
-    roleRank: paths.has(file.path) ? 0 : 1,
-    nameRank: hasCopySuffix(file) ? 1 : 0,
-  }));
-  rankedFiles.sort(
+function rankCopies(group: DuplicateGroup, rootPath: string, { paths, chosenPaths }: KeptCopies) {
+  const rankedCopies = group.map((file) => {
+    const location = getFileLocation(rootPath, file.path);
+    return {
+      file,
+      location,
+      choiceRank: chosenPaths.has(file.path) ? 0 : 1,
+      locationRank: LOCATION_RULES[location].keepRank,
+      roleRank: paths.has(file.path) ? 0 : 1,
+      nameRank: hasCopySuffix(file) ? 1 : 0,
+    };
+  });
+  return rankedCopies.sort(
     (left, right) =>
       left.choiceRank - right.choiceRank ||
       left.locationRank - right.locationRank ||
@@ -47,7 +46,30 @@ export function sortByKeepPriority(
       left.file.path.length - right.file.path.length ||
       (left.file.path < right.file.path ? -1 : 1),
   );
-  return rankedFiles.map(({ file }) => file);
+}
+
+/** Returns the first criterion of `rankCopies` in which its first two copies differ. */
+function getKeepReason([first, second]: ReturnType<typeof rankCopies>): KeepReason {
+  const isLocationBetter = first.locationRank < second.locationRank;
+  const reasons: [KeepReason, boolean][] = [
+    ['choice', first.choiceRank < second.choiceRank],
+    ['camera', isLocationBetter && first.location === 'camera'],
+    ['filed', isLocationBetter && first.location === 'filed'],
+    ['outsideApp', isLocationBetter],
+    ['keptBefore', first.roleRank < second.roleRank],
+    ['name', first.nameRank < second.nameRank],
+    ['age', first.file.modifiedMs < second.file.modifiedMs],
+  ];
+  return reasons.find(([, applies]) => applies)?.[0] ?? 'pathLength';
+}
+
+/** Puts the copy that stays first. */
+export function sortByKeepPriority(
+  group: DuplicateGroup,
+  rootPath: string,
+  keptCopies: KeptCopies,
+): StorageEntry[] {
+  return rankCopies(group, rootPath, keptCopies).map(({ file }) => file);
 }
 
 /** Lists the copy that stays, then the copies that may be deleted. Empty if none may be. */
@@ -56,15 +78,18 @@ export function listCopies(
   rootPath: string,
   keptCopies: KeptCopies,
 ): SuggestedFile[] {
-  const [keptCopy, ...otherCopies] = sortByKeepPriority(group, rootPath, keptCopies);
-  const extraCopies = otherCopies.filter((file) => !keptCopies.paths.has(file.path));
+  const rankedCopies = rankCopies(group, rootPath, keptCopies);
+  const [keptCopy, ...otherCopies] = rankedCopies;
+  const extraCopies = otherCopies.filter(({ file }) => !keptCopies.paths.has(file.path));
   if (extraCopies.length === 0) {
     return [];
   }
-  return [keptCopy, ...extraCopies].map((file) => ({
+  const keepReason = getKeepReason(rankedCopies);
+  return [keptCopy, ...extraCopies].map(({ file, location }) => ({
     ...file,
-    keptCopy,
-    isInInbox: LOCATION_RULES[getFileLocation(rootPath, file.path)].isInbox,
+    keptCopy: keptCopy.file,
+    keepReason,
+    isInInbox: LOCATION_RULES[location].isInbox,
   }));
 }
 
@@ -84,6 +109,7 @@ export function isSelectedByAll(file: SuggestedFile): boolean {
     return false;
   }
   return (
+    file.isSimilar ||
     file.isInInbox ||
     (hasCopySuffix(file) && getUnsuffixedPath(file) === getUnsuffixedPath(file.keptCopy))
   );

@@ -1,6 +1,6 @@
 import { isOldChatBackup } from './chatBackups';
 import { classifyFiles } from './classifyFiles';
-import { isSelectedByAll, listCopies } from './duplicatePolicy';
+import { isKeptCopy, isSelectedByAll, listCopies } from './duplicatePolicy';
 import type { SuggestedFile, Suggestion, SuggestionKind } from './suggestion';
 import { addOriginalPath, OLD_FILE_AGE_DAYS } from './suggestionRules';
 import { estimateVideoSavings, type VideoSavingsOptions } from './videoSavings';
@@ -14,6 +14,7 @@ import type { SelectedJunk } from '../junk/selectedJunk';
 import { forEachUnprotectedFile } from '../junk/suggestableFiles';
 import { type KeptCopies, NO_KEPT_COPIES } from '../keptCopies/findKeptCopies';
 import { isMovableToCard } from '../operations/moveToCard';
+import { listSimilarFiles, type SimilarPhotoCandidates } from '../similarPhotos/listSimilarFiles';
 import type { StorageIndex } from '../storage/storageIndex';
 
 interface CandidateOptions extends VideoSavingsOptions {
@@ -31,6 +32,8 @@ export interface Candidates {
   filesByKind: Map<SuggestionKind, SuggestedFile[]>;
   /** The result of `listCopies` while no file of the group is a kept copy or removed. */
   copiesByGroup: Map<DuplicateGroup, SuggestedFile[]>;
+  /** Added by the caller, because their search runs on request. */
+  similarPhotos?: SimilarPhotoCandidates;
 }
 
 /**
@@ -132,7 +135,7 @@ async function createSuggestion(
  */
 export async function createSuggestions(
   index: StorageIndex,
-  { filesByKind, copiesByGroup }: Candidates,
+  { filesByKind, copiesByGroup, similarPhotos }: Candidates,
   keptCopies: KeptCopies | null,
   signal?: AbortSignal,
 ): Promise<Suggestion[]> {
@@ -140,8 +143,16 @@ export async function createSuggestions(
   const removedPaths = new Set<string>();
   await slicer.forEach(index.removals?.paths ?? [], (path) => removedPaths.add(path));
 
+  const similarFiles =
+    similarPhotos && keptCopies
+      ? await listSimilarFiles(index, similarPhotos, keptCopies, signal)
+      : [];
+  // Any other suggestion could remove the photo that stays, or leave it unrecorded.
+  const similarPaths = new Set<string>();
+  await slicer.forEach(similarFiles, ({ path }) => similarPaths.add(path));
+
   function isOffered({ path }: StorageEntry): boolean {
-    return !removedPaths.has(path) && !keptCopies?.paths.has(path);
+    return !removedPaths.has(path) && !keptCopies?.paths.has(path) && !similarPaths.has(path);
   }
   /** One of the removed files may be the backup that superseded `file`. */
   function isOfferedBackup(file: StorageEntry): boolean {
@@ -159,9 +170,15 @@ export async function createSuggestions(
     const groupCopies = group.every(isOffered)
       ? initialCopies
       : listCopies(remainingGroup, index.root.path, keptCopies);
-    groupCopies.forEach((file) => copies.push(file));
+    const offeredCopies = groupCopies.filter((file) => isKeptCopy(file) || isOffered(file));
+    if (offeredCopies.length > 1) {
+      offeredCopies.forEach((file) => copies.push(file));
+    }
   });
-  const suggestions = [await createSuggestion('duplicates', copies, slicer)];
+  const suggestions = [
+    await createSuggestion('duplicates', copies, slicer),
+    await createSuggestion('similarPhotos', similarFiles, slicer),
+  ];
   for (const [kind, files] of filesByKind) {
     const isKindOffered = kind === 'oldChatBackups' ? isOfferedBackup : isOffered;
     suggestions.push(await createSuggestion(kind, files, slicer, isKindOffered));
@@ -172,8 +189,9 @@ export async function createSuggestions(
 /** Runs both steps. */
 export async function findFileSuggestions(
   index: StorageIndex,
-  options: CandidateOptions & { keptCopies: KeptCopies | null },
+  options: CandidateOptions & Pick<Candidates, 'similarPhotos'> & { keptCopies: KeptCopies | null },
 ): Promise<Suggestion[]> {
   const candidates = await findCandidates(index, options);
-  return createSuggestions(index, candidates, options.keptCopies, options.signal);
+  const { similarPhotos, keptCopies, signal } = options;
+  return createSuggestions(index, { ...candidates, similarPhotos }, keptCopies, signal);
 }

@@ -1,6 +1,7 @@
 import type { ChatSource } from './chatMedia';
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { AppWithMedia } from '../apps/appMedia';
+import type { Advantage } from '../similarPhotos/photoRanking';
 
 /** From the safest to the most personal. `trash` is that of other apps. */
 const SUGGESTION_KINDS = [
@@ -30,9 +31,24 @@ export function isDisposableKind(kind: SuggestionKind): boolean {
   return kind === 'junk' || kind === 'duplicates' || kind === 'ownTrash' || kind === 'trash';
 }
 
+/** Why one file of a set stays: the user's choice, an advantage of a photo, or that of a copy. */
+export type KeepReason =
+  | 'choice'
+  | Advantage
+  | 'camera'
+  | 'filed'
+  | 'outsideApp'
+  | 'keptBefore'
+  | 'name'
+  | 'age'
+  | 'pathLength';
+
 export interface SuggestedFile extends StorageEntry {
-  /** For a duplicate: the copy of its group that stays, which may be this file itself. */
+  /** For a duplicate or a similar photo: the file of its set that stays, which may be this one. */
   keptCopy?: StorageEntry;
+  keepReason?: KeepReason;
+  /** It only resembles `keptCopy`. */
+  isSimilar?: boolean;
   /** For a duplicate: it is a download, a screenshot or chat media. */
   isInInbox?: boolean;
   /** For a file in the media directories of a chat app. */
@@ -53,6 +69,14 @@ export interface Suggestion {
   files: SuggestedFile[];
   apps?: AppWithMedia[];
 }
+
+/** Stands for the similar photos until their search has found any. */
+export const NO_SIMILAR_PHOTOS: Suggestion = {
+  kind: 'similarPhotos',
+  sizeBytes: 0,
+  itemCount: 0,
+  files: [],
+};
 
 export function rankSuggestions(suggestions: Suggestion[]): Suggestion[] {
   const getRank = ({ kind }: Suggestion) => SUGGESTION_KINDS.indexOf(kind);

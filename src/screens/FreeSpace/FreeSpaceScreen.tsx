@@ -9,12 +9,13 @@ import { AppsReviewScreen } from './review/AppsReviewScreen';
 import { JunkReviewScreen } from './review/JunkReviewScreen';
 import type { ReviewProps } from './review/ReviewFooter';
 import { ReviewScreen } from './review/ReviewScreen';
+import { SimilarPhotosScreen } from './sets/SimilarPhotosScreen';
 import { SuggestionsScreen } from './SuggestionsScreen';
 import { useSuggestions } from './useSuggestions';
 import { ExcludedPathsGate } from '../../components/storage/ExcludedPathsGate';
 import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 import { findPart } from '../../domain/plan/plan';
-import type { Suggestion } from '../../domain/suggestions/suggestion';
+import { NO_SIMILAR_PHOTOS, type Suggestion } from '../../domain/suggestions/suggestion';
 
 const Stack = createNativeStackNavigator<Record<'Suggestions' | 'Review' | 'Plan', undefined>>();
 
@@ -53,6 +54,18 @@ function FreeSpaceNavigator() {
         return <JunkReviewScreen {...props} />;
       case 'unusedApps':
         return <AppsReviewScreen {...props} />;
+      case 'similarPhotos':
+        return (
+          <SimilarPhotosScreen
+            {...props}
+            suggestion={
+              suggestionState.suggestions?.find(({ kind }) => kind === 'similarPhotos') ??
+              NO_SIMILAR_PHOTOS
+            }
+            search={suggestionState.similarSearch}
+            keptCopyState={suggestionState.keptCopyState}
+          />
+        );
       default:
         return <ReviewScreen {...props} onChooseCopy={suggestionState.keptCopyState.chooseCopy} />;
     }

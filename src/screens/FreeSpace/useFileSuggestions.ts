@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useSimilarPhotoSearch } from './sets/useSimilarPhotoSearch';
 import { useDuplicateSearch } from './useDuplicateSearch';
 import { useKeptCopies } from './useKeptCopies';
 import { useStaleCopyCheck } from './useStaleCopyCheck';
@@ -41,6 +42,8 @@ export function useFileSuggestions(index: StorageIndex | null) {
     keptCopyState.status === 'failed' ? null : junk,
   );
   const { duplicates } = duplicateSearch;
+  const similarSearch = useSimilarPhotoSearch(baseIndex);
+  const similarPhotos = similarSearch.candidates;
 
   const loadCandidates = useCallback(
     async (signal: AbortSignal) =>
@@ -63,8 +66,10 @@ export function useFileSuggestions(index: StorageIndex | null) {
 
   const loadSuggestions = useCallback(
     async (signal: AbortSignal) =>
-      index && candidates && createSuggestions(index, candidates, keptCopies, signal),
-    [candidates, index, keptCopies],
+      index &&
+      candidates &&
+      createSuggestions(index, { ...candidates, similarPhotos }, keptCopies, signal),
+    [candidates, index, keptCopies, similarPhotos],
   );
   const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions, {
     isPaused: !candidates || keptCopyState.status === 'loading',
@@ -76,5 +81,13 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const hasFailed = statuses.includes('failed');
   // Otherwise `fileSuggestions` are the previous ones, which may be shown but not acted on.
   const isCurrent = status === 'loaded';
-  return { fileSuggestions, isCurrent, isSearching, hasFailed, duplicateSearch, keptCopyState };
+  return {
+    fileSuggestions,
+    isCurrent,
+    isSearching,
+    hasFailed,
+    duplicateSearch,
+    similarSearch,
+    keptCopyState,
+  };
 }

@@ -15,7 +15,8 @@ import { EntryThumbnail } from '../EntryThumbnail';
 
 interface Props<File> {
   file: File;
-  isSelected: boolean;
+  /** Undefined for a file that cannot be selected. */
+  isSelected: boolean | undefined;
   /** Defaults to the size of a photo or video, and to the name of any other file. */
   caption?: string;
   onOpen: (file: File) => void;
@@ -40,7 +41,7 @@ export function FileTile<File extends DisplayEntry>({
       <Touchable
         aria-label={t`Preview ${name}`}
         onPress={() => onOpen(file)}
-        onLongPress={() => onToggle(file)}
+        onLongPress={isSelected === undefined ? undefined : () => onToggle(file)}
       >
         <EntryThumbnail entry={file} style={styles.thumbnail} />
         <View style={[styles.frame, isSelected && styles.selectedFrame]}>
@@ -51,17 +52,19 @@ export function FileTile<File extends DisplayEntry>({
           </View>
         </View>
       </Touchable>
-      <Touchable
-        role="checkbox"
-        aria-label={formatList([name, caption ?? size])}
-        aria-checked={isSelected}
-        onPress={() => onToggle(file)}
-        style={styles.checkbox}
-      >
-        <View style={[styles.mark, isSelected && styles.selectedMark]}>
-          {isSelected && <Icon name="check-bold" color={colors.onFill} size={14} />}
-        </View>
-      </Touchable>
+      {isSelected !== undefined && (
+        <Touchable
+          role="checkbox"
+          aria-label={formatList([name, caption ?? size])}
+          aria-checked={isSelected}
+          onPress={() => onToggle(file)}
+          style={styles.checkbox}
+        >
+          <View style={[styles.mark, isSelected && styles.selectedMark]}>
+            {isSelected && <Icon name="check-bold" color={colors.onFill} size={14} />}
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }

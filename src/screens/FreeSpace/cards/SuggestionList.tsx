@@ -7,7 +7,7 @@ import { type CardActions, MinorSuggestionsCard, SuggestionCard } from './Sugges
 import { TopicCard } from './TopicCard';
 import { AppText } from '../../../components/AppText';
 import { ReadyToReplaceCard } from '../../../components/storage/ReadyToReplaceCard';
-import type { Suggestion } from '../../../domain/suggestions/suggestion';
+import { NO_SIMILAR_PHOTOS, type Suggestion } from '../../../domain/suggestions/suggestion';
 import { useCacheClear } from '../../../hooks/useCacheClear';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
@@ -47,6 +47,9 @@ export function SuggestionList({
         />
       </Section>
       <Section title={t`Your files and apps`}>
+        {!suggestions.some(({ kind }) => kind === 'similarPhotos') && (
+          <SuggestionCard suggestion={NO_SIMILAR_PHOTOS} {...actions} />
+        )}
         {renderCards('personal')}
         <TopicCard
           title={t`Swipe review`}

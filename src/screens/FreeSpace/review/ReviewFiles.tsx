@@ -2,57 +2,69 @@ import { t } from '@lingui/core/macro';
 import { type Dispatch, type ReactElement, useCallback } from 'react';
 
 import type { ReviewList } from './reviewList';
-import { ReviewRow } from './ReviewRow';
 import type { ReviewAction } from './reviewState';
 import { EmptyState } from '../../../components/EmptyState';
 import { type FileGrid, FileList } from '../../../components/storage/list/FileList';
+import { SelectableRow } from '../../../components/storage/list/SelectableRow';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
-import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import { formatDate } from '../../../utils/formatDate';
+import { SetList } from '../sets/SetList';
+
+export type ReviewLayout = 'list' | 'grid' | 'sets';
 
 interface Props {
   list: ReviewList;
   selection: Selection<SuggestedFile>;
-  isGrid: boolean;
+  layout: ReviewLayout;
   header: ReactElement;
+  emptyState?: ReactElement;
   dispatch: Dispatch<ReviewAction>;
   onPreview: (file: SuggestedFile) => void;
+  onKeep: (file: SuggestedFile) => void;
 }
 
-export function ReviewFiles({ list, selection, isGrid, header, dispatch, onPreview }: Props) {
+export function ReviewFiles(props: Props) {
+  const { list, selection, layout, header, emptyState, dispatch, onPreview, onKeep } = props;
   const toggleFile = useCallback(
     (file: SuggestedFile) => dispatch({ type: 'toggleFile', file }),
     [dispatch],
   );
+  const controls = { selection, onOpen: onPreview, onToggle: toggleFile };
+  const listParts = {
+    ListHeaderComponent: header,
+    ListEmptyComponent: emptyState ?? (
+      <EmptyState
+        icon="filter-outline"
+        title={t`No files here`}
+        description={t`Choose another filter, or go back to the suggestions.`}
+      />
+    ),
+  };
+  if (layout === 'sets') {
+    return <SetList sets={list.sets} onKeep={onKeep} {...controls} {...listParts} />;
+  }
+
   const grid: FileGrid<SuggestedFile> = {
+    ...controls,
     months: list.months,
-    selection,
-    onOpen: onPreview,
-    onToggle: toggleFile,
     onToggleMonth: (groupKey) => dispatch({ type: 'toggleMonth', groupKey }),
   };
-
   return (
     <FileList
-      key={String(isGrid)}
-      entries={isGrid ? undefined : list.visibleFiles}
+      key={layout}
+      entries={layout === 'list' ? list.visibleFiles : undefined}
       renderEntry={(file) => (
-        <ReviewRow
-          file={file}
-          isSelected={isKeptCopy(file) ? undefined : isSelected(selection, file)}
-          onPress={isKeptCopy(file) ? onPreview : toggleFile}
+        <SelectableRow
+          entry={file}
+          detail={formatDate(file.modifiedMs)}
+          isSelected={isSelected(selection, file)}
+          onPress={toggleFile}
           onPreview={onPreview}
         />
       )}
-      grid={isGrid ? grid : undefined}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon="filter-outline"
-          title={t`No files here`}
-          description={t`Choose another filter, or go back to the suggestions.`}
-        />
-      }
+      grid={layout === 'grid' ? grid : undefined}
+      {...listParts}
     />
   );
 }

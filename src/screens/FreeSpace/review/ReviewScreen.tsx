@@ -1,8 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
-import { useCallback, useMemo, useReducer, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ReviewFiles } from './ReviewFiles';
+import { ReviewFiles, type ReviewLayout } from './ReviewFiles';
 import { ReviewFilters } from './ReviewFilters';
 import { ReviewFooter, type ReviewProps } from './ReviewFooter';
 import { createReviewList } from './reviewList';
@@ -15,7 +23,7 @@ import { Screen } from '../../../components/Screen';
 import { LayoutButton } from '../../../components/storage/list/LayoutButton';
 import { getSelectionTotals } from '../../../domain/storage/selection';
 import { sumSizes } from '../../../domain/storage/storageIndex';
-import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import type { SuggestedFile, Suggestion } from '../../../domain/suggestions/suggestion';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
@@ -24,20 +32,37 @@ import { getTopicAppearance } from '../topicAppearance';
 import type { ChooseCopy } from '../useKeptCopies';
 import { useStaleCopyCheck } from '../useStaleCopyCheck';
 
-interface Props extends ReviewProps {
+interface Props extends ReviewProps, PropsWithChildren {
   onChooseCopy: ChooseCopy;
+  banner?: ReactNode;
+  /** Shown while the suggestion has no files. */
+  emptyState?: ReactElement;
 }
 
-/** Chooses among the files of a suggestion, in a list or a grid. */
-export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy }: Props) {
+function getInitialLayout(suggestion: Suggestion): ReviewLayout {
+  if (suggestion.kind === 'duplicates' || suggestion.kind === 'similarPhotos') {
+    return 'sets';
+  }
+  return getTopicAppearance(suggestion).isVisual ? 'grid' : 'list';
+}
+
+/** Chooses among the files of a suggestion, in a list, a grid or set cards, above `children`. */
+export function ReviewScreen(props: Props) {
+  const { suggestion, plannedItems, onChoose, onChooseCopy, banner, emptyState, children } = props;
   const styles = useThemedStyles(createStyles);
-  const { title, isVisual = false } = getTopicAppearance(suggestion);
+  const { title } = getTopicAppearance(suggestion);
   const [state, dispatch] = useReducer(
     reduceReview,
     createReviewState(suggestion.files, plannedItems.files),
   );
   const { files, filter, list, selection, hiddenFiles } = state;
-  const [isGrid, setIsGrid] = useState(isVisual);
+  const [suggestedFiles, setSuggestedFiles] = useState(suggestion.files);
+  if (suggestedFiles !== suggestion.files) {
+    setSuggestedFiles(suggestion.files);
+    dispatch({ type: 'setFiles', files: suggestion.files });
+  }
+  const [layout, setLayout] = useState(() => getInitialLayout(suggestion));
+  const isGrid = layout === 'grid';
   const [previewedFile, setPreviewedFile] = useState<SuggestedFile | null>(null);
   const { value: latestList } = useAsyncResult(
     'buildReviewList',
@@ -51,6 +76,13 @@ export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy 
     () => (isGrid ? list?.months.flatMap((month) => month.files) : list?.visibleFiles) ?? [],
     [isGrid, list],
   );
+
+  function keepFile(file: SuggestedFile): void {
+    if (file.keptCopy) {
+      onChooseCopy(file, file.keptCopy);
+      dispatch({ type: 'keepCopy', file });
+    }
+  }
 
   if (!list) {
     return (
@@ -71,9 +103,8 @@ export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy 
       title={title}
       subtitle={plural(count, { one: `${size} · # file`, other: `${size} · # files` })}
       headerActions={
-        // A grid by month would separate a duplicate from its kept copy.
-        suggestion.kind !== 'duplicates' && (
-          <LayoutButton isGrid={isGrid} onPress={() => setIsGrid(!isGrid)} />
+        layout !== 'sets' && (
+          <LayoutButton isGrid={isGrid} onPress={() => setLayout(isGrid ? 'list' : 'grid')} />
         )
       }
       footer={
@@ -95,7 +126,8 @@ export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy 
       <ReviewFiles
         list={list}
         selection={selection}
-        isGrid={isGrid}
+        layout={layout}
+        emptyState={files.length === 0 ? emptyState : undefined}
         header={
           <>
             <ReviewFilters
@@ -104,6 +136,7 @@ export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy 
               chatSources={list.chatSources}
               dispatch={dispatch}
             />
+            {banner}
             {hiddenCount > 0 && (
               <Banner
                 message={plural(hiddenCount, {
@@ -122,14 +155,16 @@ export function ReviewScreen({ suggestion, plannedItems, onChoose, onChooseCopy 
         }
         dispatch={dispatch}
         onPreview={setPreviewedFile}
+        onKeep={keepFile}
       />
+      {children}
       {previewedFile && (
         <ReviewViewer
           files={viewerFiles}
           initialFile={previewedFile}
           selection={selection}
           dispatch={dispatch}
-          onChooseCopy={onChooseCopy}
+          onKeep={keepFile}
           onClose={() => setPreviewedFile(null)}
         />
       )}

@@ -9,38 +9,37 @@ import { isSelected, type Selection } from '../../../domain/storage/selection';
 import { isKeptCopy } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { getRelativePath } from '../../../utils/paths';
-import type { ChooseCopy } from '../useKeptCopies';
+import { describeKeepReason } from '../sets/describeKeepReason';
 
 interface Props {
   files: SuggestedFile[];
   initialFile: SuggestedFile;
   selection: Selection<SuggestedFile>;
   dispatch: Dispatch<ReviewAction>;
-  onChooseCopy: ChooseCopy;
+  onKeep: (file: SuggestedFile) => void;
   onClose: () => void;
 }
 
-export function ReviewViewer({ selection, dispatch, onChooseCopy, ...viewerProps }: Props) {
+export function ReviewViewer({ selection, dispatch, onKeep, ...viewerProps }: Props) {
   const { rootPath } = useVolume();
 
   function describeFile(file: SuggestedFile): string | undefined {
     if (!file.keptCopy) {
       return undefined;
     }
+    if (isKeptCopy(file)) {
+      return describeKeepReason(file);
+    }
     const keptPath = getRelativePath(rootPath, file.keptCopy.path);
-    return isKeptCopy(file) ? t`This copy stays` : t`Same as ${keptPath}`;
+    return file.isSimilar ? t`Similar to ${keptPath}` : t`Same as ${keptPath}`;
   }
 
   function getActions(file: SuggestedFile): ViewerAction[] {
-    const { keptCopy } = file;
-    if (!keptCopy || isKeptCopy(file)) {
+    if (!file.keptCopy || isKeptCopy(file)) {
       return [];
     }
-    const keepCopy = () => {
-      onChooseCopy(file, keptCopy);
-      dispatch({ type: 'keepCopy', file });
-    };
-    return [{ icon: 'star-outline', label: t`Keep this copy instead`, onPress: keepCopy }];
+    const label = file.isSimilar ? t`Keep this photo instead` : t`Keep this copy instead`;
+    return [{ icon: 'star-outline', label, onPress: () => onKeep(file) }];
   }
 
   return (

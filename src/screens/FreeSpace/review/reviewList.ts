@@ -2,11 +2,13 @@ import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../../domain/
 import type { ChatApp } from '../../../domain/suggestions/chatMedia';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import type { StorageEntry } from '../../../ports/fileSystem';
 import {
   type FileCategory,
   getFileCategory,
   mapFileCategories,
 } from '../../../utils/fileCategories';
+import { appendToGroup } from '../../../utils/grouping';
 import { getBaseName } from '../../../utils/paths';
 import { sortInSlices } from '../../../utils/sortInSlices';
 import { createTimeSlicer } from '../../../utils/timeSlicer';
@@ -25,8 +27,10 @@ export interface ReviewFilter {
 export const NO_FILTER: ReviewFilter = { chatSource: null, category: null, minAgeDays: null };
 
 export interface ReviewList {
-  /** Largest first. A visible duplicate is next to its kept copy, whatever the filter. */
+  /** Largest first, or in the order of `sets`. */
   visibleFiles: SuggestedFile[];
+  /** Each has a kept copy, whatever the filter, and then the visible files that rely on it. */
+  sets: SuggestedFile[][];
   /** `visibleFiles` without the kept copies. Nothing else can be deleted. */
   selectableFiles: SuggestedFile[];
   selectableBytes: number;
@@ -47,6 +51,11 @@ function listChatSources({ chat }: SuggestedFile): ChatFilter[] {
   return chat.isSent ? [chat.app, 'sent'] : [chat.app];
 }
 
+/** True for duplicates and for similar photos, which come in an order of their own. */
+export function hasSets(files: readonly SuggestedFile[]): boolean {
+  return files.at(0)?.keptCopy !== undefined;
+}
+
 export async function createReviewList(
   files: SuggestedFile[],
   filter: ReviewFilter,
@@ -56,19 +65,17 @@ export async function createReviewList(
   const cutoffMs = filter.minAgeDays === null ? Infinity : Date.now() - filter.minAgeDays * DAY_MS;
   const list: Omit<ReviewList, 'months'> = {
     visibleFiles: [],
+    sets: [],
     selectableFiles: [],
     selectableBytes: 0,
     selectAllFiles: [],
     countsByCategory: mapFileCategories(() => 0),
     chatSources: new Set(),
   };
-  const sortedFiles = await sortInSlices(
-    files,
-    (left, right) => right.sizeBytes - left.sizeBytes,
-    slicer,
-  );
-  const matchingFiles = new Set<SuggestedFile>();
-  const visibleKeptCopies = new Set<SuggestedFile['keptCopy']>();
+  const sortedFiles = hasSets(files)
+    ? files
+    : await sortInSlices(files, (left, right) => right.sizeBytes - left.sizeBytes, slicer);
+  const filesByKeptCopy = new Map<StorageEntry | undefined, SuggestedFile[]>();
 
   await slicer.forEach(sortedFiles, (file) => {
     const chatSources = listChatSources(file);
@@ -82,16 +89,19 @@ export async function createReviewList(
     if (filter.category === null || filter.category === category) {
       list.selectableFiles.push(file);
       list.selectableBytes += file.sizeBytes;
-      matchingFiles.add(file);
-      visibleKeptCopies.add(file.keptCopy);
+      appendToGroup(filesByKeptCopy, file.keptCopy, file);
       if (isSelectedByAll(file)) {
         list.selectAllFiles.push(file);
       }
     }
   });
+  list.visibleFiles = filesByKeptCopy.get(undefined) ?? [];
   await slicer.forEach(sortedFiles, (file) => {
-    if (isKeptCopy(file) ? visibleKeptCopies.has(file.keptCopy) : matchingFiles.has(file)) {
-      list.visibleFiles.push(file);
+    const extraFiles = isKeptCopy(file) && filesByKeptCopy.get(file.keptCopy);
+    if (extraFiles) {
+      const setFiles = [file].concat(extraFiles);
+      list.sets.push(setFiles);
+      setFiles.forEach((setFile) => list.visibleFiles.push(setFile));
     }
   });
   const newestFiles = await sortNewestFirst(list.selectableFiles, slicer);

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { createReviewList, NO_FILTER } from './reviewList';
 import { createReviewState, listSelectedFiles, reduceReview } from './reviewState';
 import { createFileEntry } from '../../../../test/fakes/fileTree';
@@ -61,5 +63,79 @@ describe('review', () => {
     const actions = [{ type: 'removeFiles', paths: [video.path] }];
 
     expect(await listSelectionAfter(actions, [photo, video])).toEqual([photo]);
+  });
+});
+
+describe('review of sets', () => {
+  const sets = ['a.jpg', 'b.jpg', 'c.pdf'].map((name, setIndex) => {
+    const copies = Array.from({ length: setIndex + 2 }, (_, copyIndex) =>
+      createFileEntry({ path: `${copyIndex}/${name}`, ageDays: copyIndex * 100, isInInbox: true }),
+    );
+    return copies.map((file) => ({ ...file, keptCopy: copies[0] }));
+  });
+  const [[keptFile, extraFile]] = sets;
+
+  async function listPathsAfterSelectAll(action) {
+    const state = await updateList(createReviewState([keptFile, extraFile]));
+    const nextState = await updateList([SELECT_ALL, action].reduce(reduceReview, state));
+    return listSelectedFiles(nextState).map(({ path }) => path);
+  }
+
+  it('shows the kept copy of each visible file first, whatever its own age', async () => {
+    const list = await createReviewList(sets.flat().reverse(), { ...NO_FILTER, minAgeDays: 250 });
+
+    expect(list.sets).toEqual([[sets[2][0], sets[2][3]]]);
+  });
+
+  it('does not select the former kept copy when another is chosen', async () => {
+    expect(await listPathsAfterSelectAll({ type: 'keepCopy', file: extraFile })).toEqual([]);
+  });
+
+  it('does not select a set that the search finds later', async () => {
+    const action = { type: 'setFiles', files: sets.flat() };
+
+    expect(await listPathsAfterSelectAll(action)).toEqual([extraFile.path]);
+  });
+
+  it('deselects a file that the search makes the kept copy', async () => {
+    const files = [extraFile, keptFile].map((file) => ({ ...file, keptCopy: extraFile }));
+
+    expect(await listPathsAfterSelectAll({ type: 'setFiles', files })).toEqual([]);
+  });
+
+  it('never selects a whole set, even with taps on a list that is out of date', async () => {
+    const step = fc.record({
+      type: fc.constantFrom(
+        'toggleFile',
+        'keepCopy',
+        'removeFiles',
+        'selectAll',
+        'setFilter',
+        'updateList',
+      ),
+      fileIndex: fc.nat(),
+      minAgeDays: fc.constantFrom(null, 30, 180),
+    });
+    const property = fc.asyncProperty(fc.array(step, { minLength: 10 }), async (steps) => {
+      let state = await updateList(createReviewState(sets.flat()));
+      for (const { type, fileIndex, minAgeDays } of steps) {
+        const file = state.list.visibleFiles[fileIndex % state.list.visibleFiles.length];
+        state =
+          !file || type === 'updateList'
+            ? await updateList(state)
+            : reduceReview(state, {
+                type,
+                file,
+                paths: [file.path],
+                filter: { ...NO_FILTER, minAgeDays },
+              });
+      }
+
+      const selectedPaths = listSelectedFiles(await updateList(state)).map(({ path }) => path);
+      const isSelected = ({ path }) => selectedPaths.includes(path);
+      expect(sets.filter((files) => files.every(isSelected))).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: 3, numRuns: 500 });
   });
 });

@@ -1,4 +1,4 @@
-import { NO_FILTER, type ReviewFilter, type ReviewList } from './reviewList';
+import { hasSets, NO_FILTER, type ReviewFilter, type ReviewList } from './reviewList';
 import { createMonthSelection } from '../../../domain/storage/months';
 import {
   createPathRule,
@@ -13,7 +13,7 @@ import {
   toggleEntry,
 } from '../../../domain/storage/selection';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
-import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
+import type { KeepReason, SuggestedFile } from '../../../domain/suggestions/suggestion';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { appendToGroup } from '../../../utils/grouping';
 
@@ -33,6 +33,7 @@ export type ReviewAction =
   | { type: 'toggleMonth'; groupKey: string }
   | { type: 'removeFiles'; paths: string[] }
   | { type: 'selectAll' | 'clearSelection' | 'deselectHidden' }
+  | { type: 'setFiles'; files: SuggestedFile[] }
   | { type: 'setFilter'; filter: ReviewFilter }
   | { type: 'setList'; list: ReviewList };
 
@@ -52,13 +53,14 @@ export function createReviewState(
 function keepCopy(
   files: SuggestedFile[],
   { keptCopy: previousCopy, ...keptCopy }: SuggestedFile,
+  keepReason?: KeepReason,
 ): SuggestedFile[] {
   return files.map((file) =>
-    file.keptCopy && file.keptCopy === previousCopy ? { ...file, keptCopy } : file,
+    file.keptCopy && file.keptCopy === previousCopy ? { ...file, keptCopy, keepReason } : file,
   );
 }
 
-/** A duplicate group that loses its kept copy gets another, and disappears with its last extra. */
+/** A set that loses its kept copy gets another, and disappears with its last extra. */
 function removeFiles(files: SuggestedFile[], paths: string[]): SuggestedFile[] {
   const removedPaths = new Set(paths);
   const filesByKeptCopy = new Map<StorageEntry | undefined, SuggestedFile[]>();
@@ -86,12 +88,22 @@ export function listSelectedFiles({ selection, hiddenFiles }: ReviewState): Sugg
 /** The same files stay selected: `list` only decides which of them are hidden. */
 function setList(state: ReviewState, list: ReviewList): ReviewState {
   const selectedFiles = listSelectedFiles(state);
-  const selection = createMonthSelection(list.months, createPathRule(selectedFiles));
+  const wasSelected = createPathRule(selectedFiles);
+  const selection = createMonthSelection(list.months, wasSelected);
   if (getSelectionTotals(selection).count === selectedFiles.length) {
     return { ...state, list, selection, hiddenFiles: [] };
   }
   const isShown = createSelectedPathRule(selection);
-  return { ...state, list, selection, hiddenFiles: selectedFiles.filter((file) => !isShown(file)) };
+  // A selected file may have left its set since, or become its kept copy.
+  const remainingFiles = hasSets(selectedFiles)
+    ? state.files.filter((file) => wasSelected(file) && !isKeptCopy(file))
+    : selectedFiles;
+  return {
+    ...state,
+    list,
+    selection,
+    hiddenFiles: remainingFiles.filter((file) => !isShown(file)),
+  };
 }
 
 function deselectPaths(selection: Selection<SuggestedFile>, paths: string[]) {
@@ -115,12 +127,14 @@ export function reduceReview(state: ReviewState, action: ReviewAction): ReviewSt
       return { ...state, selection: selectEntries(selection, SELECT_NONE) };
     case 'deselectHidden':
       return { ...state, hiddenFiles: [] };
+    case 'setFiles':
+      return { ...state, files: action.files };
     case 'setFilter':
       return { ...state, filter: action.filter };
     case 'keepCopy':
       return {
         ...state,
-        files: keepCopy(files, action.file),
+        files: keepCopy(files, action.file, 'choice'),
         selection: deselectPaths(selection, [action.file.path]),
       };
     case 'removeFiles':

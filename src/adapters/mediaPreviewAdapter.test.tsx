@@ -34,20 +34,35 @@ function renderPlayer() {
 }
 
 describe('MediaImage', () => {
-  it('loads the encoded file URI without a disk cache', () => {
-    render(<MediaImage path="/root/a #1.jpg" contentFit="cover" />);
+  const file = { path: '/root/a #1.jpg', sizeBytes: 500, modifiedMs: 1000 };
 
-    expect(Image.mock.lastCall[0]).toMatchObject({
-      source: { uri: 'file:///root/a%20%231.jpg' },
+  function renderImage(props) {
+    render(<MediaImage file={file} contentFit="contain" {...props} />);
+    return Image.mock.lastCall[0];
+  }
+
+  it('loads the encoded file URI without a disk cache', () => {
+    expect(renderImage()).toMatchObject({
+      source: { uri: 'file:///root/a%20%231.jpg?version=500-1000' },
       cachePolicy: 'memory',
-      allowDownscaling: true,
     });
   });
 
-  it('neither downscales nor caches an image at full resolution', () => {
-    render(<MediaImage path="/root/a.jpg" contentFit="contain" isFullResolution />);
+  it.each(['sizeBytes', 'modifiedMs'])('changes the URI when %s changes', (fieldName) => {
+    const { source } = renderImage({ file: { ...file, [fieldName]: 7 } });
 
-    expect(Image.mock.lastCall[0]).toMatchObject({ cachePolicy: 'none', allowDownscaling: false });
+    expect(source.uri).not.toBe(renderImage().source.uri);
+  });
+
+  it("downscales a zoomed image to below Android's bitmap limit", () => {
+    const { source, allowDownscaling = true } = renderImage({ isZoomed: true });
+
+    expect(allowDownscaling).toBe(true);
+    expect(source.width * source.height * 4).toBeLessThan(100 * 2 ** 20);
+  });
+
+  it('does not cache a zoomed image', () => {
+    expect(renderImage({ isZoomed: true }).cachePolicy).toBe('none');
   });
 });
 

@@ -8,17 +8,20 @@ import type { MediaImageProps, MediaPreviewPort, VideoPlayerProps } from '../por
 import { toFileUri } from '../utils/fileUri';
 
 const STATUS_INTERVAL_SECONDS = 0.25;
+/** Drawing a bitmap of over 100 MiB, or 26 megapixels, crashes the app. This allows 64 MiB. */
+const ZOOMED_DECODE_BOUNDS = { width: 4096, height: 4096 };
 
-function MediaImage({ path, contentFit, isFullResolution = false, onError }: MediaImageProps) {
+function MediaImage({ file, contentFit, isZoomed = false, onError }: MediaImageProps) {
+  // expo-image caches a local file by its URI alone. Android ignores the query when it opens one.
+  const uri = `${toFileUri(file.path)}?version=${file.sizeBytes}-${file.modifiedMs}`;
   return (
     <Image
-      source={{ uri: toFileUri(path) }}
-      recyclingKey={path}
+      source={isZoomed ? { uri, ...ZOOMED_DECODE_BOUNDS } : { uri }}
+      recyclingKey={uri}
       contentFit={contentFit}
-      allowDownscaling={!isFullResolution}
-      // A disk cache would take space and keep the picture of a deleted photo. One image at full
-      // resolution would evict every thumbnail from the memory cache.
-      cachePolicy={isFullResolution ? 'none' : 'memory'}
+      // A disk cache would take space and keep the picture of a deleted photo. One zoomed image
+      // would evict every thumbnail from the memory cache.
+      cachePolicy={isZoomed ? 'none' : 'memory'}
       autoplay={false}
       onError={onError}
       style={StyleSheet.absoluteFill}

@@ -1,10 +1,13 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { StorageEntry } from './fileSystem';
+
 export interface MediaImageProps {
-  path: string;
+  /** The size and time tell the file from an earlier one at the same path. */
+  file: Pick<StorageEntry, 'path' | 'sizeBytes' | 'modifiedMs'>;
   contentFit: 'cover' | 'contain';
-  /** Decodes every pixel, for zooming. Otherwise the image is decoded at the size of its view. */
-  isFullResolution?: boolean;
+  /** Decodes more pixels than the view has, up to a size that Android can draw. */
+  isZoomed?: boolean;
   onError?: () => void;
 }
 

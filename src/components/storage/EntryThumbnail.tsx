@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 const DIRECTORY_APPEARANCE = { icon: 'folder', accent: 'blue' } as const;
 
 interface Props {
-  entry: Pick<DisplayEntry, 'path' | 'type' | 'displayPath'>;
+  entry: DisplayEntry;
   isSelected?: boolean;
   /** Overrides the 56 dp size. */
   style?: StyleProp<ViewStyle>;
@@ -30,7 +30,7 @@ export function EntryThumbnail({ entry, isSelected, style }: Props) {
     <View style={[styles.thumbnail, { backgroundColor: createTint(accents[accent]) }, style]}>
       <Icon name={icon} color={accents[accent]} size={28} />
       {category && isVisualCategory(category) && (
-        <mediaPreview.MediaImage path={entry.path} contentFit="cover" />
+        <mediaPreview.MediaImage file={entry} contentFit="cover" />
       )}
       {category === 'videos' && (
         <View style={[styles.badge, styles.videoBadge]}>

@@ -174,7 +174,7 @@ function PlannedRow({
   const estimatedSize = formatBytes(estimatedBytes);
   const cautions = listCautions(media ? predictLosses(media, presetName) : [], keepOnlyReason);
   return (
-    <StatusRow path={source.path} status={t`${sourceSize} → about ${estimatedSize}`}>
+    <StatusRow file={source} status={t`${sourceSize} → about ${estimatedSize}`}>
       <CautionList
         cautions={hasEnoughSpace ? cautions : [describeRequiredSpace(source), ...cautions]}
       />

@@ -99,7 +99,7 @@ export function JobResults({ title, subtitle, jobs: liveJobs, isReplaceDefault, 
           hasOutput(job) ? (
             <CopyRow job={job} replacement={replacement} />
           ) : (
-            <StatusRow path={job.source.path} status={describeJob(job)} />
+            <StatusRow file={job.source} status={describeJob(job)} />
           )
         }
       />

@@ -22,8 +22,8 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
   const sourceSize = formatBytes(job.source.sizeBytes);
   const outputSize = formatBytes(job.output.sizeBytes);
   const versions = [
-    { value: job.source.path, label: t`Before · ${sourceSize}` },
-    { value: job.output.path, label: t`After · ${outputSize}` },
+    { file: job.source, value: job.source.path, label: t`Before · ${sourceSize}` },
+    { file: job.output, value: job.output.path, label: t`After · ${outputSize}` },
   ];
 
   const zoomButton = (
@@ -57,7 +57,7 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
           onBack={onClose}
         >
           <View style={styles.frame}>
-            {versions.map(({ value: path, label }) => (
+            {versions.map(({ file, value: path, label }) => (
               <View
                 key={path}
                 accessible
@@ -69,7 +69,7 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
                   path !== visiblePath && styles.hidden,
                 ]}
               >
-                <mediaPreview.MediaImage path={path} contentFit="contain" />
+                <mediaPreview.MediaImage file={file} contentFit="contain" isZoomed={isZoomed} />
               </View>
             ))}
           </View>
@@ -83,7 +83,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     background: { flex: 1, backgroundColor: colors.background },
     frame: { flex: 1, overflow: 'hidden' },
-    // A larger layout decodes more pixels, while a transform would only stretch them.
+    // A larger layout decodes the image again, while a transform would only stretch its pixels.
     zoomed: { position: 'absolute', top: '-100%', left: '-100%', width: '300%', height: '300%' },
     hidden: { opacity: 0 },
     versionPicker: { alignSelf: 'center', maxWidth: '100%' },

@@ -6,24 +6,25 @@ import { RowSurface } from '../../components/RowSurface';
 import { EntryThumbnail } from '../../components/storage/EntryThumbnail';
 import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import type { StorageEntry } from '../../ports/fileSystem';
 import type { Theme } from '../../theme/themes';
 import { getBaseName } from '../../utils/paths';
 
 interface Props extends PropsWithChildren {
-  path: string;
+  file: StorageEntry;
   status: string;
 }
 
 /** Unlike `EntryRow`, it has no action and its second line wraps. */
-export function StatusRow({ path, status, children }: Props) {
+export function StatusRow({ file, status, children }: Props) {
   const styles = useThemedStyles(createStyles);
   const maxLineCount = useIsFontLarge() ? undefined : 1;
   return (
     <RowSurface style={styles.row}>
-      <EntryThumbnail entry={{ path, type: 'file' }} />
+      <EntryThumbnail entry={file} />
       <View accessible style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
-          {getBaseName(path)}
+          {getBaseName(file.path)}
         </AppText>
         <AppText variant="detail" color="secondaryText">
           {status}

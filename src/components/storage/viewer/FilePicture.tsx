@@ -22,9 +22,9 @@ export function FilePicture({ file, isZoomed }: { file: DisplayEntry; isZoomed?:
   if (isVisualCategory(category) && path !== failedPath) {
     return (
       <>
-        <MediaImage path={path} contentFit="contain" onError={() => setFailedPath(path)} />
+        <MediaImage file={file} contentFit="contain" onError={() => setFailedPath(path)} />
         {isZoomed && category === 'images' && (
-          <MediaImage path={path} contentFit="contain" isFullResolution />
+          <MediaImage file={file} contentFit="contain" isZoomed />
         )}
       </>
     );

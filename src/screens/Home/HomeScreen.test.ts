@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
-import { GB } from '../../utils/units';
+import { createFileEntry } from '../../../test/fakes/fileTree';
+import { deleteSelection, openFiles, selectEntries } from '../../../test/support/fileBrowser';
+import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
+import { GB, MB } from '../../utils/units';
 
 async function renderHome(freeBytes) {
   const diskSpace = { totalBytes: 100 * GB, freeBytes };
@@ -29,5 +31,26 @@ describe('Home', () => {
     await pressButton('Find junk');
 
     expect(screen.getByRole('heading', { name: 'Junk scan' })).toBeOnTheScreen();
+  });
+
+  it("keeps a deletion in Files off Junk scan's tile", async () => {
+    await openFiles([
+      createFileEntry({ path: 'Notepad/cache/render.tmp', sizeBytes: 5 * MB }),
+      createFileEntry({ path: 'film.zip', sizeBytes: 755 * MB }),
+    ]);
+    await pressButton('Back');
+    await openTool('Junk scan');
+    await pressButton('Start');
+    await pressButton(/^Clean 5 MB/);
+    await pressButton('Delete');
+    await pressButton('Done');
+
+    await openTool('Files');
+    await selectEntries('film.zip');
+    await deleteSelection();
+    await screen.findByText(/freed 755 MB/);
+    await pressButton('Back');
+
+    expect(await screen.findByText('Last freed 5 MB')).toBeOnTheScreen();
   });
 });

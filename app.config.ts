@@ -44,7 +44,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   android: {
     package: 'com.sparebyte.app',
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {

@@ -48,6 +48,24 @@ describe('prepareBatch', () => {
     expect(skippedFiles).toEqual([{ path: video.path, reason: 'hasCopy' }]);
   });
 
+  it.each([
+    ['severalOriginals', [{ path: video.path, reason: 'hasKeepOnlyCopy' }]],
+    [null, []],
+  ])(
+    'repeats a keep-only job only for a replaceable copy (keepOnlyReason %s)',
+    async (keepOnlyReason, expectedSkippedFiles) => {
+      const services = createMediaPhone([video]);
+      const queue = await launchQueue(services);
+      await queue.compressFiles([video]);
+      const existingJobs = [{ ...queue.getJobs()[0], keepOnlyReason: 'severalOriginals' }];
+      const chosenFiles = [{ path: video.path, keepOnlyReason }];
+
+      const { skippedFiles } = await prepareBatch(services, chosenFiles, { existingJobs });
+
+      expect(skippedFiles).toEqual(expectedSkippedFiles);
+    },
+  );
+
   it('accepts an original again once its copy is deleted', async () => {
     const services = createMediaPhone([video]);
     const queue = await launchQueue(services);

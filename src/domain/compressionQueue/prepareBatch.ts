@@ -1,5 +1,5 @@
 import type { CompressionJob, JobInput, KeepOnlyReason } from './job';
-import { findReadyJobs } from './readyJobs';
+import { findIntactJobs } from './readyJobs';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { getFileCategory } from '../../utils/fileCategories';
@@ -27,7 +27,7 @@ export interface BatchItem extends JobInput {
   media?: MediaFile;
 }
 
-export type SkipReason = FailureReason | 'hasCopy';
+export type SkipReason = FailureReason | 'hasCopy' | 'hasKeepOnlyCopy';
 
 /** A file that cannot become a job. */
 export interface SkippedFile {
@@ -90,9 +90,15 @@ export async function prepareBatch(
     readItem(file).catch((error) => skipUnreadableFile(file.path, error)),
   );
 
-  const earlierJobs = existingJobs.filter((job) => itemsByPath.has(job.source.path));
-  for (const { source } of await findReadyJobs(fileSystem, earlierJobs, signal)) {
-    skipFile(source.path, 'hasCopy');
+  /** A second copy is worth making only if it can replace the original and the first cannot. */
+  function coversItem({ source, keepOnlyReason }: CompressionJob): boolean {
+    const item = itemsByPath.get(source.path);
+    return !!item && (keepOnlyReason === null || item.keepOnlyReason !== null);
+  }
+
+  const earlierJobs = existingJobs.filter((job) => job.state === 'done').filter(coversItem);
+  for (const { source, keepOnlyReason } of await findIntactJobs(fileSystem, earlierJobs, signal)) {
+    skipFile(source.path, keepOnlyReason ? 'hasKeepOnlyCopy' : 'hasCopy');
   }
 
   const sample = [true, false].flatMap((isVideo) =>

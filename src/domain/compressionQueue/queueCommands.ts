@@ -16,6 +16,7 @@ import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { FailureReason } from '../media/mediaError';
 import type { PresetName } from '../media/presets';
 import type { EntryMove } from '../storage/storageChange';
+import { hasSameModifiedTime } from '../storage/volumes';
 
 /** The other reasons follow from the file's content, so a second attempt would fail alike. */
 const TRANSIENT_REASONS: FailureReason[] = [
@@ -112,9 +113,12 @@ export async function moveJobFiles(jobStore: JobStore, moves: EntryMove[]): Prom
 
   function moveFile(file: StorageEntry): StorageEntry {
     const path = resolvePath(file.path);
-    // An undone replacement moves the copy away from the path of its original.
-    const isSameFile = (targetsByPath.get(file.path) ?? file).sizeBytes === file.sizeBytes;
-    return path !== file.path && isSameFile ? { ...file, path } : file;
+    const target = targetsByPath.get(file.path) ?? file;
+    // The moved file can be an edited version, or a copy that had the path of its original.
+    const isSameFile = target.sizeBytes === file.sizeBytes && hasSameModifiedTime(file, target);
+    return path !== file.path && isSameFile
+      ? { ...file, path, modifiedMs: target.modifiedMs }
+      : file;
   }
 
   const movedJobs: CompressionJob[] = [];

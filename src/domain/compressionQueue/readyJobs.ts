@@ -11,23 +11,32 @@ async function isUnchanged(fileSystem: FileSystemPort, file: StorageEntry): Prom
 }
 
 /**
- * Returns the replaceable `jobs` whose original and copy are both unchanged. The others stay
- * stored, because a missing file can return from the trash or with its card.
+ * Returns the `jobs` whose original and copy are both unchanged, and only the latest for each
+ * original. The others stay stored, because a file can return from the trash or with its card.
  */
-export async function findReadyJobs(
+export async function findIntactJobs(
   fileSystem: FileSystemPort,
-  jobs: readonly CompressionJob[],
+  jobs: readonly DoneJob[],
   signal?: AbortSignal,
 ): Promise<DoneJob[]> {
-  const candidates = jobs.filter(isReplaceable);
-  const readyJobs = new Set<DoneJob>();
-  await forEachConcurrently(candidates, { concurrency: STAT_CONCURRENCY, signal }, async (job) => {
+  const intactJobs = new Set<DoneJob>();
+  await forEachConcurrently(jobs, { concurrency: STAT_CONCURRENCY, signal }, async (job) => {
     if (
       (await isUnchanged(fileSystem, job.output)) &&
       (await isUnchanged(fileSystem, job.source))
     ) {
-      readyJobs.add(job);
+      intactJobs.add(job);
     }
   });
-  return candidates.filter((job) => readyJobs.has(job));
+  const orderedJobs = jobs.filter((job) => intactJobs.has(job));
+  return [...new Map(orderedJobs.map((job) => [job.source.path, job])).values()];
+}
+
+/** Returns the `jobs` whose copy can replace its original now. */
+export function findReadyJobs(
+  fileSystem: FileSystemPort,
+  jobs: readonly CompressionJob[],
+  signal?: AbortSignal,
+): Promise<DoneJob[]> {
+  return findIntactJobs(fileSystem, jobs.filter(isReplaceable), signal);
 }

@@ -1,5 +1,6 @@
 import { type CompressionJob, hasOutput, type JobInState, withStatus } from './job';
 import type { JobStore } from './jobStore';
+import type { StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { recoverAlbumCopy } from '../media/albumCopy';
@@ -108,6 +109,15 @@ async function runJob(
   });
 }
 
+/** A job whose copy was deleted would otherwise take an identical new copy for its own. */
+function removeSupersededJobs(jobStore: JobStore, output: StorageEntry): Promise<boolean> {
+  const isSuperseded = (job: CompressionJob) =>
+    job.state === 'done' &&
+    job.output.sizeBytes === output.sizeBytes &&
+    job.output.path === output.path;
+  return jobStore.removeJobs(jobStore.getState().jobs.filter(isSuperseded));
+}
+
 async function saveResult(
   { jobStore, recordChange }: QueueContext,
   job: CompressionJob,
@@ -115,6 +125,7 @@ async function saveResult(
 ): Promise<void> {
   if (result.state === 'done') {
     recordChange({ type: 'added', entry: result.output });
+    await removeSupersededJobs(jobStore, result.output);
   } else if (jobStore.getJob(job.id)?.state !== 'running') {
     // The user paused or cancelled the job, which only a saved copy overrides.
     return;

@@ -18,11 +18,8 @@ import { getFileCategory, isVisualCategory } from '../../utils/fileCategories';
 import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { type EntryMove, getFreedBytes } from '../storage/storageChange';
-import { findVolume, isReservedPath } from '../storage/volumes';
+import { findVolume, hasSameModifiedTime, isReservedPath } from '../storage/volumes';
 import { isInTrash } from '../trash/trashLayout';
-
-/** FAT32 stores a modification time in steps of this length. */
-const TIME_TOLERANCE_MS = 2000;
 
 export interface TransferItem {
   source: StorageEntry;
@@ -156,7 +153,7 @@ export async function transferEntries(
     if (mode === 'move') {
       result.freedBytes += getFreedBytes(createTransferChange(context, source.path, target));
     }
-    result.hasLostTimes ||= Math.abs(target.modifiedMs - source.modifiedMs) > TIME_TOLERANCE_MS;
+    result.hasLostTimes ||= !hasSameModifiedTime(source, target);
   }
 
   async function attemptItem(

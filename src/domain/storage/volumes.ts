@@ -1,4 +1,4 @@
-import type { Volume } from '../../ports/fileSystem';
+import type { StorageEntry, Volume } from '../../ports/fileSystem';
 import { getRelativePath, isDescendantPath } from '../../utils/paths';
 import { getTrashRootPath, isInTrash } from '../trash/trashLayout';
 
@@ -48,4 +48,12 @@ export function isReservedPath(volumes: readonly Volume[], path: string): boolea
     isInTrash(volume.rootPath, path) ||
     isStandardDirectory(getRelativePath(volume.rootPath, path))
   );
+}
+
+/** FAT32 stores a modification time in steps of this length. */
+const TIME_TOLERANCE_MS = 2000;
+
+/** Compares at the precision that every volume keeps. */
+export function hasSameModifiedTime(left: StorageEntry, right: StorageEntry): boolean {
+  return Math.abs(left.modifiedMs - right.modifiedMs) <= TIME_TOLERANCE_MS;
 }

@@ -16,10 +16,7 @@ type RestoreState =
 export type Restore = ReturnType<typeof useRestore>;
 
 /** Restores items of the trash. `RestoreDialog` shows its progress and failures. */
-export function useRestore(
-  onFinished?: (result: RestoreResult) => void,
-  runOperation = runRestore,
-) {
+export function useRestore(onFinished?: (result: RestoreResult) => void) {
   const dispatch = useAppDispatch();
   const { runTask, abortTask } = useExclusiveTask();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
@@ -31,7 +28,7 @@ export function useRestore(
 
     runTask(async (signal) => {
       onProgress(0);
-      const result = await dispatch(runOperation(items, { signal, onProgress }));
+      const result = await dispatch(runRestore(items, { signal, onProgress }));
       if (result.failures.length > 0) {
         setState({ status: 'failed', result });
       } else {

@@ -49,11 +49,6 @@ export function describeKinds(entries: readonly StorageEntry[]): string {
   );
 }
 
-/** A replacement frees less than nothing until its originals leave the trash. That shows as 0. */
-export function formatFreedBytes(freedBytes: number): string {
-  return formatBytes(Math.max(0, freedBytes));
-}
-
 export function describeTrashed({ count, sizeBytes }: Totals): string {
   const size = formatBytes(sizeBytes);
   return plural(count, {
@@ -66,7 +61,7 @@ export function describeDeletion(result: DeletionResult): string {
   const { deletedPaths, trashedItems, cancelledCount } = result;
   const deletedCount = deletedPaths.length - trashedItems.length;
   const failedCount = result.failures.length;
-  const size = formatFreedBytes(result.freedBytes);
+  const size = formatBytes(result.freedBytes);
   return joinSentences(
     deletedPaths.length === 0 && t`Nothing was deleted.`,
     deletedCount > 0 &&

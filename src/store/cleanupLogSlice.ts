@@ -21,7 +21,6 @@ export interface Cleanup {
 /** The totals of a cleanup's journal entries, which stay available if the database fails. */
 export interface CleanupLog extends Cleanup {
   itemCount: number;
-  /** Negative after a replacement that leaves the originals in the trash. */
   freedBytes: number;
   /** The size of the items that went to the trash. Absent if none did. */
   trashedBytes?: number;

@@ -15,10 +15,7 @@ import {
   replaceFromAlbum,
   replaceInPlace,
   settleInterruptedReplacements,
-  undoReplacements,
 } from '../domain/operations/replaceOriginals';
-import type { RestoreOptions, RestoreResult } from '../domain/operations/restoreItems';
-import type { TrashItem } from '../domain/trash/trashLayout';
 import { createErrorHandler } from '../utils/errors';
 
 /** Deletes the picker's copies that neither the batch nor `chosenInputs` reads. */
@@ -82,18 +79,6 @@ export function runReplacement(
       replaceOriginals({ ...context, jobStore }, recordedSources.length > 0 ? jobs : [], options),
     );
     return replacementTasks.runTask(() => dispatch(cleanup));
-  };
-}
-
-export function runReplacementUndo(
-  items: readonly TrashItem[],
-  options?: RestoreOptions,
-): AppThunk<Promise<RestoreResult>> {
-  return (dispatch, _getState, { jobStore, replacementTasks }) => {
-    const undo = runOperation((context) =>
-      undoReplacements({ ...context, jobStore }, items, options),
-    );
-    return replacementTasks.runTask(() => dispatch(undo));
   };
 }
 

@@ -1,6 +1,7 @@
 import { createCleanup, runOperation } from './applyStorageChanges';
 import { type CleanupTool, extendCleanupLog } from './cleanupLogSlice';
 import type { AppThunk } from './createAppStore';
+import { createReplacementLookup } from '../domain/compressionQueue/replacementLookup';
 import { saveKeptCopies } from '../domain/keptCopies/keptCopyTable';
 import {
   deleteEntries,
@@ -12,11 +13,8 @@ import { moveEntries, type MoveOptions, type MoveResult } from '../domain/operat
 import type { OperationContext } from '../domain/operations/operationContext';
 import { purgeItems, type PurgeOptions } from '../domain/operations/purgeItems';
 import { renameEntry, type RenameResult } from '../domain/operations/renameEntry';
-import {
-  restoreItems,
-  type RestoreOptions,
-  type RestoreResult,
-} from '../domain/operations/restoreItems';
+import type { RestoreOptions, RestoreResult } from '../domain/operations/restoreItems';
+import { restoreAndUndoReplacements } from '../domain/operations/restoreOriginals';
 import type { TrashItem } from '../domain/trash/trashLayout';
 import type { StorageEntry } from '../ports/fileSystem';
 import { reportError } from '../utils/errors';
@@ -76,7 +74,12 @@ export function runRestore(
   items: readonly TrashItem[],
   options?: RestoreOptions,
 ): AppThunk<Promise<RestoreResult>> {
-  return runOperation((context) => restoreItems(context, items, options));
+  return (dispatch, _getState, { jobStore, replacementTasks }) => {
+    const restore = runOperation((context) =>
+      restoreAndUndoReplacements({ ...context, jobStore }, items, options),
+    );
+    return replacementTasks.runTask(() => dispatch(restore));
+  };
 }
 
 /** Permanently deletes confirmed items of the trash, as one cleanup. */
@@ -84,7 +87,15 @@ export function runPurge(
   items: readonly TrashItem[],
   options?: PurgeOptions,
 ): AppThunk<Promise<DeletionResult>> {
-  return runLoggedOperation('trash', (context) => purgeItems(context, items, options));
+  return (dispatch, _getState, { jobStore }) => {
+    const findReplacement = createReplacementLookup(jobStore.getState().jobs);
+    const getReplacementBytes = (item: TrashItem) => findReplacement(item)?.output.sizeBytes;
+    return dispatch(
+      runLoggedOperation('trash', (context) =>
+        purgeItems(context, items, { ...options, getReplacementBytes }),
+      ),
+    );
+  };
 }
 
 export function runMove(

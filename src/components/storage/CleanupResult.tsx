@@ -11,7 +11,7 @@ import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import type { RestoreResult } from '../../domain/operations/restoreItems';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { useRestore } from '../../hooks/useRestore';
-import { describeRestore, describeTrashed, formatFreedBytes } from '../../i18n/describeDeletion';
+import { describeRestore, describeTrashed } from '../../i18n/describeDeletion';
 import { joinSentences } from '../../i18n/formatText';
 import { formatBytes, formatInteger, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
 import { PillButton } from '../PillButton';
@@ -52,7 +52,7 @@ function describeResult({ trashedItems, failures, cancelledCount }: DeletionResu
 
 function getHeadline(result: DeletionResult, deletedCount: number): Headline {
   const description = describeResult(result);
-  const size = formatFreedBytes(result.freedBytes);
+  const size = formatBytes(result.freedBytes);
   if (deletedCount > 0) {
     return { icon: 'check-bold', accent: 'green', title: t`${size} freed`, description };
   }

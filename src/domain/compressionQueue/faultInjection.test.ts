@@ -9,7 +9,7 @@ import {
   TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
-import { runReplacementUndo } from '../../store/compressionQueue';
+import { runRestore } from '../../store/storageOperations';
 
 // A timer takes a millisecond, and these tests make thousands of calls.
 jest.mock('../../../test/fakes/delay', () => ({
@@ -188,7 +188,7 @@ describe('undoing a replacement', () => {
       await queue.compressFiles([original]);
       ({ trashedItems } = await queue.replaceAll(TO_TRASH));
     },
-    run: (queue) => queue.dispatch(runReplacementUndo(trashedItems)),
+    run: (queue) => queue.dispatch(runRestore(trashedItems)),
   };
 
   it('is whole or undone at launch after a death at any call', async () => {

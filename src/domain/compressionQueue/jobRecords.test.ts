@@ -9,7 +9,6 @@ import {
   launchQueue,
   TO_TRASH,
 } from '../../../test/support/compressionQueue';
-import { runRename, runRestore } from '../../store/storageOperations';
 
 const video = createVideoEntry('DCIM/a.mp4');
 const copyPath = toAbsolutePath('Pictures/Compressed/a.mp4');
@@ -38,22 +37,14 @@ describe('findCompressedPaths', () => {
     expect(await listCompressedPaths()).toEqual([]);
   });
 
-  it('finds a replaced original that was restored under a numbered name', async () => {
-    const { trashedItems } = await queue.replaceAll(TO_TRASH);
+  it('finds a copy that has replaced its original', async () => {
+    await queue.replaceAll(TO_TRASH);
 
-    await queue.dispatch(runRestore(trashedItems));
-
-    expect(await listCompressedPaths()).toEqual([video.path, toAbsolutePath('DCIM/a (1).mp4')]);
+    expect(await listCompressedPaths()).toEqual([video.path]);
   });
 });
 
 describe('a stored job', () => {
-  it.each(['source', 'output'])('stays ready when its %s is renamed in Files', async (field) => {
-    await queue.dispatch(runRename(queue.getJobs()[0][field], 'renamed.mp4'));
-
-    expect(await (await launchQueue(services)).listReadyJobs()).toHaveLength(1);
-  });
-
   it('outlasts Clear history while it is ready', async () => {
     await clearJobHistory(queue.jobStore, services.fileSystem);
 

@@ -21,7 +21,6 @@ export interface DeletionResult {
   deletedPaths: string[];
   trashedItems: TrashItem[];
   failures: DeletionFailure[];
-  /** Negative after a replacement that leaves the originals in the trash. */
   freedBytes: number;
   /** Entries left untouched because the user cancelled or refused Android's consent dialog. */
   cancelledCount: number;
@@ -112,7 +111,7 @@ export async function deleteEntries(
     }
     trashedItems.push(item);
     const keptCopy = keptCopies?.get(entry.path);
-    return { type: 'trashed', sourcePath: entry.path, target: item, keptCopy, isReplacement };
+    return { type: 'trashed', sourcePath: entry.path, target: item, keptCopy };
   }
 
   async function checkEntryAndKeptCopy(entry: StorageEntry): Promise<DeletionFailureReason | null> {

@@ -8,7 +8,10 @@ import { throttleProgress } from '../../utils/throttleProgress';
 import { findTrashVolume } from '../storage/volumes';
 import type { TrashItem } from '../trash/trashLayout';
 
-export type PurgeOptions = Pick<DeletionOptions, 'signal' | 'onProgress'>;
+export interface PurgeOptions extends Pick<DeletionOptions, 'signal' | 'onProgress'> {
+  /** The size of the copy that replaced `item`. The history subtracts it; the result does not. */
+  getReplacementBytes?: (item: TrashItem) => number | undefined;
+}
 
 /**
  * Permanently deletes exactly `items`, which the user has confirmed, and each only while it is
@@ -17,7 +20,7 @@ export type PurgeOptions = Pick<DeletionOptions, 'signal' | 'onProgress'>;
 export async function purgeItems(
   { fileSystem, volumes, recordChange }: OperationContext,
   items: readonly TrashItem[],
-  { signal, onProgress }: PurgeOptions = {},
+  { signal, onProgress, getReplacementBytes }: PurgeOptions = {},
 ): Promise<DeletionResult> {
   const reportProgress = throttleProgress(onProgress);
   const vacatedDirectoryPaths = new Set<string>();
@@ -32,7 +35,7 @@ export async function purgeItems(
     if (reason) {
       failures.push({ path: item.originalPath, reason });
     } else {
-      recordChange({ type: 'purged', entry: item });
+      recordChange({ type: 'purged', entry: item, replacementBytes: getReplacementBytes?.(item) });
       vacatedDirectoryPaths.add(getParentPath(item.path));
       deletedPaths.push(item.originalPath);
       freedBytes += item.sizeBytes;

@@ -13,7 +13,7 @@ import {
   TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
-import { runReplacementUndo } from '../../store/compressionQueue';
+import { runReplacement } from '../../store/compressionQueue';
 import { runPurge } from '../../store/storageOperations';
 import { readJournalEntries } from '../journal/journal';
 import { readKeptCopyRows } from '../keptCopies/keptCopyTable';
@@ -70,6 +70,32 @@ describe('replacing an original', () => {
       'DCIM/A.MP4': 5,
       'DCIM/a (1).mp4': COPY_BYTES,
     });
+  });
+
+  it('keeps the name of a copy that is already beside its original', async () => {
+    const original = createVideoEntry('Pictures/Compressed/a.mov');
+    const { services, queue } = await compressFirstEntry([original]);
+
+    await queue.replaceAll();
+
+    expect(await listFileSizes(services)).toEqual(ALBUM_COPY);
+  });
+
+  it.each(['all', 'media'])('keeps the copy if it runs twice with %s access', async (access) => {
+    const { services, queue } = await compressFirstEntry([video], { access });
+    const replacement = runReplacement(await queue.listReadyJobs());
+
+    await Promise.all([queue.dispatch(replacement), queue.dispatch(replacement)]);
+
+    expect(Object.values(await listFileSizes(services))).toEqual([COPY_BYTES]);
+  });
+
+  it('leaves the freed total unchanged while the original is in the trash', async () => {
+    const { queue } = await compressFirstEntry();
+
+    await queue.replaceAll(TO_TRASH);
+
+    expect(queue.getState().cleanupLog.totalFreedBytes).toBe(0);
   });
 
   it('keeps the job as a copy if consent is refused', async () => {
@@ -172,27 +198,5 @@ describe('an original on a card', () => {
 
     expect(await queue.replaceAll()).toMatchObject({ failures: [{ reason: 'copyNotMoved' }] });
     expect(await listFileSizes(services, CARD_ROOT_PATH)).toEqual({ 'DCIM/a.mp4': VIDEO_BYTES });
-  });
-});
-
-describe('undoing a replacement', () => {
-  it.each(['a.mp4', 'a.mov'])('makes %s ready to replace again', async (name) => {
-    const { services, queue } = await compressFirstEntry([createVideoEntry(`DCIM/${name}`)]);
-    const { trashedItems } = await queue.replaceAll(TO_TRASH);
-
-    await queue.dispatch(runReplacementUndo(trashedItems));
-
-    expect(await listFileSizes(services)).toEqual({ [`DCIM/${name}`]: VIDEO_BYTES, ...ALBUM_COPY });
-    expect(await queue.listReadyJobs()).toHaveLength(1);
-  });
-
-  it('leaves the copy in place if the original is no longer in the trash', async () => {
-    const { services, queue } = await compressFirstEntry();
-    const { trashedItems } = await queue.replaceAll(TO_TRASH);
-    await queue.dispatch(runPurge(trashedItems));
-
-    await queue.dispatch(runReplacementUndo(trashedItems));
-
-    expect(await listFileSizes(services)).toEqual({ 'DCIM/a.mp4': COPY_BYTES });
   });
 });

@@ -1,22 +1,17 @@
 import { deleteEntries, type DeletionOptions, type DeletionResult } from './deleteEntries';
 import { checkEntry, type DeletionFailureReason } from './deletionChecks';
 import {
-  findUnusedPath,
   planReplacement,
   type ReplacementContext,
-  type ReplacingJob,
-  settleReplacement,
+  settleOrDefer,
   stageCopy,
 } from './replacementSteps';
-import { restoreItems, type RestoreOptions, type RestoreResult } from './restoreItems';
 import { forEachConcurrently } from '../../utils/concurrency';
-import { createErrorHandler, reportError } from '../../utils/errors';
-import { getBaseName, joinPath } from '../../utils/paths';
+import { reportError } from '../../utils/errors';
 import { throttleProgress } from '../../utils/throttleProgress';
-import { type DoneJob, type JobInState } from '../compressionQueue/job';
-import { getAlbumPath } from '../media/albumCopy';
+import type { DoneJob } from '../compressionQueue/job';
 import type { StorageChange } from '../storage/storageChange';
-import { createDeletionId, type TrashItem } from '../trash/trashLayout';
+import { createDeletionId } from '../trash/trashLayout';
 
 function createEmptyResult(): DeletionResult {
   return { deletedPaths: [], trashedItems: [], failures: [], freedBytes: 0, cancelledCount: 0 };
@@ -24,11 +19,6 @@ function createEmptyResult(): DeletionResult {
 
 function createFailureResult({ source }: DoneJob, reason: DeletionFailureReason): DeletionResult {
   return { ...createEmptyResult(), failures: [{ path: source.path, reason }] };
-}
-
-/** The next launch retries a failure. */
-function settleOrDefer(context: ReplacementContext, job: ReplacingJob): Promise<void> {
-  return settleReplacement(context, job).catch(createErrorHandler('settleReplacement'));
 }
 
 async function replaceOriginal(
@@ -132,64 +122,4 @@ export async function settleInterruptedReplacements(context: ReplacementContext)
       await settleOrDefer(context, job);
     }
   }
-}
-
-/** Moves the copy of `job` out of its original's way. Resolves to null if the copy must stay. */
-async function reopenReplacement(
-  context: ReplacementContext,
-  job: JobInState<'replaced'>,
-): Promise<ReplacingJob | null> {
-  const { fileSystem, jobStore } = context;
-  const { source, output } = job;
-  if (await checkEntry(context, output)) {
-    return null;
-  }
-  const hasOriginalName = output.path === source.path;
-  const albumCopyPath = joinPath(getAlbumPath(fileSystem), getBaseName(output.path));
-  const replacingJob: ReplacingJob = {
-    ...job,
-    state: 'replacing',
-    stagingPath: hasOriginalName ? await findUnusedPath(fileSystem, output.path) : output.path,
-    targetPath: output.path,
-    rollbackPath: await findUnusedPath(fileSystem, albumCopyPath),
-  };
-  if ((await jobStore.saveJobs([replacingJob])) && hasOriginalName) {
-    await fileSystem
-      .moveEntry(output.path, replacingJob.stagingPath)
-      .catch(createErrorHandler('moveCompressedCopy'));
-  }
-  return replacingJob;
-}
-
-/** Restores trashed originals under their own names, and returns their copies to the album. */
-export async function undoReplacements(
-  context: ReplacementContext,
-  items: readonly TrashItem[],
-  { signal, onProgress }: RestoreOptions = {},
-): Promise<RestoreResult> {
-  const reportProgress = throttleProgress(onProgress);
-  const replacedJobs = context.jobStore.getState().jobs.filter((job) => job.state === 'replaced');
-  const jobsByPath = new Map(replacedJobs.map((job) => [job.source.path, job]));
-  const total: RestoreResult = {
-    restoredCount: 0,
-    renamedCount: 0,
-    failures: [],
-    cancelledCount: items.length,
-  };
-
-  await forEachConcurrently(items, { concurrency: 1, signal }, async (item) => {
-    const job = jobsByPath.get(item.originalPath);
-    const replacingJob =
-      job && (await reopenReplacement(context, job).catch(createErrorHandler('undoReplacement')));
-    const result = await restoreItems(context, [item]);
-    if (replacingJob) {
-      await settleOrDefer(context, replacingJob);
-    }
-    total.restoredCount += result.restoredCount;
-    total.renamedCount += result.renamedCount;
-    total.failures.push(...result.failures);
-    total.cancelledCount -= 1;
-    reportProgress(items.length - total.cancelledCount);
-  });
-  return total;
 }

@@ -3,7 +3,7 @@ import type { OperationContext } from './operationContext';
 import { deletePartialFiles } from './partialFiles';
 import { getVolume, transferFile } from './transferFile';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
-import { getErrorCode } from '../../utils/errors';
+import { createErrorHandler, getErrorCode } from '../../utils/errors';
 import { getBaseName, getExtension, getParentPath, joinPath } from '../../utils/paths';
 import { type DoneJob, type JobInState, withStatus } from '../compressionQueue/job';
 import type { JobStore } from '../compressionQueue/jobStore';
@@ -39,7 +39,8 @@ export async function planReplacement(
 ): Promise<ReplacingJob> {
   const { source, output, losses } = job;
   const preferredPath = getPreferredPath(job);
-  const stagingPath = await findUnusedPath(fileSystem, preferredPath);
+  const stagingPath =
+    output.path === preferredPath ? output.path : await findUnusedPath(fileSystem, preferredPath);
   // Only the original's own name becomes free. Any other name that is in use stays in use.
   const targetPath = preferredPath === source.path ? source.path : stagingPath;
   const paths = { stagingPath, targetPath, rollbackPath: output.path };
@@ -54,7 +55,9 @@ export async function stageCopy(
 ): Promise<StorageEntry> {
   const volume = getVolume(context, stagingPath);
   if (volume === getVolume(context, output.path)) {
-    await context.fileSystem.moveEntry(output.path, stagingPath);
+    if (stagingPath !== output.path) {
+      await context.fileSystem.moveEntry(output.path, stagingPath);
+    }
     // A power loss must not keep the deletion of the original and drop the data of its copy.
     await context.fileSystem.flushEntry(stagingPath);
     return { ...output, path: stagingPath };
@@ -94,10 +97,7 @@ async function moveIfPossible(fileSystem: FileSystemPort, copy: StorageEntry, ta
  * Ends a replacement from whatever state the files are in: it completes one whose original is gone,
  * and rolls back any other. It never touches the original. If it rejects, `job` stays `replacing`.
  */
-export async function settleReplacement(
-  context: ReplacementContext,
-  job: ReplacingJob,
-): Promise<void> {
+async function settleReplacement(context: ReplacementContext, job: ReplacingJob): Promise<void> {
   const { fileSystem, jobStore, recordChange } = context;
   const { source, output, losses } = job;
   // Rejects for a removed card, on which the original would seem to be gone.
@@ -129,4 +129,9 @@ export async function settleReplacement(
   }
   const state = isReplaced ? 'replaced' : 'done';
   await jobStore.saveJobs([withStatus(job, { state, output: finalCopy, losses })]);
+}
+
+/** Never rejects: the next launch retries a failure. */
+export function settleOrDefer(context: ReplacementContext, job: ReplacingJob): Promise<void> {
+  return settleReplacement(context, job).catch(createErrorHandler('settleReplacement'));
 }

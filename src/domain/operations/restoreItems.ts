@@ -16,6 +16,8 @@ export type RestoreFailureReason = 'missing' | 'reserved' | 'full' | 'locked';
 export interface RestoreOptions {
   signal?: AbortSignal;
   onProgress?: (processedCount: number) => void;
+  /** Adds steps before and after the restore of each item. It must call `restoreItem` once. */
+  wrapRestore?: (item: TrashItem, restoreItem: () => Promise<void>) => Promise<void>;
 }
 
 export interface RestoreResult {
@@ -53,7 +55,7 @@ async function ensureSubdirectory(
 export async function restoreItems(
   { fileSystem, volumes, recordChange }: OperationContext,
   items: readonly TrashItem[],
-  { signal, onProgress }: RestoreOptions = {},
+  { signal, onProgress, wrapRestore = (_item, restoreItem) => restoreItem() }: RestoreOptions = {},
 ): Promise<RestoreResult> {
   const reportProgress = throttleProgress(onProgress);
   const vacatedDirectoryPaths = new Set<string>();
@@ -101,7 +103,7 @@ export async function restoreItems(
     return null;
   }
 
-  async function processItem(item: TrashItem): Promise<void> {
+  async function restoreOrRecordFailure(item: TrashItem): Promise<void> {
     const reason = await checkAndRestore(item.path).catch((error): RestoreFailureReason => {
       reportError('restoreEntry', error);
       return getErrorCode(error) === 'ENOSPC' ? 'full' : 'locked';
@@ -112,6 +114,7 @@ export async function restoreItems(
     reportProgress(restoredCount + failures.length);
   }
 
+  const processItem = (item: TrashItem) => wrapRestore(item, () => restoreOrRecordFailure(item));
   // One at a time, because concurrent moves to one name could overwrite each other.
   const poolOptions = { concurrency: 1, signal };
   // A directory gets its marker back before its files, so that no gallery shows them meanwhile.

@@ -17,12 +17,12 @@ export type StorageChange =
   | ({ type: 'moved' } & EntryMove)
   /** A move to another volume. A directory follows its files, each of which has its own change. */
   | ({ type: 'transferred'; isFromPhone: boolean } & EntryMove)
-  /** `target` is in the trash. With `isReplacement`, `keptCopy` was created to take its role. */
-  | ({ type: 'trashed'; keptCopy?: StorageEntry; isReplacement?: boolean } & EntryMove)
+  /** `target` is in the trash, and `keptCopy` takes its role. */
+  | ({ type: 'trashed'; keptCopy?: StorageEntry } & EntryMove)
   /** `sourcePath` is in the trash. `target` is at `originalPath` unless that name was in use. */
   | ({ type: 'restored'; originalPath: string } & EntryMove)
-  /** An entry of the trash was deleted. */
-  | { type: 'purged'; entry: TrashItem }
+  /** An entry of the trash was deleted. A copy of `replacementBytes` was created to take its role. */
+  | { type: 'purged'; entry: TrashItem; replacementBytes?: number }
   /** Another app or Android removed the entry. */
   | { type: 'vanished'; path: string }
   /** A directory was listed outside a walk, which shows what other apps changed in it. */
@@ -58,14 +58,13 @@ export function listPathUpdates(change: StorageChange): PathUpdate[] {
 export function getFreedBytes(change: StorageChange): number {
   switch (change.type) {
     case 'deleted':
-    case 'purged':
       return change.entry.sizeBytes;
+    case 'purged':
+      return change.entry.sizeBytes - (change.replacementBytes ?? 0);
     case 'replaced':
       return change.entry.sizeBytes - change.keptCopy.sizeBytes;
     case 'transferred':
       return change.isFromPhone ? change.target.sizeBytes : 0;
-    case 'trashed':
-      return change.isReplacement && change.keptCopy ? -change.keptCopy.sizeBytes : 0;
     default:
       return 0;
   }

@@ -15,7 +15,6 @@ import { useRestore } from '../../hooks/useRestore';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { describeTrashed } from '../../i18n/describeDeletion';
 import { joinSentences } from '../../i18n/formatText';
-import { runReplacementUndo } from '../../store/compressionQueue';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
 
@@ -39,7 +38,7 @@ function getSpaceStatistic({ jobs, replacement }: Props): Statistic[] {
 export function ResultSummary({ jobs, replacement }: Props) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
-  const restore = useRestore(replacement.recordUndo, runReplacementUndo);
+  const restore = useRestore(replacement.recordUndo);
   const { trashedItems, failures } = replacement;
   const copyJobs = jobs.filter(hasOutput);
   const copyCount = copyJobs.length;

@@ -29,8 +29,7 @@ export function useReplacement(jobs: CompressionJob[], isReplaceDefault: boolean
 
   function recordResult(result: DeletionResult): void {
     setOutcome({
-      // The figure of a replacement is negative while its originals are in the trash.
-      freedBytes: outcome.freedBytes + Math.max(0, result.freedBytes),
+      freedBytes: outcome.freedBytes + result.freedBytes,
       trashedItems: outcome.trashedItems.concat(result.trashedItems),
       failures: result.failures,
     });

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { StatCards } from '../../components/StatCards';
 import { DatabaseFaultBanner } from '../../components/storage/DatabaseFaultBanner';
 import { VirtualList } from '../../components/VirtualList';
-import { formatFreedBytes } from '../../i18n/describeDeletion';
 import { useAppSelector } from '../../store/hooks';
+import { formatBytes } from '../../utils/formatNumber';
 
 export function CleanupHistoryScreen() {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function CleanupHistoryScreen() {
           statistics={[
             {
               label: t`Total space freed`,
-              value: formatFreedBytes(totalFreedBytes),
+              value: formatBytes(totalFreedBytes),
               color: 'success',
             },
           ]}

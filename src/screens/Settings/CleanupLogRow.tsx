@@ -3,7 +3,6 @@ import { msg, plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { RecordRow } from './RecordRow';
-import { formatFreedBytes } from '../../i18n/describeDeletion';
 import type { CleanupLog, CleanupTool } from '../../store/cleanupLogSlice';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
@@ -21,7 +20,7 @@ export function getCleanupTitle({ tool }: CleanupLog): string {
 }
 
 function describeSizes({ freedBytes, trashedBytes }: CleanupLog): string {
-  const size = formatFreedBytes(freedBytes);
+  const size = formatBytes(freedBytes);
   if (trashedBytes === undefined) {
     return t`${size} freed`;
   }

@@ -6,9 +6,9 @@ import { clearHistory, resetTests } from './clearRecords';
 import { AppDialog } from '../../components/AppDialog';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { formatFreedBytes } from '../../i18n/describeDeletion';
 import type { AppThunk } from '../../store/createAppStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { formatBytes } from '../../utils/formatNumber';
 
 export function RecordsCard() {
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function RecordsCard() {
   const sessionCount = useAppSelector((state) => state.testSessions.sessions.length);
   const [dialogName, setDialogName] = useState<'clearHistory' | 'resetTests' | null>(null);
   const cleanupCount = entries.length;
-  const freedSize = formatFreedBytes(totalFreedBytes);
+  const freedSize = formatBytes(totalFreedBytes);
 
   function closeDialog(): void {
     setDialogName(null);

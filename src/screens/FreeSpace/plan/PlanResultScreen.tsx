@@ -9,10 +9,11 @@ import { FailureSummary } from '../../../components/storage/FailureSummary';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
 import type { PlanStep } from '../../../domain/plan/planSteps';
 import { mergeDeletionResults } from '../../../domain/trash/untrashedEntries';
-import { describeDeletion, formatFreedBytes } from '../../../i18n/describeDeletion';
+import { describeDeletion } from '../../../i18n/describeDeletion';
 import { describeTransfer } from '../../../i18n/describeTransfer';
 import { joinSentences } from '../../../i18n/formatText';
 import type { PlanResult } from '../../../store/runPlan';
+import { formatBytes } from '../../../utils/formatNumber';
 
 const NO_DELETION: DeletionResult = {
   deletedPaths: [],
@@ -34,7 +35,7 @@ export function listProcessedPaths(steps: PlanStep[], { removal, move }: PlanRes
 
 function getOutcome(result: PlanResult, deletion: DeletionResult): Omit<Headline, 'description'> {
   const freedBytes = deletion.freedBytes + (result.move?.freedBytes ?? 0);
-  const size = formatFreedBytes(freedBytes);
+  const size = formatBytes(freedBytes);
   if (freedBytes > 0 || deletion.deletedPaths.length > deletion.trashedItems.length) {
     return { icon: 'check-bold', accent: 'green', title: t`${size} freed` };
   }

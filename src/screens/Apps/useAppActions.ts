@@ -4,13 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../context/ServicesContext';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { InstalledApp } from '../../ports/installedApps';
-import { applyStorageChanges } from '../../store/applyStorageChanges';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { showError, showMessage } from '../../store/messageSlice';
+import { uninstallApp } from '../../store/uninstallApp';
 
 export function useAppActions({ packageName, label }: InstalledApp) {
   const { installedApps, sharing } = useServices();
-  const volumes = useAppSelector((state) => state.storageStatus.volumes);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { runTask } = useExclusiveTask();
@@ -19,15 +18,12 @@ export function useAppActions({ packageName, label }: InstalledApp) {
     runTask(action).catch((error) => dispatch(showError(operation, error, failureMessage)));
   }
 
-  async function uninstallApp(): Promise<void> {
-    const outcome = await installedApps.requestUninstall(packageName);
+  async function requestUninstall(): Promise<void> {
+    const outcome = await dispatch(uninstallApp(packageName));
     if (outcome === 'failed') {
       dispatch(showMessage(t`${label} wasn't uninstalled. You can also try from App info.`));
     } else if (outcome === 'uninstalled') {
       dispatch(showMessage(t`${label} was uninstalled.`));
-      // Android deletes these directories with the app.
-      const paths = volumes.map(({ rootPath }) => `${rootPath}/Android/media/${packageName}`);
-      dispatch(applyStorageChanges(paths.map((path) => ({ type: 'vanished', path }))));
       // The user can go back before Android's dialog appears.
       if (navigation.isFocused()) {
         navigation.goBack();
@@ -53,7 +49,7 @@ export function useAppActions({ packageName, label }: InstalledApp) {
     uninstallApp: () =>
       runAction(
         'uninstallApp',
-        uninstallApp,
+        requestUninstall,
         t`Android didn't open that dialog. Uninstall from App info.`,
       ),
   };

@@ -60,9 +60,7 @@ export function SuggestionsScreen({
     }
     return (
       <>
-        {diskSpace && (
-          <TargetCard diskSpace={diskSpace} suggestions={suggestions} planState={planState} />
-        )}
+        {diskSpace && <TargetCard diskSpace={diskSpace} planState={planState} />}
         {!suggestionState.isSearching && <DroppedFilesBanner paths={plan.droppedPaths} />}
         {suggestions.length === 0 && <NoSuggestions suggestionState={suggestionState} />}
         <SuggestionList suggestions={suggestions} planState={planState} onOpen={onOpenSuggestion} />

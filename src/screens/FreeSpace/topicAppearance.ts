@@ -22,7 +22,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   junk: {
     section: 'leftovers',
     title: msg`Junk`,
-    reason: msg`Leftovers that apps no longer need`,
+    reason: msg`Left behind by apps`,
     icon: 'broom',
     accent: 'green',
   },
@@ -50,7 +50,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   ownTrash: {
     section: 'leftovers',
     title: msg`Trash`,
-    reason: msg`What you moved there with Sparebyte`,
+    reason: msg`Deleted in Sparebyte`,
     icon: 'trash-can-outline',
     accent: 'red',
   },
@@ -93,7 +93,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   oldScreenshots: {
     section: 'personal',
     title: msg`Old screenshots`,
-    reason: msg`And screen recordings, over 90 days old`,
+    reason: msg`And recordings, 90+ days old`,
     icon: 'cellphone-screenshot',
     accent: 'blue',
     isVisual: true,
@@ -101,7 +101,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   oldDownloads: {
     section: 'personal',
     title: msg`Old downloads`,
-    reason: msg`In Download, unchanged for 90 days`,
+    reason: msg`Over 90 days old`,
     icon: 'download-outline',
     accent: 'teal',
   },
@@ -130,7 +130,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   },
   movableFiles: {
     section: 'keeping',
-    title: msg`Move to a card or drive`,
+    title: msg`Move to a card`,
     reason: msg`Your own photos, videos and downloads`,
     icon: 'micro-sd',
     accent: 'blue',

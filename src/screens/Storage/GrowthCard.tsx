@@ -13,9 +13,9 @@ import { useVolume } from '../../context/VolumeContext';
 import { type DirectoryGrowth, findDirectoryGrowth } from '../../domain/growth/directoryGrowth';
 import { type StorageIndex, sumSizes } from '../../domain/storage/storageIndex';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
-import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { getVolumeName } from '../../i18n/getVolumeName';
 import { formatBytes } from '../../utils/formatNumber';
-import { getBaseName, getParentPath } from '../../utils/paths';
+import { getRelativePath } from '../../utils/paths';
 
 const DAY_COUNTS = [7, 30];
 const ROWS_PER_STEP = 5;
@@ -78,17 +78,14 @@ function describeGrowth(rows: DirectoryGrowth[] | null | undefined): string {
 
 function GrowthRow({ growth: { filter, count, sizeBytes } }: { growth: DirectoryGrowth }) {
   const navigation = useNavigation();
-  const formatDirectory = useDirectoryFormatter();
-  const { rootPath } = useVolume();
-  const { directoryPath } = filter;
-  const isRoot = directoryPath === rootPath;
+  const volume = useVolume();
+  const { rootPath } = volume;
+  const [name, parentName] = getRelativePath(rootPath, filter.directoryPath).split('/').reverse();
   const fileCount = plural(count, { one: '# file', other: '# files' });
   return (
     <ListRow
-      title={isRoot ? formatDirectory(directoryPath) : getBaseName(directoryPath)}
-      description={
-        isRoot ? fileCount : `${fileCount} · ${formatDirectory(getParentPath(directoryPath))}`
-      }
+      title={name || getVolumeName(volume)}
+      description={parentName ? `${fileCount} · ${parentName}` : fileCount}
       valueText={`+${formatBytes(sizeBytes)}`}
       onPress={() => navigation.navigate('Files', { growth: filter, rootPath })}
     />

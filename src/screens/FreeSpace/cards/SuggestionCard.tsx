@@ -58,6 +58,11 @@ export function SuggestionCard({
   return (
     <TopicCard
       {...appearance}
+      reason={
+        kind === 'duplicates' && itemCount === 0
+          ? t`Only copies that may be needed where they are`
+          : appearance.reason
+      }
       sizeText={itemCount > 0 ? size : undefined}
       countText={describeItemCount(suggestion)}
       checkbox={isCompression ? undefined : createCheckbox([suggestion], planState)}

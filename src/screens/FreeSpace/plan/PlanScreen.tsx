@@ -12,8 +12,7 @@ import { LoadingState } from '../../../components/LoadingState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { useVolume, useVolumes } from '../../../context/VolumeContext';
-import { findDefaultCard } from '../../../domain/operations/moveToCard';
+import { useTargetCard, useVolume } from '../../../context/VolumeContext';
 import type { Plan } from '../../../domain/plan/plan';
 import {
   type Disposal,
@@ -40,7 +39,7 @@ interface Props {
 export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
   const navigation = useNavigation();
   const { rootPath } = useVolume();
-  const card = findDefaultCard(useVolumes());
+  const card = useTargetCard();
   const [chosenDisposal, setDisposal] = useState(DEFAULT_DISPOSAL);
   // Files that were to move must not be deleted instead because the card was taken out.
   const disposal = chosenDisposal.movesToCard && !card ? DEFAULT_DISPOSAL : chosenDisposal;

@@ -3,12 +3,15 @@ import { plural, t } from '@lingui/core/macro';
 import type { AppWithMedia } from '../../../domain/apps/appMedia';
 import {
   filterSteps,
+  isPersonalKind,
+  listStepFiles,
   type PlanAction,
   type PlanStep,
   sumFreedBytes,
 } from '../../../domain/plan/planSteps';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { countItems } from '../../../domain/suggestions/suggestion';
+import { describeKinds } from '../../../i18n/describeDeletion';
 import { joinSentences } from '../../../i18n/formatText';
 import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { Volume } from '../../../ports/fileSystem';
@@ -53,6 +56,11 @@ function describeUninstall(apps: AppWithMedia[]): string {
   );
 }
 
+function describePersonalFiles(steps: PlanStep[]): string | false {
+  const kinds = describeKinds(listStepFiles(steps.filter(({ kind }) => isPersonalKind(kind))));
+  return kinds !== '' && t`That includes ${kinds}.`;
+}
+
 /** The paragraph of the confirmation for `action`, or an empty string if no step has it. */
 export function describeConsequence(
   action: PlanAction,
@@ -71,17 +79,22 @@ export function describeConsequence(
     case 'delete':
       return joinSentences(
         plural(count, {
-          one: `# file (${size}) will be deleted. This can't be undone.`,
-          other: `# files (${size}) will be deleted. This can't be undone.`,
+          one: `# file (${size}) will be deleted.`,
+          other: `# files (${size}) will be deleted.`,
         }),
+        describePersonalFiles(steps),
+        t`This can't be undone.`,
         kinds.includes('duplicates') && t`One copy of each duplicate stays.`,
         kinds.includes('trash') && t`Your gallery can no longer restore the files in its trash.`,
       );
     case 'trash':
-      return plural(count, {
-        one: `# file (${size}) will move to Trash, where it takes up space until you empty it.`,
-        other: `# files (${size}) will move to Trash, where they take up space until you empty it.`,
-      });
+      return joinSentences(
+        plural(count, {
+          one: `# file (${size}) will move to Trash, where it takes up space until you empty it.`,
+          other: `# files (${size}) will move to Trash, where they take up space until you empty it.`,
+        }),
+        describePersonalFiles(steps),
+      );
     case 'move':
       return plural(count, {
         one: `# file (${size}) will move to ${cardName}, and keep its folder.`,

@@ -5,11 +5,12 @@ import {
   chooseItems,
   chooseSuggestion,
   createPlan,
+  findSuggestionsToAdd,
   type Plan,
   type PlanItems,
   removeChosenFiles,
 } from '../../../domain/plan/plan';
-import type { Suggestion } from '../../../domain/suggestions/suggestion';
+import type { Suggestion, SuggestionKind } from '../../../domain/suggestions/suggestion';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 
 const EMPTY_PLAN: Plan = { parts: [], sizeBytes: 0, droppedPaths: [] };
@@ -19,6 +20,7 @@ export type PlanState = ReturnType<typeof usePlan>;
 /** Holds the user's choices, and applies them again whenever `suggestions` change. */
 export function usePlan(suggestions: Suggestion[] | null) {
   const [choices, setChoices] = useState<Choices>(new Map());
+  const [declinedKinds, setDeclinedKinds] = useState<SuggestionKind[]>([]);
   const { status, value: plan = EMPTY_PLAN } = useAsyncResult(
     'createPlan',
     useCallback(
@@ -37,6 +39,13 @@ export function usePlan(suggestions: Suggestion[] | null) {
 
   function removeSuggestions(removedSuggestions: Suggestion[]): void {
     removedSuggestions.forEach((suggestion) => setItems(suggestion, {}));
+    setDeclinedKinds((current) => current.concat(removedSuggestions.map(({ kind }) => kind)));
+  }
+
+  /** Proposes no suggestion that the user has taken out of the plan. */
+  function findAdditions(missingBytes: number): Suggestion[] {
+    const candidates = suggestions?.filter(({ kind }) => !declinedKinds.includes(kind));
+    return findSuggestionsToAdd(plan, candidates ?? [], missingBytes);
   }
 
   function removeFiles(paths: ReadonlySet<string>): void {
@@ -44,5 +53,13 @@ export function usePlan(suggestions: Suggestion[] | null) {
   }
 
   const isCurrent = status === 'loaded';
-  return { plan, isCurrent, setItems, addSuggestions, removeSuggestions, removeFiles };
+  return {
+    plan,
+    isCurrent,
+    setItems,
+    addSuggestions,
+    removeSuggestions,
+    findAdditions,
+    removeFiles,
+  };
 }

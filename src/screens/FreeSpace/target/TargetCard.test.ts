@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFileEntry } from '../../../../test/fakes/fileTree';
 import { confirmPlan, openFreeSpace } from '../../../../test/support/freeSpace';
-import { pressButton, readStoredField, user } from '../../../../test/support/renderApp';
+import {
+  pressButton,
+  pressCheckbox,
+  readStoredField,
+  user,
+} from '../../../../test/support/renderApp';
 import { GB } from '../../../utils/units';
 
 const junk = createFileEntry({ path: 'App/cache/a.tmp', sizeBytes: GB });
@@ -45,6 +50,15 @@ describe('free space target', () => {
 
     expect(await screen.findByText('Target reached: 74 GB is free.')).toBeOnTheScreen();
     expect(screen.getByText(/^Sparebyte has freed 1 GB/)).toBeOnTheScreen();
+  });
+
+  it('does not propose a suggestion that the user took out', async () => {
+    await openFreeSpace([junk, createFileEntry({ path: 'Download/a.zip', sizeBytes: 2 * GB })]);
+    await enterTarget('65');
+
+    await pressCheckbox('Junk');
+
+    expect(await screen.findByText('Add the safest · 2 GB')).toBeOnTheScreen();
   });
 
   it('refuses more than the phone holds', async () => {

@@ -11,16 +11,13 @@ import { FilterBar } from '../../../components/FilterBar';
 import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { findSuggestionsToAdd } from '../../../domain/plan/plan';
 import { sumSizes } from '../../../domain/storage/storageIndex';
-import type { Suggestion } from '../../../domain/suggestions/suggestion';
 import type { DiskSpace } from '../../../ports/fileSystem';
 import { formatBytes } from '../../../utils/formatNumber';
 import type { PlanState } from '../plan/usePlan';
 
 interface Props {
   diskSpace: DiskSpace;
-  suggestions: Suggestion[];
   planState: PlanState;
 }
 
@@ -93,12 +90,11 @@ function describeProgress(freeBytes: number, plannedBytes: number, targetBytes: 
 
 function TargetProgress({
   diskSpace: { freeBytes },
-  suggestions,
-  planState: { plan, addSuggestions },
+  planState: { plan, addSuggestions, findAdditions },
   targetBytes,
 }: Props & { targetBytes: number }) {
   const missingBytes = targetBytes - freeBytes - plan.sizeBytes;
-  const additions = findSuggestionsToAdd(plan, suggestions, missingBytes);
+  const additions = findAdditions(missingBytes);
   return (
     <>
       <ProgressBar

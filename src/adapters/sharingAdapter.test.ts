@@ -9,7 +9,6 @@ jest.mock('../../modules/sparebyte/src/SharingModule', () => ({
   sharingModule: {
     getMimeType: (extension) => ({ jpg: 'image/jpeg', png: 'image/png' })[extension] ?? null,
     openFile: jest.fn(),
-    shareFile: jest.fn(),
     shareFiles: jest.fn(),
   },
 }));
@@ -26,7 +25,7 @@ describe('sharingAdapter', () => {
   it('shares one file by its unencoded path', async () => {
     await adapter.shareFiles(['/root/a #1.jpg']);
 
-    expect(sharingModule.shareFile).toHaveBeenCalledWith('/root/a #1.jpg', 'image/jpeg');
+    expect(sharingModule.shareFiles).toHaveBeenCalledWith(['/root/a #1.jpg'], 'image/jpeg');
   });
 
   it.each([

@@ -22,12 +22,7 @@ function getCommonMimeType(paths: string[]): string {
 export function createSharingAdapter(): SharingPort {
   return {
     openFile: (path) => sharingModule.openFile(path, getMimeType(path)),
-    shareFiles(paths) {
-      const mimeType = getCommonMimeType(paths);
-      return paths.length === 1
-        ? sharingModule.shareFile(paths[0], mimeType)
-        : sharingModule.shareFiles(paths, mimeType);
-    },
+    shareFiles: (paths) => sharingModule.shareFiles(paths, getCommonMimeType(paths)),
     async shareText(text) {
       await Share.share({ message: text });
     },

@@ -57,6 +57,19 @@ describe('listRemovableVolumes', () => {
     expect(await listVolumes({})).toMatchObject([{ isFat }]);
   });
 
+  it('resolves a listing with a card before a later one without it', async () => {
+    const volumeCounts = [];
+
+    await Promise.all(
+      [listVolumes({}), listVolumes()].map(async (listing) => {
+        const volumes = await listing;
+        volumeCounts.push(volumes.length);
+      }),
+    );
+
+    expect(volumeCounts).toEqual([1, 0]);
+  });
+
   it('lists a card when the mount table is unreadable', async () => {
     filesModule.readMountTable.mockRejectedValueOnce(new Error('EACCES'));
 

@@ -27,14 +27,12 @@ function isFatVolume(mountTable: string, rootPath: string): boolean {
 }
 
 export async function listRemovableVolumes(): Promise<Volume[]> {
-  const nativeVolumes = await filesModule.listVolumes();
+  // Both run on Expo's serial queue, so overlapping listings resolve in the order of their calls.
+  const [nativeVolumes, mountTable] = await Promise.all([
+    filesModule.listVolumes(),
+    filesModule.readMountTable().catch(createErrorHandler('readMountTable', '')),
+  ]);
   const volumes = nativeVolumes.filter(isMounted).filter((volume) => !volume.isPrimary);
-  if (volumes.length === 0) {
-    return [];
-  }
-  const mountTable = await filesModule
-    .readMountTable()
-    .catch(createErrorHandler('readMountTable', ''));
   return volumes.map((volume) => {
     const { rootPath, description, state } = volume;
     const isAmbiguous = volumes.some(

@@ -11,6 +11,8 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { ScreenProps } from '../../routes';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  // Section 3.2 of MPL-2.0 requires telling users where to get the source of ExifReader.
+  const sourceUrl = 'github.com/mattiasw/ExifReader';
   return (
     <Screen title={t`About Sparebyte`} subtitle={t`Version ${version}`}>
       <ScrollContent>
@@ -36,6 +38,14 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           {PERMISSION_PURPOSES.map(({ title, description, ...badge }) => (
             <ListRow key={title.id} {...badge} title={t(title)} description={t(description)} />
           ))}
+        </Card>
+        <AppText role="heading" variant="heading">
+          {t`Open-source licenses`}
+        </AppText>
+        <Card>
+          <AppText selectable variant="detail" color="secondaryText">
+            {t`Sparebyte includes ExifReader, under the Mozilla Public License 2.0. You can get its source code and license at ${sourceUrl}.`}
+          </AppText>
         </Card>
       </ScrollContent>
     </Screen>

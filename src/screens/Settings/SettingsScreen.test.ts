@@ -84,6 +84,14 @@ describe('Settings', () => {
 
     expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
   });
+
+  it('names the source of the MPL-2.0 library in About', async () => {
+    await openSettings();
+
+    await pressButton(/^About/);
+
+    expect(screen.getByText(/Mozilla Public License.*mattiasw\/ExifReader/)).toBeOnTheScreen();
+  });
 });
 
 describe('Cleanup history', () => {

@@ -26,7 +26,7 @@ export const PERMISSION_PURPOSES: PermissionPurpose[] = [
     icon: 'image-marker-outline',
     accent: 'purple',
     title: msg`Media location`,
-    description: msg`To keep the place where a photo or video was taken when you compress it.`,
+    description: msg`To keep the place where a photo or video was taken when you compress, copy or move it.`,
   },
   {
     icon: 'view-grid-outline',

@@ -45,7 +45,8 @@ async function launchFreeSpace(photosByPath) {
     return suggestions.find((suggestion) => suggestion.kind === kind)?.files ?? [];
   }
 
-  const removeFiles = (files) => store.dispatch(removeSuggestedFiles([], files, {}));
+  const removeFiles = (files) =>
+    store.dispatch(removeSuggestedFiles(files, { shouldTrash: () => true }));
   return {
     fileSystem: services.fileSystem,
     listNames: async (...args) => (await listFiles(...args)).map(({ path }) => getBaseName(path)),

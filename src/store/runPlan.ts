@@ -3,18 +3,18 @@ import { runCleanup, runPurge } from './storageOperations';
 import { runCardMove } from './transferOperations';
 import { uninstallApp } from './uninstallApp';
 import type { AppWithMedia } from '../domain/apps/appMedia';
-import type { DeletionProgress, DeletionResult } from '../domain/operations/deleteEntries';
+import {
+  type CleanupOptions,
+  startMovePhase,
+  startPhase,
+} from '../domain/operations/cleanupProgress';
+import type { DeletionOptions, DeletionResult } from '../domain/operations/deleteEntries';
 import type { TransferResult } from '../domain/operations/transferEntries';
-import type { TransferProgress } from '../domain/operations/transferProgress';
 import { filterSteps, listStepFiles, type PlanStep } from '../domain/plan/planSteps';
 import type { SuggestedFile } from '../domain/suggestions/suggestion';
 import type { TrashItem } from '../domain/trash/trashLayout';
 import type { StorageEntry, Volume } from '../ports/fileSystem';
 import { createErrorHandler } from '../utils/errors';
-
-export type PlanProgress =
-  | ({ phase: 'purging' | 'removing' | 'uninstalling'; totalCount: number } & DeletionProgress)
-  | { phase: 'moving'; transfer: TransferProgress | null };
 
 /** `cancelled` holds the apps that the user declined in Android's dialog, or did not get to. */
 export type UninstallResult = Record<'uninstalled' | 'cancelled' | 'failed', AppWithMedia[]>;
@@ -28,62 +28,50 @@ export interface PlanResult {
   wasCancelled: boolean;
 }
 
-interface PlanOptions {
+interface PlanOptions extends CleanupOptions {
   /** Required if any step moves files. */
   card?: Volume;
-  signal?: AbortSignal;
-  onProgress?: (progress: PlanProgress) => void;
 }
 
-/** Reports that `phase` has started, and returns the callback for its further progress. */
-function startPhase(
-  phase: 'purging' | 'removing' | 'uninstalling',
-  totalCount: number,
-  { onProgress }: PlanOptions,
-) {
-  const reportProgress = (progress: DeletionProgress) =>
-    onProgress?.({ phase, totalCount, ...progress });
-  reportProgress({ processedCount: 0, freedBytes: 0 });
-  return reportProgress;
-}
-
-/** Deletes `deletedFiles` first, which makes room for the directories of the trash. */
+/** Removes each of `files` only while its kept copy, if it has one, is intact. */
 export function removeSuggestedFiles(
-  deletedFiles: readonly SuggestedFile[],
-  trashedFiles: readonly SuggestedFile[],
-  options: PlanOptions,
+  files: readonly SuggestedFile[],
+  options?: DeletionOptions,
 ): AppThunk<Promise<DeletionResult>> {
-  return (dispatch) => {
-    const files = deletedFiles.concat(trashedFiles);
-    const trashedFileSet = new Set(trashedFiles);
-    const keptCopies = new Map<string, StorageEntry>();
-    files.forEach(({ path, keptCopy }) => keptCopy && keptCopies.set(path, keptCopy));
-    return dispatch(
-      runCleanup('freeSpace', files, {
-        keptCopies,
-        shouldTrash: (file) => trashedFileSet.has(file),
-        signal: options.signal,
-        onProgress: startPhase('removing', files.length, options),
-      }),
-    );
-  };
+  const keptCopies = new Map<string, StorageEntry>();
+  files.forEach(({ path, keptCopy }) => keptCopy && keptCopies.set(path, keptCopy));
+  return runCleanup('freeSpace', files, { ...options, keptCopies });
+}
+
+/** Deletes first, which makes room for the directories of the trash. */
+function runRemovalSteps(
+  steps: readonly PlanStep[],
+  options: CleanupOptions,
+): AppThunk<Promise<DeletionResult>> {
+  const trashedFiles = listStepFiles(filterSteps(steps, 'trash'));
+  const trashedFileSet = new Set(trashedFiles);
+  const files = listStepFiles(filterSteps(steps, 'delete')).concat(trashedFiles);
+  return removeSuggestedFiles(files, {
+    ...startPhase('removing', files.length, options),
+    shouldTrash: (file) => trashedFileSet.has(file),
+  });
 }
 
 function uninstallApps(
   apps: readonly AppWithMedia[],
-  options: PlanOptions,
+  options: CleanupOptions,
 ): AppThunk<Promise<UninstallResult>> {
   return async (dispatch) => {
-    const reportProgress = startPhase('uninstalling', apps.length, options);
+    const { signal, onProgress } = startPhase('uninstalling', apps.length, options);
     const result: UninstallResult = { uninstalled: [], cancelled: [], failed: [] };
     for (const [appIndex, app] of apps.entries()) {
-      const outcome = options.signal?.aborted
+      const outcome = signal?.aborted
         ? 'cancelled'
         : await dispatch(uninstallApp(app.packageName)).catch(
             createErrorHandler('uninstallApp', 'failed'),
           );
       result[outcome].push(app);
-      reportProgress({ processedCount: appIndex + 1, freedBytes: 0 });
+      onProgress({ processedCount: appIndex + 1, freedBytes: 0 });
     }
     return result;
   };
@@ -98,34 +86,27 @@ export function runPlan(
   options: PlanOptions = {},
 ): AppThunk<Promise<PlanResult>> {
   return async (dispatch) => {
-    const { card, signal, onProgress } = options;
+    const { card, signal } = options;
     const otherSteps = steps.filter(({ kind }) => kind !== 'ownTrash');
     const trashItems = listStepFiles(
       steps.filter(({ kind }) => kind === 'ownTrash'),
     ) as TrashItem[];
-    const deletedFiles = listStepFiles(filterSteps(otherSteps, 'delete'));
-    const trashedFiles = listStepFiles(filterSteps(otherSteps, 'trash'));
+    const removalSteps = filterSteps(otherSteps, 'delete', 'trash');
     const movedFiles = listStepFiles(filterSteps(otherSteps, 'move'));
     const apps = steps.flatMap((step) => step.apps ?? []);
     const result: Omit<PlanResult, 'wasCancelled'> = {};
 
     if (trashItems.length > 0) {
       result.purge = await dispatch(
-        runPurge(trashItems, {
-          signal,
-          onProgress: startPhase('purging', trashItems.length, options),
-        }),
+        runPurge(trashItems, startPhase('purging', trashItems.length, options)),
       );
     }
-    if (deletedFiles.length + trashedFiles.length > 0) {
-      result.removal = await dispatch(removeSuggestedFiles(deletedFiles, trashedFiles, options));
+    if (removalSteps.length > 0) {
+      result.removal = await dispatch(runRemovalSteps(removalSteps, options));
     }
     if (card && movedFiles.length > 0) {
-      const reportProgress = (transfer: TransferProgress | null) =>
-        onProgress?.({ phase: 'moving', transfer });
-      reportProgress(null);
       result.move = await dispatch(
-        runCardMove('freeSpace', movedFiles, { card, signal, onProgress: reportProgress }),
+        runCardMove('freeSpace', movedFiles, { card, ...startMovePhase(options) }),
       );
     }
     if (apps.length > 0) {

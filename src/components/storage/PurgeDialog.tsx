@@ -1,57 +1,33 @@
 import { plural, t } from '@lingui/core/macro';
-import { useState } from 'react';
 
+import { type CleanupAction, type CleanupCallbacks, CleanupDialog } from './CleanupDialog';
 import { describeKindsAndSize } from './deletionMessages';
-import { ProgressDialog } from './ProgressDialog';
-import type { DeletionProgress, DeletionResult } from '../../domain/operations/deleteEntries';
+import { startPhase } from '../../domain/operations/cleanupProgress';
+import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import type { TrashItem } from '../../domain/trash/trashLayout';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
-import { useAppDispatch } from '../../store/hooks';
 import { runPurge } from '../../store/storageOperations';
-import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 
-interface Props {
+interface Props extends CleanupCallbacks<DeletionResult> {
   items: readonly TrashItem[];
-  onCancel: () => void;
-  /** Called after a confirmed deletion, also one that was cancelled midway. */
-  onFinished: (result: DeletionResult) => void;
 }
 
-/** Confirms and runs both Delete forever and Empty trash. */
-export function PurgeDialog({ items, onCancel, onFinished }: Props) {
-  const dispatch = useAppDispatch();
-  const { runTask, abortTask } = useExclusiveTask();
-  const [progress, setProgress] = useState<DeletionProgress | null>(null);
-
-  function startPurge(): void {
-    runTask(async (signal) => {
-      setProgress({ processedCount: 0, freedBytes: 0 });
-      onFinished(await dispatch(runPurge(items, { signal, onProgress: setProgress })));
-    });
-  }
-
+/** Confirms both Delete forever and Empty trash. */
+export function PurgeDialog({ items, ...callbacks }: Props) {
   const count = items.length;
-  const actions = [{ label: t`Delete forever`, variant: 'danger' as const, onPress: startPurge }];
-  if (progress) {
-    return (
-      <ProgressDialog
-        title={t`Deleting…`}
-        totalCount={count}
-        {...progress}
-        actions={actions}
-        onCancel={abortTask}
-      />
-    );
-  }
+  const purgeAction: CleanupAction<DeletionResult> = {
+    label: t`Delete forever`,
+    variant: 'danger',
+    createThunk: (options) => runPurge(items, startPhase('deleting', count, options)),
+  };
   return (
-    <AppDialog
+    <CleanupDialog
+      {...callbacks}
       title={plural(count, { one: 'Delete # item forever?', other: 'Delete # items forever?' })}
-      actions={actions}
-      onCancel={onCancel}
+      actions={[purgeAction]}
     >
       <AppText variant="bodyStrong">{describeKindsAndSize(items)}</AppText>
       <AppText color="secondaryText">{t`This frees the space and can't be undone.`}</AppText>
-    </AppDialog>
+    </CleanupDialog>
   );
 }

@@ -26,12 +26,3 @@ export function describePermanentDeletion(entries: readonly StorageEntry[]): str
   const size = formatBytes(sumSizes(entries));
   return t`${size} will be deleted. This can't be undone.`;
 }
-
-export function describeDisposablePart(entries: readonly StorageEntry[]): string {
-  const count = entries.length;
-  const size = formatBytes(sumSizes(entries));
-  return plural(count, {
-    one: `Either way, # more item (${size}), such as junk or an extra copy, is deleted permanently.`,
-    other: `Either way, # more items (${size}), such as junk and extra copies, are deleted permanently.`,
-  });
-}

@@ -97,6 +97,10 @@ export function filterSteps(steps: readonly PlanStep[], ...actions: PlanAction[]
   return steps.filter(({ action }) => actions.includes(action));
 }
 
+export function isIrreversible({ action }: PlanStep): boolean {
+  return action === 'delete' || action === 'uninstall';
+}
+
 /** A file in the trash has freed nothing. */
 export function sumFreedBytes(steps: readonly PlanStep[]): number {
   return sumSizes(filterSteps(steps, 'delete', 'move', 'uninstall'));

@@ -2,14 +2,15 @@ import type { StorageEntry } from '../../ports/fileSystem';
 import type { DeletionResult } from '../operations/deleteEntries';
 import { isTrashFailure } from '../operations/deletionChecks';
 
+export function hasTrashFailure({ failures }: DeletionResult): boolean {
+  return failures.some(({ reason }) => isTrashFailure(reason));
+}
+
 /** Returns the entries that the trash did not take, with the directories that they kept in place. */
 export function findUntrashedEntries(
   entries: readonly StorageEntry[],
   { failures }: DeletionResult,
 ): StorageEntry[] {
-  if (!failures.some(({ reason }) => isTrashFailure(reason))) {
-    return [];
-  }
   const paths = new Set(
     failures
       .filter(({ reason }) => isTrashFailure(reason) || reason === 'notEmpty')

@@ -78,7 +78,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
         <DeletionDialog
           tool="junkScan"
           entries={entriesToDelete}
-          isDisposable={() => true}
+          isDisposable
           onCancel={() => setEntriesToDelete(null)}
           onFinished={onCleaned}
         />

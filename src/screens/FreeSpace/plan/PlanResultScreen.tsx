@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 
 import { describeUninstallResult } from './planMessages';
 import { AppText } from '../../../components/AppText';
@@ -6,13 +7,14 @@ import { Card } from '../../../components/Card';
 import { CleanupResult, type Headline } from '../../../components/storage/CleanupResult';
 import { describeMoveFailure } from '../../../components/storage/failureMessages';
 import { FailureSummary } from '../../../components/storage/FailureSummary';
+import { TrashFailureDialog } from '../../../components/storage/TrashFailureDialog';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
-import type { PlanStep } from '../../../domain/plan/planSteps';
-import { mergeDeletionResults } from '../../../domain/trash/untrashedEntries';
+import { listStepFiles, type PlanStep } from '../../../domain/plan/planSteps';
+import { hasTrashFailure, mergeDeletionResults } from '../../../domain/trash/untrashedEntries';
 import { describeDeletion } from '../../../i18n/describeDeletion';
 import { describeTransfer } from '../../../i18n/describeTransfer';
 import { joinSentences } from '../../../i18n/formatText';
-import type { PlanResult } from '../../../store/runPlan';
+import { type PlanResult, removeSuggestedFiles } from '../../../store/runPlan';
 import { formatBytes } from '../../../utils/formatNumber';
 
 const NO_DELETION: DeletionResult = {
@@ -47,8 +49,17 @@ function getOutcome(result: PlanResult, deletion: DeletionResult): Omit<Headline
     : { icon: 'alert-outline', accent: 'orange', title: t`Nothing was changed` };
 }
 
-export function PlanResultScreen({ result, onDone }: { result: PlanResult; onDone: () => void }) {
-  const { purge, removal, move, uninstall, wasCancelled } = result;
+interface Props {
+  steps: PlanStep[];
+  result: PlanResult;
+  onDone: () => void;
+}
+
+export function PlanResultScreen({ steps, result, onDone }: Props) {
+  const { purge, move, uninstall, wasCancelled } = result;
+  // Set once the user has decided about the files that the trash did not take.
+  const [finalRemoval, setFinalRemoval] = useState<DeletionResult | null>(null);
+  const removal = finalRemoval ?? result.removal;
   const deletion = mergeDeletionResults(purge ?? NO_DELETION, removal ?? NO_DELETION);
   const description = joinSentences(
     wasCancelled && t`You cancelled.`,
@@ -73,6 +84,14 @@ export function PlanResultScreen({ result, onDone }: { result: PlanResult; onDon
           <AppText role="heading" variant="heading">{t`Not moved`}</AppText>
           <FailureSummary failures={moveFailures} />
         </Card>
+      )}
+      {removal && !finalRemoval && hasTrashFailure(removal) && (
+        <TrashFailureDialog
+          entries={listStepFiles(steps)}
+          result={removal}
+          runDeletion={removeSuggestedFiles}
+          onFinished={setFinalRemoval}
+        />
       )}
     </CleanupResult>
   );

@@ -2,20 +2,21 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { PlanDialog } from './PlanDialog';
 import { describePlanAction } from './planMessages';
 import { DroppedFilesBanner, PlanNotes } from './PlanNotes';
 import { listProcessedPaths, PlanResultScreen } from './PlanResultScreen';
-import { ActionCard, DisposalPicker, PlanForecast } from './PlanSummary';
+import { ActionCard, DisposalPicker, PlanConsequences, PlanForecast } from './PlanSummary';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { CleanupDialog } from '../../../components/storage/CleanupDialog';
 import { useTargetCard, useVolume } from '../../../context/VolumeContext';
 import type { Plan } from '../../../domain/plan/plan';
 import {
   type Disposal,
+  isIrreversible,
   isPersonalKind,
   listPlanSteps,
   PLAN_ACTIONS,
@@ -23,7 +24,7 @@ import {
 } from '../../../domain/plan/planSteps';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import type { Volume } from '../../../ports/fileSystem';
-import type { PlanResult } from '../../../store/runPlan';
+import { type PlanResult, runPlan } from '../../../store/runPlan';
 
 const DEFAULT_DISPOSAL: Disposal = { movesToCard: false, removal: 'trash' };
 
@@ -54,8 +55,8 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
   const [request, setRequest] = useState<{ steps: PlanStep[]; card?: Volume } | null>(null);
   const [result, setResult] = useState<PlanResult | null>(null);
 
-  if (result) {
-    return <PlanResultScreen result={result} onDone={navigation.goBack} />;
+  if (request && result) {
+    return <PlanResultScreen steps={request.steps} result={result} onDone={navigation.goBack} />;
   }
 
   function renderSteps() {
@@ -109,14 +110,23 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
         {renderSteps()}
       </ScrollContent>
       {request && (
-        <PlanDialog
-          {...request}
+        <CleanupDialog
+          title={t`Go ahead with this plan?`}
+          actions={[
+            {
+              label: t`Confirm`,
+              variant: request.steps.some(isIrreversible) ? 'danger' : 'primary',
+              createThunk: (options) => runPlan(request.steps, { ...options, card: request.card }),
+            },
+          ]}
           onCancel={() => setRequest(null)}
           onFinished={(planResult) => {
             onProcessed(listProcessedPaths(request.steps, planResult));
             setResult(planResult);
           }}
-        />
+        >
+          <PlanConsequences {...request} />
+        </CleanupDialog>
       )}
     </Screen>
   );

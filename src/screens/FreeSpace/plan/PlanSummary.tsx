@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { describeActionHeading } from './planMessages';
+import { describeActionHeading, describeConsequence } from './planMessages';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FilterBar, type FilterOption } from '../../../components/FilterBar';
@@ -11,6 +11,7 @@ import { useDiskSpace } from '../../../context/VolumeContext';
 import {
   type Disposal,
   filterSteps,
+  PLAN_ACTIONS,
   type PlanAction,
   type PlanStep,
   sumFreedBytes,
@@ -120,5 +121,16 @@ export function ActionCard({ action, steps, card }: ActionCardProps) {
         ))}
       </Card>
     )
+  );
+}
+
+/** The text of the confirmation: one paragraph for each action of `steps`. */
+export function PlanConsequences({ steps, card }: Omit<ActionCardProps, 'action'>) {
+  return PLAN_ACTIONS.filter((action) => steps.some((step) => step.action === action)).map(
+    (action) => (
+      <AppText key={action} color="secondaryText">
+        {describeConsequence(action, filterSteps(steps, action), card)}
+      </AppText>
+    ),
   );
 }

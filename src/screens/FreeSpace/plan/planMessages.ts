@@ -2,7 +2,6 @@ import { plural, t } from '@lingui/core/macro';
 
 import type { AppWithMedia } from '../../../domain/apps/appMedia';
 import {
-  filterSteps,
   isPersonalKind,
   listStepFiles,
   type PlanAction,
@@ -61,16 +60,12 @@ function describePersonalFiles(steps: PlanStep[]): string | false {
   return kinds !== '' && t`That includes ${kinds}.`;
 }
 
-/** The paragraph of the confirmation for `action`, or an empty string if no step has it. */
+/** The paragraph of the confirmation for `steps`, all of which have `action`. */
 export function describeConsequence(
   action: PlanAction,
-  allSteps: PlanStep[],
+  steps: PlanStep[],
   card: Volume | undefined,
 ): string {
-  const steps = filterSteps(allSteps, action);
-  if (steps.length === 0) {
-    return '';
-  }
   const count = countItems(steps);
   const size = formatBytes(sumSizes(steps));
   const kinds = steps.map((step) => step.kind);

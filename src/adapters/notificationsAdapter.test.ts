@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { createNotificationsAdapter } from './notificationsAdapter';
 import { notificationsModule } from '../../modules/sparebyte/src/NotificationsModule';
 import { getStartedIntents } from '../../test/support/mockActivitiesModule';
@@ -11,6 +13,7 @@ jest.mock('../../modules/sparebyte/src/NotificationsModule', () => ({
     hasAccess: jest.fn(),
     listNotifications: jest.fn(),
     addListener: jest.fn(),
+    evaluateMuteRule: jest.fn(),
   },
 }));
 
@@ -38,6 +41,34 @@ describe('notificationsAdapter', () => {
     unsubscribe();
 
     expect(remove).toHaveBeenCalled();
+  });
+
+  it('passes each title and text to the native matching', async () => {
+    const rule = { packageName: 'com.example.shop', mode: 'only', keywords: ['sale'] };
+
+    await adapter.evaluateMuteRule(rule, [{ title: 'Sale', text: 'Today' }]);
+
+    expect(notificationsModule.evaluateMuteRule).toHaveBeenCalledWith(rule, [['Sale', 'Today']]);
+  });
+
+  it('opens the settings of a channel', async () => {
+    await adapter.openChannelSettings('com.example.shop', 'offers');
+
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+      [
+        { key: 'android.provider.extra.APP_PACKAGE', value: 'com.example.shop' },
+        { key: 'android.provider.extra.CHANNEL_ID', value: 'offers' },
+      ],
+    );
+  });
+
+  it("opens the app's channel list for an empty channelId", async () => {
+    await adapter.openChannelSettings('com.example.shop', '');
+
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.APP_NOTIFICATION_SETTINGS', [
+      { key: 'android.provider.extra.APP_PACKAGE', value: 'com.example.shop' },
+    ]);
   });
 
   it('opens the notification access page', async () => {

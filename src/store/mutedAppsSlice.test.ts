@@ -1,8 +1,13 @@
 import { muteApp, unmuteApp } from './mutedAppsSlice';
 import { launchStore } from '../../test/support/launchStore';
 
-const CHAT = { packageName: 'com.example.chat', appLabel: 'Chat' };
-const GAME = { packageName: 'com.example.game', appLabel: 'Game' };
+const CHAT = {
+  packageName: 'com.example.chat',
+  appLabel: 'Chat',
+  mode: 'only',
+  keywords: ['joined'],
+};
+const GAME = { packageName: 'com.example.game', appLabel: 'Game', mode: 'always', keywords: [] };
 
 describe('muted apps', () => {
   it('are written to the listener service at launch', async () => {
@@ -13,7 +18,7 @@ describe('muted apps', () => {
       keyValueStorage: firstLaunch.services.keyValueStorage,
     });
 
-    expect(services.notifications.mutedPackageNames).toEqual([CHAT.packageName]);
+    expect(services.notifications.muteRules).toMatchObject([CHAT]);
   });
 
   it('include each app once after concurrent updates', async () => {
@@ -21,13 +26,23 @@ describe('muted apps', () => {
 
     await Promise.all([CHAT, GAME, GAME].map((app) => dispatchAndFlush(muteApp(app))));
 
-    expect(services.notifications.mutedPackageNames).toEqual([GAME.packageName, CHAT.packageName]);
+    expect(services.notifications.muteRules).toMatchObject([GAME, CHAT]);
+  });
+
+  it('keep their order when a rule is edited', async () => {
+    const { services, dispatchAndFlush } = await launchStore();
+    await dispatchAndFlush(muteApp(CHAT));
+    await dispatchAndFlush(muteApp(GAME));
+
+    await dispatchAndFlush(muteApp({ ...CHAT, keywords: ['left'] }));
+
+    expect(services.notifications.muteRules).toMatchObject([GAME, { keywords: ['left'] }]);
   });
 
   it('keep an app that the listener service failed to unmute', async () => {
     const { services, getState, dispatchAndFlush } = await launchStore();
     await dispatchAndFlush(muteApp(CHAT));
-    jest.spyOn(services.notifications, 'setMutedPackages').mockRejectedValue(new Error('EIO'));
+    jest.spyOn(services.notifications, 'setMuteRules').mockRejectedValue(new Error('EIO'));
 
     await dispatchAndFlush(unmuteApp(CHAT.packageName));
 

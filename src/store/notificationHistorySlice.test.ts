@@ -139,16 +139,36 @@ describe('notification history faults', () => {
   });
 
   it('never overwrites a page of a newer format version', async () => {
-    keyValueStorage.rows.set(FIRST_PAGE_KEY, '{"version":2}');
+    keyValueStorage.rows.set(FIRST_PAGE_KEY, '{"version":3}');
     notifications.postNotification();
 
     await launchStore(services);
 
-    expect(getStoredHistoryText()).toBe('{"version":2}');
+    expect(getStoredHistoryText()).toBe('{"version":3}');
   });
 });
 
 describe('clearNotificationHistory', () => {
+  it('leaves the history empty after the listener reconnects', async () => {
+    notifications.postNotification();
+    const { dispatchAndFlush } = await launchStore(services);
+    await dispatchAndFlush(clearNotificationHistory());
+
+    notifications.setStatus('connected');
+
+    expect(await readTitlesAfterLaunch()).toEqual([]);
+  });
+
+  it('does not keep a later dismissal out of the history', async () => {
+    const { key } = notifications.postNotification({ title: 'Parcel' });
+    const { dispatchAndFlush } = await launchStore(services);
+    await dispatchAndFlush(clearNotificationHistory());
+
+    await notifications.dismissNotifications([key]);
+
+    expect(await readTitlesAfterLaunch()).toEqual(['Parcel']);
+  });
+
   it('removes the backup of a corrupt page', async () => {
     keyValueStorage.rows.set(FIRST_PAGE_KEY, '{"text":"private');
     const { dispatchAndFlush } = await launchStore(services);

@@ -5,6 +5,7 @@ describe('normalizeSearchText', () => {
     ['IMG_1.JPG', 'img_1.jpg'],
     ['Météo', 'meteo'],
     ['İstanbul', 'istanbul'],
+    ['Don’t', "don't"],
     ['ПОЧТА', 'почта'],
   ])('maps %s to %s', (text, expectedText) => {
     expect(normalizeSearchText(text)).toBe(expectedText);

@@ -1,12 +1,16 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const APOSTROPHE_PATTERN = /[‘’ʼ]/g;
 
-/** Removes letter case and accents. Apply it to both the query and the searched text. */
+/** Removes letter case, accents and apostrophe style. Apply it to the query and the searched text. */
 export function normalizeSearchText(text: string): string {
   const lowercaseText = text.toLowerCase();
   // Hermes normalizes through a call into Java, which is too slow to make for every file name.
   return NON_ASCII_PATTERN.test(lowercaseText)
-    ? lowercaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '')
+    ? lowercaseText
+        .normalize('NFD')
+        .replace(COMBINING_ACCENT_PATTERN, '')
+        .replace(APOSTROPHE_PATTERN, "'")
     : lowercaseText;
 }
 

@@ -21,3 +21,16 @@ test('grants access, dismisses by swipe and finds the notification in History', 
   await page.getByLabel('Search history').fill('bakery');
   await expect(page.getByText(/^Harbor Bank · .* · Dismissed$/)).toBeVisible();
 });
+
+test('mutes a shop except for its deliveries', async ({ page }) => {
+  await page.goto('/');
+  await tapElement(page.getByRole('button', { name: /^Notifications,/ }));
+  await tapElement(page.getByRole('button', { name: 'Mute Cartwheel' }));
+  await tapElement(page.getByRole('radio', { name: 'Except when it contains…' }));
+  await page.getByLabel('Words, separated by commas').fill('delivery');
+  await expect(page.getByText('20 in History would come through')).toBeVisible();
+  await tapElement(page.getByRole('button', { name: 'Mute app' }));
+
+  await expect(page.getByText('Flash sale')).toHaveCount(0);
+  await expect(page.getByText('Out for delivery')).toBeVisible();
+});

@@ -1,10 +1,13 @@
 import { createFakeEvent } from './fakeEvent';
 import type {
   ListenerState,
+  MuteRule,
   NotificationEvent,
   NotificationPort,
+  NotificationText,
   PostedNotification,
 } from '../../src/ports/notifications';
+import { normalizeSearchText } from '../../src/utils/searchText';
 
 type ListenerStatus = ListenerState['status'];
 
@@ -12,7 +15,7 @@ export interface FakeNotifications extends NotificationPort {
   /** The content of the notification shade, by key. */
   activeNotifications: Map<string, PostedNotification>;
   queuedEvents: NotificationEvent[];
-  mutedPackageNames: string[];
+  muteRules: MuteRule[];
   openedPages: ('notificationAccess' | 'appInfo')[];
   rebindRequestCount: number;
   setStatus(status: ListenerStatus): void;
@@ -33,15 +36,23 @@ export function createNotification(fields: Partial<PostedNotification> = {}): Po
     title: 'Book club',
     text: 'Thursday works',
     category: '',
+    channelId: 'general',
     groupKey: '',
     postedMs: lastPostedMs,
     whenMs: lastPostedMs,
     isGroupSummary: false,
     isClearable: true,
     hasProgress: false,
-    isCallOrAlarm: false,
+    isMuteExempt: fields.isClearable === false,
     ...fields,
   };
+}
+
+/** Imitates MuteRule.kt for common text. */
+function shouldMuteContent({ mode, keywords }: MuteRule, { title, text }: NotificationText) {
+  const content = normalizeSearchText(`${title}\n${text}`);
+  const hasKeyword = keywords.some((keyword) => content.includes(normalizeSearchText(keyword)));
+  return { always: true, except: !hasKeyword, only: hasKeyword }[mode];
 }
 
 /** The user grants access whenever the access page opens. */
@@ -51,11 +62,13 @@ export function createFakeNotifications(
   const changeEvent = createFakeEvent<void>();
   let status = initialStatus;
   let eventCount = 0;
+  let clearedNotifications = new Set<PostedNotification>();
 
   function queueEvent(type: NotificationEvent['type'], notification: PostedNotification): void {
     if (status === 'connected') {
       eventCount += 1;
-      fake.queuedEvents.push({ id: String(eventCount), type, notification });
+      const occurredMs = type === 'posted' ? notification.postedMs : Date.now();
+      fake.queuedEvents.push({ id: String(eventCount), type, occurredMs, notification });
       changeEvent.emit();
     }
   }
@@ -64,25 +77,32 @@ export function createFakeNotifications(
     const notification = fake.activeNotifications.get(key);
     if (notification && (notification.isClearable || type === 'removed')) {
       fake.activeNotifications.delete(key);
-      queueEvent(type, { ...notification, title: '', text: '' });
+      queueEvent(
+        type,
+        type === 'removed' ? { ...notification, title: '', text: '' } : notification,
+      );
     }
   }
 
-  function dismissIfMuted({ key, packageName, isCallOrAlarm }: PostedNotification): void {
-    if (status === 'connected' && fake.mutedPackageNames.includes(packageName) && !isCallOrAlarm) {
-      removeActive(key, 'dismissed');
+  function dismissIfMuted(notification: PostedNotification): void {
+    const rule = fake.muteRules.find(({ packageName }) => packageName === notification.packageName);
+    const isMuted = rule && !notification.isMuteExempt && shouldMuteContent(rule, notification);
+    if (status === 'connected' && isMuted) {
+      removeActive(notification.key, 'dismissed');
     }
   }
 
   function processNotification(notification: PostedNotification): void {
-    queueEvent('posted', notification);
+    if (!clearedNotifications.has(notification)) {
+      queueEvent('posted', notification);
+    }
     dismissIfMuted(notification);
   }
 
   const fake: FakeNotifications = {
     activeNotifications: new Map(),
     queuedEvents: [],
-    mutedPackageNames: [],
+    muteRules: [],
     openedPages: [],
     rebindRequestCount: 0,
     setStatus(nextStatus) {
@@ -112,16 +132,19 @@ export function createFakeNotifications(
     async openAppInfo() {
       fake.openedPages.push('appInfo');
     },
+    openChannelSettings: async () => undefined,
     async dismissNotifications(keys) {
       if (status !== 'connected') {
         throw new Error('The listener is disconnected');
       }
       keys.forEach((key) => removeActive(key, 'dismissed'));
     },
-    async setMutedPackages(packageNames) {
-      fake.mutedPackageNames = packageNames;
+    async setMuteRules(rules) {
+      fake.muteRules = rules;
       fake.activeNotifications.forEach(dismissIfMuted);
     },
+    evaluateMuteRule: async (rule, contents) =>
+      contents.map((content) => shouldMuteContent(rule, content)),
     readEvents: async (maxCount) => fake.queuedEvents.slice(0, maxCount),
     async removeEvents(ids) {
       const removedIds = new Set(ids);
@@ -129,6 +152,7 @@ export function createFakeNotifications(
     },
     async clearEvents() {
       fake.queuedEvents = [];
+      clearedNotifications = new Set(fake.activeNotifications.values());
     },
   };
   return fake;

@@ -1,1 +1,1 @@
-export default { setMutedPackages: async () => undefined, readEvents: async () => [] };
+export default { setMuteRules: async () => undefined, readEvents: async () => [] };

@@ -22,10 +22,13 @@ export interface NotificationRecord {
   state: 'active' | 'dismissed' | 'removed';
   /** A `status` changes its text while it stays the same thing: a download, a timer, a player. */
   kind: 'message' | 'status' | 'summary';
+  isMuteExempt: boolean;
+  channelId: string;
   groupKey: string;
   whenMs: number;
   /** The `postedMs` of the latest post that was applied to this record. */
   updatedMs: number;
+  dismissedMs: number | null;
 }
 
 export function truncateField(text: string, maxLength = MAX_FIELD_LENGTH): string {
@@ -53,8 +56,11 @@ export function createRecord(id: number, notification: PostedNotification): Noti
     postedAt: new Date(notification.postedMs).toISOString(),
     state: 'active',
     kind: getKind(notification),
+    isMuteExempt: notification.isMuteExempt,
+    channelId: truncateField(notification.channelId),
     groupKey: truncateField(notification.groupKey),
     whenMs: notification.whenMs,
     updatedMs: notification.postedMs,
+    dismissedMs: null,
   };
 }

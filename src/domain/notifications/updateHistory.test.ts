@@ -8,7 +8,11 @@ const CHILD = { key: 'child', groupKey: 'inbox', text: 'Invoice' };
 const SUMMARY = { key: 'summary', groupKey: 'inbox', text: 'Invoice', isGroupSummary: true };
 
 function createEvent(type, fields = {}) {
-  return { type, notification: createNotification({ key: 'key', ...fields }) };
+  return {
+    type,
+    occurredMs: Date.now(),
+    notification: createNotification({ key: 'key', ...fields }),
+  };
 }
 
 function createPosts(...fieldSets) {
@@ -43,6 +47,31 @@ describe('posts under one key', () => {
     expect(buildHistory(events)).toMatchObject([{ text: '2%' }]);
   });
 
+  it('make a new record two days after a dismissed progress bar', () => {
+    const download = { text: '40%', hasProgress: true, postedMs: Date.now() - 2 * DAY_MS };
+    const events = [
+      createEvent('posted', download),
+      createEvent('dismissed', download),
+      createEvent('posted', { text: 'New episode' }),
+    ];
+
+    expect(buildHistory(events)).toMatchObject([{ text: '40%' }, { text: 'New episode' }]);
+  });
+
+  it('make a new record for the same alert on the next day', () => {
+    const times = [Date.now() - DAY_MS, Date.now()];
+    const events = createPosts(...times.map((postedMs) => ({ postedMs, whenMs: postedMs })));
+
+    expect(buildHistory(events).map(({ postedAt }) => Date.parse(postedAt))).toEqual(times);
+  });
+
+  it('make one record, with the latest time, for an alert that repeats every minute', () => {
+    const times = [Date.now() - 60_000, Date.now()];
+    const events = createPosts(...times.map((postedMs) => ({ postedMs, whenMs: postedMs })));
+
+    expect(buildHistory(events)).toMatchObject([{ postedAt: new Date(times[1]).toISOString() }]);
+  });
+
   it('make a record for each new message', () => {
     const events = createPosts({ text: 'Hello' }, { text: 'Are you there?' });
 
@@ -64,7 +93,7 @@ describe('posts under one key', () => {
   it('keep the first time of a reposted message', () => {
     const postedMs = Date.now() - DAY_MS;
 
-    expect(buildHistory(createPosts({ postedMs }, {}))).toMatchObject([
+    expect(buildHistory(createPosts({ postedMs, whenMs: 1 }, { whenMs: 1 }))).toMatchObject([
       { postedAt: new Date(postedMs).toISOString() },
     ]);
   });
@@ -84,8 +113,34 @@ describe('a group summary', () => {
     expect(buildHistory([...posts, createEvent('removed', CHILD)])).toHaveLength(1);
   });
 
+  it('dismissed with its expired child makes no record', () => {
+    const events = [
+      createEvent('dismissed', { ...CHILD, postedMs: Date.now() - 8 * DAY_MS }),
+      createEvent('dismissed', SUMMARY),
+    ];
+
+    expect(buildHistory(events)).toMatchObject([{ key: 'child' }]);
+  });
+
   it('without a child makes a record', () => {
     expect(buildHistory(createPosts(SUMMARY))).toHaveLength(1);
+  });
+});
+
+describe('a dismissal', () => {
+  it.each([6, 8])('keeps a notification posted %d days ago for 7 more days', (ageDays) => {
+    const fields = { text: 'Parcel', postedMs: Date.now() - ageDays * DAY_MS };
+    const dismissal = createEvent('dismissed', fields);
+    const expiryMs = dismissal.occurredMs + 7 * DAY_MS;
+
+    const history = updateHistory(buildHistory(createPosts(fields)), [dismissal], expiryMs);
+
+    expect(history).toMatchObject([{ text: 'Parcel', state: 'dismissed' }]);
+    expect(updateHistory(history, [], expiryMs + 1)).toEqual([]);
+  });
+
+  it('of queue format 1, which has no text, makes no record of its own', () => {
+    expect(buildHistory([createEvent('dismissed', { title: '', text: '' })])).toEqual([]);
   });
 });
 

@@ -6,6 +6,8 @@ import { DAY_MS } from '../../utils/units';
 export const RETENTION_DAYS = 7;
 /** An app posts a group summary within this interval of the child that it summarizes. */
 const SUMMARY_INTERVAL_MS = 10_000;
+/** A post within this interval of the previous one under its key can be an update of it. */
+const UPDATE_INTERVAL_MS = 10 * 60_000;
 const CHAT_MESSAGE_CATEGORY = 'msg';
 
 function isGroupChild({ kind, groupKey }: NotificationRecord): boolean {
@@ -33,23 +35,27 @@ function omitAppliedEvents(
 
 /** Returns `previous` updated with `next`, or null if `next` is a new message under the same key. */
 function mergeUpdate(previous: NotificationRecord, next: NotificationRecord, category: string) {
+  const isActive = previous.state === 'active';
+  const isRecent = next.updatedMs - previous.updatedMs <= UPDATE_INTERVAL_MS;
+  const update = { ...next, id: previous.id };
   // A dismissed status continues, because muting dismisses each progress update of a download.
-  if (previous.kind === 'status' && previous.state !== 'removed') {
-    return { ...next, id: previous.id };
+  if (previous.kind === 'status' && (isActive || (previous.state === 'dismissed' && isRecent))) {
+    return update;
   }
-  const hasSameContent = previous.title === next.title && previous.text === next.text;
-  const isRepost =
-    (next.whenMs > 0 && next.whenMs === previous.whenMs) ||
-    (previous.state === 'active' && category !== CHAT_MESSAGE_CATEGORY);
-  return hasSameContent && isRepost
-    ? { ...next, id: previous.id, postedAt: previous.postedAt }
-    : null;
+  if (previous.title !== next.title || previous.text !== next.text) {
+    return null;
+  }
+  if (next.whenMs === previous.whenMs && (isActive || next.whenMs > 0)) {
+    return { ...update, postedAt: previous.postedAt };
+  }
+  return isActive && isRecent && category !== CHAT_MESSAGE_CATEGORY ? update : null;
 }
 
 function applyEvents(history: readonly NotificationRecord[], events: readonly NotificationEvent[]) {
   const records: NotificationRecord[] = [];
   const latestIndexByKey = new Map<string, number>();
   const groupKeyByActiveChildKey = new Map<string, string>();
+  const recordedGroupKeys = new Set<string>();
 
   function getLatestIndex(key: string): number {
     return latestIndexByKey.get(truncateField(key)) ?? -1;
@@ -58,6 +64,7 @@ function applyEvents(history: readonly NotificationRecord[], events: readonly No
   function setRecord(record: NotificationRecord, index: number): void {
     records[index] = record;
     latestIndexByKey.set(record.key, index);
+    recordedGroupKeys.add(record.groupKey);
     if (record.state === 'active' && isGroupChild(record)) {
       groupKeyByActiveChildKey.set(record.key, record.groupKey);
     } else {
@@ -76,20 +83,34 @@ function applyEvents(history: readonly NotificationRecord[], events: readonly No
     setRecord(update ?? record, update ? index : records.length);
   }
 
-  function applyRemoval(key: string, state: 'dismissed' | 'removed'): void {
+  /** Records a notification whose post has expired or was cleared. */
+  function applyMissingPost(notification: PostedNotification): void {
+    const { key, groupKey, isGroupSummary, title, text } = notification;
+    const isRecorded =
+      getLatestIndex(key) >= 0 ||
+      (isGroupSummary && recordedGroupKeys.has(truncateField(groupKey)));
+    if (!isRecorded && (title !== '' || text !== '')) {
+      applyPost(notification);
+    }
+  }
+
+  function updateActiveRecord(key: string, fields: Partial<NotificationRecord>): void {
     const index = getLatestIndex(key);
     if (index >= 0 && records[index].state === 'active') {
-      setRecord({ ...records[index], state }, index);
+      setRecord({ ...records[index], ...fields }, index);
     }
   }
 
   history.forEach(setRecord);
   const newEvents = omitAppliedEvents(events, (key) => records[getLatestIndex(key)]);
-  for (const { type, notification } of newEvents) {
+  for (const { type, occurredMs, notification } of newEvents) {
     if (type === 'posted') {
       applyPost(notification);
+    } else if (type === 'dismissed') {
+      applyMissingPost(notification);
+      updateActiveRecord(notification.key, { state: type, dismissedMs: occurredMs });
     } else {
-      applyRemoval(notification.key, type);
+      updateActiveRecord(notification.key, { state: type });
     }
   }
   return records;
@@ -113,14 +134,17 @@ function omitRedundantSummaries(records: NotificationRecord[]): NotificationReco
   return records.filter((record) => record.kind !== 'summary' || !hasChild(record));
 }
 
-/** Applies `events` and prunes expired records. Unchanged records keep their identity. */
+/**
+ * Applies `events`, and prunes the records whose dismissal, or else latest post, has expired.
+ * Unchanged records keep their identity.
+ */
 export function updateHistory(
   history: readonly NotificationRecord[],
   events: readonly NotificationEvent[],
   nowMs: number,
 ): NotificationRecord[] {
-  const oldestPostedAt = new Date(nowMs - RETENTION_DAYS * DAY_MS).toISOString();
+  const oldestRetainedMs = nowMs - RETENTION_DAYS * DAY_MS;
   return omitRedundantSummaries(applyEvents(history, events)).filter(
-    ({ postedAt }) => postedAt >= oldestPostedAt,
+    ({ dismissedMs, updatedMs }) => (dismissedMs ?? updatedMs) >= oldestRetainedMs,
   );
 }

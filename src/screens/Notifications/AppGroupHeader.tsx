@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import type { AppGroup } from './appGroups';
@@ -6,7 +7,6 @@ import { MuteButton } from './MuteButton';
 import { PillButton } from '../../components/PillButton';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { formatCount } from '../../utils/formatNumber';
 
 interface Props {
   group: AppGroup;
@@ -17,12 +17,16 @@ interface Props {
 export function AppGroupHeader({ group, onClear, onMute }: Props) {
   const styles = useThemedStyles(createStyles);
   const hasClearable = group.notifications.some((notification) => notification.isClearable);
+  const count = group.notifications.length;
+  const detail = group.isMuted
+    ? plural(count, { one: 'Muted · # let through', other: 'Muted · # let through' })
+    : plural(count, { one: '# notification', other: '# notifications' });
   return (
     <View style={styles.header}>
-      <AppSummary app={group} detail={formatCount(group.notifications.length, 'notification')} />
+      <AppSummary app={group} detail={detail} />
       <View style={styles.actions}>
-        {hasClearable && <PillButton label="Clear all" variant="text" onPress={onClear} />}
-        {!group.isMuted && <MuteButton appLabel={group.appLabel} onPress={onMute} />}
+        {hasClearable && <PillButton label={t`Clear all`} variant="text" onPress={onClear} />}
+        <MuteButton appLabel={group.appLabel} isMuted={group.isMuted} onPress={onMute} />
       </View>
     </View>
   );

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { AppGroupHeader } from './AppGroupHeader';
 import { type AppGroup, getKeysToDismiss } from './appGroups';
 import { CurrentRow } from './CurrentRow';
 import { MuteDialog } from './MuteDialog';
+import { useToday } from './relativeDay';
 import { EmptyState } from '../../components/EmptyState';
 import { VirtualList } from '../../components/VirtualList';
 import { useServices } from '../../context/ServicesContext';
@@ -22,6 +24,7 @@ type Row = AppGroup | PostedNotification;
 export function CurrentList({ groups, activeNotifications }: Props) {
   const { notifications } = useServices();
   const dispatch = useAppDispatch();
+  const todayMs = useToday();
   const [groupToMute, setGroupToMute] = useState<AppGroup | null>(null);
 
   async function dismissNotifications(targets: PostedNotification[]): Promise<boolean> {
@@ -30,7 +33,7 @@ export function CurrentList({ groups, activeNotifications }: Props) {
       return true;
     } catch (error) {
       dispatch(
-        showError('dismissNotifications', error, "Couldn't dismiss. Try again in a moment."),
+        showError('dismissNotifications', error, t`Couldn't dismiss. Try again in a moment.`),
       );
       return false;
     }
@@ -38,7 +41,11 @@ export function CurrentList({ groups, activeNotifications }: Props) {
 
   function renderRow({ item: row }: { item: Row }) {
     return 'key' in row ? (
-      <CurrentRow notification={row} onDismiss={() => dismissNotifications([row])} />
+      <CurrentRow
+        notification={row}
+        todayMs={todayMs}
+        onDismiss={() => dismissNotifications([row])}
+      />
     ) : (
       <AppGroupHeader
         group={row}
@@ -59,8 +66,8 @@ export function CurrentList({ groups, activeNotifications }: Props) {
           <EmptyState
             icon="bell-check-outline"
             accent="green"
-            title="All clear"
-            description="New notifications appear here as they arrive."
+            title={t`All clear`}
+            description={t`New notifications appear here as they arrive.`}
           />
         }
       />

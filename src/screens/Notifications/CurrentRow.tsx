@@ -1,17 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { formatDay, formatTimeOfDay } from './formatPostedTime';
 import { NotificationContent } from './NotificationContent';
+import { NotificationMenu } from './NotificationMenu';
+import { formatDay } from './relativeDay';
 import { IconButton } from '../../components/IconButton';
 import { RowSurface } from '../../components/RowSurface';
 import type { PostedNotification } from '../../ports/notifications';
+import { formatTime } from '../../utils/formatDate';
 
 const SWIPE_THRESHOLD_DP = 110;
 
 interface Props {
   notification: PostedNotification;
+  todayMs: number;
   /** Resolves to false if the notification stays. */
   onDismiss: () => Promise<boolean>;
 }
@@ -21,7 +25,7 @@ function renderSwipeArea() {
   return <View style={styles.swipeArea} />;
 }
 
-export function CurrentRow({ notification, onDismiss }: Props) {
+export function CurrentRow({ notification, todayMs, onDismiss }: Props) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { key, appLabel, title, text, postedMs, isClearable } = notification;
 
@@ -33,7 +37,12 @@ export function CurrentRow({ notification, onDismiss }: Props) {
   if (!isClearable) {
     return (
       <RowSurface>
-        <NotificationContent title={title} text={text} caption="Ongoing · can't be dismissed" />
+        <NotificationContent
+          title={title}
+          text={text}
+          caption={t`Ongoing · stays in the notification shade, even when muted`}
+        />
+        <NotificationMenu notification={notification} />
       </RowSurface>
     );
   }
@@ -44,6 +53,9 @@ export function CurrentRow({ notification, onDismiss }: Props) {
     }
   }
 
+  const day = formatDay(postedMs, todayMs);
+  const time = formatTime(postedMs);
+  const name = title || appLabel;
   return (
     <Swipeable
       ref={swipeableRef}
@@ -54,17 +66,9 @@ export function CurrentRow({ notification, onDismiss }: Props) {
       onSwipeableWillOpen={dismissAfterSwipe}
     >
       <RowSurface>
-        <NotificationContent
-          title={title}
-          text={text}
-          caption={`${formatDay(postedMs)}, ${formatTimeOfDay(postedMs)}`}
-        />
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={`Dismiss ${title || appLabel}`}
-          onPress={onDismiss}
-        />
+        <NotificationContent title={title} text={text} caption={t`${day}, ${time}`} />
+        <NotificationMenu notification={notification} />
+        <IconButton icon="close" variant="plain" label={t`Dismiss ${name}`} onPress={onDismiss} />
       </RowSurface>
     </Swipeable>
   );

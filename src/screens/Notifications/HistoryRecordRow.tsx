@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 
-import { formatTimeOfDay } from './formatPostedTime';
-import { MuteButton } from './MuteButton';
 import { NotificationContent } from './NotificationContent';
+import { NotificationMenu } from './NotificationMenu';
 import { AppIcon } from '../../components/AppIcon';
 import { RowSurface } from '../../components/RowSurface';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
 import type { Theme } from '../../theme/themes';
+import { formatTime } from '../../utils/formatDate';
 
 interface Props {
   record: NotificationRecord;
@@ -21,7 +22,7 @@ export function HistoryRecordRow({ record, onMute }: Props) {
   const isMuted = useAppSelector((state) =>
     state.mutedApps.apps.some((app) => app.packageName === packageName),
   );
-  const caption = `${appLabel} · ${formatTimeOfDay(postedAt)}`;
+  const time = formatTime(postedAt);
 
   return (
     <RowSurface style={styles.row}>
@@ -29,9 +30,22 @@ export function HistoryRecordRow({ record, onMute }: Props) {
       <NotificationContent
         title={title}
         text={text}
-        caption={record.state === 'dismissed' ? `${caption} · Dismissed` : caption}
+        caption={
+          record.state === 'dismissed'
+            ? t`${appLabel} · ${time} · Dismissed`
+            : `${appLabel} · ${time}`
+        }
       />
-      {!isMuted && <MuteButton appLabel={appLabel} onPress={onMute} />}
+      <NotificationMenu
+        notification={record}
+        extraOptions={[
+          {
+            icon: 'bell-off-outline',
+            label: isMuted ? t`Edit mute` : t`Mute app`,
+            onPress: onMute,
+          },
+        ]}
+      />
     </RowSurface>
   );
 }

@@ -1,11 +1,19 @@
+import { t } from '@lingui/core/macro';
+
 import { IconButton } from '../../components/IconButton';
 
-export function MuteButton({ appLabel, onPress }: { appLabel: string; onPress: () => void }) {
+interface Props {
+  appLabel: string;
+  isMuted: boolean;
+  onPress: () => void;
+}
+
+export function MuteButton({ appLabel, isMuted, onPress }: Props) {
   return (
     <IconButton
-      icon="bell-off-outline"
+      icon={isMuted ? 'pencil-outline' : 'bell-off-outline'}
       variant="plain"
-      label={`Mute ${appLabel}`}
+      label={isMuted ? t`Edit mute for ${appLabel}` : t`Mute ${appLabel}`}
       onPress={onPress}
     />
   );

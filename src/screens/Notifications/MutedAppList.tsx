@@ -1,47 +1,80 @@
-import { StyleSheet } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppSummary } from './AppSummary';
+import { MuteButton } from './MuteButton';
+import { MuteDialog } from './MuteDialog';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner';
 import { PillButton } from '../../components/PillButton';
 import { RowSurface } from '../../components/RowSurface';
 import { VirtualList } from '../../components/VirtualList';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { formatList } from '../../i18n/formatText';
 import { useAppDispatch } from '../../store/hooks';
 import { type MutedApp, unmuteApp } from '../../store/mutedAppsSlice';
 import type { Theme } from '../../theme/themes';
 import { formatDate } from '../../utils/formatDate';
 
+function describeKeywords({ mode, keywords }: MutedApp): string {
+  const keywordList = formatList(keywords);
+  return mode === 'except'
+    ? t`Except when it contains: ${keywordList}`
+    : t`Only when it contains: ${keywordList}`;
+}
+
 export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
-  return (
-    <VirtualList
-      data={mutedApps}
-      keyExtractor={(app) => app.packageName}
-      renderItem={({ item: app }) => (
-        <RowSurface style={styles.row}>
-          <AppSummary app={app} detail={`Since ${formatDate(app.mutedAt)}`} />
+  const [appToEdit, setAppToEdit] = useState<MutedApp | null>(null);
+
+  function renderRow({ item: app }: { item: MutedApp }) {
+    const date = formatDate(app.mutedAt);
+    return (
+      <RowSurface style={styles.row}>
+        <AppSummary app={app} detail={t`Since ${date}`} />
+        <View style={styles.actions}>
+          <MuteButton appLabel={app.appLabel} isMuted onPress={() => setAppToEdit(app)} />
           <PillButton
-            label="Unmute"
+            label={t`Unmute`}
             variant="text"
             onPress={() => dispatch(unmuteApp(app.packageName))}
           />
-        </RowSurface>
-      )}
-      ListHeaderComponent={<PersistenceFaultBanner collectionName="mutedApps" />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="bell-off-outline"
-          title="No muted apps"
-          description="Tap the crossed-out bell beside an app to send its notifications straight to History."
-        />
-      }
-    />
+        </View>
+        {app.mode !== 'always' && (
+          <AppText variant="detail" style={styles.keywords}>
+            {describeKeywords(app)}
+          </AppText>
+        )}
+      </RowSurface>
+    );
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={mutedApps}
+        keyExtractor={(app) => app.packageName}
+        renderItem={renderRow}
+        ListHeaderComponent={<PersistenceFaultBanner collectionName="mutedApps" />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell-off-outline"
+            title={t`No muted apps`}
+            description={t`Tap the crossed-out bell beside an app to send its notifications straight to History.`}
+          />
+        }
+      />
+      {appToEdit && <MuteDialog app={appToEdit} onClose={() => setAppToEdit(null)} />}
+    </>
   );
 }
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexWrap: 'wrap', justifyContent: 'flex-end', padding: spacing.sm },
+    keywords: { width: '100%', paddingTop: spacing.xs },
+    actions: { flexDirection: 'row', alignItems: 'center' },
   });

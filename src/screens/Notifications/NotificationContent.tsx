@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRecyclingState } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +30,7 @@ export function NotificationContent({ title, text, caption }: Props) {
       ) : null}
       {text || !title ? (
         <AppText variant="detail" numberOfLines={isExpanded ? undefined : 2}>
-          {text || 'This notification has no text.'}
+          {text || t`This notification has no text.`}
         </AppText>
       ) : null}
       <AppText variant="caption" color="secondaryText">

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { useSystemPages } from './useSystemPages';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterBar, type FilterOption } from '../../components/FilterBar';
 import { LoadingState } from '../../components/LoadingState';
+import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -24,9 +26,9 @@ function ListenerDisconnected() {
       <EmptyState
         icon="bell-alert-outline"
         accent="orange"
-        title="Not receiving notifications"
-        description="Sparebyte has asked Android to reconnect. If this stays, turn its notification access off and on again."
-        action={{ label: 'Open settings', onPress: openAccessSettings }}
+        title={t`Not receiving notifications`}
+        description={t`Sparebyte has asked Android to reconnect. If this stays, turn its notification access off and on again.`}
+        action={{ label: t`Open settings`, onPress: openAccessSettings }}
       />
     </ScrollContent>
   );
@@ -37,38 +39,50 @@ type TabName = 'current' | 'history' | 'muted';
 export function NotificationsScreen() {
   const styles = useThemedStyles(createStyles);
   const listenerState = useListenerState();
+  const { openAccessSettings } = useSystemPages();
   const mutedApps = useAppSelector((state) => state.mutedApps.apps);
   const [tabName, setTabName] = useState<TabName>('current');
 
   if (listenerState === null) {
     return (
-      <Screen title="Notifications">
-        <LoadingState label="Checking access…" />
+      <Screen title={t`Notifications`}>
+        <LoadingState label={t`Checking access…`} />
       </Screen>
     );
   }
-  if (listenerState.status === 'noAccess') {
-    return <AccessExplainer />;
-  }
 
-  const isConnected = listenerState.status === 'connected';
+  const { status } = listenerState;
+  const isConnected = status === 'connected';
   const activeNotifications = isConnected ? listenerState.notifications : [];
   const groups = groupByApp(activeNotifications, mutedApps);
   const currentCount = groups.reduce((count, group) => count + group.notifications.length, 0);
   const tabs: FilterOption<TabName>[] = [
-    { value: 'current', label: 'Current', count: currentCount || undefined },
-    { value: 'history', label: 'History' },
-    { value: 'muted', label: 'Muted', count: mutedApps.length || undefined },
+    {
+      value: 'current',
+      label: t({ message: 'Current', context: 'notifications' }),
+      count: currentCount || undefined,
+    },
+    { value: 'history', label: t`History` },
+    {
+      value: 'muted',
+      label: t({ message: 'Muted', context: 'apps' }),
+      count: mutedApps.length || undefined,
+    },
   ];
 
   return (
     <Screen
-      title="Notifications"
-      subtitle={isConnected ? undefined : 'Muting and history are paused'}
+      title={t`Notifications`}
+      subtitle={isConnected ? undefined : t`Muting and history are paused`}
+      footer={
+        status === 'noAccess' && (
+          <PillButton label={t`Open settings`} onPress={openAccessSettings} />
+        )
+      }
     >
       <View style={styles.tabs}>
         <FilterBar
-          label="Show"
+          label={t`Show`}
           isWrapping
           options={tabs}
           selectedValue={tabName}
@@ -78,7 +92,8 @@ export function NotificationsScreen() {
       {tabName === 'current' && isConnected && (
         <CurrentList groups={groups} activeNotifications={activeNotifications} />
       )}
-      {tabName === 'current' && !isConnected && <ListenerDisconnected />}
+      {tabName === 'current' && status === 'disconnected' && <ListenerDisconnected />}
+      {tabName === 'current' && status === 'noAccess' && <AccessExplainer />}
       {tabName === 'history' && <HistoryList />}
       {tabName === 'muted' && <MutedAppList mutedApps={mutedApps} />}
     </Screen>

@@ -23,12 +23,9 @@ describe('groupByApp', () => {
     expect(groupByApp([summary], [])).toMatchObject([{ notifications: [summary] }]);
   });
 
-  it('lists only the calls and alarms of a muted app', () => {
-    const call = createNotification({ isCallOrAlarm: true });
-    const ongoing = createNotification({ isClearable: false });
-
-    expect(groupByApp([call, ongoing], [{ packageName: call.packageName }])).toMatchObject([
-      { isMuted: true, notifications: [call] },
+  it('lists what a muted app still has in the shade', () => {
+    expect(groupByApp([child], [{ packageName: child.packageName }])).toMatchObject([
+      { isMuted: true, notifications: [child] },
     ]);
   });
 });

@@ -3,7 +3,7 @@ import type { AppIdentity } from '../../store/mutedAppsSlice';
 import { appendToGroup } from '../../utils/grouping';
 
 export interface AppGroup extends AppIdentity {
-  /** A muted app has a group only for its calls and alarms. */
+  /** A muted app has a group for what its rule leaves in the shade. */
   isMuted: boolean;
   /** Newest first. */
   notifications: PostedNotification[];
@@ -25,9 +25,6 @@ export function groupByApp(
   const notificationsByPackageName = new Map<string, PostedNotification[]>();
   active
     .filter((notification) => listChildren(notification, active).length === 0)
-    .filter(
-      ({ packageName, isCallOrAlarm }) => isCallOrAlarm || !mutedPackageNames.has(packageName),
-    )
     .sort((first, second) => second.postedMs - first.postedMs)
     .forEach((notification) => {
       appendToGroup(notificationsByPackageName, notification.packageName, notification);

@@ -11,6 +11,21 @@ export interface HistoryDay {
 
 export type HistoryRow = HistoryDay | NotificationRecord;
 
+export interface HistoryFilter {
+  query: string;
+  appLabel?: string;
+  dayStartedAt?: string;
+}
+
+/** `appLabels` and `dayStarts` are the values to filter by, and do not depend on the filter. */
+interface HistoryListing {
+  rows: HistoryRow[];
+  /** Most records first. */
+  appLabels: string[];
+  /** Newest first. */
+  dayStarts: string[];
+}
+
 const searchTextCache = new WeakMap<NotificationRecord, string>();
 
 function getSearchText(record: NotificationRecord): string {
@@ -25,26 +40,40 @@ function compareByTime(first: NotificationRecord, second: NotificationRecord): n
   return Number(first.postedAt > second.postedAt) - Number(first.postedAt < second.postedAt);
 }
 
-/** Lists the records that contain every word of `query`, newest first, each after its day. */
-export async function listHistoryRows(
+/** Lists the records that pass `filter` with every word of its query, newest first, by day. */
+export async function queryHistory(
   records: readonly NotificationRecord[],
-  query: string,
+  { query, appLabel, dayStartedAt }: HistoryFilter,
   signal?: AbortSignal,
-): Promise<HistoryRow[]> {
+): Promise<HistoryListing> {
   const words = normalizeSearchText(query).match(/\S+/g) ?? [];
   const rows: HistoryRow[] = [];
+  const dayStarts: string[] = [];
+  const countByAppLabel = new Map<string, number>();
   let day: HistoryDay | undefined;
 
   await createTimeSlicer(signal).forEach([...records].sort(compareByTime).reverse(), (record) => {
-    if (!words.every((word) => getSearchText(record).includes(word))) {
-      return;
-    }
+    countByAppLabel.set(record.appLabel, (countByAppLabel.get(record.appLabel) ?? 0) + 1);
     if (!day || record.postedAt < day.startedAt) {
       day = { startedAt: startOfDay(record.postedAt).toISOString(), recordCount: 0 };
+      dayStarts.push(day.startedAt);
+    }
+    const isMatch =
+      (appLabel === undefined || appLabel === record.appLabel) &&
+      (dayStartedAt === undefined || dayStartedAt === day.startedAt) &&
+      words.every((word) => getSearchText(record).includes(word));
+    if (!isMatch) {
+      return;
+    }
+    if (day.recordCount === 0) {
       rows.push(day);
     }
     day.recordCount += 1;
     rows.push(record);
   });
-  return rows;
+
+  const appLabels = [...countByAppLabel]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([label]) => label);
+  return { rows, appLabels, dayStarts };
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { showError } from '../../store/messageSlice';
@@ -13,14 +15,14 @@ export function useSystemPages() {
           showError(
             'openNotificationAccess',
             error,
-            'Open Android Settings and search for "notification access".',
+            t`Open Android Settings and search for “notification access”.`,
           ),
         );
       });
     },
     openAppInfo(): void {
       notifications.openAppInfo().catch((error) => {
-        dispatch(showError('openAppInfo', error, 'Open Android Settings, then Apps, Sparebyte.'));
+        dispatch(showError('openAppInfo', error, t`Open Android Settings, then Apps, Sparebyte.`));
       });
     },
   };

@@ -86,11 +86,11 @@ describe('a failed read', () => {
   it("of the muted apps leaves the listener service's list unchanged", async () => {
     keyValueStorage.unreadableKeys.add('persist:mutedApps');
     const notifications = createFakeNotifications();
-    notifications.mutedPackageNames = ['com.example.game'];
+    notifications.muteRules = [{ packageName: 'com.example.game', mode: 'always', keywords: [] }];
 
     await launchStore({ keyValueStorage, notifications });
 
-    expect(notifications.mutedPackageNames).toEqual(['com.example.game']);
+    expect(notifications.muteRules).toMatchObject([{ packageName: 'com.example.game' }]);
   });
 });
 

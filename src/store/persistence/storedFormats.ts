@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { migrateHistoryPageToV2, migrateMutedAppsToV2 } from './notificationMigrations';
 import type { RowFormat } from './storedRow';
 import { migrateTestSessionsToV2 } from './testSessionMigrations';
 import { LANGUAGES } from '../../domain/locale/resolveLocale';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import { batteryReadingSchema, readingSchema } from '../../domain/phoneTests/reading';
 import type { TestSession } from '../../domain/phoneTests/testSession';
+import { MUTE_MODES } from '../../ports/notifications';
 import { CLEANUP_TOOLS, type CleanupLog } from '../cleanupLogSlice';
 import type { MutedApp } from '../mutedAppsSlice';
 import { MAX_LARGE_FILE_MB, MIN_LARGE_FILE_MB, type Settings } from '../settingsSlice';
@@ -66,6 +68,8 @@ const mutedAppSchema = z.object({
   packageName: z.string(),
   appLabel: z.string(),
   mutedAt: timeSchema,
+  mode: z.enum(MUTE_MODES),
+  keywords: z.array(z.string()),
 }) satisfies z.ZodType<MutedApp>;
 
 const notificationRecordSchema = z.object({
@@ -78,9 +82,12 @@ const notificationRecordSchema = z.object({
   postedAt: timeSchema,
   state: z.enum(['active', 'dismissed', 'removed']),
   kind: z.enum(['message', 'status', 'summary']),
+  isMuteExempt: z.boolean(),
+  channelId: z.string(),
   groupKey: z.string(),
   whenMs: z.number(),
   updatedMs: z.number(),
+  dismissedMs: z.number().nullable(),
 }) satisfies z.ZodType<NotificationRecord>;
 
 /** redux-persist stores a JSON object in which each value is JSON text itself. */
@@ -118,12 +125,12 @@ export const STORED_FORMATS = {
   mutedApps: {
     decode: decodeSlice,
     fieldSchemas: { apps: z.array(mutedAppSchema) },
-    migrations: [],
+    migrations: [migrateMutedAppsToV2],
   },
   notificationHistory: {
     decode: decodeHistoryPage,
     fieldSchemas: { records: z.array(notificationRecordSchema) },
-    migrations: [],
+    migrations: [migrateHistoryPageToV2],
   },
 } satisfies Record<string, RowFormat>;
 

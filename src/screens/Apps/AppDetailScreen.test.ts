@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFakeApp, createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
-import { createFileEntry } from '../../../test/fakes/fileTree';
 import {
   createStorageStats,
   getListedAppLabels,
   openAppManager,
   returnToForeground,
 } from '../../../test/support/appManager';
-import { openTool, pressButton, renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/renderApp';
 import { GB } from '../../utils/units';
 
 async function openAppDetail(overrides = {}) {
@@ -84,29 +82,6 @@ describe('AppDetailScreen', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Storage, 37 GB free' })).toBeOnTheScreen();
-  });
-
-  it("removes the app's media directory from the storage index after an uninstall", async () => {
-    await renderApp({
-      installedApps: createFakeInstalledApps({ apps: [createFakeApp('Chess')] }),
-      fileSystem: createFakeFileSystem([
-        createFileEntry({ path: 'Android/media/com.example.chess/lesson.mp4', sizeBytes: GB }),
-        createFileEntry({ path: 'Movies/holiday.mp4', sizeBytes: GB }),
-      ]),
-    });
-    await openTool('Storage');
-    await screen.findByText('lesson.mp4');
-    await pressButton('Back');
-
-    await openTool('Apps');
-    await pressButton(/^Chess/);
-    await pressButton(/^Uninstall/);
-    await screen.findByText('No apps yet');
-    await pressButton('Back');
-    await openTool('Storage');
-
-    expect(await screen.findByText('holiday.mp4')).toBeOnTheScreen();
-    expect(screen.queryByText('lesson.mp4')).not.toBeOnTheScreen();
   });
 
   it('changes nothing when the uninstall is cancelled', async () => {

@@ -19,11 +19,12 @@ const STEPS = [
 ];
 
 describe('runPlan', () => {
+  let fileSystem;
   let installedApps;
   let store;
 
   beforeEach(async () => {
-    const fileSystem = createFakeFileSystem([keptCopy, extraCopy, download]);
+    fileSystem = createFakeFileSystem([keptCopy, extraCopy, download]);
     fileSystem.mountCard();
     installedApps = createFakeInstalledApps({ apps });
     ({ store } = createAppStore({ ...createFakeServices(), fileSystem, installedApps }));
@@ -57,6 +58,50 @@ describe('runPlan', () => {
       move: { moves: [], cancelledCount: 1 },
       uninstall: { uninstalled: [], cancelled: apps },
       wasCancelled: true,
+    });
+  });
+
+  it.each([
+    ['keeps', 'is uninstalled', apps, true],
+    ['deletes', 'stays', apps.slice(1), false],
+  ])('%s the installer of an app that %s', async (_action, _fate, plannedApps, isKept) => {
+    const installer = createFileEntry({ path: 'Download/chess.apk' });
+    fileSystem.writeEntry(installer);
+    const identity = { packageName: apps[0].packageName, versionCode: 1 };
+    jest.spyOn(installedApps, 'getApkIdentity').mockResolvedValue(identity);
+    jest.spyOn(installedApps, 'getInstalledVersionCode').mockResolvedValue(1);
+
+    await store.dispatch(
+      runPlan([
+        { kind: 'junk', action: 'delete', files: [{ ...installer, reason: 'obsoleteApk' }] },
+        { kind: 'unusedApps', action: 'uninstall', files: [], apps: plannedApps },
+      ]),
+    );
+
+    expect(fileSystem.hasEntry(installer.path)).toBe(isKept);
+  });
+
+  describe('with an old chat backup', () => {
+    const backups = ['msgstore-2026-12-29.1', 'msgstore-2026-12-30.1', 'msgstore'].map((name) =>
+      createFileEntry({ path: `WhatsApp/Databases/${name}.db.crypt14` }),
+    );
+    const [oldBackup, ...newerBackups] = backups;
+    const steps = [{ kind: 'oldChatBackups', action: 'delete', files: [oldBackup] }];
+
+    beforeEach(() => backups.forEach((backup) => fileSystem.writeEntry(backup)));
+
+    it('deletes it beside the newer ones', async () => {
+      const { removal } = await store.dispatch(runPlan(steps));
+
+      expect(removal.deletedPaths).toEqual([oldBackup.path]);
+    });
+
+    it.each(newerBackups)('keeps it once $path is gone', async ({ path }) => {
+      fileSystem.removeEntry(path);
+
+      const { removal } = await store.dispatch(runPlan(steps));
+
+      expect(removal).toMatchObject({ deletedPaths: [], failures: [{ reason: 'neededBackup' }] });
     });
   });
 

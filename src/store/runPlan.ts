@@ -10,6 +10,7 @@ import {
 } from '../domain/operations/cleanupProgress';
 import type { DeletionOptions, DeletionResult } from '../domain/operations/deleteEntries';
 import type { TransferResult } from '../domain/operations/transferEntries';
+import { findNeededFiles } from '../domain/plan/neededFiles';
 import { filterSteps, listStepFiles, type PlanStep } from '../domain/plan/planSteps';
 import type { SuggestedFile } from '../domain/suggestions/suggestion';
 import type { TrashItem } from '../domain/trash/trashLayout';
@@ -48,13 +49,21 @@ function runRemovalSteps(
   steps: readonly PlanStep[],
   options: CleanupOptions,
 ): AppThunk<Promise<DeletionResult>> {
-  const trashedFiles = listStepFiles(filterSteps(steps, 'trash'));
-  const trashedFileSet = new Set(trashedFiles);
-  const files = listStepFiles(filterSteps(steps, 'delete')).concat(trashedFiles);
-  return removeSuggestedFiles(files, {
-    ...startPhase('removing', files.length, options),
-    shouldTrash: (file) => trashedFileSet.has(file),
-  });
+  return async (dispatch, _getState, { services }) => {
+    const trashedFiles = listStepFiles(filterSteps(steps, 'trash'));
+    const trashedFileSet = new Set(trashedFiles);
+    const files = listStepFiles(filterSteps(steps, 'delete')).concat(trashedFiles);
+    const phaseOptions = startPhase('removing', files.length, options);
+    const refusals = await findNeededFiles(services, steps);
+    const refusedPaths = new Set(refusals.map(({ path }) => path));
+    const result = await dispatch(
+      removeSuggestedFiles(
+        files.filter(({ path }) => !refusedPaths.has(path)),
+        { ...phaseOptions, shouldTrash: (file) => trashedFileSet.has(file) },
+      ),
+    );
+    return { ...result, failures: refusals.concat(result.failures) };
+  };
 }
 
 function uninstallApps(
@@ -91,7 +100,6 @@ export function runPlan(
     const trashItems = listStepFiles(
       steps.filter(({ kind }) => kind === 'ownTrash'),
     ) as TrashItem[];
-    const removalSteps = filterSteps(otherSteps, 'delete', 'trash');
     const movedFiles = listStepFiles(filterSteps(otherSteps, 'move'));
     const apps = steps.flatMap((step) => step.apps ?? []);
     const result: Omit<PlanResult, 'wasCancelled'> = {};
@@ -101,8 +109,8 @@ export function runPlan(
         runPurge(trashItems, startPhase('purging', trashItems.length, options)),
       );
     }
-    if (removalSteps.length > 0) {
-      result.removal = await dispatch(runRemovalSteps(removalSteps, options));
+    if (filterSteps(otherSteps, 'delete', 'trash').length > 0) {
+      result.removal = await dispatch(runRemovalSteps(otherSteps, options));
     }
     if (card && movedFiles.length > 0) {
       result.move = await dispatch(

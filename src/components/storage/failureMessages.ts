@@ -12,6 +12,8 @@ const DELETION_FAILURE_MESSAGES: Record<DeletionFailureReason, MessageDescriptor
   locked: msg`It is in use or Android does not allow deleting it`,
   reserved: msg`Android needs this folder`,
   lastCopy: msg`The copy to keep is gone or has changed, so this one was kept`,
+  neededInstaller: msg`You may need it to install its app again, so it was kept`,
+  neededBackup: msg`A newer backup is gone, so this one was kept`,
   unrecordedCopy: msg`Sparebyte couldn't save which copy stays. You can still delete this one in Files`,
   copyNotMoved: msg`The copy couldn't be moved to its folder, which may be full or read-only`,
   trashUnavailable: msg`The “Sparebyte Trash” folder couldn't be created, so it was kept`,

@@ -10,7 +10,7 @@ import type { IndexedDirectory } from '../storage/storageIndex';
 
 export type PackageSource = Pick<InstalledAppsPort, 'getApkIdentity' | 'getInstalledVersionCode'>;
 
-async function isObsoleteApk(packages: PackageSource, path: string): Promise<boolean> {
+export async function isObsoleteApk(packages: PackageSource, path: string): Promise<boolean> {
   const identity = await packages.getApkIdentity(path);
   if (!identity) {
     return false;

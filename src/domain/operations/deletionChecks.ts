@@ -13,6 +13,8 @@ export type DeletionFailureReason =
   | 'locked'
   | 'reserved'
   | 'lastCopy'
+  | 'neededInstaller'
+  | 'neededBackup'
   | 'unrecordedCopy'
   | 'copyNotMoved'
   | (typeof TRASH_FAILURE_REASONS)[number];

@@ -68,7 +68,15 @@ describe('createPlan', () => {
 });
 
 describe('findSuggestionsToAdd', () => {
-  const kinds = ['junk', 'duplicates', 'ownTrash', 'unusedApps', 'oldDownloads', 'movableFiles'];
+  const kinds = [
+    'junk',
+    'duplicates',
+    'ownTrash',
+    'unusedApps',
+    'oldDownloads',
+    'largeFiles',
+    'movableFiles',
+  ];
   const suggestions = kinds.map((kind) => createSuggestion(kind, first));
 
   it.each([

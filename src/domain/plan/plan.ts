@@ -26,6 +26,7 @@ const OVERLAPPING_KINDS: SuggestionKind[] = ['similarPhotos', 'movableFiles'];
 const MANUAL_KINDS: SuggestionKind[] = [
   ...OVERLAPPING_KINDS,
   'compressibleVideos',
+  'largeFiles',
   'ownTrash',
   'unusedApps',
 ];

@@ -25,12 +25,21 @@ describe('listPlanSteps', () => {
     expect(steps).toMatchObject([{ action: expectedAction }]);
   });
 
-  it('does not also move a file that it removes', async () => {
+  it('moves a personal file that was chosen both to move and to go', async () => {
     const items = { files: [download] };
 
     const { steps } = await listSteps({ oldDownloads: items, movableFiles: items });
 
-    expect(steps).toMatchObject([{ action: 'trash' }]);
+    expect(steps).toMatchObject([{ action: 'move' }]);
+  });
+
+  it('does not also move a duplicate that it deletes', async () => {
+    const { steps } = await listSteps({
+      duplicates: { files: [{ ...download, keptCopy: chatPhoto }] },
+      movableFiles: { files: [download] },
+    });
+
+    expect(steps).toMatchObject([{ action: 'delete' }]);
   });
 
   it("withholds a file that another part's file keeps as its copy", async () => {

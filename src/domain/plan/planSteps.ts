@@ -37,7 +37,10 @@ export function isPersonalKind(kind: SuggestionKind): boolean {
   return !isDisposableKind(kind) && kind !== 'movableFiles' && kind !== 'unusedApps';
 }
 
-/** Gives each item of `parts` one action. A file that is in two parts belongs to the first. */
+/**
+ * Gives each item of `parts` one action. A file that is in two parts belongs to the first. If the
+ * other is `movableFiles`, a personal file without a kept copy is moved instead of removed.
+ */
 export async function listPlanSteps(
   parts: readonly PlanPart[],
   rootPath: string,
@@ -51,9 +54,14 @@ export async function listPlanSteps(
     await slicer.forEach(files, ({ keptCopy }) => keptCopy && keptPaths.add(keptCopy.path));
   }
 
+  const movedPaths = new Set<string>();
+  const movedFiles = parts.find(({ kind }) => kind === 'movableFiles')?.files ?? [];
+  await slicer.forEach(movedFiles, ({ path }) => movedPaths.add(path));
+
   function getAction(kind: SuggestionKind, file: SuggestedFile): PlanAction {
     if (isPersonalKind(kind)) {
-      return movesToCard && isMovableToCard(rootPath, file) ? 'move' : removal;
+      const isChosenToMove = movedPaths.has(file.path) && !file.keptCopy;
+      return isChosenToMove || (movesToCard && isMovableToCard(rootPath, file)) ? 'move' : removal;
     }
     return kind === 'movableFiles' ? 'move' : 'delete';
   }

@@ -1,5 +1,4 @@
-import { filterEntryNames } from '../storage/indexQueries';
-import type { IndexedDirectory } from '../storage/storageIndex';
+import type { DirectoryListing } from '../../ports/fileSystem';
 
 const CURRENT_BACKUP_PATTERN = /^msgstore\.db\.crypt\d+$/i;
 const DATED_BACKUP_PATTERN = /^msgstore-(\d{4}-\d\d-\d\d).*\.db\.crypt\d+$/i;
@@ -9,14 +8,21 @@ function getBackupDate(name: string): string {
   return DATED_BACKUP_PATTERN.exec(name)?.[1] ?? '';
 }
 
-/** True for a dated WhatsApp backup beside both a later dated one and the current one. */
-export function isOldChatBackup(name: string, directory: IndexedDirectory): boolean {
+/**
+ * True for a dated WhatsApp backup beside both a later dated one and the current one. An empty file,
+ * which a backup on a full volume can leave, supersedes nothing.
+ */
+export function isOldChatBackup(
+  name: string,
+  { fileNames, fileSizes }: Pick<DirectoryListing, 'fileNames' | 'fileSizes'>,
+): boolean {
   const date = getBackupDate(name);
+  if (date === '') {
+    return false;
+  }
+  const nonEmptyNames = fileNames.filter((_name, fileIndex) => fileSizes[fileIndex] > 0);
   return (
-    date !== '' &&
-    filterEntryNames(directory, CURRENT_BACKUP_PATTERN).length > 0 &&
-    filterEntryNames(directory, DATED_BACKUP_PATTERN).some(
-      (otherName) => getBackupDate(otherName) > date,
-    )
+    nonEmptyNames.some((otherName) => CURRENT_BACKUP_PATTERN.test(otherName)) &&
+    nonEmptyNames.some((otherName) => getBackupDate(otherName) > date)
   );
 }

@@ -112,6 +112,15 @@ describe('old chat backups', () => {
     expect(await listOfferedNames('WhatsApp/Databases', [OLD_NAME, NEWEST_NAME])).toEqual([]);
   });
 
+  it.each([NEWEST_NAME, CURRENT_NAME])('are not offered if %s is empty', async (emptyName) => {
+    const entries = [OLD_NAME, NEWEST_NAME, CURRENT_NAME].map((name) => ({
+      path: `WhatsApp/Databases/${name}`,
+      sizeBytes: name === emptyName ? 0 : MB,
+    }));
+
+    expect(await classifyEntries(entries)).toEqual(new Map());
+  });
+
   it.each(['Old phone/WhatsApp/Databases', 'WhatsApp/Databases/Saved'])(
     'are not offered in %s',
     async (directoryPath) => {

@@ -232,6 +232,14 @@ describe('moveToCard with bad input', () => {
     expect(await listCardFiles()).toEqual(['Download/bill.pdf']);
   });
 
+  it.each([0, 1, 2, 3])('detects other bytes in range %i alone', async (rangeIndex) => {
+    const { fileSystem, runMove } = createMove([video]);
+    fileSystem.hashFileRange = async (path, offsetBytes) =>
+      offsetBytes === rangeIndex * TRANSFER_RANGE_BYTES ? path : 'equal';
+
+    expect((await runMove()).failures).toMatchObject([{ reason: 'corrupted' }]);
+  });
+
   it('frees nothing if the source cannot be deleted', async () => {
     const { fileSystem, runMove } = createMove([download]);
     fileSystem.lockFile(download.path);

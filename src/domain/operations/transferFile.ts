@@ -10,6 +10,7 @@ import { findVolume } from '../storage/volumes';
 
 /** A cancellation takes effect between two ranges. The slowest cards write one in about 2 s. */
 export const TRANSFER_RANGE_BYTES = 8_388_608;
+export const COMPARISON_CONCURRENCY = 2;
 const FAT_MAX_FILE_BYTES = 2 ** 32 - 1;
 /** Writing takes about this share of a file's time, and comparing takes the rest. */
 const WRITE_SHARE = 0.8;
@@ -63,16 +64,24 @@ export async function hasSameContent(
   copyPath: string,
   options: RangeOptions,
 ): Promise<boolean> {
-  for (const range of iterateRanges(source.sizeBytes, options)) {
-    const [sourceHash, copyHash] = await Promise.all([
-      fileSystem.hashFileRange(source.path, ...range),
-      fileSystem.hashFileRange(copyPath, ...range),
-    ]);
-    if (sourceHash !== copyHash) {
-      return false;
+  const ranges = iterateRanges(source.sizeBytes, options);
+
+  /** The workers share `ranges`, so one that returns or throws also ends the others. */
+  async function runWorker(): Promise<boolean> {
+    for (const range of ranges) {
+      const [sourceHash, copyHash] = await Promise.all([
+        fileSystem.hashFileRange(source.path, ...range),
+        fileSystem.hashFileRange(copyPath, ...range),
+      ]);
+      if (sourceHash !== copyHash) {
+        return false;
+      }
     }
+    return true;
   }
-  return true;
+
+  const results = await Promise.all(Array.from({ length: COMPARISON_CONCURRENCY }, runWorker));
+  return !results.includes(false);
 }
 
 /** Rejects, before a byte is written, if `volume` cannot take a file of `sizeBytes`. */

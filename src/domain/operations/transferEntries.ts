@@ -178,7 +178,6 @@ export async function transferEntries(
   }
 
   for (const item of items) {
-    await slicer.yieldIfExpired();
     const outcome = signal?.aborted ? 'cancelled' : await attemptItem(item);
     if (outcome === 'cancelled') {
       break;
@@ -186,6 +185,8 @@ export async function transferEntries(
     if (outcome !== 'done') {
       result.failures.push({ path: item.source.path, reason: outcome });
       volumeFault = isVolumeFault(outcome) ? outcome : null;
+      // A refusal makes no native call, so it does not end the current task.
+      await slicer.yieldIfExpired();
     }
     if (item.source.type === 'file') {
       result.cancelledCount -= 1;

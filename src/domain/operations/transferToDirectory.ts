@@ -34,10 +34,10 @@ export async function transferToDirectory(
   const items: TransferItem[] = [];
   const failures: TransferResult['failures'] = [];
   const assignedNames = new Set<string>();
+  const lastNumberByName = new Map<string, number>();
   let skippedCount = 0;
 
   async function isNameInUse(name: string): Promise<boolean> {
-    await slicer.yieldIfExpired();
     return (
       assignedNames.has(name.toLowerCase()) ||
       (await fileSystem.getEntryInfo(joinPath(directoryPath, name))) !== null
@@ -47,16 +47,15 @@ export async function transferToDirectory(
   /** Resolves to null if `entry` is skipped. A copy beside its source always gets a number. */
   async function assignName({ path, type }: StorageEntry): Promise<string | null> {
     const policy = getParentPath(path) === directoryPath ? 'keepBoth' : conflictPolicy;
-    let name = getBaseName(path);
-    for (
-      let sequenceNumber = 1;
-      policy !== 'merge' && (await isNameInUse(name));
-      sequenceNumber += 1
-    ) {
+    const sourceName = getBaseName(path);
+    let name = sourceName;
+    while (policy !== 'merge' && (await isNameInUse(name))) {
       if (policy === 'skip') {
         return null;
       }
-      name = createNumberedName(getBaseName(path), type, sequenceNumber);
+      const sequenceNumber = (lastNumberByName.get(sourceName) ?? 0) + 1;
+      lastNumberByName.set(sourceName, sequenceNumber);
+      name = createNumberedName(sourceName, type, sequenceNumber);
     }
     assignedNames.add(name.toLowerCase());
     return name;

@@ -40,7 +40,7 @@ export type StackRoutes = {
   /** Without `monthStartMs`, it covers all of `source`. */
   SwipeReview: VolumeParams & { source: SwipeSource; monthStartMs?: number };
   AllFilesAccess: undefined;
-  Trash: undefined;
+  Trash: VolumeParams | undefined;
   /** Without `paths`, the user picks the media. */
   Compressor: { paths: string[] } | undefined;
   ReadyToReplace: undefined;

@@ -63,9 +63,9 @@ export function RootNavigator({ localeKey }: { localeKey: string }) {
           <Stack.Screen name="Files" component={FilesScreen} />
           <Stack.Screen name="SwipeMonths" component={SwipeMonthsScreen} />
           <Stack.Screen name="SwipeReview" component={SwipeReviewScreen} />
+          <Stack.Screen name="Trash" component={TrashScreen} />
         </Stack.Group>
         <Stack.Screen name="AllFilesAccess" component={AllFilesAccessScreen} />
-        <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Compressor" component={CompressorScreen} />
         <Stack.Screen name="ReadyToReplace" component={ReadyToReplaceScreen} />
         <Stack.Screen name="Apps" component={AppsScreen} />

@@ -29,6 +29,7 @@ describe('Card removed during a move', () => {
     await act(async () => fileSystem.mountCard());
 
     await waitFor(() => expect(listTree(cardRootPath)).toEqual(['Movies']));
+    screen.unmount();
   });
 });
 
@@ -46,5 +47,6 @@ describe('Process death during a move', () => {
     await renderApp({ fileSystem });
 
     await waitFor(() => expect(listTree(cardRootPath)).toEqual(['Movies']));
+    screen.unmount();
   });
 });

@@ -10,5 +10,5 @@ test('moves a directory to the SD card', async ({ page }) => {
   await tapElement(page.getByRole('button', { name: 'Move', exact: true }), { delay: 460 });
 
   await expect(page.getByText(/\/s · .+ left$/)).toBeVisible();
-  await expect(page.getByText(/^Moved 9 items and freed/)).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText(/^Moved 9 items and freed/)).toBeVisible();
 });

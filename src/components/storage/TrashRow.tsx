@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useVolume, useVolumes } from '../../context/VolumeContext';
+import { findVolume } from '../../domain/storage/volumes';
 import type { TrashContent } from '../../domain/trash/listTrash';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTrash } from '../../hooks/useTrash';
@@ -25,16 +27,25 @@ function describeTrash(trash: TrashContent | undefined): string {
     : plural(count, { one: '# item', other: '# items' });
 }
 
+/** Returns a function that opens the trash of the volume of `path`, or else of the tool's own. */
+export function useOpenTrash(): (path?: string) => void {
+  const navigation = useNavigation();
+  const volumes = useVolumes();
+  const { rootPath } = useVolume();
+  return (path = rootPath) =>
+    navigation.navigate('Trash', { rootPath: findVolume(volumes, path)?.rootPath });
+}
+
 /** The link to Trash inside a `Card`. `trash` is undefined until it has been read. */
 export function TrashRow({ trash }: { trash: TrashContent | undefined }) {
-  const navigation = useNavigation();
+  const openTrash = useOpenTrash();
   return (
     <ListRow
       {...TRASH_APPEARANCE}
       title={t`Trash`}
       description={describeTrash(trash)}
       valueText={trash?.items.length ? formatBytes(trash.sizeBytes) : undefined}
-      onPress={() => navigation.navigate('Trash')}
+      onPress={() => openTrash(trash?.items[0]?.path)}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { RecordRow } from './RecordRow';
 import type { IconName } from '../../components/Icon';
+import { useOpenTrash } from '../../components/storage/TrashRow';
 import { useServices } from '../../context/ServicesContext';
 import type { JournalEntry } from '../../domain/journal/journal';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
@@ -52,7 +52,7 @@ function useFileStatus({ action, trashPath }: CleanupFile): FileStatus {
 }
 
 export function CleanupFileRow({ file }: { file: CleanupFile }) {
-  const navigation = useNavigation();
+  const openTrash = useOpenTrash();
   const formatDirectory = useDirectoryFormatter();
   const status = useFileStatus(file);
   const { label, ...appearance } = STATUS_APPEARANCE[status];
@@ -73,7 +73,7 @@ export function CleanupFileRow({ file }: { file: CleanupFile }) {
       {...appearance}
       title={getBaseName(file.path)}
       description={lines.join('\n')}
-      onPress={status === 'trashed' ? () => navigation.navigate('Trash') : undefined}
+      onPress={status === 'trashed' ? () => openTrash(file.path) : undefined}
     />
   );
 }

@@ -18,6 +18,7 @@ import { LayoutButton } from '../../components/storage/list/LayoutButton';
 import { PurgeDialog } from '../../components/storage/PurgeDialog';
 import { RestoreDialog } from '../../components/storage/RestoreDialog';
 import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
+import { VolumeSwitch } from '../../components/storage/VolumeSwitch';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import {
   getSelectedEntries,
@@ -133,6 +134,7 @@ function TrashContent() {
       headerActions={hasItems && headerActions}
       footer={hasItems && footer}
     >
+      <VolumeSwitch />
       {hasItems ? (
         <TrashItems
           list={list}

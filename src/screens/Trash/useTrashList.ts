@@ -1,14 +1,15 @@
 import { useCallback, useState } from 'react';
 
 import { createTrashList, type ListedItem, type TrashList } from './trashList';
+import { useVolume } from '../../context/VolumeContext';
 import { createMonthSelection } from '../../domain/storage/months';
 import { createSelectedPathRule, SELECT_NONE } from '../../domain/storage/selection';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useTrash } from '../../hooks/useTrash';
 
-/** The trash of all volumes, with a selection that keeps its paths when the trash is read again. */
+/** The trash of one volume, with a selection that keeps its paths when the trash is read again. */
 export function useTrashList() {
-  const trash = useTrash();
+  const trash = useTrash(useVolume());
   const content = trash.value;
   const { value: list } = useAsyncResult(
     'createTrashList',

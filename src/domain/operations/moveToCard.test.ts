@@ -223,12 +223,16 @@ describe('moveToCard with bad input', () => {
     expect(await listCardFiles()).toEqual(['Download/bill.pdf']);
   });
 
-  it('moves everything but photos and videos without the media location permission', async () => {
-    const { runMove, listCardFiles } = createMove([video, download]);
+  it('moves only files that hold no location without the media location permission', async () => {
+    const recording = createFileEntry({ path: 'Download/Voice 1.M4A' });
+    const { runMove, listCardFiles } = createMove([video, recording, download]);
 
     const result = await runMove({ requestLocationAccess: async () => false });
 
-    expect(result.failures).toEqual([{ path: video.path, reason: 'noLocationAccess' }]);
+    expect(result.failures).toEqual([
+      { path: video.path, reason: 'noLocationAccess' },
+      { path: recording.path, reason: 'noLocationAccess' },
+    ]);
     expect(await listCardFiles()).toEqual(['Download/bill.pdf']);
   });
 

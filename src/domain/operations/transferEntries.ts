@@ -21,6 +21,9 @@ import { type EntryMove, getFreedBytes } from '../storage/storageChange';
 import { findVolume, hasSameModifiedTime, isReservedPath } from '../storage/volumes';
 import { isInTrash } from '../trash/trashLayout';
 
+/** A voice recording in an MP4 container has the same location box as a video. */
+const MP4_AUDIO_PATTERN = /\.(m4a|3ga)$/i;
+
 export interface TransferItem {
   source: StorageEntry;
   targetPath: string;
@@ -29,7 +32,7 @@ export interface TransferItem {
 export interface TransferOptions {
   signal?: AbortSignal;
   onProgress?: (progress: TransferProgress) => void;
-  /** Called once if a photo or video is among the files. See `MediaLibraryPort`. */
+  /** Called once if any of the files can hold a location. See `MediaLibraryPort`. */
   requestLocationAccess: () => Promise<boolean>;
 }
 
@@ -43,7 +46,10 @@ export interface TransferResult extends Omit<MoveResult, 'failures'> {
 }
 
 function canHoldLocation({ type, path }: StorageEntry): boolean {
-  return type === 'file' && isVisualCategory(getFileCategory(getBaseName(path)));
+  const name = getBaseName(path);
+  return (
+    type === 'file' && (isVisualCategory(getFileCategory(name)) || MP4_AUDIO_PATTERN.test(name))
+  );
 }
 
 /** Returns why `item` must not be attempted, or null. */

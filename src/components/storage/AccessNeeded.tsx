@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
+import { joinSentences } from '../../i18n/formatText';
 import { useAppDispatch } from '../../store/hooks';
 import { requestStorageAccess } from '../../store/storageStatusSlice';
 import { Banner } from '../Banner';
@@ -20,7 +21,6 @@ export interface AccessNeededProps {
 export function AccessNeeded({ title, requiredAccess, explanation }: AccessNeededProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const instruction = t`Tap Grant, then turn on the switch.`;
 
   const footer = (
     <>
@@ -35,7 +35,7 @@ export function AccessNeeded({ title, requiredAccess, explanation }: AccessNeede
         <EmptyState
           icon="folder-key-outline"
           title={t`Access needed`}
-          description={`${explanation} ${instruction}`}
+          description={joinSentences(explanation, t`Tap Grant, then turn on the switch.`)}
         >
           {requiredAccess === 'media' && (
             <PillButton

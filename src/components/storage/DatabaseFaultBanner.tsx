@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
 import type { DatabaseFault } from '../../domain/database/database';
+import { joinSentences } from '../../i18n/formatText';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 
@@ -22,13 +23,15 @@ interface Props {
 /** Says why the latest access to the database failed. */
 export function DatabaseFaultBanner({ title, onRetry }: Props) {
   const fault = useAppSelector((state) => state.storageStatus.databaseFault) ?? 'unavailable';
-  const alternative = t`You can still browse and delete in Files.`;
   return (
     <Banner
       icon="alert-outline"
       accent="orange"
       title={title}
-      message={`${t(FAULT_MESSAGES[fault])} ${alternative}`}
+      message={joinSentences(
+        t(FAULT_MESSAGES[fault]),
+        t`You can still browse and delete in Files.`,
+      )}
       action={onRetry && { label: t`Retry`, onPress: onRetry }}
     />
   );

@@ -53,7 +53,7 @@ function LossNotice() {
       icon="alert-outline"
       accent="orange"
       title={t`Your excluded items list was damaged`}
-      description={t`No file was deleted, but items that you marked "Never show this" may be offered again. Check each list before you delete, and mark them again.`}
+      description={t`No file was deleted, but items that you marked “Never show this” may be offered again. Check each list before you delete, and mark them again.`}
       action={{ label: t`I understand`, onPress: () => dispatch(acknowledgeLostExcludedPaths()) }}
     />
   );

@@ -19,7 +19,7 @@ export function AllFilesAccessScreen({ navigation }: ScreenProps<'AllFilesAccess
     <AccessNeeded
       title={t`All-files access`}
       requiredAccess="all"
-      explanation={t`Sparebyte needs all-files access to rename or move items, and to delete folders.`}
+      explanation={t`Sparebyte needs all-files access to rename, copy or move items, and to create or delete folders.`}
     />
   );
 }

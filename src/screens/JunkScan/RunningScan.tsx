@@ -29,7 +29,7 @@ export function RunningScan({ progress: { fraction, currentPath, junkBytes }, on
           <RingChart
             segments={[{ fraction }]}
             value={formatPercent(fraction)}
-            caption={t`scanned`}
+            caption={t({ message: 'scanned', comment: 'Below a percentage: 45% scanned' })}
           />
           <AppText variant="heading" align="center">
             {t`${junkSize} of junk found`}

@@ -55,7 +55,7 @@ export function ExcludedPathsScreen() {
             <EmptyState
               icon="eye-off-outline"
               title={t`Nothing excluded`}
-              description={t`Choose "Never show this" on a scan result to leave it out of later scans.`}
+              description={t`Choose “Never show this” on a scan result to leave it out of later scans.`}
             />
           }
         />

@@ -53,7 +53,7 @@ export function TrashRow({ trash }: { trash: TrashContent | undefined }) {
 /** The quiet link to Trash, with the figures of all volumes. */
 export function TrashLink() {
   const styles = useThemedStyles(createStyles);
-  const navigation = useNavigation();
+  const openTrash = useOpenTrash();
   const trash = useTrash().value;
   const size = formatBytes(trash?.sizeBytes ?? 0);
   return (
@@ -63,7 +63,7 @@ export function TrashLink() {
         accent="gray"
         title={trash?.items.length ? t`Trash · ${size}` : t`Trash`}
         description={describeTrash(trash)}
-        onPress={() => navigation.navigate('Trash')}
+        onPress={() => openTrash(trash?.items[0]?.path)}
       />
     </View>
   );

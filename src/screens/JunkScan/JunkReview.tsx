@@ -12,11 +12,13 @@ import { JunkList } from '../../components/storage/junk/JunkList';
 import { useJunkList } from '../../components/storage/junk/useJunkList';
 import { PartialResultsBanner } from '../../components/storage/PartialResultsBanner';
 import { ScanCoverageNote } from '../../components/storage/ScanCoverageNote';
+import { useVolume } from '../../context/VolumeContext';
 import { expandJunkItems } from '../../domain/junk/emptyDirectories';
 import { JUNK_GROUPS } from '../../domain/junk/junkItem';
 import type { JunkScanResult } from '../../domain/junk/scanJunk';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import { getSelectedEntries, getSelectionTotals } from '../../domain/storage/selection';
+import { getVolumeName } from '../../i18n/getVolumeName';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatBytes } from '../../utils/formatNumber';
 
@@ -31,6 +33,8 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
     new Map(JUNK_GROUPS.map((group) => [group, scanResult.itemsByGroup[group]])),
     (item) => item.selected,
   );
+  const volume = useVolume();
+  const isInternal = volume.kind === 'internal';
   const [entriesToDelete, setEntriesToDelete] = useState<StorageEntry[] | null>(null);
 
   const { selection, totals } = listState;
@@ -44,7 +48,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
 
   return (
     <Screen
-      title={t`Junk scan`}
+      title={isInternal ? t`Junk scan` : getVolumeName(volume)}
       subtitle={
         itemCount > 0
           ? `${formatBytes(totals.sizeBytes)} · ${formatItemCount(itemCount)}`
@@ -69,7 +73,7 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
         footer={
           <>
             {itemCount === 0 && <FreeSpaceCard />}
-            <AppCacheBanner />
+            {isInternal && <AppCacheBanner />}
             <ScanCoverageNote index={scanResult.index} />
           </>
         }

@@ -19,6 +19,12 @@ async function renderWithCard() {
   return fileSystem;
 }
 
+async function selectCardDocument() {
+  await openTool('Files');
+  await pressRadio('SD card');
+  await selectEntries('bill.pdf');
+}
+
 describe('a card that is inserted while the app is open', () => {
   it('opens from its bar on Home, and Storage passes it on to Files', async () => {
     await renderWithCard();
@@ -42,19 +48,76 @@ describe('a card that is inserted while the app is open', () => {
 
   it('restores a file from its own trash', async () => {
     const fileSystem = await renderWithCard();
-    await openTool('Files');
-    await pressRadio('SD card');
-    await selectEntries('bill.pdf');
+    await selectCardDocument();
     await pressButton('Delete selected');
     await pressButton('Move to Trash');
     await screen.findByText('3 MB · 1 item');
     await pressButton('Back');
-    await screen.findByText('1 KB');
 
-    await pressButton(/^Trash/);
+    await pressButton(/^Trash · 1 KB/);
     await pressButton('Restore all');
 
     await screen.findByText('Trash is empty');
     expect(fileSystem.hasEntry(cardDocument.path)).toBe(true);
+  });
+});
+
+describe('a card that is removed while the app is open', () => {
+  it('loses its bar on Home', async () => {
+    const fileSystem = await renderWithCard();
+    await screen.findByText('SD card');
+
+    await act(async () => fileSystem.removeCard());
+
+    expect(screen.queryByText('SD card')).toBeNull();
+  });
+
+  it.each(['Storage', 'Junk scan', 'Files'])('is reported in %s', async (toolName) => {
+    const fileSystem = await renderWithCard();
+    await openTool(toolName);
+    await pressRadio('SD card');
+
+    await act(async () => fileSystem.removeCard());
+
+    expect(await screen.findByText('The card or drive was removed')).toBeOnTheScreen();
+  });
+});
+
+describe('a read-only card', () => {
+  it.each(['Delete now', 'Move to Trash'])('is named as the cause when %s fails', async (label) => {
+    const fileSystem = await renderWithCard();
+    fileSystem.card.rejectsWrites = true;
+    await selectCardDocument();
+
+    await pressButton('Delete selected');
+    await pressButton(label);
+
+    expect(await screen.findByText('The card or drive is read-only')).toBeOnTheScreen();
+  });
+
+  it('is named as the cause when a move within it fails', async () => {
+    const fileSystem = await renderWithCard();
+    fileSystem.card.rejectsWrites = true;
+    await selectCardDocument();
+
+    await pressButton('Move selected');
+    await pressButton(/^App/);
+    await screen.findByText('cache');
+    await pressButton('Move here');
+
+    expect(await screen.findByText(/^The card or drive is read-only/)).toBeOnTheScreen();
+  });
+
+  it('cannot be chosen as a destination', async () => {
+    const fileSystem = await renderWithCard();
+    await act(async () => fileSystem.mountCard({ isReadOnly: true }));
+    await selectCardDocument();
+
+    await pressButton('Copy selected');
+    await pressButton(/^App/);
+    await screen.findByText('cache');
+
+    expect(screen.getByText(/^The card or drive is read-only/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Copy here' })).toBeDisabled();
   });
 });

@@ -12,6 +12,7 @@ const FAILURE_MESSAGES: Record<RestoreFailureReason, MessageDescriptor> = {
   missing: msg`No longer in Trash.`,
   reserved: msg`Still in Trash. The original folder is not available.`,
   full: msg`Still in Trash. There is no space left to recreate the folder.`,
+  readOnly: msg`Still in Trash. The card or drive is read-only.`,
   locked: msg`Still in Trash. Android does not allow writing to the original folder.`,
 };
 

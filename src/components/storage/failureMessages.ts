@@ -10,6 +10,7 @@ const DELETION_FAILURE_MESSAGES: Record<DeletionFailureReason, MessageDescriptor
   changed: msg`It changed after you reviewed it, so it was kept`,
   notEmpty: msg`The folder is not empty, so it was kept`,
   locked: msg`It is in use or Android does not allow deleting it`,
+  readOnly: msg`The card or drive is read-only`,
   reserved: msg`Android needs this folder`,
   lastCopy: msg`The copy to keep is gone or has changed, so this one was kept`,
   neededInstaller: msg`You may need it to install its app again, so it was kept`,

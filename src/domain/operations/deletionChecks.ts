@@ -11,6 +11,7 @@ export type DeletionFailureReason =
   | 'changed'
   | 'notEmpty'
   | 'locked'
+  | 'readOnly'
   | 'reserved'
   | 'lastCopy'
   | 'neededInstaller'
@@ -29,6 +30,8 @@ export function toFailureReason(error: unknown): DeletionFailureReason {
       return 'missing';
     case 'ENOTEMPTY':
       return 'notEmpty';
+    case 'EROFS':
+      return 'readOnly';
     default:
       reportError('deleteEntry', error);
       return 'locked';

@@ -9,7 +9,8 @@ import type { EntryMove } from '../storage/storageChange';
 import { isReservedPath } from '../storage/volumes';
 import { isInTrash } from '../trash/trashLayout';
 
-export type MoveFailureReason = 'missing' | 'nameInUse' | 'ownDescendant' | 'reserved' | 'locked';
+export type MoveFailureReason =
+  'missing' | 'nameInUse' | 'ownDescendant' | 'reserved' | 'locked' | 'readOnly';
 
 export type ConflictPolicy = 'skip' | 'keepBoth';
 
@@ -33,6 +34,8 @@ export function toMoveFailureReason(error: unknown): MoveFailureReason {
       return 'missing';
     case 'EEXIST':
       return 'nameInUse';
+    case 'EROFS':
+      return 'readOnly';
     default:
       reportError('moveEntry', error);
       return 'locked';

@@ -11,7 +11,12 @@ import { throttleProgress } from '../../utils/throttleProgress';
 import { findTrashVolume } from '../storage/volumes';
 import { isInTrash, NO_MEDIA_NAME, parseTrashPath, type TrashItem } from '../trash/trashLayout';
 
-export type RestoreFailureReason = 'missing' | 'reserved' | 'full' | 'locked';
+export type RestoreFailureReason = 'missing' | 'reserved' | 'full' | 'readOnly' | 'locked';
+
+const REASONS_BY_ERROR_CODE: Record<string, RestoreFailureReason | undefined> = {
+  ENOSPC: 'full',
+  EROFS: 'readOnly',
+};
 
 export interface RestoreOptions {
   signal?: AbortSignal;
@@ -106,7 +111,7 @@ export async function restoreItems(
   async function restoreOrRecordFailure(item: TrashItem): Promise<void> {
     const reason = await checkAndRestore(item.path).catch((error): RestoreFailureReason => {
       reportError('restoreEntry', error);
-      return getErrorCode(error) === 'ENOSPC' ? 'full' : 'locked';
+      return REASONS_BY_ERROR_CODE[getErrorCode(error) ?? ''] ?? 'locked';
     });
     if (reason) {
       failures.push({ item, reason });

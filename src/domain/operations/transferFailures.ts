@@ -8,7 +8,6 @@ export type TransferFailureReason =
   | MoveFailureReason
   | 'volumeRemoved'
   | 'volumeFull'
-  | 'readOnly'
   | 'fileTooLarge'
   | 'corrupted'
   | 'noLocationAccess'

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { deletePartialFiles } from './partialFiles';
+import { deletePartialFiles, getStagingPath } from './partialFiles';
 import { TRANSFER_RANGE_BYTES } from './transferFile';
 import { transferToDirectory } from './transferToDirectory';
 import { createCodedError } from '../../../test/fakes/codedError';
@@ -193,6 +193,7 @@ describe('a move across volumes', () => {
           context.fileSystem.mountCard();
           await deletePartialFiles(context, CARD_VOLUME);
           expect(await listContentHashes(context.fileSystem)).toEqual(expectedHashes);
+          expect(context.fileSystem.hasEntry(getStagingPath(CARD_VOLUME))).toBe(false);
         }
       }
 

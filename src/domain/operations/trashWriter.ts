@@ -47,7 +47,14 @@ export function createTrashWriter({ fileSystem, volumes }: OperationContext, del
 
   function toTrashFailureReason(error: unknown, fallbackReason: DeletionFailureReason) {
     reportError('trashEntry', error);
-    return getErrorCode(error) === 'ENOSPC' ? 'trashFull' : fallbackReason;
+    switch (getErrorCode(error)) {
+      case 'ENOSPC':
+        return 'trashFull';
+      case 'EROFS':
+        return 'readOnly';
+      default:
+        return fallbackReason;
+    }
   }
 
   async function moveFile(file: StorageEntry, targetPath: string) {

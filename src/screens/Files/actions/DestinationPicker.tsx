@@ -22,7 +22,7 @@ import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useBackAction } from '../../../hooks/useBackAction';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getVolumeName } from '../../../i18n/getVolumeName';
-import type { DirectoryListing, StorageEntry } from '../../../ports/fileSystem';
+import type { DirectoryListing, StorageEntry, Volume } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
 import { formatDate } from '../../../utils/formatDate';
 import { getParentPath, joinPath } from '../../../utils/paths';
@@ -43,8 +43,12 @@ interface Props {
 function describeInvalidDestination(
   mode: TransferMode,
   entries: StorageEntry[],
+  volume: Volume,
   directoryPath: string,
 ): string | null {
+  if (volume.isReadOnly) {
+    return describeMoveFailure('readOnly');
+  }
   if (entries.some((entry) => isMoveIntoItself(entry, directoryPath))) {
     return describeMoveFailure('ownDescendant');
   }
@@ -76,7 +80,7 @@ export function DestinationPicker({ mode, entries, showsHidden, onChoose, onCanc
   );
   const volumeName = getVolumeName(volume);
   const invalidMessage = chosenVolume
-    ? describeInvalidDestination(mode, entries, directoryPath)
+    ? describeInvalidDestination(mode, entries, volume, directoryPath)
     : t`Choose a folder, or tap ${volumeName}.`;
 
   useBackAction(true, () =>

@@ -9,9 +9,10 @@ const FAINT_BLOCK_ENERGY = 400;
 /** Rounding to bytes gives a block a slope variation of about 10. */
 const MIN_MARK_VARIATION = 30;
 const MIN_MARK_CORRELATION = 0.45;
+const MIN_LINE_CORRELATION = 0.7;
 const MAX_PAPER_TINT = 25;
 const NEUTRAL_CHROMA = 255 / 3;
-const MAX_DIFFERING_PAPER_BLOCKS = 1;
+const MAX_DIFFERING_TEXT_BLOCKS = 1;
 
 /** Compares the differences between pixels `stride` apart, in one block of two aligned thumbnails. */
 function compareSlopes(
@@ -52,13 +53,14 @@ function compareSlopes(
   const referenceVariation = referenceEnergy - referenceSum ** 2 / count;
   const warpedVariation = warpedEnergy - warpedSum ** 2 / count;
   const covariation = products - (referenceSum * warpedSum) / count;
+  const correlation = covariation / Math.sqrt(referenceVariation * warpedVariation);
+  const hasMarks = Math.min(referenceVariation, warpedVariation) >= MIN_MARK_VARIATION;
   return {
     products,
     energy: referenceEnergy + warpedEnergy,
     meanLuma: lumaSum / count,
-    hasDifferentMarks:
-      Math.min(referenceVariation, warpedVariation) >= MIN_MARK_VARIATION &&
-      covariation < MIN_MARK_CORRELATION * Math.sqrt(referenceVariation * warpedVariation),
+    hasSameMarks: hasMarks && correlation >= MIN_LINE_CORRELATION,
+    hasDifferentMarks: hasMarks && correlation < MIN_MARK_CORRELATION,
   };
 }
 
@@ -70,8 +72,8 @@ function isNeutralBlock({ chroma }: Fingerprint, blockIndex: number): boolean {
 /**
  * Compares `reference` with a thumbnail that is aligned to it and that `gain` gives its contrast.
  * Each textured block counts once on each axis, so one shared edge, such as a horizon, does not
- * outweigh the rest. A few blocks may differ, as where someone moved, unless they are as bright and
- * colorless as paper: those may be another page on the same desk.
+ * outweigh the rest. A few blocks may differ, as where someone moved, unless they may hold other
+ * words: they are as bright and colorless as paper, or agree on one axis only, as lines of text do.
  */
 export function hasSameStructure(
   reference: Fingerprint,
@@ -83,7 +85,7 @@ export function hasSameStructure(
   const frameLuma = coarseThumbnail.reduce((sum, value) => sum + value) / coarseThumbnail.length;
   let agreement = 0;
   let weight = 0;
-  let differingPaperCount = 0;
+  let differingTextCount = 0;
   for (let blockIndex = 0; blockIndex < BLOCK_COUNT; blockIndex += 1) {
     const axes = [1, getEdge(thumbnail)].map((stride) =>
       compareSlopes(thumbnail, scaled, blockIndex, stride),
@@ -95,9 +97,12 @@ export function hasSameStructure(
     const differsWhereBright = axes.some(
       ({ hasDifferentMarks, meanLuma }) => hasDifferentMarks && meanLuma >= 0.9 * frameLuma,
     );
-    differingPaperCount += differsWhereBright && isNeutralBlock(reference, blockIndex) ? 1 : 0;
+    const differsOnPaper = differsWhereBright && isNeutralBlock(reference, blockIndex);
+    const differsWithinLines =
+      axes.some((axis) => axis.hasDifferentMarks) && axes.some((axis) => axis.hasSameMarks);
+    differingTextCount += differsOnPaper || differsWithinLines ? 1 : 0;
   }
   return (
-    agreement >= MIN_SLOPE_AGREEMENT * weight && differingPaperCount <= MAX_DIFFERING_PAPER_BLOCKS
+    agreement >= MIN_SLOPE_AGREEMENT * weight && differingTextCount <= MAX_DIFFERING_TEXT_BLOCKS
   );
 }

@@ -3,6 +3,10 @@ import { getEdge } from './squareImage';
 const STRIP_WIDTH = 24;
 const NOISE_SAMPLE_INTERVAL = 16;
 const NOISE_QUANTILE = 0.1;
+/** A higher estimate comes from a photo that has texture everywhere. */
+const MAX_NOISE_ENERGY = 25 * STRIP_WIDTH;
+/** A prime, so that the samples do not fall into columns. */
+const LEVEL_SAMPLE_INTERVAL = 61;
 
 const MIN_TEXT_ENERGY = 30 * STRIP_WIDTH;
 /** The energy between two lines of text, as a fraction of the energy within one. */
@@ -28,6 +32,14 @@ export interface FineDetail {
   energy: number;
   /** The length of all lines of text, in sixteenths of the frame, less two for each line. */
   textLength: number;
+  /** The fraction of the detail that lies in those lines. */
+  textFraction: number;
+  /** The fraction of the pixels that have the most common level. */
+  backgroundFraction: number;
+}
+
+function sumEnergies(energies: StripEnergies): number {
+  return energies.reduce((sum, energy) => sum + energy, 0);
 }
 
 function measureStrips(luma: Uint8Array, columnStride: number, rowStride: number) {
@@ -64,7 +76,8 @@ function estimateNoiseEnergy(strips: StripEnergies[]): number {
       samples.push(energies[row]);
     }
   }
-  return 2 * Uint32Array.from(samples).sort()[Math.floor(samples.length * NOISE_QUANTILE)];
+  const plainEnergy = Uint32Array.from(samples).sort()[Math.floor(samples.length * NOISE_QUANTILE)];
+  return Math.min(2 * plainEnergy, MAX_NOISE_ENERGY);
 }
 
 function findBands(energies: StripEnergies): Band[] {
@@ -92,10 +105,13 @@ function findBands(energies: StripEnergies): Band[] {
 }
 
 /** A line of text is a band that continues through several strips, which is rare in a scene. */
-function measureTextLength(strips: StripEnergies[]): number {
+function measureAxis(strips: StripEnergies[]) {
   let previousBands: Band[] = [];
+  let totalEnergy = 0;
+  let textEnergy = 0;
   let textLength = 0;
-  for (const bands of strips.map(findBands)) {
+  for (const energies of strips) {
+    const bands = findBands(energies);
     for (const band of bands) {
       const previousBand = previousBands.find(
         ({ topRow, bottomRow }) =>
@@ -103,11 +119,23 @@ function measureTextLength(strips: StripEnergies[]): number {
           Math.abs(bottomRow - band.bottomRow) <= MAX_LINE_DRIFT,
       );
       band.stripCount += previousBand?.stripCount ?? 0;
-      textLength += band.stripCount >= MIN_LINE_STRIP_COUNT ? 1 : 0;
+      if (band.stripCount >= MIN_LINE_STRIP_COUNT) {
+        textLength += 1;
+        textEnergy += sumEnergies(energies.subarray(band.topRow, band.bottomRow));
+      }
     }
+    totalEnergy += sumEnergies(energies);
     previousBands = bands;
   }
-  return textLength;
+  return { totalEnergy, textLength, textFraction: textEnergy / (1 + totalEnergy) };
+}
+
+function measureBackgroundFraction(luma: Uint8Array): number {
+  const countsByLevel = new Uint32Array(256);
+  for (let index = 0; index < luma.length; index += LEVEL_SAMPLE_INTERVAL) {
+    countsByLevel[luma[index]] += 1;
+  }
+  return (Math.max(...countsByLevel) * LEVEL_SAMPLE_INTERVAL) / luma.length;
 }
 
 /** Reads `luma` along both axes, because a page can be photographed sideways. */
@@ -115,12 +143,12 @@ export function measureFineDetail(luma: Uint8Array): FineDetail {
   const edge = getEdge(luma);
   const stripsByAxis = [measureStrips(luma, 1, edge), measureStrips(luma, edge, 1)];
   const strips = stripsByAxis.flat();
-  let totalEnergy = 0;
-  for (const energies of strips) {
-    totalEnergy += energies.reduce((sum, energy) => sum + energy);
-  }
+  const [horizontal, vertical] = stripsByAxis.map(measureAxis);
+  const meanEnergy = (horizontal.totalEnergy + vertical.totalEnergy) / (strips.length * edge);
   return {
-    energy: Math.max(0, totalEnergy / (strips.length * edge) - estimateNoiseEnergy(strips)),
-    textLength: Math.max(...stripsByAxis.map(measureTextLength)),
+    energy: Math.max(0, meanEnergy - estimateNoiseEnergy(strips)),
+    textLength: Math.max(horizontal.textLength, vertical.textLength),
+    textFraction: Math.max(horizontal.textFraction, vertical.textFraction),
+    backgroundFraction: measureBackgroundFraction(luma),
   };
 }

@@ -30,6 +30,16 @@ function drawText(lineCount, seed) {
   });
 }
 
+function drawSlide(seed) {
+  const letters = drawShapes(3 * 28, seed, (getRandom, index) => {
+    const [x, y] = [120 + 20 * (index % 28), 200 + 110 * Math.floor(index / 28)];
+    return `<rect x="${x}" y="${y}" width="${4 + 10 * getRandom()}" height="45" fill="#FFF"/>`;
+  });
+  return `<linearGradient id="light"><stop stop-color="#136"/><stop offset="1" stop-color="#24A"/></linearGradient>
+    <rect width="800" height="600" fill="url(#light)"/>
+    <rect width="800" height="100" fill="#E83"/>${letters}`;
+}
+
 function renderImage(content, transform = 'scale(1)') {
   const svg = `<svg width="800" height="600"><rect width="800" height="600" fill="#543"/>
     <g transform="${transform}">${content}</g></svg>`;
@@ -75,6 +85,11 @@ describe('createFingerprint', () => {
       'text',
       () => renderImage(PAPER + drawText(1, 1)).negate({ alpha: false }),
     ],
+    [
+      'a screen with too few digits for a line',
+      'text',
+      () => renderImage(`${PAPER}<rect x="390" y="300" width="3" height="10"/>`),
+    ],
     ['a plain wall', 'blank', () => renderCameraPhoto('')],
     ['a nearly black frame', 'blank', () => renderCameraPhoto(SCENE).linear(0.01)],
   ])('classifies %s as %s', async (_, expectedResult, createImage) => {
@@ -104,6 +119,14 @@ describe('comparing fingerprints', () => {
   it('tells apart two pages on one desk that are too skewed to be recognized as text', async () => {
     const fingerprints = await readFingerprints(
       ...[1, 2].map((seed) => renderCameraPhoto(PAPER + drawText(20, seed), 'rotate(25 400 300)')),
+    );
+
+    expect(areSimilar(...fingerprints)).toBe(false);
+  });
+
+  it('tells apart two colored slides whose letters are too large to be recognized as text', async () => {
+    const fingerprints = await readFingerprints(
+      ...[1, 2].map((seed) => renderCameraPhoto(drawSlide(seed))),
     );
 
     expect(areSimilar(...fingerprints)).toBe(false);

@@ -1,4 +1,4 @@
-import { measureFineDetail } from './fineDetail';
+import { type FineDetail, measureFineDetail } from './fineDetail';
 import { getEdge, halveImage } from './squareImage';
 import type { Dimensions } from '../../ports/mediaCodec';
 import type { PhotoPixels, PixelRequest } from '../../ports/photoPixels';
@@ -14,7 +14,11 @@ export const CHROMA_EDGE = 4;
 /** A wall or a lens cap stays below 0.6, and a clear sky with one thin cloud is at about 2. */
 const MIN_CURVATURE = 1.5;
 /** A camera photo may show a sign or a watermark. Any other image may be a screenshot. */
-const MAX_TEXT_LENGTHS = { cameraPhoto: 7, otherImage: 2 };
+const MAX_TEXT_LENGTHS = { cameraPhoto: 7, otherImage: 2, texture: 12 };
+/** Foliage or brickwork can form short lines by chance, but they hold less of the detail. */
+const MIN_TEXT_FRACTION = 0.035;
+/** Sensor noise keeps a photo below this, unless that much of it is clipped. */
+const MIN_BACKGROUND_FRACTION = 0.5;
 const EXIF_TIME_PATTERN = /^([12]\d{3}):(\d\d):(\d\d) (\d\d):(\d\d):(\d\d)/;
 
 export interface Fingerprint extends Dimensions {
@@ -91,6 +95,18 @@ function measureStructure(image: Float32Array) {
   return { contrast: slopeEnergy / pixelCount, curvature: Math.sqrt(curvatureEnergy / pixelCount) };
 }
 
+function isText(detail: FineDetail, isCameraPhoto: boolean): boolean {
+  const { textLength, textFraction, backgroundFraction } = detail;
+  if (backgroundFraction >= MIN_BACKGROUND_FRACTION) {
+    // A screen can differ from another in a few digits, which form no line.
+    return !isCameraPhoto || textLength > 0;
+  }
+  if (textFraction < MIN_TEXT_FRACTION) {
+    return textLength > MAX_TEXT_LENGTHS.texture;
+  }
+  return textLength > MAX_TEXT_LENGTHS[isCameraPhoto ? 'cameraPhoto' : 'otherImage'];
+}
+
 export function createFingerprint(pixels: PhotoPixels): Fingerprint | Incomparable {
   const thumbnail = halveImage(getLuma(pixels.rgb));
   const { contrast, curvature } = measureStructure(thumbnail);
@@ -98,8 +114,8 @@ export function createFingerprint(pixels: PhotoPixels): Fingerprint | Incomparab
     return 'blank';
   }
   const captureMs = parseCaptureTime(pixels.captureTime);
-  const { energy, textLength } = measureFineDetail(pixels.luma);
-  if (textLength > MAX_TEXT_LENGTHS[captureMs === null ? 'otherImage' : 'cameraPhoto']) {
+  const detail = measureFineDetail(pixels.luma);
+  if (isText(detail, captureMs !== null)) {
     return 'text';
   }
   return {
@@ -107,7 +123,7 @@ export function createFingerprint(pixels: PhotoPixels): Fingerprint | Incomparab
     height: pixels.height,
     captureMs,
     // Exposure scales both terms alike.
-    sharpness: energy / contrast,
+    sharpness: detail.energy / contrast,
     thumbnail: Uint8Array.from(thumbnail, Math.round),
     coarseThumbnail: Uint8Array.from(halveImage(halveImage(thumbnail)), Math.round),
     chroma: getChroma(pixels.rgb),

@@ -6,6 +6,7 @@ import { findKeptCopies } from '../src/domain/keptCopies/findKeptCopies';
 import { findSimilarPhotos } from '../src/domain/similarPhotos/findSimilarPhotos';
 import { isSelectedByAll } from '../src/domain/suggestions/duplicatePolicy';
 import { findFileSuggestions } from '../src/domain/suggestions/findFileSuggestions';
+import { loadDecisions, saveDecisions } from '../src/domain/swipeReview/decisionTable';
 import { createAppStore } from '../src/store/createAppStore';
 import { removeSuggestedFiles } from '../src/store/runPlan';
 import { refreshStorageAccess } from '../src/store/storageStatusSlice';
@@ -41,6 +42,7 @@ async function launchFreeSpace(photosByPath) {
       keptCopies: await findKeptCopies(database, index),
       excludedPaths: [],
       largeFileBytes: 10 * MB,
+      hasCard: true,
     });
     return suggestions.find((suggestion) => suggestion.kind === kind)?.files ?? [];
   }
@@ -49,6 +51,8 @@ async function launchFreeSpace(photosByPath) {
     store.dispatch(removeSuggestedFiles(files, { shouldTrash: () => true }));
   return {
     fileSystem: services.fileSystem,
+    database,
+    bestFile: groups[0][0].file,
     listNames: async (...args) => (await listFiles(...args)).map(({ path }) => getBaseName(path)),
     removeAll: async (kind) => removeFiles((await listFiles(kind)).filter(isSelectedByAll)),
     removeBestPhoto: () => removeFiles([groups[0][0].file]),
@@ -88,6 +92,27 @@ describe('the best of similar photos', () => {
 
     expect(await app.listNames('oldDownloads')).toEqual([]);
   });
+
+  it('can still be moved to a card with its whole set', async () => {
+    const app = await launchFreeSpace(PHOTOS);
+
+    expect(await app.listNames('movableFiles')).toEqual(['best.jpg', 'blurred.jpg']);
+  });
+
+  it.each([
+    ['discard', 0],
+    ['keep', 1],
+  ])(
+    'with a swipe to %s has %i decisions once the others are removed',
+    async (decision, expectedCount) => {
+      const app = await launchFreeSpace(PHOTOS);
+      await saveDecisions(app.database, [app.bestFile], decision);
+
+      await app.removeAll('similarPhotos');
+
+      expect((await loadDecisions(app.database)).size).toBe(expectedCount);
+    },
+  );
 
   it('gives way to the photo that the user chose', async () => {
     const app = await launchFreeSpace(PHOTOS);

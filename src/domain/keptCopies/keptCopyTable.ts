@@ -4,6 +4,7 @@ import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database, SqlStatement } from '../database/database';
 import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
 import type { EntryMove } from '../storage/storageChange';
+import { createUndoDiscardsStatement } from '../swipeReview/decisionTable';
 
 export interface KeptCopyRow extends Omit<StorageEntry, 'type'> {
   isChosen: 0 | 1;
@@ -50,11 +51,17 @@ function createDeleteStatement(paths: readonly string[]): SqlStatement {
   };
 }
 
-/** Records that each of `files` takes the role of another file. */
+/**
+ * Records that each of `files` takes the role of another file. A swipe review must ask about it
+ * again, because the user may have discarded it in favor of that other file.
+ */
 export function saveKeptCopies(database: Database, files: readonly StorageEntry[]): Promise<void> {
   return forEachPage(files, (page) => {
     const rows = page.map((file): KeptCopyRow => ({ ...file, isChosen: 0 }));
-    return database.runTransaction([createUpsertStatement(rows)]);
+    return database.runTransaction([
+      createUpsertStatement(rows),
+      createUndoDiscardsStatement(page.map((file) => file.path)),
+    ]);
   });
 }
 

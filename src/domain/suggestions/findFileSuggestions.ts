@@ -151,8 +151,11 @@ export async function createSuggestions(
   const similarPaths = new Set<string>();
   await slicer.forEach(similarFiles, ({ path }) => similarPaths.add(path));
 
-  function isOffered({ path }: StorageEntry): boolean {
-    return !removedPaths.has(path) && !keptCopies?.paths.has(path) && !similarPaths.has(path);
+  function isOfferedToMove({ path }: StorageEntry): boolean {
+    return !removedPaths.has(path) && !keptCopies?.paths.has(path);
+  }
+  function isOffered(file: StorageEntry): boolean {
+    return isOfferedToMove(file) && !similarPaths.has(file.path);
   }
   /** One of the removed files may be the backup that superseded `file`. */
   function isOfferedBackup(file: StorageEntry): boolean {
@@ -179,9 +182,12 @@ export async function createSuggestions(
     await createSuggestion('duplicates', copies, slicer),
     await createSuggestion('similarPhotos', similarFiles, slicer),
   ];
+  const filtersByKind: Partial<Record<SuggestionKind, typeof isOffered>> = {
+    oldChatBackups: isOfferedBackup,
+    movableFiles: isOfferedToMove,
+  };
   for (const [kind, files] of filesByKind) {
-    const isKindOffered = kind === 'oldChatBackups' ? isOfferedBackup : isOffered;
-    suggestions.push(await createSuggestion(kind, files, slicer, isKindOffered));
+    suggestions.push(await createSuggestion(kind, files, slicer, filtersByKind[kind] ?? isOffered));
   }
   return suggestions;
 }

@@ -1,5 +1,5 @@
 import type { StorageEntry } from '../../ports/fileSystem';
-import type { Database } from '../database/database';
+import type { Database, SqlStatement } from '../database/database';
 import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
 
 export type Decision = 'keep' | 'discard';
@@ -56,6 +56,11 @@ export function removeDecisions(database: Database, paths: readonly string[]): P
   return forEachPage(paths, (page) =>
     database.runTransaction([{ sql: DELETE_SQL, parameters: [JSON.stringify(page)] }]),
   );
+}
+
+/** Makes the discarded files among `paths` undecided again. */
+export function createUndoDiscardsStatement(paths: readonly string[]): SqlStatement {
+  return { sql: `${DELETE_SQL} AND decision = 'discard'`, parameters: [JSON.stringify(paths)] };
 }
 
 export function clearDecisions(database: Database): Promise<void> {

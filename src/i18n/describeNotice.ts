@@ -40,7 +40,7 @@ const FAULT_MESSAGES: Record<PersistenceFault, Record<CollectionName, MessageDes
 export function describeNotice(notice: Notice): string {
   switch (notice.code) {
     case 'pathExcluded':
-      return t`It won't be shown again. You can change this in Settings.`;
+      return t`It won't be suggested again. You can change this in Settings.`;
     case 'mutedAppsUnsaved':
       return t`Couldn't update your muted apps. Free up some space and try again.`;
     case 'accessPageUnavailable':

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFileEntry } from '../../../test/fakes/fileTree';
 import { openFiles, pressHardwareBack } from '../../../test/support/fileBrowser';
-import { pressButton, pressCheckbox } from '../../../test/support/renderApp';
+import { pressButton, pressCheckbox, readStoredField } from '../../../test/support/renderApp';
 
 const files = ['a.mp4', 'b.jpg', 'c.txt', 'd.jpg'].map((path) => createFileEntry({ path }));
 
@@ -43,6 +43,18 @@ describe('the viewer in Files', () => {
 
     await screen.findByText(/ of 2$/);
     expect(screen.getByRole('heading', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it('excludes a file from the suggestions', async () => {
+    const { keyValueStorage } = await openViewer('b.jpg');
+
+    await pressButton('Never show this');
+
+    await waitFor(() =>
+      expect(readStoredField(keyValueStorage, 'settings', 'excludedPaths')).toEqual([
+        files[1].path,
+      ]),
+    );
   });
 
   it('pauses a video in the background', async () => {

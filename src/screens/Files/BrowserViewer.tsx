@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import type { EntryActions } from './actions/useEntryActions';
 import { FileViewer } from '../../components/storage/viewer/FileViewer';
+import { useExcludeAction } from '../../components/storage/viewer/useExcludeAction';
 import type { ViewerAction } from '../../components/storage/viewer/ViewerBars';
 import {
   createSelection,
@@ -22,6 +23,8 @@ interface Props {
 }
 
 export function BrowserViewer({ selection, onAction, ...viewerProps }: Props) {
+  const createExcludeAction = useExcludeAction();
+
   /** During a selection, it would be unclear whether an action applies to it or to `file`. */
   function getActions(file: StorageEntry): ViewerAction[] {
     if (getSelectionState(selection) !== false) {
@@ -31,6 +34,7 @@ export function BrowserViewer({ selection, onAction, ...viewerProps }: Props) {
     return [
       { icon: 'share-variant-outline', label: t`Share`, onPress: () => onAction('share', target) },
       { icon: 'trash-can-outline', label: t`Delete`, onPress: () => onAction('delete', target) },
+      createExcludeAction(file),
     ];
   }
 

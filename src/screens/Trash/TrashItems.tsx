@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { type FileGrid, FileList } from '../../components/storage/list/FileList';
 import { SelectableRow } from '../../components/storage/list/SelectableRow';
 import { FileViewer } from '../../components/storage/viewer/FileViewer';
+import { useExcludeAction } from '../../components/storage/viewer/useExcludeAction';
 import {
   isSelected,
   type Selection,
@@ -43,6 +44,7 @@ export function TrashItems({
   onPurge,
 }: Props) {
   const [previewedFile, setPreviewedFile] = useState<ListedItem | null>(null);
+  const createExcludeAction = useExcludeAction();
   const files = isGrid
     ? list.months.flatMap((month) => month.files)
     : list.items.filter((item) => item.type === 'file');
@@ -93,6 +95,11 @@ export function TrashItems({
               icon: 'delete-forever-outline',
               label: t`Delete forever`,
               onPress: () => onPurge([file]),
+            },
+            // An exclusion alone would not save the file from Empty trash.
+            {
+              ...createExcludeAction(file, () => onRestore([file])),
+              label: t`Restore and never show this`,
             },
           ]}
           onClose={() => setPreviewedFile(null)}

@@ -4,7 +4,13 @@ import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFakePermissions } from '../../../test/fakes/fakePermissions';
 import { createFileEntry, toAbsolutePath } from '../../../test/fakes/fileTree';
 import { findRowText, selectEntries, waitForReload } from '../../../test/support/fileBrowser';
-import { openTool, pressButton, renderApp, user } from '../../../test/support/renderApp';
+import {
+  openTool,
+  pressButton,
+  readStoredField,
+  renderApp,
+  user,
+} from '../../../test/support/renderApp';
 import { createTrashedEntry } from '../../../test/support/trash';
 import { GB, MB } from '../../utils/units';
 
@@ -122,6 +128,21 @@ describe('Trash', () => {
     await pressButton('Restore all');
 
     expect(await screen.findByText(/^Still in Trash/)).toBeOnTheScreen();
+  });
+
+  it('excludes the original path of a file as it restores it', async () => {
+    const { keyValueStorage } = await renderApp({
+      fileSystem: createFakeFileSystem([trashedVideo]),
+    });
+    await pressButton(/^Trash/);
+    await pressButton('Preview b.mp4');
+
+    await pressButton('Restore and never show this');
+
+    await screen.findByText('Trash is empty');
+    expect(readStoredField(keyValueStorage, 'settings', 'excludedPaths')).toEqual([
+      toAbsolutePath('Trip/b.mp4'),
+    ]);
   });
 
   it('restores a file from its preview', async () => {

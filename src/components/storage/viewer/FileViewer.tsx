@@ -11,8 +11,6 @@ import { ThemeProvider } from 'styled-components/native';
 import { FilePager } from './FilePager';
 import { type ViewerAction, ViewerActions, ViewerDetails, ViewerHeader } from './ViewerBars';
 import { useOpenFile } from '../../../hooks/useOpenFile';
-import { useAppDispatch } from '../../../store/hooks';
-import { excludePath } from '../../../store/settingsSlice';
 import { darkTheme } from '../../../theme/themes';
 import { Overlay } from '../../Overlay';
 import type { DisplayEntry } from '../displayEntry';
@@ -27,8 +25,6 @@ interface Props<File> {
   /** Returns a line to show below the size, date and directory. */
   describeFile?: (file: File) => string | undefined;
   getActions?: (file: File) => ViewerAction[];
-  /** Adds "Never show this", and is called after that has excluded the file. */
-  onExcluded?: (file: File) => void;
   onClose: () => void;
 }
 
@@ -56,10 +52,8 @@ export function FileViewer<File extends DisplayEntry>({
   onToggle,
   describeFile,
   getActions,
-  onExcluded,
   onClose,
 }: Props<File>) {
-  const dispatch = useAppDispatch();
   const openFile = useOpenFile();
   const isFocused = useIsFocused();
   const { index, setIndex } = useFileIndex(files, initialFile);
@@ -80,16 +74,6 @@ export function FileViewer<File extends DisplayEntry>({
     ...(getActions?.(file) ?? []),
     { icon: 'open-in-new', label: t`Open`, onPress: () => openFile(file.path) },
   ];
-  if (onExcluded) {
-    actions.push({
-      icon: 'eye-off-outline',
-      label: t`Never show this`,
-      onPress: () => {
-        dispatch(excludePath(file.path));
-        onExcluded(file);
-      },
-    });
-  }
 
   return (
     <Overlay>

@@ -3,6 +3,7 @@ import type { Dispatch } from 'react';
 
 import type { ReviewAction } from './reviewState';
 import { FileViewer } from '../../../components/storage/viewer/FileViewer';
+import { useExcludeAction } from '../../../components/storage/viewer/useExcludeAction';
 import type { ViewerAction } from '../../../components/storage/viewer/ViewerBars';
 import { useVolume } from '../../../context/VolumeContext';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
@@ -22,6 +23,7 @@ interface Props {
 
 export function ReviewViewer({ selection, dispatch, onKeep, ...viewerProps }: Props) {
   const { rootPath } = useVolume();
+  const createExcludeAction = useExcludeAction();
 
   function describeFile(file: SuggestedFile): string | undefined {
     if (!file.keptCopy) {
@@ -35,11 +37,14 @@ export function ReviewViewer({ selection, dispatch, onKeep, ...viewerProps }: Pr
   }
 
   function getActions(file: SuggestedFile): ViewerAction[] {
+    const excludeAction = createExcludeAction(file, () =>
+      dispatch({ type: 'removeFiles', paths: [file.path] }),
+    );
     if (!file.keptCopy || isKeptCopy(file)) {
-      return [];
+      return [excludeAction];
     }
     const label = file.isSimilar ? t`Keep this photo instead` : t`Keep this copy instead`;
-    return [{ icon: 'star-outline', label, onPress: () => onKeep(file) }];
+    return [{ icon: 'star-outline', label, onPress: () => onKeep(file) }, excludeAction];
   }
 
   return (
@@ -49,7 +54,6 @@ export function ReviewViewer({ selection, dispatch, onKeep, ...viewerProps }: Pr
       onToggle={(file) => dispatch({ type: 'toggleFile', file })}
       describeFile={describeFile}
       getActions={getActions}
-      onExcluded={(file) => dispatch({ type: 'removeFiles', paths: [file.path] })}
     />
   );
 }

@@ -15,7 +15,7 @@ import { useSuggestions } from './useSuggestions';
 import { ExcludedPathsGate } from '../../components/storage/ExcludedPathsGate';
 import { StorageAccessGate } from '../../components/storage/StorageAccessGate';
 import { findPart } from '../../domain/plan/plan';
-import { NO_SIMILAR_PHOTOS, type Suggestion } from '../../domain/suggestions/suggestion';
+import type { Suggestion } from '../../domain/suggestions/suggestion';
 
 const Stack = createNativeStackNavigator<Record<'Suggestions' | 'Review' | 'Plan', undefined>>();
 
@@ -55,17 +55,7 @@ function FreeSpaceNavigator() {
       case 'unusedApps':
         return <AppsReviewScreen {...props} />;
       case 'similarPhotos':
-        return (
-          <SimilarPhotosScreen
-            {...props}
-            suggestion={
-              suggestionState.suggestions?.find(({ kind }) => kind === 'similarPhotos') ??
-              NO_SIMILAR_PHOTOS
-            }
-            search={suggestionState.similarSearch}
-            keptCopyState={suggestionState.keptCopyState}
-          />
-        );
+        return <SimilarPhotosScreen {...props} suggestionState={suggestionState} />;
       default:
         return <ReviewScreen {...props} onChooseCopy={suggestionState.keptCopyState.chooseCopy} />;
     }

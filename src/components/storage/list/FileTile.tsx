@@ -88,14 +88,15 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
       borderRadius: 6,
       backgroundColor: colors.surface,
     },
+    // It extends into the gap between tiles, so that it does not cover the center of a small tile.
     checkbox: {
       position: 'absolute',
-      top: 0,
-      right: 0,
+      top: -4,
+      right: -4,
       width: minTouchSize,
       height: minTouchSize,
       alignItems: 'flex-end',
-      padding: 7,
+      padding: 11,
     },
     // White on a dark tint is visible over any picture, in both themes.
     mark: {

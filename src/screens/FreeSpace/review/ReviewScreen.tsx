@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { ReviewFiles, type ReviewLayout } from './ReviewFiles';
 import { ReviewFilters } from './ReviewFilters';
 import { ReviewFooter, type ReviewProps } from './ReviewFooter';
-import { createReviewList } from './reviewList';
+import { createReviewList, NO_FILTER } from './reviewList';
 import { createReviewState, listSelectedFiles, reduceReview } from './reviewState';
 import { ReviewViewer } from './ReviewViewer';
 import { AppText } from '../../../components/AppText';
@@ -127,7 +127,7 @@ export function ReviewScreen(props: Props) {
         list={list}
         selection={selection}
         layout={layout}
-        emptyState={files.length === 0 ? emptyState : undefined}
+        emptyState={files.length === 0 || filter === NO_FILTER ? emptyState : undefined}
         header={
           <>
             <ReviewFilters
@@ -148,7 +148,7 @@ export function ReviewScreen(props: Props) {
             )}
             {selectAllFiles.length < selectableFiles.length && (
               <AppText variant="detail" color="secondaryText" style={styles.note}>
-                {t`Select all skips copies that may be needed where they are, such as a ringtone or an album photo. Tap one to select it.`}
+                {t`Select all skips copies that may be needed where they are, such as a ringtone or an album photo. Select those one by one.`}
               </AppText>
             )}
           </>

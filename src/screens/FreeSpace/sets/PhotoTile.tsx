@@ -49,7 +49,7 @@ export function PhotoTile({ onKeep, ...tileProps }: MemberProps) {
           style={styles.label}
         >
           <Icon name="star-outline" color={colors.primary} size={18} />
-          <AppText variant="label" color="primary" style={styles.text}>{t`Keep`}</AppText>
+          <AppText variant="label" color="primary" style={styles.text}>{t`Keep this`}</AppText>
         </Touchable>
       )}
     </View>

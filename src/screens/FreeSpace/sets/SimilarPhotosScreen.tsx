@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { DatabaseFaultBanner } from '../../../components/storage/DatabaseFaultBanner';
+import { NO_SIMILAR_PHOTOS } from '../../../domain/suggestions/suggestion';
 import { useScreenAwake } from '../../../hooks/useScreenAwake';
 import { formatInteger } from '../../../utils/formatNumber';
 import type { ReviewProps } from '../review/ReviewFooter';
@@ -17,12 +18,13 @@ interface SearchProps {
   search: SimilarPhotoSearch;
 }
 
-interface Props extends ReviewProps, SearchProps {
-  keptCopyState: SuggestionState['keptCopyState'];
+interface Props extends ReviewProps {
+  suggestionState: SuggestionState;
 }
 
-/** Runs `search` while it is open. Its `suggestion` grows as the search finds sets. */
-export function SimilarPhotosScreen({ search, keptCopyState, ...reviewProps }: Props) {
+/** Runs the search while it is open, and shows each set as it is found. */
+export function SimilarPhotosScreen({ suggestionState, ...reviewProps }: Props) {
+  const { suggestions, isCurrent, keptCopyState, similarSearch: search } = suggestionState;
   const { status, result } = search;
   const skippedCount = result?.skippedCount ?? 0;
   const startSearch = useEffectEvent(search.startSearch);
@@ -35,6 +37,7 @@ export function SimilarPhotosScreen({ search, keptCopyState, ...reviewProps }: P
   return (
     <ReviewScreen
       {...reviewProps}
+      suggestion={suggestions?.find(({ kind }) => kind === 'similarPhotos') ?? NO_SIMILAR_PHOTOS}
       onChooseCopy={search.choosePhoto}
       emptyState={
         keptCopyState.status === 'failed' ? (
@@ -43,7 +46,7 @@ export function SimilarPhotosScreen({ search, keptCopyState, ...reviewProps }: P
             onRetry={keptCopyState.reload}
           />
         ) : (
-          <NoSets search={search} />
+          <NoSets status={isCurrent ? status : 'running'} onRetry={search.startSearch} />
         )
       }
       banner={
@@ -90,8 +93,13 @@ function RunningSearch({ search: { result, cancelSearch } }: SearchProps) {
   );
 }
 
-function NoSets({ search }: SearchProps) {
-  switch (search.status) {
+interface NoSetsProps {
+  status: SimilarPhotoSearch['status'];
+  onRetry: () => void;
+}
+
+function NoSets({ status, onRetry }: NoSetsProps) {
+  switch (status) {
     case 'finished':
       return (
         <EmptyState
@@ -116,7 +124,7 @@ function NoSets({ search }: SearchProps) {
           accent="orange"
           title={t`Couldn't compare your photos`}
           description={t`Nothing was changed.`}
-          action={{ label: t`Try again`, onPress: search.startSearch }}
+          action={{ label: t`Try again`, onPress: onRetry }}
         />
       );
     default:

@@ -105,12 +105,14 @@ const createStyles = ({
 }: Theme) =>
   StyleSheet.create({
     bar: {
-      paddingHorizontal: spacing.xs,
+      // Six labels need more than the width of the footer at 360 dp.
+      marginHorizontal: -spacing.xs,
+      paddingHorizontal: spacing.xxs,
       borderRadius: radii.xl,
       backgroundColor: colors.surface,
       boxShadow: cardShadow,
     },
-    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
     button: {
       flexGrow: 1,
       minWidth: minTouchSize,

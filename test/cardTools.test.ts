@@ -25,6 +25,14 @@ async function selectCardDocument() {
   await selectEntries('bill.pdf');
 }
 
+async function trashCardDocument() {
+  await selectCardDocument();
+  await pressButton('Delete selected');
+  await pressButton('Move to Trash');
+  await screen.findByText('3 MB · 1 item');
+  await pressButton('Back');
+}
+
 describe('a card that is inserted while the app is open', () => {
   it('opens from its bar on Home, and Storage passes it on to Files', async () => {
     await renderWithCard();
@@ -48,17 +56,23 @@ describe('a card that is inserted while the app is open', () => {
 
   it('restores a file from its own trash', async () => {
     const fileSystem = await renderWithCard();
-    await selectCardDocument();
-    await pressButton('Delete selected');
-    await pressButton('Move to Trash');
-    await screen.findByText('3 MB · 1 item');
-    await pressButton('Back');
+    await trashCardDocument();
 
     await pressButton(/^Trash · 1 KB/);
     await pressButton('Restore all');
 
     await screen.findByText('Trash is empty');
     expect(fileSystem.hasEntry(cardDocument.path)).toBe(true);
+  });
+
+  it("has the size of its trash shown in the phone's trash", async () => {
+    await renderWithCard();
+    await trashCardDocument();
+
+    await pressButton(/^Trash · 1 KB/);
+    await pressRadio('Internal storage');
+
+    expect(await screen.findByText('1 KB more in Trash')).toBeOnTheScreen();
   });
 });
 

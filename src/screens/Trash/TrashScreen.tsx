@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OtherTrashBanners } from './OtherTrashBanners';
 import { TrashItems } from './TrashItems';
 import type { ListedItem, TrashList } from './trashList';
 import { useTrashList } from './useTrashList';
@@ -142,17 +143,21 @@ function TrashContent() {
           setSelection={setSelection}
           isGrid={isGrid}
           header={
-            unreadableBanner || (
-              <AppText variant="detail" color="secondaryText">
-                {t`Nothing here expires. These files take up space until you delete them forever.`}
-              </AppText>
-            )
+            <>
+              <OtherTrashBanners />
+              {unreadableBanner || (
+                <AppText variant="detail" color="secondaryText">
+                  {t`Nothing here expires. These files take up space until you delete them forever.`}
+                </AppText>
+              )}
+            </>
           }
           onRestore={restore.startRestore}
           onPurge={setItemsToPurge}
         />
       ) : (
         <ScrollContent>
+          <OtherTrashBanners />
           {unreadableBanner || (
             <EmptyState
               icon="trash-can-outline"

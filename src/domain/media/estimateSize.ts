@@ -11,7 +11,7 @@ import type { VideoProperties } from '../../ports/mediaCodec';
 /** The audio track is copied unchanged; this is its assumed rate in bits per second. */
 const AUDIO_BITRATE = 192_000;
 
-// Fitted to photographs: see docs/compression.md.
+// Fitted to the JPEG files of Debian's Lomiri, MATE and Plasma wallpapers.
 const PIXEL_RATIO_EXPONENT = 0.9;
 const IMAGE_SIZE_FACTORS: Record<PresetName, number> = { low: 0.304, medium: 0.193, high: 0.148 };
 

@@ -224,6 +224,14 @@ describe('a nearly full phone', () => {
     expect(screen.getByText('Not enough free space. It needs 600 MB.')).toBeOnTheScreen();
   });
 
+  it('offers Free up space to a user who keeps the finished originals', async () => {
+    await pressButton(/^Start/);
+
+    await screen.findByText('Replace finished items');
+
+    expect(screen.getByRole('button', { name: 'Free up space' })).toBeOnTheScreen();
+  });
+
   it('continues once the finished items are replaced', async () => {
     await pressButton(/^Start/);
 

@@ -47,6 +47,8 @@ export function JobResults({ title, subtitle, jobs: liveJobs, isReplaceDefault, 
   // The dialog is open while this is set. The list and its selection stay as they were confirmed.
   const [jobsSnapshot, setJobsSnapshot] = useState<CompressionJob[] | null>(null);
   const jobs = jobsSnapshot ?? liveJobs;
+  // A new key returns the list to its top, where the outcome of a replacement and its Undo are.
+  const [listKey, setListKey] = useState(0);
   const replacement = useReplacement(jobs, isReplaceDefault);
   const { isReplacing, selection, failuresByPath } = replacement;
   const { count, sizeBytes } = getSelectionTotals(selection);
@@ -91,6 +93,7 @@ export function JobResults({ title, subtitle, jobs: liveJobs, isReplaceDefault, 
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>
       <VirtualList
+        key={listKey}
         data={sortedJobs}
         keyExtractor={(job) => job.id}
         getItemType={(job) => (hasOutput(job) ? 'copy' : 'status')}
@@ -109,6 +112,7 @@ export function JobResults({ title, subtitle, jobs: liveJobs, isReplaceDefault, 
           onCancel={() => setJobsSnapshot(null)}
           onFinished={(result) => {
             setJobsSnapshot(null);
+            setListKey(listKey + 1);
             replacement.recordResult(result);
           }}
         />

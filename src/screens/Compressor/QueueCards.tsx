@@ -71,7 +71,7 @@ export function PausedQueueCard({ summary: { pendingCount }, fraction }: Props) 
 /** The queue runs again when the user returns from making room. */
 export function BlockedQueueCard({ summary, fraction, onRetry }: Props & { onRetry: () => void }) {
   const navigation = useNavigation();
-  const { value: readyJobs } = useReadyJobs();
+  const { value: readyJobs = [] } = useReadyJobs();
   const { pendingCount } = summary;
   return (
     <QueueCard
@@ -81,17 +81,19 @@ export function BlockedQueueCard({ summary, fraction, onRetry }: Props & { onRet
         other: '# items are left. They continue once you make room.',
       })}
       fraction={fraction}
-      action={{ label: t`Retry`, variant: 'secondary', onPress: onRetry }}
+      action={{ label: t`Retry`, variant: 'text', onPress: onRetry }}
     >
-      {readyJobs && readyJobs.length > 0 && (
+      {readyJobs.length > 0 && (
         <PillButton
           label={t`Replace finished items`}
           onPress={() => navigation.navigate('ReadyToReplace')}
         />
       )}
-      {readyJobs?.length === 0 && (
-        <PillButton label={t`Free up space`} onPress={() => navigation.navigate('FreeSpace')} />
-      )}
+      <PillButton
+        label={t`Free up space`}
+        variant={readyJobs.length > 0 ? 'secondary' : 'primary'}
+        onPress={() => navigation.navigate('FreeSpace')}
+      />
     </QueueCard>
   );
 }

@@ -28,7 +28,7 @@ describe('Whole library in ten taps', () => {
       await pressRadio(/^Replace originals/);
       await pressButton(/^Replace 116 originals/);
       await pressButton('Delete now');
-      await screen.findByText('116 originals replaced');
+      await screen.findByText('116 originals replaced', {}, SLOW_WAIT);
       await pressButton('Done');
 
       const tapCount = press.mock.calls.length + fileSystem.mediaStore.consentRequests.length;

@@ -24,6 +24,8 @@ interface Props extends CleanupCallbacks<DeletionResult> {
   entries: readonly StorageEntry[];
   /** The entries are junk, which never goes to the trash. */
   isDisposable?: boolean;
+  /** Takes the place of the question that counts `entries`. */
+  title?: string;
   /** A sentence that precedes the warning. */
   note?: string;
   /** For an operation that has further steps around `deleteEntries`. */
@@ -35,6 +37,7 @@ export function DeletionDialog({
   tool,
   entries,
   isDisposable = false,
+  title,
   note,
   runDeletion = runCleanup,
   onCancel,
@@ -79,7 +82,7 @@ export function DeletionDialog({
       );
   return (
     <CleanupDialog
-      title={describeDeletionQuestion(entries)}
+      title={title ?? describeDeletionQuestion(entries)}
       actions={actions}
       onCancel={onCancel}
       onFinished={(result) =>

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { formatBytes, formatInteger } from '../../utils/formatNumber';
 import { AppDialog } from '../AppDialog';
 import type { PillButtonProps } from '../PillButton';
@@ -24,6 +25,7 @@ export function ProgressDialog({
   actions = [],
   onCancel,
 }: Props) {
+  useScreenAwake();
   const processed = formatInteger(processedCount);
   const total = formatInteger(totalCount);
   const size = formatBytes(freedBytes);

@@ -10,7 +10,7 @@ import {
 import { chooseAllInFiles, pickMedia, runBatch } from '../../../test/support/compressorFlow';
 import { createMediaDevice } from '../../../test/support/mediaDevice';
 import { createPhoto, createVideo, readVideoFixture } from '../../../test/support/mediaSamples';
-import { openTool, pressButton, pressRadio, renderApp } from '../../../test/support/renderApp';
+import { pressButton, pressRadio, renderApp } from '../../../test/support/renderApp';
 import { MB } from '../../utils/units';
 
 /** Starts a photo, a video that stays at 40% until it is cancelled, and another photo. */

@@ -38,6 +38,7 @@ describe('JobResults', () => {
   it("replaces through our dialog and the system's consent", async () => {
     const device = await showResult();
     await requestReplace();
+    expect(screen.getByText('Replace 1 original?')).toBeOnTheScreen();
     expect(screen.getByText('1 video · 24.6 KB')).toBeOnTheScreen();
 
     await pressButton('Delete now');
@@ -45,6 +46,18 @@ describe('JobResults', () => {
     expect(await screen.findByLabelText('Freed: 20 KB')).toBeOnTheScreen();
     expect(device.services.fileSystem.mediaStore.consentRequests).toEqual([device.paths]);
     expect(device.isOriginalIntact('a.mp4')).toBe(false);
+  });
+
+  it('keeps the screen awake while it replaces', async () => {
+    const device = createMediaDevice({ 'a.mp4': createVideo() });
+    device.services.fileSystem.requestWriteConsent = () => new Promise(() => undefined);
+    const { lifecycle } = await pickMedia(device.services);
+    await runBatch();
+    await requestReplace();
+
+    await pressButton('Delete now');
+
+    expect(lifecycle.isScreenKeptAwake()).toBe(true);
   });
 
   it('calls nothing freed while the original is in the trash', async () => {

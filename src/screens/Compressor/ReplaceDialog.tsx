@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { formatLosses } from './lossMessages';
 import { DeletionDialog } from '../../components/storage/DeletionDialog';
@@ -19,6 +19,7 @@ interface Props {
 export function ReplaceDialog({ jobs, ...dialogProps }: Props) {
   const isInPlace = useAppSelector((state) => state.storageStatus.access === 'all');
   const hasPendingJobs = useJobStore().getState().jobs.some(isPending);
+  const count = jobs.length;
   const lossList = formatLosses([...new Set(jobs.flatMap((job) => job.losses))]);
   const note = joinSentences(
     isInPlace
@@ -33,6 +34,7 @@ export function ReplaceDialog({ jobs, ...dialogProps }: Props) {
       tool="compressor"
       {...dialogProps}
       entries={jobs.map((job) => job.source)}
+      title={plural(count, { one: 'Replace # original?', other: 'Replace # originals?' })}
       note={note}
       runDeletion={(_tool, entries, options) => {
         // After a failure of the trash, `entries` are only those that the user confirmed again.

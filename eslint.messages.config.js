@@ -53,10 +53,6 @@ module.exports = defineConfig([
           selector: 'TaggedTemplateExpression ConditionalExpression > Literal[value=/[a-z]/i]',
           message: 'A string in a placeholder is not translated. Write one message for each case.',
         },
-        {
-          selector: 'CallExpression[callee.name="formatCount"]',
-          message: 'Use plural().',
-        },
       ],
     },
   },

@@ -17,7 +17,7 @@ import { countUnreadableDirectories } from '../../src/domain/storage/storageInde
 import { createStorageIndexStore } from '../../src/domain/storage/storageIndexStore';
 import { MAX_DEPTH, MAX_ENTRY_COUNT } from '../../src/domain/storage/walkStorage';
 import { listTrash } from '../../src/domain/trash/listTrash';
-import { formatCount } from '../../src/utils/formatNumber';
+import { formatInteger } from '../../src/utils/formatNumber';
 import { createNodeFileSystem } from '../../test/fakes/nodeFileSystem';
 
 const USAGE =
@@ -81,9 +81,8 @@ async function runScanCommand(): Promise<void> {
 
   const unreadableCount = countUnreadableDirectories(scan.index);
   if (unreadableCount > 0) {
-    console.error(
-      `Skipped ${formatCount(unreadableCount, 'unreadable directory', 'unreadable directories')}.`,
-    );
+    const noun = unreadableCount === 1 ? 'directory' : 'directories';
+    console.error(`Skipped ${formatInteger(unreadableCount)} unreadable ${noun}.`);
   }
   if (scan.outcome !== 'complete') {
     const limit =

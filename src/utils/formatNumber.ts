@@ -29,11 +29,6 @@ export function formatDecimal(value: number, fractionDigitCount: number): string
   }).format(value);
 }
 
-/** "1 file", "1,200 files". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
-}
-
 export function formatPercent(fraction: number): string {
   return getNumberFormat({ style: 'percent' }).format(fraction);
 }

@@ -52,7 +52,7 @@ export function createNotification(fields: Partial<PostedNotification> = {}): Po
 function shouldMuteContent({ mode, keywords }: MuteRule, { title, text }: NotificationText) {
   const content = normalizeSearchText(`${title}\n${text}`);
   const hasKeyword = keywords.some((keyword) => content.includes(normalizeSearchText(keyword)));
-  return { always: true, except: !hasKeyword, only: hasKeyword }[mode];
+  return { always: true, except: text !== '' && !hasKeyword, only: hasKeyword }[mode];
 }
 
 /** The user grants access whenever the access page opens. */

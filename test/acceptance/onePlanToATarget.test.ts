@@ -35,7 +35,7 @@ describe('One plan to a target', () => {
     expect(await screen.findByText(/^Trash keeps 7 GB of this plan/)).toBeOnTheScreen();
     await pressButton('Delete now instead');
     await pressButton('Free up 10 GB · 4 items');
-    expect(screen.getByText(/^4 files \(10 GB\) will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('Delete 4 files (10 GB)')).toBeOnTheScreen();
     await pressButton('Confirm');
     expect(await screen.findByText('10 GB freed')).toBeOnTheScreen();
     await pressButton('Done');

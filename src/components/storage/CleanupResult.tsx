@@ -61,12 +61,13 @@ function getHeadline(result: DeletionResult, deletedCount: number): Headline {
     : { icon: 'alert-outline', accent: 'orange', title: t`Nothing was deleted`, description };
 }
 
-function getUndoHeadline(undoResult: RestoreResult): Headline {
+function getUndoHeadline(undoResult: RestoreResult, deletedCount: number): Headline {
   const isComplete = undoResult.failures.length === 0 && undoResult.cancelledCount === 0;
+  const completeTitle = deletedCount > 0 ? t`Restored from Trash` : t`Your files are back`;
   return {
     icon: 'restore',
     accent: isComplete ? 'green' : 'orange',
-    title: isComplete ? t`Your files are back` : t`Not everything was restored`,
+    title: isComplete ? completeTitle : t`Not everything was restored`,
     description: describeRestore(undoResult),
   };
 }
@@ -84,7 +85,7 @@ export function CleanupResult({ title, result, headline, onDone, children }: Pro
     <>
       <EmptyState
         {...(undoResult
-          ? getUndoHeadline(undoResult)
+          ? getUndoHeadline(undoResult, deletedCount)
           : (headline ?? getHeadline(result, deletedCount)))}
       />
       <StatCards
@@ -112,7 +113,7 @@ export function CleanupResult({ title, result, headline, onDone, children }: Pro
     <>
       {trashedCount > 0 && !undoResult && (
         <PillButton
-          label={t`Undo`}
+          label={deletedCount > 0 ? t`Undo the move to Trash` : t`Undo`}
           variant="secondary"
           onPress={() => restore.startRestore(trashedItems)}
         />

@@ -2,7 +2,9 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
 
 import type { IconName } from '../../components/Icon';
+import { useTargetCard } from '../../context/VolumeContext';
 import type { Suggestion, SuggestionKind } from '../../domain/suggestions/suggestion';
+import { getCardMoveLabel } from '../../i18n/describeTransfer';
 import type { AccentName } from '../../theme/themes';
 
 /** `keeping` has the ways that keep the files. The `minorLeftovers` share one card. */
@@ -130,8 +132,8 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   },
   movableFiles: {
     section: 'keeping',
-    title: msg`Move to a card`,
-    reason: msg`Your own photos, videos and downloads`,
+    title: msg`Move to SD card`,
+    reason: msg`Photos, videos and downloads`,
     icon: 'micro-sd',
     accent: 'blue',
     isVisual: true,
@@ -148,6 +150,15 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
 export function getTopicAppearance({ kind }: { kind: SuggestionKind }) {
   const appearance = TOPIC_APPEARANCE[kind];
   return { ...appearance, title: t(appearance.title), reason: t(appearance.reason) };
+}
+
+/** As `getTopicAppearance`, with a title for `movableFiles` that names the mounted card or drive. */
+export function useTopicAppearance(topic: { kind: SuggestionKind }) {
+  const card = useTargetCard();
+  const appearance = getTopicAppearance(topic);
+  return card && topic.kind === 'movableFiles'
+    ? { ...appearance, title: getCardMoveLabel(card) }
+    : appearance;
 }
 
 export function describeItemCount({

@@ -16,7 +16,7 @@ import { formatList } from '../../../i18n/formatText';
 import type { Theme } from '../../../theme/themes';
 import { formatBytes } from '../../../utils/formatNumber';
 import type { PlanState } from '../plan/usePlan';
-import { describeItemCount, getTopicAppearance } from '../topicAppearance';
+import { describeItemCount, getTopicAppearance, useTopicAppearance } from '../topicAppearance';
 
 const PREVIEW_COUNT = 3;
 
@@ -50,7 +50,7 @@ export function SuggestionCard({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const { kind, sizeBytes, itemCount, files, apps } = suggestion;
-  const { section, isVisual, ...appearance } = getTopicAppearance(suggestion);
+  const { section, isVisual, ...appearance } = useTopicAppearance(suggestion);
   const isCompression = kind === 'compressibleVideos';
   const part = findPart(planState.plan, kind);
   const size = isCompression ? `≈ ${formatBytes(sizeBytes)}` : formatBytes(sizeBytes);

@@ -41,7 +41,11 @@ export function TopicCard(props: Props) {
   const isFontLarge = useIsFontLarge();
   return (
     <RowSurface isSelected={Boolean(checkbox?.state)}>
-      <Touchable aria-expanded={isExpanded} onPress={props.onPress} style={styles.summary}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={props.onPress}
+        style={[styles.summary, checkbox && styles.summaryBesideCheckbox]}
+      >
         {!isFontLarge && <IconBadge icon={icon} accent={accent} />}
         <View style={styles.text}>
           <View style={styles.titleRow}>
@@ -81,13 +85,8 @@ export function TopicCard(props: Props) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    summary: {
-      flex: 1,
-      flexDirection: 'row',
-      gap: spacing.sm,
-      padding: spacing.sm,
-      paddingRight: spacing.xxs,
-    },
+    summary: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+    summaryBesideCheckbox: { paddingRight: spacing.xxs },
     text: { flex: 1 },
     titleRow: { flexDirection: 'row', alignItems: 'center' },
     title: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { describeUninstallResult } from './planMessages';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
 import { CleanupResult, type Headline } from '../../../components/storage/CleanupResult';
 import { describeMoveFailure } from '../../../components/storage/failureMessages';
 import { FailureSummary } from '../../../components/storage/FailureSummary';
@@ -61,11 +62,14 @@ export function PlanResultScreen({ steps, result, onDone }: Props) {
   const [finalRemoval, setFinalRemoval] = useState<DeletionResult | null>(null);
   const removal = finalRemoval ?? result.removal;
   const deletion = mergeDeletionResults(purge ?? NO_DELETION, removal ?? NO_DELETION);
+  const reports = [
+    (purge ?? removal) && { title: t`Cleanup`, description: describeDeletion(deletion) },
+    move && { title: t`Card or drive`, description: describeTransfer('move', move) },
+    uninstall && { title: t`Apps`, description: describeUninstallResult(uninstall) },
+  ].filter((report) => report !== undefined);
   const description = joinSentences(
     wasCancelled && t`You cancelled.`,
-    (purge ?? removal) && describeDeletion(deletion),
-    move && describeTransfer('move', move),
-    uninstall && describeUninstallResult(uninstall),
+    reports.length > 1 ? t`This is what was done.` : reports[0]?.description,
   );
   const moveFailures = (move?.failures ?? []).map(({ path, reason }) => ({
     path,
@@ -79,6 +83,13 @@ export function PlanResultScreen({ steps, result, onDone }: Props) {
       headline={{ ...getOutcome(result, deletion), description }}
       onDone={onDone}
     >
+      {reports.length > 1 && (
+        <Card>
+          {reports.map((report) => (
+            <ListRow key={report.title} {...report} />
+          ))}
+        </Card>
+      )}
       {moveFailures.length > 0 && (
         <Card>
           <AppText role="heading" variant="heading">{t`Not moved`}</AppText>

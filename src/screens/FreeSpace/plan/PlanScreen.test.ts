@@ -66,6 +66,30 @@ describe('plan review', () => {
     expect(fileSystem.hasEntry(download.path)).toBe(true);
   });
 
+  it('reports the deletion of a file that the trash could not take', async () => {
+    await openFreeSpace([download, createFileEntry({ path: 'Sparebyte Trash' })]);
+    await pressCheckbox('Old downloads');
+    await pressButton(/^Review plan/);
+    await pressButton(/^Move to Trash/);
+    await pressButton('Confirm');
+
+    await pressButton('Delete now');
+
+    expect(await screen.findByText('Deleted 1 item and freed 30 MB.')).toBeOnTheScreen();
+  });
+
+  it('undoes only the move to the trash of a plan that also deletes', async () => {
+    const junk = createFileEntry({ path: 'App/cache/a.tmp' });
+    const { fileSystem } = await openFreeSpace([download, junk]);
+    await pressCheckbox('Old downloads');
+    await confirmPlan();
+
+    await pressButton('Undo the move to Trash');
+
+    expect(await screen.findByText('Restored from Trash')).toBeOnTheScreen();
+    expect(fileSystem.hasEntry(download.path)).toBe(true);
+  });
+
   it("says that the gallery can no longer restore other apps' trash", async () => {
     await openFreeSpace([createFileEntry({ path: 'Android/.Trash/a.jpg' })]);
     await pressCheckbox("Other apps' trash");

@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { describePlanAction } from './planMessages';
 import { DroppedFilesBanner, PlanNotes } from './PlanNotes';
 import { listProcessedPaths, PlanResultScreen } from './PlanResultScreen';
-import { ActionCard, DisposalPicker, PlanConsequences, PlanForecast } from './PlanSummary';
+import { ActionCard, ActionConsequence, DisposalPicker, PlanForecast } from './PlanSummary';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { PillButton } from '../../../components/PillButton';
@@ -125,7 +125,9 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
             setResult(planResult);
           }}
         >
-          <PlanConsequences {...request} />
+          {PLAN_ACTIONS.map((action) => (
+            <ActionConsequence key={action} action={action} {...request} />
+          ))}
         </CleanupDialog>
       )}
     </Screen>

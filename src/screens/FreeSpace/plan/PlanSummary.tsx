@@ -11,7 +11,6 @@ import { useDiskSpace } from '../../../context/VolumeContext';
 import {
   type Disposal,
   filterSteps,
-  PLAN_ACTIONS,
   type PlanAction,
   type PlanStep,
   sumFreedBytes,
@@ -22,7 +21,7 @@ import { getCardMoveLabel } from '../../../i18n/describeTransfer';
 import { formatList } from '../../../i18n/formatText';
 import type { Volume } from '../../../ports/fileSystem';
 import { formatBytes } from '../../../utils/formatNumber';
-import { describeItemCount, getTopicAppearance } from '../topicAppearance';
+import { describeItemCount, getTopicAppearance, useTopicAppearance } from '../topicAppearance';
 
 /** The free space before and after `steps`. */
 export function PlanForecast({ steps }: { steps: PlanStep[] }) {
@@ -89,7 +88,7 @@ function describeStep(step: PlanStep): string {
 }
 
 function StepRow({ step }: { step: PlanStep }) {
-  const { title, icon, accent } = getTopicAppearance(step);
+  const { title, icon, accent } = useTopicAppearance(step);
   return (
     <ListRow
       icon={icon}
@@ -101,14 +100,14 @@ function StepRow({ step }: { step: PlanStep }) {
   );
 }
 
-interface ActionCardProps {
+interface ActionProps {
   action: PlanAction;
   steps: PlanStep[];
   card?: Volume;
 }
 
 /** Lists those of `steps` that have `action`. Renders nothing without any. */
-export function ActionCard({ action, steps, card }: ActionCardProps) {
+export function ActionCard({ action, steps, card }: ActionProps) {
   const actionSteps = filterSteps(steps, action);
   return (
     actionSteps.length > 0 && (
@@ -124,13 +123,24 @@ export function ActionCard({ action, steps, card }: ActionCardProps) {
   );
 }
 
-/** The text of the confirmation: one paragraph for each action of `steps`. */
-export function PlanConsequences({ steps, card }: Omit<ActionCardProps, 'action'>) {
-  return PLAN_ACTIONS.filter((action) => steps.some((step) => step.action === action)).map(
-    (action) => (
-      <AppText key={action} color="secondaryText">
-        {describeConsequence(action, filterSteps(steps, action), card)}
-      </AppText>
-    ),
+/** What the confirmation says about those of `steps` that have `action`. Nothing without any. */
+export function ActionConsequence({ action, steps, card }: ActionProps) {
+  const actionSteps = filterSteps(steps, action);
+  if (actionSteps.length === 0) {
+    return null;
+  }
+  const { summary, details } = describeConsequence(action, actionSteps, card);
+  return (
+    <View accessible>
+      <AppText variant="bodyStrong">{summary}</AppText>
+      {action === 'delete' && (
+        <AppText variant="label" color="danger">{t`This can't be undone.`}</AppText>
+      )}
+      {details !== '' && (
+        <AppText variant="detail" color="secondaryText">
+          {details}
+        </AppText>
+      )}
+    </View>
   );
 }

@@ -41,18 +41,26 @@ export function describeActionHeading(action: PlanAction, card: Volume | undefin
   }
 }
 
-function describeUninstall(apps: AppWithMedia[]): string {
+interface Consequence {
+  summary: string;
+  details: string;
+}
+
+function describeUninstall(apps: AppWithMedia[]): Consequence {
   const count = apps.length;
   const size = formatBytes(sumSizes(apps));
   const mediaBytes = apps.reduce((totalBytes, app) => totalBytes + app.mediaBytes, 0);
   const mediaSize = formatBytes(mediaBytes);
-  return joinSentences(
-    plural(count, {
-      one: `# app (${size}) will be uninstalled with its data. Android asks you first.`,
-      other: `# apps (${size}) will be uninstalled with their data. Android asks you about each.`,
+  return {
+    summary: plural(count, {
+      one: `Uninstall # app (${size})`,
+      other: `Uninstall # apps (${size})`,
     }),
-    mediaBytes > 0 && t`That also deletes ${mediaSize} of photos and other files in app folders.`,
-  );
+    details: joinSentences(
+      t`Android asks you about each app, and deletes its data with it.`,
+      mediaBytes > 0 && t`That also deletes ${mediaSize} of photos and other files in app folders.`,
+    ),
+  };
 }
 
 function describePersonalFiles(steps: PlanStep[]): string | false {
@@ -60,41 +68,48 @@ function describePersonalFiles(steps: PlanStep[]): string | false {
   return kinds !== '' && t`That includes ${kinds}.`;
 }
 
-/** The paragraph of the confirmation for `steps`, all of which have `action`. */
+/** The part of the confirmation for `steps`, all of which have `action`. */
 export function describeConsequence(
   action: PlanAction,
   steps: PlanStep[],
   card: Volume | undefined,
-): string {
+): Consequence {
   const count = countItems(steps);
   const size = formatBytes(sumSizes(steps));
   const kinds = steps.map((step) => step.kind);
   const cardName = card ? getVolumeName(card) : '';
   switch (action) {
     case 'delete':
-      return joinSentences(
-        plural(count, {
-          one: `# file (${size}) will be deleted.`,
-          other: `# files (${size}) will be deleted.`,
+      return {
+        summary: plural(count, {
+          one: `Delete # file (${size})`,
+          other: `Delete # files (${size})`,
         }),
-        describePersonalFiles(steps),
-        t`This can't be undone.`,
-        kinds.includes('duplicates') && t`One copy of each duplicate stays.`,
-        kinds.includes('trash') && t`Your gallery can no longer restore the files in its trash.`,
-      );
+        details: joinSentences(
+          describePersonalFiles(steps),
+          kinds.includes('duplicates') && t`One copy of each duplicate stays.`,
+          kinds.includes('trash') && t`Your gallery can no longer restore the files in its trash.`,
+        ),
+      };
     case 'trash':
-      return joinSentences(
-        plural(count, {
-          one: `# file (${size}) will move to Trash, where it takes up space until you empty it.`,
-          other: `# files (${size}) will move to Trash, where they take up space until you empty it.`,
+      return {
+        summary: plural(count, {
+          one: `Move # file (${size}) to Trash`,
+          other: `Move # files (${size}) to Trash`,
         }),
-        describePersonalFiles(steps),
-      );
+        details: joinSentences(
+          describePersonalFiles(steps),
+          t`Trash takes up space until you empty it.`,
+        ),
+      };
     case 'move':
-      return plural(count, {
-        one: `# file (${size}) will move to ${cardName}, and keep its folder.`,
-        other: `# files (${size}) will move to ${cardName}, and keep their folders.`,
-      });
+      return {
+        summary: plural(count, {
+          one: `Move # file (${size}) to ${cardName}`,
+          other: `Move # files (${size}) to ${cardName}`,
+        }),
+        details: t`Files keep their folders.`,
+      };
     case 'uninstall':
       return describeUninstall(steps.flatMap((step) => step.apps ?? []));
   }

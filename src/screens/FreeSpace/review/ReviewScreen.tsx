@@ -28,7 +28,7 @@ import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
 import { formatBytes } from '../../../utils/formatNumber';
-import { getTopicAppearance } from '../topicAppearance';
+import { getTopicAppearance, useTopicAppearance } from '../topicAppearance';
 import type { ChooseCopy } from '../useKeptCopies';
 import { useStaleCopyCheck } from '../useStaleCopyCheck';
 
@@ -50,7 +50,7 @@ function getInitialLayout(suggestion: Suggestion): ReviewLayout {
 export function ReviewScreen(props: Props) {
   const { suggestion, plannedItems, onChoose, onChooseCopy, banner, emptyState, children } = props;
   const styles = useThemedStyles(createStyles);
-  const { title } = getTopicAppearance(suggestion);
+  const { title } = useTopicAppearance(suggestion);
   const [state, dispatch] = useReducer(
     reduceReview,
     createReviewState(suggestion.files, plannedItems.files),

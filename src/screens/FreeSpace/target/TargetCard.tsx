@@ -27,6 +27,11 @@ export function TargetCard(props: Props) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const targetSize = formatBytes(targetBytes ?? 0);
   const freedSize = formatBytes(freedBytes);
+  const options = listTargetOptions(diskSpace, targetBytes).map((value) => ({
+    value,
+    label: formatBytes(value),
+  }));
+  const openDialog = () => setIsDialogOpen(true);
 
   return (
     <Card>
@@ -34,27 +39,31 @@ export function TargetCard(props: Props) {
         <AppText role="heading" variant="heading">
           {targetBytes ? t`I need ${targetSize} free` : t`How much do you need free?`}
         </AppText>
-        <View style={styles.amounts}>
-          <View style={styles.presets}>
-            <FilterBar
-              label={t`Free space needed`}
-              isWrapping
-              options={listTargetOptions(diskSpace, targetBytes).map((value) => ({
-                value,
-                label: formatBytes(value),
-              }))}
-              selectedValue={targetBytes ?? null}
-              onSelect={(sizeBytes) => setTarget(sizeBytes === targetBytes ? undefined : sizeBytes)}
+        {options.length > 0 && (
+          <View style={styles.amounts}>
+            <View style={styles.presets}>
+              <FilterBar
+                label={t`Free space needed`}
+                isWrapping
+                options={options}
+                selectedValue={targetBytes ?? null}
+                onSelect={(sizeBytes) =>
+                  setTarget(sizeBytes === targetBytes ? undefined : sizeBytes)
+                }
+              />
+            </View>
+            <IconButton
+              icon="pencil-outline"
+              variant="plain"
+              label={t`Other amount`}
+              onPress={openDialog}
             />
           </View>
-          <IconButton
-            icon="pencil-outline"
-            variant="plain"
-            label={t`Other amount`}
-            onPress={() => setIsDialogOpen(true)}
-          />
-        </View>
+        )}
       </View>
+      {options.length === 0 && (
+        <PillButton label={t`Enter an amount`} variant="secondary" onPress={openDialog} />
+      )}
       {targetBytes ? <TargetProgress {...props} targetBytes={targetBytes} /> : null}
       {freedBytes > 0 && (
         <AppText variant="caption" color="secondaryText">

@@ -14,6 +14,11 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const transformIgnorePatterns = [
+  `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  '/node_modules/@react-native/babel-preset/',
+];
+
 // The caller options make Babel compile tests as Metro compiles the app, React Compiler included.
 const babelTransform = [
   'babel-jest',
@@ -27,21 +32,24 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(android|messages)/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(android|kotlin|messages)/'],
       transform: {
         ...androidPreset.transform,
         '\\.[jt]sx?$': babelTransform,
         '\\.po$': '<rootDir>/test/support/poTransformer.js',
       },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-        '/node_modules/@react-native/babel-preset/',
-      ],
+      transformIgnorePatterns,
       setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
     },
     {
       displayName: 'android',
       testMatch: ['<rootDir>/test/android/*.test.ts'],
+    },
+    {
+      displayName: 'kotlin',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/kotlin/*.test.ts'],
+      transformIgnorePatterns,
     },
     {
       displayName: 'messages',

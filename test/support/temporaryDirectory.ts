@@ -12,8 +12,8 @@ afterEach(() => {
  * Creates a real directory that is removed after the test. `contents` maps relative paths to file
  * content; a path that ends in a slash is an empty directory.
  */
-export function createTemporaryDirectory(contents = {}) {
-  const rootPath = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'sparebyte-')));
+export function createTemporaryDirectory(contents = {}, parentPath = os.tmpdir()) {
+  const rootPath = fs.realpathSync(fs.mkdtempSync(path.join(parentPath, 'sparebyte-')));
   createdPaths.push(rootPath);
   for (const [relativePath, content] of Object.entries(contents)) {
     const entryPath = path.join(rootPath, relativePath);

@@ -1,6 +1,7 @@
 import { getBundleId } from 'react-native-device-info';
 
 import { activitiesModule, RESULT_CANCELED } from '../../modules/sparebyte/src/ActivitiesModule';
+import { reportError } from '../utils/errors';
 
 export const ACTION_APP_INFO = 'android.settings.APPLICATION_DETAILS_SETTINGS';
 
@@ -54,4 +55,12 @@ export function runActivity(
 
 export async function openOwnSettingsPage(action: string): Promise<void> {
   await runActivity(action, { packageName: getBundleId() });
+}
+
+/** Some phones have no special-access page for a single app, only the list of all apps. */
+export async function openSpecialAccessPage(appAction: string, listAction: string): Promise<void> {
+  await openOwnSettingsPage(appAction).catch((error) => {
+    reportError('openOwnAccessPage', error);
+    return runActivity(listAction);
+  });
 }

@@ -1,4 +1,4 @@
-import { ACTION_APP_INFO, openOwnSettingsPage, runActivity } from './activities';
+import { ACTION_APP_INFO, openSpecialAccessPage, runActivity } from './activities';
 import {
   activitiesModule,
   RESULT_CANCELED,
@@ -6,7 +6,6 @@ import {
 } from '../../modules/sparebyte/src/ActivitiesModule';
 import { appsModule } from '../../modules/sparebyte/src/AppsModule';
 import type { InstalledAppsPort } from '../ports/installedApps';
-import { reportError } from '../utils/errors';
 
 const ACTION_CLEAR_APP_CACHE = 'android.os.storage.action.CLEAR_APP_CACHE';
 const ACTION_UNINSTALL_PACKAGE = 'android.intent.action.UNINSTALL_PACKAGE';
@@ -49,13 +48,7 @@ export function createInstalledAppsAdapter(): InstalledAppsPort {
       const { appOpMode, hasPermission } = await appsModule.getUsageAccessState();
       return appOpMode === APP_OP_MODE_DEFAULT ? hasPermission : appOpMode === APP_OP_MODE_ALLOWED;
     },
-    async requestUsageAccess() {
-      // Some phones have no page for a single app, only the list of all apps.
-      await openOwnSettingsPage(ACTION_USAGE_ACCESS).catch((error) => {
-        reportError('openOwnUsageAccessPage', error);
-        return runActivity(ACTION_USAGE_ACCESS);
-      });
-    },
+    requestUsageAccess: () => openSpecialAccessPage(ACTION_USAGE_ACCESS, ACTION_USAGE_ACCESS),
     getStorageStats: (packageName) => appsModule.getStorageStats(packageName),
     getLastUseTimes,
 

@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 import { createPermissionsAdapter } from './permissionsAdapter';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
-import { getStartedIntents } from '../../test/support/mockActivitiesModule';
+import { activitiesModule, getStartedIntents } from '../../test/support/mockActivitiesModule';
 
 jest.mock('../../modules/sparebyte/src/ActivitiesModule', () =>
   jest.requireActual('../../test/support/mockActivitiesModule'),
@@ -50,6 +50,17 @@ describe('permissionsAdapter', () => {
         uri: 'package:com.sparebyte.app',
       },
     ]);
+  });
+
+  it('opens the list of all apps on a phone without that page', async () => {
+    activitiesModule.startActivity.mockRejectedValueOnce(new Error('ActivityNotFoundException'));
+
+    await adapter.requestAllFilesAccess();
+
+    expect(getStartedIntents().at(-1)).toMatchObject({
+      action: 'android.settings.MANAGE_ALL_FILES_ACCESS_PERMISSION',
+      uri: null,
+    });
   });
 
   it.each([

@@ -1,10 +1,11 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
-import { ACTION_APP_INFO, openOwnSettingsPage } from './activities';
+import { ACTION_APP_INFO, openOwnSettingsPage, openSpecialAccessPage } from './activities';
 import { filesModule } from '../../modules/sparebyte/src/FilesModule';
 import type { PermissionsPort } from '../ports/permissions';
 
 const ACTION_ALL_FILES_ACCESS = 'android.settings.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION';
+const ACTION_ALL_FILES_ACCESS_LIST = 'android.settings.MANAGE_ALL_FILES_ACCESS_PERMISSION';
 
 /** Any one of these makes some media readable. */
 function getMediaPermissions(): Permission[] {
@@ -33,7 +34,8 @@ export function createPermissionsAdapter(): PermissionsPort {
       );
       return grants.includes(true) ? 'media' : 'none';
     },
-    requestAllFilesAccess: () => openOwnSettingsPage(ACTION_ALL_FILES_ACCESS),
+    requestAllFilesAccess: () =>
+      openSpecialAccessPage(ACTION_ALL_FILES_ACCESS, ACTION_ALL_FILES_ACCESS_LIST),
     async requestMediaAccess() {
       const results = await PermissionsAndroid.requestMultiple(getMediaPermissions());
       if (Object.values(results).every((result) => result === 'never_ask_again')) {

@@ -142,11 +142,12 @@ export async function findFilesWithSizes(
 ): Promise<StorageEntry[]> {
   const files: StorageEntry[] = [];
   await createTimeSlicer(signal).forEach([...index.directoriesByPath.values()], (directory) => {
-    directory.fileSizes.forEach((sizeBytes, fileIndex) => {
-      if (sizes.has(sizeBytes)) {
+    const { fileSizes } = directory;
+    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
+      if (sizes.has(fileSizes[fileIndex])) {
         files.push(getFileEntry(directory, fileIndex));
       }
-    });
+    }
   });
   return files;
 }

@@ -107,16 +107,16 @@ export async function findCandidates(
   return { filesByKind, copiesByGroup };
 }
 
-/** Lists the `files` for which `isOffered` holds, and counts those of them that "All" selects. */
+/** Lists the `files` outside `withheldPaths`, and counts those of them that "All" selects. */
 async function createSuggestion(
   kind: SuggestionKind,
   files: readonly SuggestedFile[],
   slicer: TimeSlicer,
-  isOffered: (file: SuggestedFile) => boolean = () => true,
+  withheldPaths?: ReadonlySet<string>,
 ): Promise<Suggestion> {
   const suggestion: Suggestion = { kind, files: [], itemCount: 0, sizeBytes: 0 };
   await slicer.forEach(files, (file) => {
-    if (!isOffered(file)) {
+    if (withheldPaths?.has(file.path)) {
       return;
     }
     suggestion.files.push(file);
@@ -142,29 +142,30 @@ export async function createSuggestions(
   const slicer = createTimeSlicer(signal);
   const removedPaths = new Set<string>();
   await slicer.forEach(index.removals?.paths ?? [], (path) => removedPaths.add(path));
-
-  const similarFiles =
-    similarPhotos && keptCopies
-      ? await listSimilarFiles(index, similarPhotos, keptCopies, signal)
-      : [];
-  // Any other suggestion could remove the photo that stays, or leave it unrecorded.
-  const similarPaths = new Set<string>();
-  await slicer.forEach(similarFiles, ({ path }) => similarPaths.add(path));
-
-  function isOfferedToMove({ path }: StorageEntry): boolean {
-    return !removedPaths.has(path) && !keptCopies?.paths.has(path);
-  }
-  function isOffered(file: StorageEntry): boolean {
-    return isOfferedToMove(file) && !similarPaths.has(file.path);
-  }
-  /** One of the removed files may be the backup that superseded `file`. */
-  function isOfferedBackup(file: StorageEntry): boolean {
-    const directory = index.directoriesByPath.get(getParentPath(file.path));
-    return isOffered(file) && !!directory && isOldChatBackup(getBaseName(file.path), directory);
-  }
-
   if (!keptCopies) {
-    return [await createSuggestion('junk', filesByKind.get('junk') ?? [], slicer, isOffered)];
+    return [await createSuggestion('junk', filesByKind.get('junk') ?? [], slicer, removedPaths)];
+  }
+
+  const withheldPaths = new Set<string>();
+  await slicer.forEach([...removedPaths, ...keptCopies.paths], (path) => withheldPaths.add(path));
+  const isOffered = ({ path }: StorageEntry) => !withheldPaths.has(path);
+  const movableFiles = filesByKind.get('movableFiles');
+  const suggestions = movableFiles
+    ? [await createSuggestion('movableFiles', movableFiles, slicer, withheldPaths)]
+    : [];
+
+  const similarFiles = similarPhotos
+    ? await listSimilarFiles(index, similarPhotos, keptCopies, signal)
+    : [];
+  // Any later suggestion could remove the photo that stays, or leave it unrecorded.
+  await slicer.forEach(similarFiles, ({ path }) => withheldPaths.add(path));
+
+  // One of the removed files may be the backup that superseded an old one.
+  for (const { path } of filesByKind.get('oldChatBackups') ?? []) {
+    const directory = index.directoriesByPath.get(getParentPath(path));
+    if (!directory || !isOldChatBackup(getBaseName(path), directory)) {
+      withheldPaths.add(path);
+    }
   }
 
   const copies: SuggestedFile[] = [];
@@ -178,16 +179,14 @@ export async function createSuggestions(
       offeredCopies.forEach((file) => copies.push(file));
     }
   });
-  const suggestions = [
+  suggestions.push(
     await createSuggestion('duplicates', copies, slicer),
     await createSuggestion('similarPhotos', similarFiles, slicer),
-  ];
-  const filtersByKind: Partial<Record<SuggestionKind, typeof isOffered>> = {
-    oldChatBackups: isOfferedBackup,
-    movableFiles: isOfferedToMove,
-  };
+  );
   for (const [kind, files] of filesByKind) {
-    suggestions.push(await createSuggestion(kind, files, slicer, filtersByKind[kind] ?? isOffered));
+    if (kind !== 'movableFiles') {
+      suggestions.push(await createSuggestion(kind, files, slicer, withheldPaths));
+    }
   }
   return suggestions;
 }

@@ -1,4 +1,12 @@
-const SCENARIOS = ['default', 'no-access', 'media-only', 'empty', 'large', 'sd-card'] as const;
+const SCENARIOS = [
+  'default',
+  'no-access',
+  'media-only',
+  'empty',
+  'large',
+  'sd-card',
+  'large-sd-card',
+] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
 

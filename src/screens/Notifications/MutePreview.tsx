@@ -18,15 +18,27 @@ interface OutcomeProps {
   records: NotificationRecord[];
 }
 
+/** Returns the first distinct texts of `records`. */
+function listExamples(records: NotificationRecord[]): string[] {
+  const examples = new Set<string>();
+  for (const { title, text } of records) {
+    examples.add([title, text].filter(Boolean).join(' · '));
+    if (examples.size === EXAMPLE_COUNT) {
+      break;
+    }
+  }
+  return [...examples];
+}
+
 function Outcome({ heading, color, records }: OutcomeProps) {
   return (
     <View accessible>
       <AppText variant="label" color={color}>
         {heading}
       </AppText>
-      {records.slice(0, EXAMPLE_COUNT).map(({ id, title, text }) => (
-        <AppText key={id} variant="detail" color="secondaryText" numberOfLines={1}>
-          {[title, text].filter(Boolean).join(' · ')}
+      {listExamples(records).map((example) => (
+        <AppText key={example} variant="detail" color="secondaryText" numberOfLines={1}>
+          {example}
         </AppText>
       ))}
     </View>

@@ -18,11 +18,16 @@ import { type MutedApp, unmuteApp } from '../../store/mutedAppsSlice';
 import type { Theme } from '../../theme/themes';
 import { formatDate } from '../../utils/formatDate';
 
-function describeKeywords({ mode, keywords }: MutedApp): string {
+function describeRule({ mode, keywords }: MutedApp): string {
   const keywordList = formatList(keywords);
-  return mode === 'except'
-    ? t`Except when it contains: ${keywordList}`
-    : t`Only when it contains: ${keywordList}`;
+  switch (mode) {
+    case 'always':
+      return t`Always muted`;
+    case 'except':
+      return t`Except when it contains: ${keywordList}`;
+    case 'only':
+      return t`Only when it contains: ${keywordList}`;
+  }
 }
 
 export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
@@ -34,20 +39,20 @@ export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
     const date = formatDate(app.mutedAt);
     return (
       <RowSurface style={styles.row}>
-        <AppSummary app={app} detail={t`Since ${date}`} />
-        <View style={styles.actions}>
+        <View style={styles.line}>
+          <AppSummary app={app} detail={t`Since ${date}`} />
           <MuteButton appLabel={app.appLabel} isMuted onPress={() => setAppToEdit(app)} />
+        </View>
+        <View style={styles.line}>
+          <AppText variant="detail" style={styles.rule}>
+            {describeRule(app)}
+          </AppText>
           <PillButton
             label={t`Unmute`}
             variant="text"
             onPress={() => dispatch(unmuteApp(app.packageName))}
           />
         </View>
-        {app.mode !== 'always' && (
-          <AppText variant="detail" style={styles.keywords}>
-            {describeKeywords(app)}
-          </AppText>
-        )}
       </RowSurface>
     );
   }
@@ -74,7 +79,12 @@ export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexWrap: 'wrap', justifyContent: 'flex-end', padding: spacing.sm },
-    keywords: { width: '100%', paddingTop: spacing.xs },
-    actions: { flexDirection: 'row', alignItems: 'center' },
+    row: {
+      flexDirection: 'column',
+      alignItems: 'stretch',
+      padding: spacing.sm,
+      paddingBottom: spacing.xxs,
+    },
+    line: { flexDirection: 'row', alignItems: 'center' },
+    rule: { flex: 1, paddingVertical: spacing.xs },
   });

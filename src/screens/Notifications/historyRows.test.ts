@@ -45,6 +45,12 @@ describe('queryHistory', () => {
     });
   });
 
+  it('distinguishes Hindi words by their vowel signs', async () => {
+    const records = createRecords([{ text: 'काम' }]);
+
+    expect(await listRows(records, { query: 'कम' })).toEqual([]);
+  });
+
   it.each(['CAFE', ' ready  café ', '(50%', 'заказ', "don't"])(
     'finds the query %j',
     async (query) => {

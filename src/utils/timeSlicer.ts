@@ -3,13 +3,19 @@ import { AbortError } from './errors';
 /** Half a frame, because the last slice of one computation and the first of the next share a task. */
 const SLICE_DURATION_MS = 8;
 const ITEMS_PER_CLOCK_READ = 500;
+/** Without a timeout, an idle callback can be postponed indefinitely. */
+const IDLE_TIMEOUT_MS = 50;
 
 /**
  * On Android a timer waits for the next frame and stops in the background, whereas an idle callback
  * runs right after the pending touches and renders. Node has no idle callback.
  */
 function scheduleTask(task: () => void): void {
-  (globalThis.requestIdleCallback ?? globalThis.setImmediate ?? setTimeout)(task);
+  if (globalThis.requestIdleCallback === undefined) {
+    (globalThis.setImmediate ?? setTimeout)(task);
+  } else {
+    requestIdleCallback(task, { timeout: IDLE_TIMEOUT_MS });
+  }
 }
 
 export interface TimeSlicer {

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { StorageEntry } from './ports/fileSystem';
 import type { FileCategory } from './utils/fileCategories';
 
 /** One row of What grew: the files of a directory modified in the `dayCount` days up to `endMs`. */
@@ -42,7 +43,7 @@ export type StackRoutes = {
   AllFilesAccess: undefined;
   Trash: VolumeParams | undefined;
   /** Without `paths`, the user picks the media. */
-  Compressor: { paths: string[] } | undefined;
+  Compressor: { files: readonly StorageEntry[] } | undefined;
   ReadyToReplace: undefined;
   Apps: { filter: 'unused' } | undefined;
   AppDetail: { packageName: string };

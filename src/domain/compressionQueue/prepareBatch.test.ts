@@ -39,6 +39,17 @@ describe('prepareBatch', () => {
     expect(items.filter((item) => item.media)).toHaveLength(21);
   });
 
+  it('reads no file outside the sample if the entries are given', async () => {
+    const videos = createVideos(200);
+    const services = createMediaPhone(videos);
+    const getEntryInfo = jest.spyOn(services.fileSystem, 'getEntryInfo');
+    const chosenFiles = videos.map((entry) => ({ path: entry.path, entry, keepOnlyReason: null }));
+
+    await prepareBatch(services, chosenFiles, { existingJobs: [] });
+
+    expect(new Set(getEntryInfo.mock.calls.flat()).size).toBe(20);
+  });
+
   it('skips an original whose copy is ready to replace it', async () => {
     const queue = await launchQueue(createMediaPhone([video]));
     await queue.compressFiles([video]);

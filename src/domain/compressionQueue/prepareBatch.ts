@@ -1,5 +1,6 @@
 import type { CompressionJob, JobInput, KeepOnlyReason } from './job';
 import { findIntactJobs } from './readyJobs';
+import type { StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { getFileCategory } from '../../utils/fileCategories';
@@ -18,6 +19,8 @@ const STAT_CONCURRENCY = 8;
 
 export interface ChosenFile {
   path: string;
+  /** The file as its list showed it, which saves a native call. Its job checks it again. */
+  entry?: StorageEntry;
   keepOnlyReason: KeepOnlyReason | null;
 }
 
@@ -59,7 +62,6 @@ export async function prepareBatch(
 
   // Two picked items can have the same original. The keys fix the order of the batch.
   const itemsByPath = new Map<string, BatchItem | null>();
-  await createTimeSlicer().forEach(chosenFiles, ({ path }) => itemsByPath.set(path, null));
   const listItems = () => [...itemsByPath.values()].filter((item) => item !== null);
   const skippedFiles: SkippedFile[] = [];
 
@@ -74,19 +76,28 @@ export async function prepareBatch(
     skipFile(path, getFailureReason(error, 'unreadable'));
   }
 
-  async function readItem({ path, keepOnlyReason }: ChosenFile): Promise<void> {
-    itemsByPath.set(path, {
-      source: await readFileEntry(fileSystem, path),
+  function createItem({ path, keepOnlyReason }: ChosenFile, entry: StorageEntry): BatchItem {
+    return {
+      source: { path, type: 'file', sizeBytes: entry.sizeBytes, modifiedMs: entry.modifiedMs },
       keepOnlyReason: keepOnlyReason ?? (hasLocationAccess ? null : 'noLocationAccess'),
       isVideo: getFileCategory(path) === 'videos',
-    });
+    };
+  }
+
+  async function readItem(file: ChosenFile): Promise<void> {
+    itemsByPath.set(file.path, createItem(file, await readFileEntry(fileSystem, file.path)));
   }
 
   async function inspectItem(item: BatchItem): Promise<void> {
     item.media = await inspectMedia(services, item.source.path);
+    item.source = item.media.entry;
   }
 
-  await forEachConcurrently(chosenFiles, { concurrency: STAT_CONCURRENCY, signal }, (file) =>
+  await createTimeSlicer().forEach(chosenFiles, (file) =>
+    itemsByPath.set(file.path, file.entry ? createItem(file, file.entry) : null),
+  );
+  const unreadFiles = chosenFiles.filter((file) => !file.entry);
+  await forEachConcurrently(unreadFiles, { concurrency: STAT_CONCURRENCY, signal }, (file) =>
     readItem(file).catch((error) => skipUnreadableFile(file.path, error)),
   );
 

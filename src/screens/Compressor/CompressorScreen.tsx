@@ -46,7 +46,7 @@ function CompressorContent({ navigation, route }: ScreenProps<'Compressor'>) {
   const { jobs, syncStatus } = useJobStoreState();
   const batchJobs = useMemo(() => listBatchJobs(jobs), [jobs]);
   const { selection, pickMedia, chooseFiles, clearSelection } = useMediaSelection(
-    route.params?.paths ?? [],
+    route.params?.files ?? [],
   );
   const [presetName, setPresetName] = useState<PresetName>('medium');
 
@@ -61,7 +61,7 @@ function CompressorContent({ navigation, route }: ScreenProps<'Compressor'>) {
     enqueueJobs(jobStore, inputs, presetName);
     clearSelection();
     // A language change remounts this screen, which must not offer the same files again.
-    navigation.setParams({ paths: [] });
+    navigation.setParams({ files: [] });
   }
 
   if (selection.status === 'preparing' || syncStatus === 'loading') {

@@ -7,6 +7,7 @@ import { resolvePickedFile } from '../../domain/compressionQueue/resolvePickedFi
 import { MAX_PICKED_ITEM_COUNT } from '../../domain/media/presets';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import type { StorageEntry } from '../../ports/fileSystem';
 import { deleteUnusedPickedCopies, prepareChosenFiles } from '../../store/compressionQueue';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { forEachConcurrently } from '../../utils/concurrency';
@@ -18,15 +19,15 @@ type MediaSelection =
   | { status: 'preparing' }
   | { status: 'ready'; batch: PreparedBatch };
 
-/** The files that are chosen but not yet queued. `initialPaths` are files of shared storage. */
-export function useMediaSelection(initialPaths: string[]) {
+/** The files that are chosen but not yet queued. `initialFiles` are files of shared storage. */
+export function useMediaSelection(initialFiles: readonly StorageEntry[]) {
   const services = useServices();
   const indexStores = useIndexStores();
   const volumes = useAppSelector((state) => state.storageStatus.volumes);
   const dispatch = useAppDispatch();
   const { runTask } = useExclusiveTask();
   const [selection, setSelection] = useState<MediaSelection>({
-    status: initialPaths.length > 0 ? 'preparing' : 'none',
+    status: initialFiles.length > 0 ? 'preparing' : 'none',
   });
 
   async function prepareFiles(files: ChosenFile[], signal: AbortSignal): Promise<void> {
@@ -71,13 +72,17 @@ export function useMediaSelection(initialPaths: string[]) {
     runTask((signal) => prepareFiles(files, signal));
   }
 
-  const prepareInitialPaths = useEffectEvent(() => {
-    if (initialPaths.length > 0) {
-      const files = initialPaths.map((path) => ({ path, keepOnlyReason: null }));
+  const prepareInitialFiles = useEffectEvent(() => {
+    if (initialFiles.length > 0) {
+      const files = initialFiles.map((entry) => ({
+        path: entry.path,
+        entry,
+        keepOnlyReason: null,
+      }));
       runTask((signal) => prepareFiles(files, signal));
     }
   });
-  useEffect(() => prepareInitialPaths(), []);
+  useEffect(() => prepareInitialFiles(), []);
 
   const clearSelection = () => setSelection({ status: 'none' });
   return { selection, pickMedia, chooseFiles, clearSelection };

@@ -177,7 +177,7 @@ export function useEntryActions({ clearSelection, reloadListing }: BrowserCallba
     } else if (action === 'share') {
       runTask(() => shareFiles(entries));
     } else if (action === 'compress') {
-      navigation.navigate('Compressor', { paths: entries.map((entry) => entry.path) });
+      navigation.navigate('Compressor', { files: entries });
       clearSelection();
     } else {
       startChange(action, entries);

@@ -50,7 +50,7 @@ export function ReviewFooter({
     const { files = [] } = listSelectedItems();
     // Leaves the review first, because its files are out of date after a Replace.
     navigation.goBack();
-    navigation.navigate('Compressor', { paths: files.map((file) => file.path) });
+    navigation.navigate('Compressor', { files });
   }
 
   const action = isCompression

@@ -1,9 +1,13 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useIndexStores } from '../context/StorageIndexContext';
 import { useVolume } from '../context/VolumeContext';
-import type { StorageIndexState, StorageIndexStore } from '../domain/storage/storageIndexStore';
+import {
+  isWalking,
+  type StorageIndexState,
+  type StorageIndexStore,
+} from '../domain/storage/storageIndexStore';
 import { useAppDispatch } from '../store/hooks';
 import { refreshDiskSpace } from '../store/storageStatusSlice';
 
@@ -25,9 +29,22 @@ export function useIndexRefresh(): void {
   }, [dispatch, indexStore, isVisible]);
 }
 
-/** Subscribes to the storage index and keeps it current. Call it below `StorageAccessGate`. */
+/**
+ * Subscribes to the storage index and keeps it current. Call it below `StorageAccessGate`. A hidden
+ * screen does not render the progress of a walk, which would take the thread from that walk.
+ */
 export function useStorageIndex(): StorageIndexState {
   const indexStore = useIndexStore();
+  const isVisible = useIsScreenVisible();
+  const subscribeToIndex = useCallback(
+    (listener: () => void) =>
+      indexStore.subscribe(() => {
+        if (isVisible || !isWalking(indexStore.getState())) {
+          listener();
+        }
+      }),
+    [indexStore, isVisible],
+  );
   useIndexRefresh();
-  return useSyncExternalStore(indexStore.subscribe, indexStore.getState);
+  return useSyncExternalStore(subscribeToIndex, indexStore.getState);
 }

@@ -28,15 +28,6 @@ interface Props {
 
 export function GrowthCard({ index, usedBytes }: Props) {
   const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);
-  const [rowLimit, setRowLimit] = useState(ROWS_PER_STEP);
-  const { value: rows } = useAsyncResult(
-    'findDirectoryGrowth',
-    useCallback(
-      async (signal: AbortSignal) => index && findDirectoryGrowth(index, dayCount, signal),
-      [dayCount, index],
-    ),
-  );
-
   return (
     <Card>
       <View>
@@ -53,6 +44,24 @@ export function GrowthCard({ index, usedBytes }: Props) {
         />
       </View>
       <UsedSpaceHistory dayCount={dayCount} usedBytes={usedBytes} />
+      {/* The key keeps the rows of one period from showing while those of the other load. */}
+      <GrowthList key={dayCount} index={index} dayCount={dayCount} />
+    </Card>
+  );
+}
+
+function GrowthList({ index, dayCount }: Pick<Props, 'index'> & { dayCount: number }) {
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_STEP);
+  const { value: rows } = useAsyncResult(
+    'findDirectoryGrowth',
+    useCallback(
+      async (signal: AbortSignal) => index && findDirectoryGrowth(index, dayCount, signal),
+      [dayCount, index],
+    ),
+  );
+
+  return (
+    <>
       <AppText variant="label">{describeGrowth(rows)}</AppText>
       {rows?.slice(0, rowLimit).map((growth) => (
         <GrowthRow key={growth.filter.directoryPath} growth={growth} />
@@ -64,7 +73,7 @@ export function GrowthCard({ index, usedBytes }: Props) {
           onPress={() => setRowLimit(rowLimit + ROWS_PER_STEP)}
         />
       )}
-    </Card>
+    </>
   );
 }
 

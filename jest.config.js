@@ -14,31 +14,53 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-const transformIgnorePatterns = [
-  `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-  '/node_modules/@react-native/babel-preset/',
+/** The tests of the layers that import no React Native, which skip the cost of its preset. */
+const LOGIC_TEST_PATTERNS = [
+  '**/src/{domain,store,utils}/**/*.test.ts',
+  '**/{dev/scan,test/fakes,test/support}/*.test.ts',
 ];
 
-// The caller options make Babel compile tests as Metro compiles the app, React Compiler included.
-const babelTransform = [
-  'babel-jest',
-  { caller: { name: 'metro', bundler: 'metro', platform: 'android', supportsReactCompiler: true } },
-];
+/** Makes Babel compile tests as Metro compiles the app, React Compiler included. */
+const caller = {
+  name: 'metro',
+  bundler: 'metro',
+  platform: 'android',
+  engine: 'hermes',
+  supportsReactCompiler: true,
+};
+
+const reactNativeOptions = {
+  preset: 'jest-expo/android',
+  // The first pattern that matches applies.
+  transform: {
+    '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+    ...androidPreset.transform,
+    '\\.[jt]sx?$': ['babel-jest', { caller }],
+    '\\.po$': '<rootDir>/test/support/poTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
     {
+      displayName: 'logic',
+      testMatch: LOGIC_TEST_PATTERNS,
+      transform: { '\\.[jt]s$': ['babel-jest', { caller }] },
+      transformIgnorePatterns: ['/node_modules/(?!exifreader)'],
+    },
+    {
+      ...reactNativeOptions,
       displayName: 'app',
-      preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(android|kotlin|messages)/'],
-      transform: {
-        ...androidPreset.transform,
-        '\\.[jt]sx?$': babelTransform,
-        '\\.po$': '<rootDir>/test/support/poTransformer.js',
-      },
-      transformIgnorePatterns,
+      testMatch: [
+        '**/*.test.{ts,tsx}',
+        '!**/test/{android,kotlin,messages}/**',
+        ...LOGIC_TEST_PATTERNS.map((pattern) => `!${pattern}`),
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
     },
     {
@@ -46,10 +68,9 @@ module.exports = {
       testMatch: ['<rootDir>/test/android/*.test.ts'],
     },
     {
+      ...reactNativeOptions,
       displayName: 'kotlin',
-      preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/kotlin/*.test.ts'],
-      transformIgnorePatterns,
     },
     {
       displayName: 'messages',

@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { createAppStore } from './createAppStore';
 import { excludePath } from './settingsSlice';
 import { runCleanup, runMove, runRename } from './storageOperations';
@@ -7,6 +5,7 @@ import { refreshStorageAccess } from './storageStatusSlice';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createDirectoryEntry, createFileEntry, toAbsolutePath } from '../../test/fakes/fileTree';
+import { waitUntil } from '../../test/support/waitUntil';
 import { createFileCache } from '../domain/database/fileCache';
 import { MAX_CLEANUP_COUNT, readJournalEntries } from '../domain/journal/journal';
 import { createTimeSlicer } from '../utils/timeSlicer';
@@ -76,12 +75,13 @@ describe('MediaStore', () => {
     ['a deleted file', runCleanup('files', [file]), ['Old/a.mp4']],
     ['a file in a renamed directory', runRename(directory, 'New'), ['Old/a.mp4', 'New/a.mp4']],
   ])('scans the paths of %s', async (_, action, expectedPaths) => {
-    await store.dispatch(action);
+    const { mediaStore } = services.fileSystem;
 
-    await waitFor(() =>
-      expect(services.fileSystem.mediaStore.scannedPaths).toEqual(
-        expect.arrayContaining(expectedPaths.map(toAbsolutePath)),
-      ),
+    await store.dispatch(action);
+    await waitUntil(() => mediaStore.scannedPaths.length >= expectedPaths.length);
+
+    expect(mediaStore.scannedPaths).toEqual(
+      expect.arrayContaining(expectedPaths.map(toAbsolutePath)),
     );
   });
 });
@@ -111,7 +111,7 @@ describe('the journal', () => {
       path === file.path ? deleteEntry(path) : new Promise(() => undefined);
 
     store.dispatch(runCleanup('files', [file, otherFile]));
-    await waitFor(() => expect(getLatestLog()).toBeDefined());
+    await waitUntil(() => getLatestLog() !== undefined);
 
     expect(await readJournalEntries(database, getLatestLog().id)).toMatchObject([
       { path: file.path },

@@ -7,6 +7,12 @@ import { activatePhoneLocale } from './activatePhoneLocale';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
+// The preset's mock records each call, and React's scheduler makes one for every component.
+performance.now = Date.now;
+
 beforeEach(() => activatePhoneLocale());
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

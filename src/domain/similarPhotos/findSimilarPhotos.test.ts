@@ -122,6 +122,18 @@ describe('grouping', () => {
     expect(grouper.listGroups().map((photos) => photos.length)).toEqual([MAX_GROUP_LENGTH, 2]);
   });
 
+  it('returns the same array while no group changes', async () => {
+    const grouper = createPhotoGrouper(createTimeSlicer());
+    const groups = grouper.listGroups();
+    const fingerprint = createFingerprint(renderFakePhoto({ sceneSeed: 1 }, PIXEL_REQUEST));
+
+    await grouper.addPhoto({ file: { sizeBytes: 2, modifiedMs: 0 }, fingerprint });
+    expect(grouper.listGroups()).toBe(groups);
+
+    await grouper.addPhoto({ file: { sizeBytes: 1, modifiedMs: 0 }, fingerprint });
+    expect(grouper.listGroups()).toHaveLength(1);
+  });
+
   it('lists the newest group first', async () => {
     const groups = await findGroups({
       ...BURST,

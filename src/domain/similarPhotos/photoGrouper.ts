@@ -21,6 +21,7 @@ export function createPhotoGrouper(slicer: TimeSlicer) {
   const neighborIndex = createNeighborIndex();
   const recordsByPhoto = new Map<Photo, GroupRecord>();
   const multiPhotoRecords = new Set<GroupRecord>();
+  let cachedGroups: PhotoGroup[] | null = null;
 
   async function checkSimilarity(bestPhoto: Photo, photo: Photo): Promise<boolean> {
     await slicer.yieldIfExpired();
@@ -79,15 +80,19 @@ export function createPhotoGrouper(slicer: TimeSlicer) {
       bestCandidates = remainingPhotos;
     }
     matches.forEach((record) => multiPhotoRecords.delete(record));
+    if (matches.length > 0) {
+      cachedGroups = null;
+    }
     neighborIndex.addPhoto(newPhoto);
     await slicer.yieldIfExpired();
   }
 
-  /** Returns the groups of two or more, in the order of addition. */
+  /** Returns the groups of two or more, in the order of addition: one array until they change. */
   function listGroups(): PhotoGroup[] {
-    return [...multiPhotoRecords]
+    cachedGroups ??= [...multiPhotoRecords]
       .sort((left, right) => left.sequenceIndex - right.sequenceIndex)
       .map(({ photos }) => photos);
+    return cachedGroups;
   }
 
   return { addPhoto, listGroups };

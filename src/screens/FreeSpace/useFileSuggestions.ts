@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useSimilarPhotoSearch } from './sets/useSimilarPhotoSearch';
 import { useDuplicateSearch } from './useDuplicateSearch';
@@ -43,7 +43,12 @@ export function useFileSuggestions(index: StorageIndex | null) {
   );
   const { duplicates } = duplicateSearch;
   const similarSearch = useSimilarPhotoSearch(baseIndex);
-  const similarPhotos = similarSearch.candidates;
+  const { chosenPaths, result: similarResult } = similarSearch;
+  const [photoGroups, setPhotoGroups] = useState(similarResult?.groups);
+  const similarPhotos = useMemo(
+    () => photoGroups && { groups: photoGroups, chosenPaths, excludedPaths },
+    [chosenPaths, excludedPaths, photoGroups],
+  );
 
   const loadCandidates = useCallback(
     async (signal: AbortSignal) =>
@@ -74,6 +79,10 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const { status, value: fileSuggestions } = useAsyncResult('findSuggestions', loadSuggestions, {
     isPaused: !candidates || keptCopyState.status === 'loading',
   });
+  // New groups wait for a running `loadSuggestions`, which they could otherwise restart forever.
+  if (status !== 'loading' && photoGroups !== similarResult?.groups) {
+    setPhotoGroups(similarResult?.groups);
+  }
   useStaleCopyCheck(fileSuggestions?.find(({ kind }) => kind === 'duplicates'));
 
   const statuses = [junkResult.status, candidatesResult.status, status];

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useDatabase } from '../../../context/DatabaseContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -45,10 +45,6 @@ export function useSimilarPhotoSearch(index: StorageIndex | null) {
     [database, excludedPaths, index, photoPixels, stopController],
   );
   const { status: loadStatus, value: result } = useAsyncResult('findSimilarPhotos', loadPhotos);
-  const candidates = useMemo(
-    () => result && { groups: result.groups, chosenPaths, excludedPaths },
-    [chosenPaths, excludedPaths, result],
-  );
 
   function getStatus() {
     if (!stopController) {
@@ -83,5 +79,5 @@ export function useSimilarPhotoSearch(index: StorageIndex | null) {
     setChosenPaths((paths) => [...paths.filter((path) => path !== previousPhoto.path), file.path]);
   };
 
-  return { status, result, candidates, startSearch, cancelSearch, choosePhoto } as const;
+  return { status, result, chosenPaths, startSearch, cancelSearch, choosePhoto } as const;
 }

@@ -123,6 +123,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['modules/sparebyte/declarations.test.ts'],
+    // The import rules would parse all 9 MB of the compiler, which has no ES export to check.
+    settings: { 'import/ignore': ['typescript\\.js$'] },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

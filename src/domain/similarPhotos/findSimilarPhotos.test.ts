@@ -232,6 +232,14 @@ describe('a second search', () => {
     expect(await runSearch()).toMatchObject({ decodedCount: 2 });
   });
 
+  it('reports no progress once it is stopped', async () => {
+    const onProgress = jest.fn();
+
+    await createSearch(BURST).runSearch({ stopSignal: AbortSignal.abort(), onProgress });
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
   it('continues where the first one was stopped', async () => {
     const photos = Array.from({ length: 8 }, (_, index) => [`${index}.jpg`, { sceneSeed: index }]);
     const { runSearch, readPixels } = createSearch(Object.fromEntries(photos));

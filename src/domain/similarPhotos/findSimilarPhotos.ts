@@ -42,6 +42,7 @@ interface SearchOptions {
   signal?: AbortSignal;
   /** Once aborted, no further photo is decoded, and the stored fingerprints give the result. */
   stopSignal?: AbortSignal;
+  /** Not called once `stopSignal` is aborted. */
   onProgress?: (partialResult: SimilarPhotos) => void;
 }
 
@@ -118,7 +119,7 @@ export async function findSimilarPhotos(
   let lastReportMs = -Infinity;
   for (let offset = 0; offset < files.length && !signal?.aborted; offset += BATCH_LENGTH) {
     await examineBatch(files.slice(offset, offset + BATCH_LENGTH));
-    if (performance.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {
+    if (!stopSignal?.aborted && performance.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {
       lastReportMs = performance.now();
       onProgress?.({ ...counts, groups: grouper.listGroups() });
     }

@@ -118,10 +118,10 @@ describe('Compress', () => {
     return mockRenderCompressor.mock.lastCall[0];
   }
 
-  it('opens the compressor with the selected paths', async () => {
+  it('opens the compressor with the selected files', async () => {
     const { route } = await openCompressor();
 
-    expect(route.params).toEqual({ paths: [photo.path, video.path] });
+    expect(route.params).toEqual({ files: [photo, video] });
   });
 
   it('lets the compressor return to Home past an open directory', async () => {

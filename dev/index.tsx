@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './coveredScreens.css';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';

@@ -214,6 +214,7 @@ export function createExpoModules(
       getRootPath: () => ROOT_PATH,
       hasAllFilesAccess: () => true,
       listVolumes: async () => [],
+      readMountTable: async () => '',
       getDiskSpace: () => fileSystem.getDiskSpace(fileSystem.internalVolume),
     }),
     SparebyteHardware: createStub({ listSystemFeatures: async () => [] }),

@@ -3,6 +3,9 @@ const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
+const linguiPlugin = require('eslint-plugin-lingui');
+
+const { MESSAGE_RULES, MESSAGE_SYNTAX_RESTRICTIONS } = require('./eslint.messages');
 
 /** A layer imports only from the layers after it. */
 const LAYERS = [
@@ -95,6 +98,17 @@ const DISCARDED_ERROR_SELECTORS = [
   'CallExpression[callee.property.name="then"][arguments.1.params.length=0]',
 ];
 
+const SYNTAX_RESTRICTIONS = [
+  ...UNSUPPORTED_BUILT_IN_SELECTORS.map((selector) => ({
+    selector,
+    message: 'Hermes and React Native may lack this built-in.',
+  })),
+  ...DISCARDED_ERROR_SELECTORS.map((selector) => ({
+    selector,
+    message: 'Turn the error into a result, or report it: see src/utils/errors.ts.',
+  })),
+];
+
 /** The functions of `FileSystemPort` that change shared storage. */
 const WRITING_FUNCTIONS = [
   'createDirectory',
@@ -134,17 +148,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
-      'no-restricted-syntax': [
-        'error',
-        ...UNSUPPORTED_BUILT_IN_SELECTORS.map((selector) => ({
-          selector,
-          message: 'Hermes and React Native may lack this built-in.',
-        })),
-        ...DISCARDED_ERROR_SELECTORS.map((selector) => ({
-          selector,
-          message: 'Turn the error into a result, or report it: see src/utils/errors.ts.',
-        })),
-      ],
+      'no-restricted-syntax': ['error', ...SYNTAX_RESTRICTIONS],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.po$'] }],
@@ -187,6 +191,19 @@ module.exports = defineConfig([
           patterns: [{ group: DEVICE_LIBRARIES, message: 'Call the device through a port.' }],
         },
       ],
+    },
+  },
+  {
+    files: [
+      'src/App.tsx',
+      'src/{navigation,screens,components,hooks,context,i18n,store}/**/*.{ts,tsx}',
+    ],
+    ignores: TEST_FILES,
+    plugins: { lingui: linguiPlugin },
+    rules: {
+      ...MESSAGE_RULES,
+      // These options replace those of the earlier block, so they include them.
+      'no-restricted-syntax': ['error', ...SYNTAX_RESTRICTIONS, ...MESSAGE_SYNTAX_RESTRICTIONS],
     },
   },
 ]);

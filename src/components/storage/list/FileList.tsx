@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
 import { FileTile } from './FileTile';
@@ -13,7 +12,6 @@ import { VirtualList } from '../../VirtualList';
 import type { DisplayEntry } from '../displayEntry';
 
 const TILE_MARGIN_DP = 2;
-const MAX_VISIBLE_ROW_COUNT = 24;
 
 const MemoizedTile = memo(FileTile) as typeof FileTile;
 
@@ -62,17 +60,6 @@ export function FileList<Entry extends DisplayEntry>({
     return topKey ? findRowIndex(rows, topKey) : 0;
   });
 
-  // FlashList can measure the rows of a covered screen as 0, and then renders all that it has.
-  const topIndexRef = useRef(initialTopIndex);
-  const [rowLimit, setRowLimit] = useState(Infinity);
-  useFocusEffect(
-    useCallback(() => {
-      setRowLimit(Infinity);
-      return () => setRowLimit(topIndexRef.current + MAX_VISIBLE_ROW_COUNT);
-    }, []),
-  );
-  const limitedRows = useMemo(() => rows.slice(0, rowLimit), [rows, rowLimit]);
-
   /** Reports the row whose top edge is nearest to the top of the viewport. */
   function reportTopKey({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const flashList = listRef.current;
@@ -81,7 +68,6 @@ export function FileList<Entry extends DisplayEntry>({
     if (!flashList || !rowLayout) {
       return;
     }
-    topIndexRef.current = rowIndex;
     const rowCenterY = flashList.getFirstItemOffset() + rowLayout.y + rowLayout.height / 2;
     const topRow = rows[nativeEvent.contentOffset.y > rowCenterY ? rowIndex + 1 : rowIndex];
     if (topRow) {
@@ -127,7 +113,7 @@ export function FileList<Entry extends DisplayEntry>({
     <VirtualList
       {...listProps}
       ref={listRef}
-      data={limitedRows}
+      data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.type === 'entry' ? row.entry.type : row.type)}

@@ -13,7 +13,7 @@ import type { PillButtonProps } from '../PillButton';
 const PHASE_TITLES = {
   deleting: msg`Deleting…`,
   trashing: msg`Moving to Trash…`,
-  removing: msg`Clearing files…`,
+  removing: msg`Running your plan…`,
   purging: msg`Emptying Trash…`,
   moving: msg`Moving…`,
   uninstalling: msg`Uninstalling apps…`,

@@ -15,7 +15,7 @@ export const TRASH_APPEARANCE = { icon: 'trash-can-outline', accent: 'red' } as 
 
 function describeTrash(trash: TrashContent | undefined): string {
   if (!trash || trash.items.length === 0) {
-    return t`Restore deleted files`;
+    return t`Restore files from Trash`;
   }
   const { oldItemCount } = trash;
   const count = trash.items.length;

@@ -118,7 +118,7 @@ export function AppList({
               <Banner
                 icon="sleep"
                 accent="orange"
-                title={t`Free up to ${unusedSize}`}
+                title={t`You could free up to ${unusedSize}`}
                 message={t`Not opened for ${UNUSED_AFTER_DAYS} days. A keyboard or widget may still be in use.`}
               />
             )}

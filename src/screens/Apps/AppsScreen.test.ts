@@ -60,7 +60,7 @@ describe('AppsScreen', () => {
 
     await selectUnusedFilter();
 
-    expect(await screen.findByText('Free up to 450 MB')).toBeOnTheScreen();
+    expect(await screen.findByText('You could free up to 450 MB')).toBeOnTheScreen();
     expect(getListedAppLabels()).toEqual(['Chess']);
   });
 

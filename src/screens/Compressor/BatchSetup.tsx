@@ -57,9 +57,9 @@ export function BatchSetup({ batch, presetName, onSelectPreset, onPickMedia, onS
   const blockedItems = plannedItems.filter((item) => !item.hasEnoughSpace);
   const runnableItems = plannedItems.filter((item) => item.hasEnoughSpace);
   const itemCount = items.length;
-  const skippedCount = formatInteger(skippedFiles.length);
+  const skippedCount = skippedFiles.length;
   const itemCountText = plural(itemCount, { one: '# item', other: '# items' });
-  const skippedCountText = t`${skippedCount} skipped`;
+  const skippedCountText = plural(skippedCount, { one: '# skipped', other: '# skipped' });
 
   const header = (
     <>

@@ -51,7 +51,9 @@ export function CopyRow({ job, replacement }: Props) {
         {job.state === 'replaced' ? (
           <AppText variant="detail" color="success">{t`Original replaced`}</AppText>
         ) : (
-          <CautionList cautions={cause ? [t`Not replaced. ${cause}.`, ...cautions] : cautions} />
+          <CautionList
+            cautions={cause ? [[t`Not replaced`, cause].join(' · '), ...cautions] : cautions}
+          />
         )}
         {isRowSelected === false && (
           <AppText variant="detail" color="secondaryText">{t`Kept. Tap to replace it.`}</AppText>

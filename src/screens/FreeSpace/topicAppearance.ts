@@ -52,14 +52,14 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   ownTrash: {
     section: 'leftovers',
     title: msg`Trash`,
-    reason: msg`Deleted in Sparebyte`,
+    reason: msg`Moved to Trash in Sparebyte`,
     icon: 'trash-can-outline',
     accent: 'red',
   },
   trash: {
     section: 'leftovers',
     title: msg`Other apps' trash`,
-    reason: msg`Deleted, but still taking space`,
+    reason: msg`Trashed, but still taking space`,
     icon: 'delete-clock-outline',
     accent: 'gray',
   },
@@ -95,7 +95,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   oldScreenshots: {
     section: 'personal',
     title: msg`Old screenshots`,
-    reason: msg`And recordings, 90+ days old`,
+    reason: msg`Over 90 days old, recordings included`,
     icon: 'cellphone-screenshot',
     accent: 'blue',
     isVisual: true,
@@ -125,7 +125,7 @@ const TOPIC_APPEARANCE: Record<SuggestionKind, TopicAppearance> = {
   compressibleVideos: {
     section: 'keeping',
     title: msg`Videos to compress`,
-    reason: msg`Saved if you replace them at 720p`,
+    reason: msg`Freed if you replace them with 720p copies`,
     icon: 'arrow-collapse',
     accent: 'purple',
     isVisual: true,

@@ -32,7 +32,7 @@ export function useToolTiles(): ToolTile[] {
   return [
     {
       route: 'Storage',
-      title: t`Storage`,
+      title: t({ message: 'Storage', context: 'narrow tile' }),
       icon: 'chart-donut',
       accent: 'blue',
       detail: diskSpace ? t`${freeSize} free` : t`See what fills it`,

@@ -43,7 +43,7 @@ export function NoteField({ note, isUnsaved, onChange }: Props) {
           message={t`A note is saved when you finish or skip the test.`}
           actions={[
             {
-              label: t`Discard`,
+              label: t({ message: 'Discard', context: 'unsaved note' }),
               variant: 'danger',
               onPress: () => navigation.dispatch(blockedAction),
             },

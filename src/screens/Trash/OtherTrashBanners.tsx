@@ -20,7 +20,10 @@ function TrashBanner({ volume }: { volume: Volume }) {
       icon="trash-can-outline"
       title={getVolumeName(volume)}
       message={t`${size} more in Trash`}
-      action={{ label: t`Show`, onPress: () => showVolume(volume) }}
+      action={{
+        label: t({ message: 'Show', context: 'button' }),
+        onPress: () => showVolume(volume),
+      }}
     />
   );
 }

@@ -30,7 +30,7 @@ function describeDeletionDate({ deletedMs }: ListedItem): string {
     return t`Added by another app`;
   }
   const date = formatDate(deletedMs);
-  return t`Deleted ${date}`;
+  return t`In Trash since ${date}`;
 }
 
 /** The rows or the grid, and the viewer that opens from them. */

@@ -40,7 +40,7 @@ export function TrashScreen() {
     <StorageAccessGate
       title={t`Trash`}
       requiredAccess="all"
-      explanation={t`Sparebyte needs all-files access to keep deleted files in a trash and to restore them.`}
+      explanation={t`Sparebyte needs all-files access to move files to Trash and to restore them.`}
     >
       <TrashContent />
     </StorageAccessGate>

@@ -31,7 +31,7 @@ export function describeActionHeading(action: PlanAction, card: Volume | undefin
   const cardName = card ? getVolumeName(card) : '';
   switch (action) {
     case 'delete':
-      return t`Deleted for good`;
+      return t`Gets deleted for good`;
     case 'trash':
       return t`Goes to Trash`;
     case 'move':

@@ -20,7 +20,7 @@ import { planBatch, type PlannedItem } from '../../domain/compressionQueue/planB
 import type { PreparedBatch, SkippedFile } from '../../domain/compressionQueue/prepareBatch';
 import { predictLosses } from '../../domain/media/losses';
 import { PRESET_NAMES, type PresetName, PRESETS } from '../../domain/media/presets';
-import { formatBytes, formatInteger } from '../../utils/formatNumber';
+import { formatBytes } from '../../utils/formatNumber';
 
 const PRESET_TEXTS: Record<PresetName, { title: MessageDescriptor; videoHeight: number }> = {
   low: { title: msg`Low: best quality`, videoHeight: 1080 },

@@ -5,9 +5,8 @@ import { appendToGroup } from '../../utils/grouping';
 import { isDescendantPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import { getAttributesKey } from '../keptCopies/findKeptCopies';
 import { findFilesWithSizes } from '../storage/indexQueries';
-import type { StorageIndex } from '../storage/storageIndex';
+import { getAttributesKey, type StorageIndex } from '../storage/storageIndex';
 
 /**
  * Returns the paths in `index` that no suggestion may offer: each compressed copy, and each original

@@ -2,12 +2,13 @@ import { type CompressionJob, type DoneJob, isReplaceable } from './job';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { createErrorHandler } from '../../utils/errors';
+import { hasSameAttributes } from '../storage/storageIndex';
 
 const STAT_CONCURRENCY = 8;
 
 async function isUnchanged(fileSystem: FileSystemPort, file: StorageEntry): Promise<boolean> {
   const info = await fileSystem.getEntryInfo(file.path).catch(createErrorHandler('getEntryInfo'));
-  return info?.sizeBytes === file.sizeBytes && info.modifiedMs === file.modifiedMs;
+  return !!info && hasSameAttributes(info, file);
 }
 
 /**

@@ -10,6 +10,7 @@ import { inspectMedia, type MediaServices } from '../media/inspectMedia';
 import { getFailureReason } from '../media/mediaError';
 import { PRESET_NAMES } from '../media/presets';
 import type { StorageChange } from '../storage/storageChange';
+import { hasSameAttributes } from '../storage/storageIndex';
 
 /** A file that crashes the encoder would otherwise crash the app at every resume. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -46,8 +47,7 @@ function isEarlierOutput(jobs: readonly CompressionJob[], { source, presetName }
   return jobs.some(
     (job) =>
       hasOutput(job) &&
-      job.output.sizeBytes === source.sizeBytes &&
-      job.output.modifiedMs === source.modifiedMs &&
+      hasSameAttributes(job.output, source) &&
       PRESET_NAMES.indexOf(job.presetName) >= PRESET_NAMES.indexOf(presetName),
   );
 }

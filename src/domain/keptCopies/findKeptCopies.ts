@@ -5,7 +5,7 @@ import { getParentPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
 import { filterDirectories, findFilesWithSizes, forEachFile } from '../storage/indexQueries';
-import type { StorageIndex } from '../storage/storageIndex';
+import { getAttributesKey, type StorageIndex } from '../storage/storageIndex';
 
 /** The files that no suggestion may offer. Each path is spelled as in the index. */
 export interface KeptCopies {
@@ -15,11 +15,6 @@ export interface KeptCopies {
 }
 
 export const NO_KEPT_COPIES: KeptCopies = { paths: new Set(), chosenPaths: new Set() };
-
-/** What a rename or a move leaves unchanged. */
-export function getAttributesKey({ sizeBytes, modifiedMs }: KeptCopyRow | StorageEntry): string {
-  return `${sizeBytes}:${modifiedMs}`;
-}
 
 /**
  * Locates the stored kept copies in `index`. A row matches the file at its path, in any letter case.

@@ -8,6 +8,7 @@ import { MIN_SOURCE_BYTES } from './presets';
 import { createVideoSteps } from './videoSteps';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
+import { hasSameAttributes } from '../storage/storageIndex';
 
 /** A job holds the output twice, in the cache and in the album. */
 export function getRequiredFreeBytes(source: StorageEntry): number {
@@ -18,8 +19,7 @@ export async function assertUnchanged(
   fileSystem: FileSystemPort,
   entry: StorageEntry,
 ): Promise<void> {
-  const { sizeBytes, modifiedMs } = await readFileEntry(fileSystem, entry.path);
-  if (sizeBytes !== entry.sizeBytes || modifiedMs !== entry.modifiedMs) {
+  if (!hasSameAttributes(await readFileEntry(fileSystem, entry.path), entry)) {
     throw new MediaError('changed');
   }
 }

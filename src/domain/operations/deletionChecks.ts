@@ -1,6 +1,7 @@
 import type { OperationContext } from './operationContext';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { getErrorCode, reportError } from '../../utils/errors';
+import { hasSameAttributes } from '../storage/storageIndex';
 import { isReservedPath } from '../storage/volumes';
 
 /** The entry could not be trashed, but a permanent deletion may still work. */
@@ -55,10 +56,9 @@ export async function checkUnchanged(
     if (!info) {
       return 'missing';
     }
-    const hasSameContent =
-      info.sizeBytes === entry.sizeBytes && info.modifiedMs === entry.modifiedMs;
     // Deleting the entries of a directory changes its modification time.
-    const isUnchanged = info.type === entry.type && (info.type === 'directory' || hasSameContent);
+    const isUnchanged =
+      info.type === entry.type && (info.type === 'directory' || hasSameAttributes(info, entry));
     return isUnchanged ? null : 'changed';
   } catch (error) {
     return toFailureReason(error);

@@ -2,6 +2,7 @@ import type { MoveFailureReason } from './moveEntries';
 import type { OperationContext } from './operationContext';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, getErrorCode, reportError } from '../../utils/errors';
+import { hasSameAttributes } from '../storage/storageIndex';
 import { findVolume } from '../storage/volumes';
 
 export type TransferFailureReason =
@@ -40,15 +41,13 @@ export function isVolumeFault(reason: TransferFailureReason): boolean {
 /** Resolves to null while the file `source` has its size and modification time. */
 export async function findSourceFault(
   fileSystem: FileSystemPort,
-  { path, sizeBytes, modifiedMs }: StorageEntry,
+  source: StorageEntry,
 ): Promise<'missing' | 'changed' | null> {
-  const info = await fileSystem.getEntryInfo(path);
+  const info = await fileSystem.getEntryInfo(source.path);
   if (!info) {
     return 'missing';
   }
-  return info.type === 'file' && info.sizeBytes === sizeBytes && info.modifiedMs === modifiedMs
-    ? null
-    : 'changed';
+  return info.type === 'file' && hasSameAttributes(info, source) ? null : 'changed';
 }
 
 /** A removed volume or an edited source can cause any `error`, so both are checked first. */

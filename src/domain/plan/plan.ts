@@ -1,5 +1,5 @@
 import { createTimeSlicer, type TimeSlicer } from '../../utils/timeSlicer';
-import { sumSizes } from '../storage/storageIndex';
+import { hasSameAttributes, sumSizes } from '../storage/storageIndex';
 import { isKeptCopy, isSelectedByAll } from '../suggestions/duplicatePolicy';
 import type { SuggestedFile, Suggestion, SuggestionKind } from '../suggestions/suggestion';
 
@@ -63,9 +63,7 @@ async function updatePart(part: PlanPart, suggestion: Suggestion | undefined, sl
   const files: SuggestedFile[] = [];
   await slicer.forEach(suggestion?.files ?? [], (file) => {
     const chosenFile = missingFilesByPath.get(file.path);
-    const isUnchanged =
-      chosenFile?.sizeBytes === file.sizeBytes && chosenFile.modifiedMs === file.modifiedMs;
-    if (isUnchanged && !isKeptCopy(file)) {
+    if (chosenFile && hasSameAttributes(chosenFile, file) && !isKeptCopy(file)) {
       files.push(file);
       missingFilesByPath.delete(file.path);
     }

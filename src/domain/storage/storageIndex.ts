@@ -125,3 +125,14 @@ export function sumSizes(items: readonly { sizeBytes: number }[]): number {
 export function getVersionKey(file: StorageEntry): string {
   return `${file.sizeBytes}:${file.modifiedMs}:${file.path}`;
 }
+
+/** What a rename or a move leaves unchanged, and an edit changes. */
+type FileAttributes = Pick<StorageEntry, 'sizeBytes' | 'modifiedMs'>;
+
+export function getAttributesKey({ sizeBytes, modifiedMs }: FileAttributes): string {
+  return `${sizeBytes}:${modifiedMs}`;
+}
+
+export function hasSameAttributes(left: FileAttributes, right: FileAttributes): boolean {
+  return left.sizeBytes === right.sizeBytes && left.modifiedMs === right.modifiedMs;
+}

@@ -3,6 +3,7 @@ import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { appendToGroup } from '../../utils/grouping';
 import { createTimeSlicer } from '../../utils/timeSlicer';
+import { hasSameAttributes } from '../storage/storageIndex';
 
 const CHECK_CONCURRENCY = 4;
 
@@ -33,7 +34,7 @@ export async function findStaleCopies(
       const info = await fileSystem.getEntryInfo(file.path);
       if (info?.type !== 'file') {
         result.missingPaths.push(file.path);
-      } else if (info.sizeBytes !== file.sizeBytes || info.modifiedMs !== file.modifiedMs) {
+      } else if (!hasSameAttributes(info, file)) {
         result.changedFiles.push({ ...info, path: file.path });
       } else {
         if (file !== group[0]) {

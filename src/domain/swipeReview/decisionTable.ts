@@ -1,6 +1,7 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { Database, SqlStatement } from '../database/database';
 import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
+import { hasSameAttributes } from '../storage/storageIndex';
 
 export type Decision = 'keep' | 'discard';
 
@@ -34,10 +35,10 @@ export async function loadDecisions(database: Database): Promise<StoredDecisions
 /** A decision does not apply to a file whose size or modification time has changed since. */
 export function findDecision(
   decisions: StoredDecisions,
-  { path, sizeBytes, modifiedMs }: StorageEntry,
+  file: StorageEntry,
 ): StoredDecision | undefined {
-  const row = decisions.get(path);
-  return row?.sizeBytes === sizeBytes && row.modifiedMs === modifiedMs ? row : undefined;
+  const row = decisions.get(file.path);
+  return row && hasSameAttributes(row, file) ? row : undefined;
 }
 
 export function saveDecisions(

@@ -1,22 +1,19 @@
 import type { CompressionJob } from './job';
 import type { Database } from '../database/database';
-import { ROWS_PER_PAGE } from '../database/pages';
+import { forEachRow, ROWS_PER_PAGE } from '../database/pages';
+
+const SELECT_PAGE_SQL = `
+  SELECT position, job FROM compression_jobs
+  WHERE position > ? ORDER BY position LIMIT ${ROWS_PER_PAGE}`;
 
 /** Resolves to the stored jobs in the order in which they were added. */
 export async function readJobs(database: Database): Promise<CompressionJob[]> {
   const jobs: CompressionJob[] = [];
-  let lastPosition = 0;
-  for (;;) {
-    const rows = await database.queryRows<{ position: number; job: string }>(
-      'SELECT position, job FROM compression_jobs WHERE position > ? ORDER BY position LIMIT ?',
-      [lastPosition, ROWS_PER_PAGE],
-    );
-    jobs.push(...rows.map((row) => JSON.parse(row.job)));
-    if (rows.length < ROWS_PER_PAGE) {
-      return jobs;
-    }
-    lastPosition = rows[rows.length - 1].position;
-  }
+  await forEachRow<{ position: number; job: string }>(
+    (lastRow) => database.queryRows(SELECT_PAGE_SQL, [lastRow?.position ?? 0]),
+    (row) => jobs.push(JSON.parse(row.job)),
+  );
+  return jobs;
 }
 
 /** A job that is already stored keeps its position. */

@@ -14,3 +14,21 @@ export async function forEachPage<Item>(
     await slicer.yieldIfExpired();
   }
 }
+
+/**
+ * Visits each row of a query, and yields to the event loop between its pages. `readPage` returns up
+ * to `ROWS_PER_PAGE` rows that follow `lastRow`, which is undefined for the first page.
+ */
+export async function forEachRow<Row>(
+  readPage: (lastRow: Row | undefined) => Promise<Row[]>,
+  visit: (row: Row) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  const slicer = createTimeSlicer(signal);
+  let page: Row[] = [];
+  do {
+    await slicer.yieldIfExpired();
+    page = await readPage(page.at(-1));
+    page.forEach((row) => visit(row));
+  } while (page.length === ROWS_PER_PAGE);
+}

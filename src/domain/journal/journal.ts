@@ -1,7 +1,6 @@
 import { appendToGroup } from '../../utils/grouping';
-import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database } from '../database/database';
-import { ROWS_PER_PAGE } from '../database/pages';
+import { forEachRow, ROWS_PER_PAGE } from '../database/pages';
 import { getFreedBytes, type StorageChange } from '../storage/storageChange';
 
 /** The cleanup log and the journal both keep this many cleanups. */
@@ -101,25 +100,23 @@ export async function amendJournal(
   }
 }
 
+const SELECT_PAGE_SQL = `
+  SELECT id, action, path, size_bytes AS sizeBytes, freed_bytes AS freedBytes,
+    kept_copy_path AS keptCopyPath, trash_path AS trashPath
+  FROM journal WHERE cleanup_id = ? AND id > ? ORDER BY id LIMIT ${ROWS_PER_PAGE}`;
+
 /** In the order in which they happened. */
 export async function readJournalEntries(
   database: Database,
   cleanupId: string,
   signal?: AbortSignal,
 ): Promise<JournalEntry[]> {
-  const slicer = createTimeSlicer(signal);
   const entries: JournalEntry[] = [];
-  let lastId: number | undefined = 0;
-  while (lastId !== undefined) {
-    const rows: (JournalEntry & { id: number })[] = await database.queryRows(
-      `SELECT id, action, path, size_bytes AS sizeBytes, freed_bytes AS freedBytes,
-              kept_copy_path AS keptCopyPath, trash_path AS trashPath
-       FROM journal WHERE cleanup_id = ? AND id > ? ORDER BY id LIMIT ${ROWS_PER_PAGE}`,
-      [cleanupId, lastId],
-    );
-    await slicer.forEach(rows, ({ id, ...entry }) => entries.push(entry));
-    lastId = rows.at(-1)?.id;
-  }
+  await forEachRow<JournalEntry & { id: number }>(
+    (lastRow) => database.queryRows(SELECT_PAGE_SQL, [cleanupId, lastRow?.id ?? 0]),
+    ({ id, ...entry }) => entries.push(entry),
+    signal,
+  );
   return entries;
 }
 

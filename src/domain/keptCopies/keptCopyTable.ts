@@ -2,7 +2,7 @@ import type { StorageEntry } from '../../ports/fileSystem';
 import { createMoveResolver } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import type { Database, SqlStatement } from '../database/database';
-import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
+import { forEachPage, forEachRow, ROWS_PER_PAGE } from '../database/pages';
 import type { EntryMove } from '../storage/storageChange';
 import { createUndoDiscardsStatement } from '../swipeReview/decisionTable';
 
@@ -10,7 +10,7 @@ export interface KeptCopyRow extends Omit<StorageEntry, 'type'> {
   isChosen: 0 | 1;
 }
 
-const SELECT_NEXT_ROWS_SQL = `
+const SELECT_PAGE_SQL = `
   SELECT path, size_bytes AS sizeBytes, modified_ms AS modifiedMs, is_chosen AS isChosen
   FROM kept_copies WHERE path > ? ORDER BY path LIMIT ${ROWS_PER_PAGE}`;
 
@@ -18,14 +18,12 @@ export async function readKeptCopyRows(
   database: Database,
   signal?: AbortSignal,
 ): Promise<KeptCopyRow[]> {
-  const slicer = createTimeSlicer(signal);
   const rows: KeptCopyRow[] = [];
-  let page: KeptCopyRow[];
-  do {
-    await slicer.yieldIfExpired();
-    page = await database.queryRows(SELECT_NEXT_ROWS_SQL, [rows.at(-1)?.path ?? '']);
-    rows.push(...page);
-  } while (page.length === ROWS_PER_PAGE);
+  await forEachRow<KeptCopyRow>(
+    (lastRow) => database.queryRows(SELECT_PAGE_SQL, [lastRow?.path ?? '']),
+    (row) => rows.push(row),
+    signal,
+  );
   return rows;
 }
 

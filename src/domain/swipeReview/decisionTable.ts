@@ -1,6 +1,6 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { Database, SqlStatement } from '../database/database';
-import { forEachPage, ROWS_PER_PAGE } from '../database/pages';
+import { forEachPage, forEachRow, ROWS_PER_PAGE } from '../database/pages';
 import { hasSameAttributes } from '../storage/storageIndex';
 
 export type Decision = 'keep' | 'discard';
@@ -24,11 +24,10 @@ const DELETE_SQL = 'DELETE FROM swipe_decisions WHERE path IN (SELECT value FROM
 /** Returns every stored decision by its path. */
 export async function loadDecisions(database: Database): Promise<StoredDecisions> {
   const decisions = new Map<string, StoredDecision>();
-  let rows: StoredDecision[] = [];
-  do {
-    rows = await database.queryRows(SELECT_PAGE_SQL, [rows.at(-1)?.id ?? 0]);
-    rows.forEach((row) => decisions.set(row.path, row));
-  } while (rows.length === ROWS_PER_PAGE);
+  await forEachRow<StoredDecision>(
+    (lastRow) => database.queryRows(SELECT_PAGE_SQL, [lastRow?.id ?? 0]),
+    (row) => decisions.set(row.path, row),
+  );
   return decisions;
 }
 

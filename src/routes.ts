@@ -42,7 +42,7 @@ export type StackRoutes = {
   SwipeReview: VolumeParams & { source: SwipeSource; monthStartMs?: number };
   AllFilesAccess: undefined;
   Trash: VolumeParams | undefined;
-  /** Without `paths`, the user picks the media. */
+  /** Without `files`, the user picks the media. */
   Compressor: { files: readonly StorageEntry[] } | undefined;
   ReadyToReplace: undefined;
   Apps: { filter: 'unused' } | undefined;

@@ -98,10 +98,11 @@ export function DroppedFilesBanner({ paths }: { paths: string[] }) {
   return (
     <Banner
       title={plural(count, { one: '# file left your plan', other: '# files left your plan' })}
-      message={plural(count, {
-        1: `“${name}” has changed, is gone or is no longer suggested. Sparebyte leaves it alone.`,
-        other: `“${name}” and others have changed, are gone or are no longer suggested. Sparebyte leaves them alone.`,
-      })}
+      message={
+        count === 1
+          ? t`“${name}” has changed, is gone or is no longer suggested. Sparebyte leaves it alone.`
+          : t`“${name}” and others have changed, are gone or are no longer suggested. Sparebyte leaves them alone.`
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Animated } from 'react-native';
 
 import { activatePhoneLocale } from './activatePhoneLocale';
@@ -14,6 +14,10 @@ Error.stackTraceLimit = 10;
 performance.now = Date.now;
 
 beforeEach(() => activatePhoneLocale());
+
+// Unmounting aborts the pending loaders. The hook of the library's main entry first waits for one
+// task, in which a loader would set state outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

@@ -16,14 +16,11 @@ import { JobStoreProvider } from './context/JobStoreContext';
 import { ServicesProvider } from './context/ServicesContext';
 import { IndexStoresProvider } from './context/StorageIndexContext';
 import { VolumeProvider } from './context/VolumeContext';
-import { useCompressionRecovery } from './hooks/useCompressionRecovery';
-import { useDailyTotalRecording } from './hooks/useDailyTotalRecording';
+import { useCrashRecovery } from './hooks/useCrashRecovery';
 import { useLocaleSync } from './hooks/useLocaleSync';
 import { useNotificationSync } from './hooks/useNotificationSync';
 import { useRestore } from './hooks/useRestore';
 import { useStorageStatusSync } from './hooks/useStorageStatusSync';
-import { useTemporaryFileCleanup } from './hooks/useTemporaryFileCleanup';
-import { useVolumeRecovery } from './hooks/useVolumeRecovery';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './ports/services';
 import { createAppStore } from './store/createAppStore';
@@ -62,11 +59,8 @@ function AppContent() {
   const localeKey = useLocaleSync();
   const restore = useRestore();
   useNotificationSync();
-  useDailyTotalRecording();
-  useTemporaryFileCleanup();
   useStorageStatusSync();
-  useVolumeRecovery();
-  useCompressionRecovery();
+  useCrashRecovery();
 
   if (localeKey === null) {
     return null;

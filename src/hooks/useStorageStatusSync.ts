@@ -1,13 +1,17 @@
 import { useEffect, useRef } from 'react';
 
 import { useForegroundEffect } from './useForegroundEffect';
+import { useDatabase } from '../context/DatabaseContext';
 import { useServices } from '../context/ServicesContext';
 import { useVolumes } from '../context/VolumeContext';
+import { saveDailyTotal } from '../domain/growth/dailyTotals';
+import { getUsedBytes } from '../domain/storage/storageSnapshot';
 import { findVolume } from '../domain/storage/volumes';
 import type { Volume } from '../ports/fileSystem';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refreshStorageAccess, refreshVolumes } from '../store/storageStatusSlice';
 import { runPartialFileCleanup } from '../store/transferOperations';
+import { createErrorHandler } from '../utils/errors';
 
 /** Cleans a volume only when it becomes accessible, because a transfer can be running on another. */
 function usePartialFileCleanup(): void {
@@ -25,11 +29,27 @@ function usePartialFileCleanup(): void {
   }, [dispatch, hasAllFilesAccess, volumes]);
 }
 
+/** Stores each measurement of a volume's used space as its total for today. */
+function useDailyTotalRecording(): void {
+  const database = useDatabase();
+  const diskSpaceByRootPath = useAppSelector((state) => state.storageStatus.diskSpaceByRootPath);
+  useEffect(() => {
+    for (const [rootPath, diskSpace] of Object.entries(diskSpaceByRootPath)) {
+      if (diskSpace) {
+        saveDailyTotal(database, rootPath, getUsedBytes(diskSpace)).catch(
+          createErrorHandler('saveDailyTotal'),
+        );
+      }
+    }
+  }, [database, diskSpaceByRootPath]);
+}
+
 /** Keeps the access level, the mounted volumes and their free space current. */
 export function useStorageStatusSync(): void {
   const { fileSystem } = useServices();
   const dispatch = useAppDispatch();
 
+  useDailyTotalRecording();
   usePartialFileCleanup();
   useForegroundEffect(() => {
     dispatch(refreshStorageAccess());

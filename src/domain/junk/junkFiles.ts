@@ -5,7 +5,7 @@ import { isProtectedFileName, type Protection } from './protection';
 import type { InstalledAppsPort } from '../../ports/installedApps';
 import { createErrorHandler } from '../../utils/errors';
 import { memoize } from '../../utils/memoize';
-import { forEachFile } from '../storage/indexQueries';
+import { forEachFile, type IndexedFile } from '../storage/indexQueries';
 import type { IndexedDirectory } from '../storage/storageIndex';
 
 export type PackageSource = Pick<InstalledAppsPort, 'getApkIdentity' | 'getInstalledVersionCode'>;
@@ -23,6 +23,16 @@ function listApplicableRules(scope: DirectoryScope): FileRule[] {
   return scope.isInDocuments ? [] : FILE_RULES.filter((rule) => rule.appliesTo(scope));
 }
 
+function findRule(rules: FileRule[], file: IndexedFile, ageMs: number): FileRule | null {
+  for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex += 1) {
+    const rule = rules[ruleIndex];
+    if (rule.category === file.category && rule.matches(file, ageMs)) {
+      return rule;
+    }
+  }
+  return null;
+}
+
 /** Applies the junk rules to the files of one directory after another. */
 export function createJunkCollector(getScope: ScopeResolver, protection: Protection) {
   const nowMs = Date.now();
@@ -38,11 +48,8 @@ export function createJunkCollector(getScope: ScopeResolver, protection: Protect
 
   function addFiles(directory: IndexedDirectory, rules: FileRule[]): Promise<void> {
     return forEachFile([directory], (file) => {
-      const { path, sizeBytes, modifiedMs, name, category } = file;
-      const ageMs = nowMs - modifiedMs;
-      const rule = rules.find(
-        (candidate) => candidate.category === category && candidate.matches(file, ageMs),
-      );
+      const { path, sizeBytes, modifiedMs, name } = file;
+      const rule = findRule(rules, file, nowMs - modifiedMs);
       if (rule && !isProtectedFileName(name) && !protection.isExcludedPath(path)) {
         const { group, selected, reason } = rule;
         itemsByGroup[group].push({

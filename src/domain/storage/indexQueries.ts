@@ -123,12 +123,14 @@ export function findFilesBySize(
 ): StorageEntry[] {
   const files: StorageEntry[] = [];
   for (const directory of index.directoriesByPath.values()) {
-    if (directory.totalBytes >= minBytes) {
-      directory.fileSizes.forEach((sizeBytes, fileIndex) => {
-        if (sizeBytes >= minBytes && sizeBytes <= maxBytes) {
-          files.push(getFileEntry(directory, fileIndex));
-        }
-      });
+    if (directory.totalBytes < minBytes) {
+      continue;
+    }
+    const { fileSizes } = directory;
+    for (let fileIndex = 0; fileIndex < fileSizes.length; fileIndex += 1) {
+      if (fileSizes[fileIndex] >= minBytes && fileSizes[fileIndex] <= maxBytes) {
+        files.push(getFileEntry(directory, fileIndex));
+      }
     }
   }
   return files;

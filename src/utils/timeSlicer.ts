@@ -2,7 +2,7 @@ import { AbortError } from './errors';
 
 /** Half a frame, because the last slice of one computation and the first of the next share a task. */
 const SLICE_DURATION_MS = 8;
-const ITEMS_PER_CLOCK_READ = 500;
+const ITEMS_PER_CLOCK_READ = 100;
 /** Without a timeout, an idle callback can be postponed indefinitely. */
 const IDLE_TIMEOUT_MS = 50;
 

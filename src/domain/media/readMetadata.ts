@@ -40,14 +40,7 @@ function hasTrailerData(trailerParts: Uint8Array[]): boolean {
   }
   let dataBytes = 0;
   for (const part of trailerParts) {
-    for (
-      let offset = 0;
-      offset < part.length && dataBytes <= MAX_TRAILER_INDEX_BYTES;
-      offset += 1
-    ) {
-      const isPadding = part[offset] === 0x00 || part[offset] === 0xff;
-      dataBytes += isPadding ? 0 : 1;
-    }
+    dataBytes += part.filter((byte) => byte !== 0x00 && byte !== 0xff).length;
   }
   return dataBytes > MAX_TRAILER_INDEX_BYTES;
 }

@@ -5,7 +5,6 @@ import { getParentPath, joinPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { DAY_MS } from '../../utils/units';
 import { listDescendants } from '../storage/entryTree';
-import { sumSizes } from '../storage/storageIndex';
 
 /** Nothing expires. Home points out the items that have been in the trash for longer than this. */
 const OLD_ITEM_AGE_DAYS = 30;
@@ -64,16 +63,16 @@ export async function listTrash(
   volumes: readonly Volume[],
   signal?: AbortSignal,
 ): Promise<TrashContent> {
-  const listings = await Promise.all(
-    volumes.map((volume) => listVolumeTrash(fileSystem, volume, signal)),
-  );
-  const items = listings.flatMap((listing) => listing.items);
   const cutoffMs = Date.now() - OLD_ITEM_AGE_DAYS * DAY_MS;
-  return {
-    items,
-    sizeBytes: sumSizes(items),
-    oldItemCount: items.filter(({ deletedMs }) => deletedMs !== null && deletedMs < cutoffMs)
-      .length,
-    unreadableCount: listings.reduce((total, listing) => total + listing.unreadableCount, 0),
-  };
+  const content: TrashContent = { items: [], sizeBytes: 0, oldItemCount: 0, unreadableCount: 0 };
+  for (const volume of volumes) {
+    const { items, unreadableCount } = await listVolumeTrash(fileSystem, volume, signal);
+    content.unreadableCount += unreadableCount;
+    await createTimeSlicer(signal).forEach(items, (item) => {
+      content.items.push(item);
+      content.sizeBytes += item.sizeBytes;
+      content.oldItemCount += item.deletedMs !== null && item.deletedMs < cutoffMs ? 1 : 0;
+    });
+  }
+  return content;
 }

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { type Cleanup, type CleanupTool, extendCleanupLog } from './cleanupLogSlice';
 import type { AppThunk } from './createAppStore';
-import { moveExcludedPaths, restoreExcludedPaths } from './settingsSlice';
+import { updateExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
 import { invalidateTrash } from './trashSlice';
 import { moveJobFiles } from '../domain/compressionQueue/queueCommands';
@@ -54,16 +54,12 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
 /** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database, jobStore }) => {
+    dispatch(updateExcludedPaths(changes));
     const moves = changes.filter(
       (change) => change.type === 'moved' || change.type === 'transferred',
     );
     if (moves.length > 0) {
-      dispatch(moveExcludedPaths(moves));
       await moveJobFiles(jobStore, moves);
-    }
-    const restores = changes.filter((change) => change.type === 'restored');
-    if (restores.length > 0) {
-      dispatch(restoreExcludedPaths(restores));
     }
 
     // Not awaited, so that neither a failing database nor MediaStore delays a deletion.

@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { AppThunk } from './createAppStore';
 import { showMessage } from './messageSlice';
+import { updateExclusions } from '../domain/junk/updateExclusions';
 import type { LanguageSetting } from '../domain/locale/resolveLocale';
-import type { EntryMove } from '../domain/storage/storageChange';
+import type { StorageChange } from '../domain/storage/storageChange';
 import { DEFAULT_LARGE_FILE_MB } from '../domain/storage/storageSnapshot';
-import { createMoveResolver, isDescendantPath, joinPath } from '../utils/paths';
 
 export const MIN_LARGE_FILE_MB = 10;
 export const MAX_LARGE_FILE_MB = 500;
@@ -52,18 +53,11 @@ export const settingsSlice = createSlice({
     acknowledgeLostExcludedPaths(state) {
       state.hasLostExcludedPaths = false;
     },
-    moveExcludedPaths(state, action: PayloadAction<EntryMove[]>) {
-      const paths = state.excludedPaths.map(createMoveResolver(action.payload));
-      state.excludedPaths = [...new Set(paths)];
-    },
-    /** An exclusion stays while its entry is in the trash, so only a new name needs a new one. */
-    restoreExcludedPaths(state, action: PayloadAction<(EntryMove & { originalPath: string })[]>) {
-      const isExcluded = (path: string) =>
-        state.excludedPaths.some((ancestor) => isDescendantPath(ancestor, joinPath(path, '')));
-      for (const { originalPath, target } of action.payload) {
-        if (target.path !== originalPath && isExcluded(originalPath) && !isExcluded(target.path)) {
-          state.excludedPaths.push(target.path);
-        }
+    updateExcludedPaths(state, action: PayloadAction<StorageChange[]>) {
+      const paths = updateExclusions(state.excludedPaths, action.payload);
+      // A new array restarts the searches of Free up space.
+      if (!shallowEqual(paths, state.excludedPaths)) {
+        state.excludedPaths = paths;
       }
     },
   },
@@ -72,8 +66,7 @@ export const settingsSlice = createSlice({
 export const {
   updateSettings,
   removeExcludedPath,
-  moveExcludedPaths,
-  restoreExcludedPaths,
+  updateExcludedPaths,
   acknowledgeLostExcludedPaths,
 } = settingsSlice.actions;
 

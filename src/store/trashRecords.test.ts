@@ -165,6 +165,29 @@ describe.each([
   });
 });
 
+describe('an excluded file in the trash', () => {
+  let items;
+
+  beforeEach(async () => {
+    store.dispatch(excludePath(video.path));
+    items = await trashVideo();
+  });
+
+  it('is excluded again if its directory was renamed before the restore', async () => {
+    await store.dispatch(runRename(directory, 'Other'));
+
+    await store.dispatch(runRestore(items));
+
+    expect(store.getState().settings.excludedPaths).toContain(video.path);
+  });
+
+  it('leaves no exclusion in the trash once it is purged', async () => {
+    await store.dispatch(runPurge(items));
+
+    expect(store.getState().settings.excludedPaths).toEqual([video.path]);
+  });
+});
+
 describe('a kept copy', () => {
   beforeEach(() => saveKeptCopies(database, [video]));
 

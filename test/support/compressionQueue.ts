@@ -67,7 +67,7 @@ export async function listFileSizes({ fileSystem }, rootPath = fileSystem.intern
 
 /** Runs the queue's launch sequence without rendering. A second call with `services` is a restart. */
 export async function launchQueue(services) {
-  const { store, persistor, database, jobStore } = createAppStore(services);
+  const { store, persistor, database, indexStores, jobStore } = createAppStore(services);
   const { dispatch, getState } = store;
   while (!persistor.getState().bootstrapped) {
     await delay(0);
@@ -92,6 +92,7 @@ export async function launchQueue(services) {
     dispatch,
     getState,
     database,
+    indexStores,
     jobStore,
     getJobs,
     listStates: () => getJobs().map((job) => job.state),

@@ -8,6 +8,7 @@ import {
   TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
+import { excludePath } from '../../store/settingsSlice';
 import { runCleanup, runPurge, runRestore } from '../../store/storageOperations';
 
 const video = createVideoEntry('DCIM/a.mp4');
@@ -50,6 +51,27 @@ describe('restoring a replaced original', () => {
     await queue.dispatch(runRestore(trashedItems));
 
     expect(await listFileSizes(services)).toEqual({ 'DCIM/a.mp4': COPY_BYTES });
+  });
+
+  it('leaves it and its copy in the index', async () => {
+    const { services, queue, trashedItems } = await replaceToTrash();
+    const indexStore = queue.indexStores.getStore(services.fileSystem.internalVolume);
+    const { index } = await indexStore.buildIndex();
+
+    await queue.dispatch(runRestore(trashedItems));
+
+    expect(index.root.totalBytes).toBe(VIDEO_BYTES + COPY_BYTES);
+  });
+
+  it('keeps its exclusion', async () => {
+    const queue = await launchQueue(createMediaPhone([video]));
+    queue.dispatch(excludePath(video.path));
+    await queue.compressFiles([video]);
+    const { trashedItems } = await queue.replaceAll(TO_TRASH);
+
+    await queue.dispatch(runRestore(trashedItems));
+
+    expect(queue.getState().settings.excludedPaths).toContain(video.path);
   });
 
   it('leaves an edited copy in place', async () => {

@@ -11,6 +11,7 @@ import { getBaseName, joinPath } from '../../utils/paths';
 import type { JobInState } from '../compressionQueue/job';
 import { createReplacementLookup } from '../compressionQueue/replacementLookup';
 import { getAlbumPath } from '../media/albumCopy';
+import type { StorageChange } from '../storage/storageChange';
 import type { TrashItem } from '../trash/trashLayout';
 
 /** Moves the copy of `job` out of its original's way. Resolves to null if the copy must stay. */
@@ -50,6 +51,9 @@ export function restoreAndUndoReplacements(
   options?: RestoreOptions,
 ): Promise<RestoreResult> {
   const findReplacement = createReplacementLookup(context.jobStore.getState().jobs);
+  // The records must see a copy leave its path before they see the original arrive there.
+  const deferredChanges: StorageChange[] = [];
+  const recordChange = (change: StorageChange) => deferredChanges.push(change);
 
   async function wrapRestore(item: TrashItem, restoreItem: () => Promise<void>): Promise<void> {
     const job = findReplacement(item);
@@ -59,7 +63,8 @@ export function restoreAndUndoReplacements(
     if (replacingJob) {
       await settleOrDefer(context, replacingJob);
     }
+    deferredChanges.splice(0).forEach((change) => context.recordChange(change));
   }
 
-  return restoreItems(context, items, { ...options, wrapRestore });
+  return restoreItems({ ...context, recordChange }, items, { ...options, wrapRestore });
 }

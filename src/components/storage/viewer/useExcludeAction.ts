@@ -12,7 +12,7 @@ export function useExcludeAction() {
     icon: 'eye-off-outline',
     label: t`Never show this`,
     onPress() {
-      dispatch(excludePath(file.displayPath ?? file.path));
+      dispatch(excludePath(file.path));
       onExcluded?.();
     },
   });

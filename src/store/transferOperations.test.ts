@@ -7,6 +7,7 @@ import {
   CARD_ROOT_PATH,
   createDirectoryEntry,
   createFileEntry,
+  toAbsolutePath,
   toCardPath,
 } from '../../test/fakes/fileTree';
 import { launchStore } from '../../test/support/launchStore';
@@ -74,6 +75,15 @@ describe('runCardMove', () => {
     expect(getState().settings.excludedPaths).toEqual([expectedPath]);
   });
 
+  it('keeps the identity of unaffected exclusions, on which the searches depend', async () => {
+    const { getState, moveToCard } = await launchWithCard();
+    const { excludedPaths } = getState().settings;
+
+    await moveToCard();
+
+    expect(getState().settings.excludedPaths).toBe(excludedPaths);
+  });
+
   it('updates the index of both volumes', async () => {
     const { getState, indexStores, moveToCard } = await launchWithCard();
     const stores = getState().storageStatus.volumes.map(indexStores.getStore);
@@ -112,6 +122,21 @@ describe('runTransfer', () => {
         }),
       ).toMatchObject({ groups: [] });
     }
+  });
+
+  it.each([
+    ['directory', { ...trip, path: toCardPath('TRIP') }, 'Pictures'],
+    ['file', { ...photo, path: toCardPath('TRIP/A.JPG') }, 'Pictures/Trip'],
+  ])('indexes a %s once after a merge in another letter case', async (_type, entry, targetPath) => {
+    const { dispatchAndFlush, fileSystem, indexStores } = await launchWithCard();
+    fileSystem.writeEntry({ ...photo, contentId: 'a' });
+    fileSystem.writeEntry({ ...photo, contentId: 'a', path: toCardPath('TRIP/A.JPG') });
+    const { index } = await indexStores.getStore(fileSystem.internalVolume).buildIndex();
+    const options = { mode: 'move', conflictPolicy: 'merge' };
+
+    await dispatchAndFlush(runTransfer([entry], toAbsolutePath(targetPath), options));
+
+    expect(index.root.totalFileCount).toBe(1);
   });
 });
 

@@ -21,6 +21,11 @@ export function getRelativePath(rootPath: string, path: string): string {
   return path.slice(joinPath(rootPath, '').length);
 }
 
+/** Shared storage also takes "ß" for "ss", and a composed accent for a decomposed one. */
+export function foldCase(path: string): string {
+  return path.toLowerCase().toUpperCase().normalize('NFD');
+}
+
 /** Ignores letter case, as shared storage does. A path is not its own descendant. */
 export function isDescendantPath(ancestorPath: string, path: string): boolean {
   return path.toLowerCase().startsWith(joinPath(ancestorPath, '').toLowerCase());

@@ -129,6 +129,20 @@ describe.each([false, true])(
       expect(result.deletedPaths).toEqual([firstFile.path]);
     });
 
+    it('keeps a file whose kept copy is the same file in another letter case', async () => {
+      const alias = {
+        ...firstFile,
+        path: firstFile.path.replace(/\w+$/, (text) => text.toUpperCase()),
+      };
+
+      const result = await deleteEntries(createOperationContext(fileSystem), [firstFile], {
+        needsSystemConsent,
+        keptCopies: new Map([[firstFile.path, alias]]),
+      });
+
+      expect(result.failures).toEqual(expectedFailures);
+    });
+
     it('keeps a file whose kept copy is gone', async () => {
       fileSystem.removeEntry(secondFile.path);
 

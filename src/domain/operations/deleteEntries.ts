@@ -4,6 +4,7 @@ import { createTrashWriter } from './trashWriter';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { reportError } from '../../utils/errors';
+import { foldCase } from '../../utils/paths';
 import { throttleProgress } from '../../utils/throttleProgress';
 import { getFreedBytes, type StorageChange } from '../storage/storageChange';
 import { findVolume } from '../storage/volumes';
@@ -116,8 +117,16 @@ export async function deleteEntries(
 
   async function checkEntryAndKeptCopy(entry: StorageEntry): Promise<DeletionFailureReason | null> {
     const keptCopy = keptCopies?.get(entry.path);
-    if (keptCopy && (confirmedPaths.has(keptCopy.path) || (await checkEntry(context, keptCopy)))) {
-      return 'lastCopy';
+    if (keptCopy) {
+      // A file that is listed under two spellings would pass for its own copy.
+      const isSameFile = foldCase(keptCopy.path) === foldCase(entry.path);
+      if (
+        isSameFile ||
+        confirmedPaths.has(keptCopy.path) ||
+        (await checkEntry(context, keptCopy))
+      ) {
+        return 'lastCopy';
+      }
     }
     return checkEntry(context, entry);
   }

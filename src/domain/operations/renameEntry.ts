@@ -3,7 +3,7 @@ import { type MoveFailureReason, moveToNumberedPath, toMoveFailureReason } from 
 import type { OperationContext } from './operationContext';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
-import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
+import { foldCase, getBaseName, getParentPath, joinPath } from '../../utils/paths';
 import { isReservedPath } from '../storage/volumes';
 import { isInTrash } from '../trash/trashLayout';
 
@@ -12,11 +12,6 @@ export interface RenameResult {
   path: string;
   /** `interrupted` leaves a temporary name; `ignored` means that the volume kept the old one. */
   failureReason: MoveFailureReason | 'invalidName' | 'interrupted' | 'ignored' | null;
-}
-
-/** Shared storage also takes "ß" for "ss", and a composed accent for a decomposed one. */
-function foldCase(path: string): string {
-  return path.toLowerCase().toUpperCase().normalize('NFD');
 }
 
 /** Only a listing shows the letter case of a name. A failed listing counts as a match. */

@@ -146,8 +146,11 @@ function setChildren(
   parent: IndexedDirectory,
   entryByName: Map<string, StorageEntry | null>,
 ): IndexedDirectory[] {
-  removeSubdirectories(index, parent, (name) => entryByName.has(name));
-  const files = filterFiles(parent, (name) => !entryByName.has(name));
+  // A change can spell an existing name in another letter case, which must not index it twice.
+  const lowercaseNames = new Set([...entryByName.keys()].map((name) => name.toLowerCase()));
+  const isUpdated = (name: string) => lowercaseNames.has(name.toLowerCase());
+  removeSubdirectories(index, parent, isUpdated);
+  const files = filterFiles(parent, (name) => !isUpdated(name));
   const newDirectories: IndexedDirectory[] = [];
   for (const [name, entry] of entryByName) {
     if (entry?.type === 'directory') {

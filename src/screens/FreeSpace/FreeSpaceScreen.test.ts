@@ -164,15 +164,34 @@ describe('Free up space', () => {
     expect(requestCacheClear).toHaveBeenCalledTimes(1);
   });
 
-  it('drops an excluded file from the suggestions', async () => {
-    await openFreeSpace([oldArchive]);
-    await pressButton(/^Old downloads/);
+  it('drops an excluded file, also one that is shown under another name', async () => {
+    await openFreeSpace([createFileEntry({ path: 'Download/.trashed-1700000000-a.zip' })]);
+    await pressButton(/^Other apps' trash/);
 
     await pressButton('Preview a.zip');
     await pressButton('Never show this');
     await pressButton('Back');
 
     expect(await screen.findByText('Nothing to suggest')).toBeOnTheScreen();
+  });
+
+  it('cannot confirm a plan that still holds a file excluded since', async () => {
+    await openFreeSpace([oldArchive]);
+    await pressButton(/^Old downloads/);
+    await pressButton('Preview a.zip');
+    const suggestionsModule = jest.requireActual('../../domain/suggestions/findFileSuggestions');
+    const spy = jest
+      .spyOn(suggestionsModule, 'findCandidates')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Never show this');
+    await pressButton('Back');
+    await pressCheckbox('Old downloads');
+    await pressButton(/^Review plan/);
+
+    await screen.findByText('Goes to Trash · 600 MB');
+    spy.mockRestore();
+    expect(screen.getByRole('button', { name: /^Move to Trash .*item$/ })).toBeDisabled();
   });
 
   it('reads no further file after the duplicate search is cancelled', async () => {
@@ -209,5 +228,20 @@ describe('Free up space', () => {
     await openFreeSpace([], { installedApps: createFakeInstalledApps({ apps }) });
 
     expect(await screen.findByRole('button', { name: /^Unused apps/ })).toHaveTextContent(/10 MB/);
+  });
+
+  it('stops suggesting an unused app once it holds the last copy of a duplicate', async () => {
+    const app = createFakeApp('Notes', { lastUsedAtMs: getTimeDaysAgo(100) });
+    const copies = [
+      `Android/media/${app.packageName}/a.jpg`,
+      'Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Images/a (1).jpg',
+    ].map((path) => createFileEntry({ path, sizeBytes: 4 * MB, contentId: 'a' }));
+    await openFreeSpace(copies, { installedApps: createFakeInstalledApps({ apps: [app] }) });
+    await pressCheckbox('Duplicates');
+
+    await confirmPlan();
+    await pressButton('Done');
+
+    expect(await screen.findByText('Nothing to suggest')).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 
 import { useDatabase } from '../../context/DatabaseContext';
+import { findMediaOwners } from '../../domain/apps/appMedia';
 import { findCompressedPaths } from '../../domain/compressionQueue/findCompressedPaths';
 import type { Database } from '../../domain/database/database';
 import { findKeptCopies, type KeptCopies } from '../../domain/keptCopies/findKeptCopies';
@@ -15,15 +16,21 @@ import { showError } from '../../store/messageSlice';
 /** Stores that the user keeps `file` instead of `previousCopy`. */
 export type ChooseCopy = (file: StorageEntry, previousCopy: StorageEntry) => void;
 
+interface WithheldFiles extends KeptCopies {
+  /** The apps whose uninstallation would delete a kept copy. */
+  packageNames: ReadonlySet<string>;
+}
+
 /** No suggestion may offer a compressed copy or its original, so both count as kept copies. */
 async function findWithheldFiles(
   database: Database,
   index: StorageIndex,
   signal: AbortSignal,
-): Promise<KeptCopies> {
+): Promise<WithheldFiles> {
   const { paths, chosenPaths } = await findKeptCopies(database, index, signal);
-  const compressedPaths = await findCompressedPaths(database, index, signal);
-  return { paths: new Set([...paths, ...compressedPaths]), chosenPaths };
+  const withheldPaths = [...paths, ...(await findCompressedPaths(database, index, signal))];
+  const packageNames = await findMediaOwners(withheldPaths, signal);
+  return { paths: new Set(withheldPaths), chosenPaths, packageNames };
 }
 
 /** Reads the kept copies for each new `index`, which follows every deletion and move. */

@@ -16,7 +16,10 @@ export function useSuggestions() {
   const indexState = useStorageIndex();
   const index = getFinishedIndex(indexState);
   const { fileSuggestions, ...searchState } = useFileSuggestions(index);
-  const { status: appsStatus, suggestion: unusedApps } = useUnusedApps(index);
+  const { status: appsStatus, suggestion: unusedApps } = useUnusedApps(
+    index,
+    searchState.keptCopyState.value?.packageNames,
+  );
   const trashItems = useTrash(useVolume()).value?.items;
   const ownTrash = useMemo(() => createPart('ownTrash', { files: trashItems }), [trashItems]);
 

@@ -2,6 +2,11 @@ import { clearHistory } from './clearRecords';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFileEntry } from '../../../test/fakes/fileTree';
+import {
+  createMediaPhone,
+  createVideoEntry,
+  launchQueue,
+} from '../../../test/support/compressionQueue';
 import { listTrashItems, TRASH_ALL } from '../../../test/support/trash';
 import { createAppStore } from '../../store/createAppStore';
 import { runCleanup } from '../../store/storageOperations';
@@ -20,5 +25,18 @@ describe('clearHistory', () => {
 
     expect(await database.queryRows('SELECT path FROM journal')).toEqual([]);
     expect(await listTrashItems(fileSystem)).toHaveLength(1);
+  });
+
+  it('removes a replacement whose result was open when the process ended', async () => {
+    const video = createVideoEntry('DCIM/a.mp4');
+    const services = createMediaPhone([video]);
+    const queue = await launchQueue(services);
+    await queue.compressFiles([video]);
+    await queue.replaceAll();
+    const { dispatch, database } = await launchQueue(services);
+
+    await dispatch(clearHistory());
+
+    expect(await database.queryRows('SELECT job FROM compression_jobs')).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ import { clearDailyTotals } from '../../domain/growth/dailyTotals';
 import { clearJournal } from '../../domain/journal/journal';
 import { clearDecisions } from '../../domain/swipeReview/decisionTable';
 import { clearCleanupLog } from '../../store/cleanupLogSlice';
+import { closeBatch } from '../../store/compressionQueue';
 import type { AppThunk } from '../../store/createAppStore';
 import { showError, showMessage } from '../../store/messageSlice';
 import { clearNotificationHistory } from '../../store/notificationHistorySlice';
@@ -24,6 +25,7 @@ export function clearHistory(): AppThunk<Promise<void>> {
       if (dispatch(checkCollectionLoaded('cleanupLog'))) {
         dispatch(clearCleanupLog());
         // Last, so that a failing database keeps nothing else from being cleared.
+        await dispatch(closeBatch());
         await clearJobHistory(jobStore, services.fileSystem);
         await clearJournal(database);
         await clearDailyTotals(database);

@@ -1,10 +1,12 @@
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile, realpath, rename, stat, writeFile } from 'node:fs/promises';
 
 import {
   createDatabase,
   type Database,
   type DatabaseFault,
 } from '../../src/domain/database/database';
+import type { DatabasePort } from '../../src/ports/database';
+import { createErrorHandler } from '../../src/utils/errors';
 import { createFakeDatabase } from '../../test/fakes/fakeDatabase';
 
 const FAULT_DESCRIPTIONS: Record<DatabaseFault, string> = {
@@ -14,6 +16,14 @@ const FAULT_DESCRIPTIONS: Record<DatabaseFault, string> = {
   newerVersion: 'is from a newer version of Sparebyte',
   unavailable: "does not have Sparebyte's schema",
 };
+
+/** True for another program's database. Every version of Sparebyte's has `kept_copies`. */
+async function hasForeignSchema(port: DatabasePort): Promise<boolean> {
+  const rows = await port
+    .executeSql('SELECT name FROM sqlite_schema')
+    .catch(createErrorHandler('readSchema', []));
+  return rows.length > 0 && !rows.some(({ name }) => name === 'kept_copies');
+}
 
 /**
  * Runs `task` on an in-memory copy of the database file, which is created if it is missing, and
@@ -33,6 +43,8 @@ export async function runWithDatabase<Result>(
   if (storedBytes.length === 1) {
     // SQLite would take this file for an empty database.
     port.setFailure('file is not a database');
+  } else if (await hasForeignSchema(port)) {
+    port.setFailure('no such table: kept_copies');
   }
   let faultDescription: string | null = null;
   const result = await task(
@@ -48,9 +60,10 @@ export async function runWithDatabase<Result>(
       `The --database file ${databasePath} ${faultDescription}, so it was ignored and left unchanged.`,
     );
   } else {
-    const temporaryPath = `${databasePath}.${process.pid}.tmp`;
-    await writeFile(temporaryPath, await port.exportBytes());
-    await rename(temporaryPath, databasePath);
+    const filePath = await realpath(databasePath);
+    const temporaryPath = `${filePath}.${process.pid}.tmp`;
+    await writeFile(temporaryPath, await port.exportBytes(), { mode: (await stat(filePath)).mode });
+    await rename(temporaryPath, filePath);
   }
   return result;
 }

@@ -3,6 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
+import { createFakeDatabase } from '../../test/fakes/fakeDatabase';
 import { renderScene } from '../../test/fakes/fakePhotoPixels';
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 
@@ -136,5 +137,15 @@ describe('scan command with --database', () => {
       duplicateGroups: [expect.any(Array)],
     });
     expect(readFileSync(databasePath, 'utf8')).toBe('Not a database');
+  });
+
+  it("leaves another program's database unchanged", async () => {
+    const database = createFakeDatabase();
+    await database.executeSql('CREATE TABLE notes (text)');
+    const bytes = Buffer.from(await database.exportBytes());
+    writeFileSync(databasePath, bytes);
+
+    expect(findDuplicates().stderr).toContain("does not have Sparebyte's schema");
+    expect(readFileSync(databasePath).equals(bytes)).toBe(true);
   });
 });

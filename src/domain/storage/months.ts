@@ -54,6 +54,14 @@ export async function groupByMonth<File extends StorageEntry>(
   return groups;
 }
 
+/** Groups `files`, which can be in any order. The months and their files are newest first. */
+export async function listMonths<File extends StorageEntry>(
+  files: readonly File[],
+  slicer: TimeSlicer,
+): Promise<MonthGroup<File>[]> {
+  return groupByMonth(await sortNewestFirst(files, slicer), slicer);
+}
+
 /** A selection with one group for each month, and the group "directory" for `directories`. */
 export function createMonthSelection<Entry extends StorageEntry>(
   months: readonly MonthGroup<Entry>[],

@@ -11,12 +11,7 @@ import { DeletionDialog } from '../../components/storage/DeletionDialog';
 import { FileList } from '../../components/storage/list/FileList';
 import { FileViewer } from '../../components/storage/viewer/FileViewer';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
-import {
-  createMonthSelection,
-  groupByMonth,
-  type MonthGroup,
-  sortNewestFirst,
-} from '../../domain/storage/months';
+import { createMonthSelection, listMonths, type MonthGroup } from '../../domain/storage/months';
 import { getSelectionState } from '../../domain/storage/selection';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
@@ -37,10 +32,7 @@ interface Props {
 function useInitialMonths(files: StorageEntry[]): MonthGroup[] | undefined {
   const [initialFiles] = useState(files);
   const loadMonths = useCallback(
-    async (signal: AbortSignal) => {
-      const slicer = createTimeSlicer(signal);
-      return groupByMonth(await sortNewestFirst(initialFiles, slicer), slicer);
-    },
+    (signal: AbortSignal) => listMonths(initialFiles, createTimeSlicer(signal)),
     [initialFiles],
   );
   return useAsyncResult('groupDiscardedFiles', loadMonths).value;

@@ -1,4 +1,4 @@
-import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../domain/storage/months';
+import { listMonths, type MonthGroup, sortNewestFirst } from '../../domain/storage/months';
 import {
   type Decision,
   findDecision,
@@ -72,7 +72,7 @@ export async function listMonthProgress(
   storedDecisions: StoredDecisions,
   slicer: TimeSlicer,
 ): Promise<MonthProgress[]> {
-  const groups = await groupByMonth(await sortNewestFirst(files, slicer), slicer);
+  const groups = await listMonths(files, slicer);
   const months = groups.map((group) => ({ ...group, decidedCount: 0, discardedCount: 0 }));
   for (const month of months) {
     await slicer.forEach(month.files, (file) => {

@@ -1,5 +1,5 @@
 import type { DisplayEntry } from '../../components/storage/displayEntry';
-import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../domain/storage/months';
+import { listMonths, type MonthGroup } from '../../domain/storage/months';
 import type { TrashContent } from '../../domain/trash/listTrash';
 import type { TrashItem } from '../../domain/trash/trashLayout';
 import { sortInSlices } from '../../utils/sortInSlices';
@@ -33,6 +33,6 @@ export async function createTrashList(
     ...content,
     directories,
     items: await sortInSlices(files.concat(directories), compareItems, slicer),
-    months: await groupByMonth(await sortNewestFirst(files, slicer), slicer),
+    months: await listMonths(files, slicer),
   };
 }

@@ -8,8 +8,8 @@ import {
 } from '../../../domain/storage/selection';
 import { isReservedPath } from '../../../domain/storage/volumes';
 import type { StorageEntry, Volume } from '../../../ports/fileSystem';
-import { getFileCategory, isVisualCategory } from '../../../utils/fileCategories';
 import { getBaseName } from '../../../utils/paths';
+import { isMediaFile } from '../listing/entryList';
 
 /** The URIs of one share must fit in a Binder transaction, whose buffer is 1 MB. */
 const MAX_SHARE_COUNT = 100;
@@ -22,10 +22,6 @@ export type EntryAction = ChangeAction | 'share' | 'compress';
 
 function isFile(entry: StorageEntry): boolean {
   return entry.type === 'file';
-}
-
-function isPhotoOrVideo(entry: StorageEntry): boolean {
-  return isFile(entry) && isVisualCategory(getFileCategory(getBaseName(entry.path)));
 }
 
 function isCardCandidate(rootPath: string, entry: StorageEntry): boolean {
@@ -54,7 +50,7 @@ export function describeUnavailability(
         ? null
         : t`Folders can't be shared. Select only files.`;
     case 'compress':
-      return getSelectedEntries(selection).every(isPhotoOrVideo)
+      return getSelectedEntries(selection).every(isMediaFile)
         ? null
         : t`Only photos and videos can be compressed.`;
     case 'rename':

@@ -43,8 +43,8 @@ function isHiddenBelow(directoryPath: string, path: string): boolean {
   return path.includes('/.', directoryPath.length);
 }
 
-export function isMediaFile(entry: StorageEntry, name = getBaseName(entry.path)): boolean {
-  return entry.type === 'file' && isVisualCategory(getFileCategory(name));
+export function isMediaFile(entry: StorageEntry): boolean {
+  return entry.type === 'file' && isVisualCategory(getFileCategory(getBaseName(entry.path)));
 }
 
 function isGridLayout(view: BrowserView, mediaCount: number, entryCount: number): boolean {
@@ -60,12 +60,12 @@ function createListBuilder(view: BrowserView, index: StorageIndex | null) {
   const hiddenEntries: StorageEntry[] = [];
   let mediaCount = 0;
 
-  function addEntry(entry: StorageEntry, name: string): void {
+  function addEntry(entry: StorageEntry): void {
     if (!view.showsHidden && isHiddenBelow(view.directoryPath, entry.path)) {
       hiddenEntries.push(entry);
     } else {
       matchingEntries.push(entry);
-      mediaCount += isMediaFile(entry, name) ? 1 : 0;
+      mediaCount += isMediaFile(entry) ? 1 : 0;
     }
   }
 
@@ -129,7 +129,7 @@ export async function listFilteredEntries(
 
   function addIfMatching(entry: StorageEntry, name: string): void {
     if (matchesQuery(name)) {
-      addEntry(entry, name);
+      addEntry(entry);
     }
   }
   function visitFile(file: IndexedFile, directory: IndexedDirectory): void {

@@ -1,4 +1,4 @@
-import { groupByMonth, type MonthGroup, sortNewestFirst } from '../../../domain/storage/months';
+import { listMonths, type MonthGroup } from '../../../domain/storage/months';
 import type { ChatApp } from '../../../domain/suggestions/chatMedia';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
@@ -104,6 +104,5 @@ export async function createReviewList(
       setFiles.forEach((setFile) => list.visibleFiles.push(setFile));
     }
   });
-  const newestFiles = await sortNewestFirst(list.selectableFiles, slicer);
-  return { ...list, months: await groupByMonth(newestFiles, slicer) };
+  return { ...list, months: await listMonths(list.selectableFiles, slicer) };
 }

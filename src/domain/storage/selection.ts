@@ -2,6 +2,11 @@ import { sumSizes, type Totals } from './storageIndex';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { appendToGroup } from '../../utils/grouping';
 
+/** A file, a directory or an app. */
+interface SizedEntry {
+  sizeBytes: number;
+}
+
 export type SelectionRule<Entry> = (entry: Entry) => boolean;
 
 /** Whether none, all or some of the entries are selected, as `aria-checked` takes it. */
@@ -21,7 +26,7 @@ interface SelectionGroup<Entry> {
  * Entries are compared by identity. A function with an optional `groupKey` applies to that group,
  * or else to the whole list.
  */
-export interface Selection<Entry extends StorageEntry = StorageEntry> {
+export interface Selection<Entry extends SizedEntry = StorageEntry> {
   groups: ReadonlyMap<string, SelectionGroup<Entry>>;
   getGroupKey: (entry: Entry) => string;
 }
@@ -29,7 +34,7 @@ export interface Selection<Entry extends StorageEntry = StorageEntry> {
 export const SELECT_ALL = () => true;
 export const SELECT_NONE = () => false;
 
-function createGroup<Entry extends StorageEntry>(
+function createGroup<Entry extends SizedEntry>(
   entries: readonly Entry[],
   rule: SelectionRule<Entry>,
 ): SelectionGroup<Entry> {
@@ -38,11 +43,11 @@ function createGroup<Entry extends StorageEntry>(
   return { entries, rule, matchingEntries, toggledEntries: new Set(), selectedTotals };
 }
 
-function listGroups<Entry extends StorageEntry>({ groups }: Selection<Entry>, groupKey?: string) {
+function listGroups<Entry extends SizedEntry>({ groups }: Selection<Entry>, groupKey?: string) {
   return [...groups].filter(([key]) => groupKey === undefined || key === groupKey);
 }
 
-function updateGroups<Entry extends StorageEntry>(
+function updateGroups<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   groupKey: string | undefined,
   update: (group: SelectionGroup<Entry>) => SelectionGroup<Entry>,
@@ -55,7 +60,7 @@ function updateGroups<Entry extends StorageEntry>(
 }
 
 /** Starts with the `entries` that match `rule` selected. Without `getGroupKey` they are one group. */
-export function createSelection<Entry extends StorageEntry>(
+export function createSelection<Entry extends SizedEntry>(
   entries: readonly Entry[],
   rule: SelectionRule<Entry>,
   getGroupKey: (entry: Entry) => string = () => '',
@@ -66,7 +71,7 @@ export function createSelection<Entry extends StorageEntry>(
 }
 
 /** Like `createSelection`, for entries that are already grouped by `getGroupKey`. */
-export function createGroupedSelection<Entry extends StorageEntry>(
+export function createGroupedSelection<Entry extends SizedEntry>(
   entriesByKey: ReadonlyMap<string, readonly Entry[]>,
   rule: SelectionRule<Entry>,
   getGroupKey: (entry: Entry) => string,
@@ -79,7 +84,7 @@ export function createGroupedSelection<Entry extends StorageEntry>(
 }
 
 /** Selects the entries that match `rule`, and deselects the others. */
-export function selectEntries<Entry extends StorageEntry>(
+export function selectEntries<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   rule: SelectionRule<Entry>,
   groupKey?: string,
@@ -88,7 +93,7 @@ export function selectEntries<Entry extends StorageEntry>(
 }
 
 /** Selects every entry, or none if all of them are selected. */
-export function toggleAllEntries<Entry extends StorageEntry>(
+export function toggleAllEntries<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   groupKey?: string,
 ): Selection<Entry> {
@@ -97,7 +102,7 @@ export function toggleAllEntries<Entry extends StorageEntry>(
 }
 
 /** `entry` must be in the list. The cost does not depend on the length of the list. */
-export function toggleEntry<Entry extends StorageEntry>(
+export function toggleEntry<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   entry: Entry,
 ): Selection<Entry> {
@@ -116,7 +121,7 @@ export function toggleEntry<Entry extends StorageEntry>(
 }
 
 /** Removes `entry` from the list. */
-export function removeEntry<Entry extends StorageEntry>(
+export function removeEntry<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   entry: Entry,
 ): Selection<Entry> {
@@ -142,7 +147,7 @@ export function createSelectedPathRule<Entry extends StorageEntry>(
   return createPathRule(getSelectedEntries(selection));
 }
 
-export function isSelected<Entry extends StorageEntry>(
+export function isSelected<Entry extends SizedEntry>(
   { groups, getGroupKey }: Selection<Entry>,
   entry: Entry,
 ): boolean {
@@ -150,7 +155,7 @@ export function isSelected<Entry extends StorageEntry>(
   return group !== undefined && group.rule(entry) !== group.toggledEntries.has(entry);
 }
 
-export function getSelectedEntries<Entry extends StorageEntry>(
+export function getSelectedEntries<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   groupKey?: string,
 ): Entry[] {
@@ -164,7 +169,7 @@ export function getSelectedEntries<Entry extends StorageEntry>(
   return selectedEntries;
 }
 
-export function getSelectionTotals<Entry extends StorageEntry>(
+export function getSelectionTotals<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   groupKey?: string,
 ): Totals {
@@ -176,7 +181,7 @@ export function getSelectionTotals<Entry extends StorageEntry>(
   return totals;
 }
 
-export function getSelectionState<Entry extends StorageEntry>(
+export function getSelectionState<Entry extends SizedEntry>(
   selection: Selection<Entry>,
   groupKey?: string,
 ): SelectionState {

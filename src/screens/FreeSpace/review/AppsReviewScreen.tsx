@@ -11,7 +11,15 @@ import { Screen } from '../../../components/Screen';
 import { Touchable } from '../../../components/Touchable';
 import { VirtualList } from '../../../components/VirtualList';
 import type { AppWithMedia } from '../../../domain/apps/appMedia';
-import { sumSizes } from '../../../domain/storage/storageIndex';
+import {
+  createSelection,
+  getSelectedEntries,
+  getSelectionState,
+  getSelectionTotals,
+  isSelected,
+  toggleAllEntries,
+  toggleEntry,
+} from '../../../domain/storage/selection';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
 import { formatDate } from '../../../utils/formatDate';
@@ -20,17 +28,17 @@ import { describeItemCount, getTopicAppearance } from '../topicAppearance';
 
 export function AppsReviewScreen({ suggestion, plannedItems, onChoose }: ReviewProps) {
   const { apps = [], sizeBytes } = suggestion;
-  const [selectedApps, setSelectedApps] = useState(plannedItems.apps ?? []);
-  const isAllSelected = selectedApps.length === apps.length;
+  const [selection, setSelection] = useState(() => {
+    const plannedNames = new Set(plannedItems.apps?.map((app) => app.packageName));
+    return createSelection(apps, (app) => plannedNames.has(app.packageName));
+  });
 
   function renderApp({ item: app }: { item: AppWithMedia }) {
-    const otherApps = selectedApps.filter(({ packageName }) => packageName !== app.packageName);
-    const isSelected = otherApps.length < selectedApps.length;
     return (
       <AppRow
         app={app}
-        isSelected={isSelected}
-        onToggle={() => setSelectedApps(isSelected ? otherApps : [...otherApps, app])}
+        isSelected={isSelected(selection, app)}
+        onToggle={() => setSelection(toggleEntry(selection, app))}
       />
     );
   }
@@ -42,9 +50,12 @@ export function AppsReviewScreen({ suggestion, plannedItems, onChoose }: ReviewP
       footer={
         <ReviewFooter
           suggestion={suggestion}
-          selectedTotals={{ count: selectedApps.length, sizeBytes: sumSizes(selectedApps) }}
-          listSelectedItems={() => ({ apps: selectedApps })}
-          selectAll={{ isAllSelected, onPress: () => setSelectedApps(isAllSelected ? [] : apps) }}
+          selectedTotals={getSelectionTotals(selection)}
+          listSelectedItems={() => ({ apps: getSelectedEntries(selection) })}
+          selectAll={{
+            isAllSelected: getSelectionState(selection) === true,
+            onPress: () => setSelection(toggleAllEntries(selection)),
+          }}
           onChoose={onChoose}
         />
       }

@@ -1,14 +1,17 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { MediaCodecPort } from '../../ports/mediaCodec';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { createErrorHandler } from '../../utils/errors';
+import { getBaseName, getExtension } from '../../utils/paths';
 import { MB } from '../../utils/units';
 import { estimateVideoBytes } from '../media/estimateSize';
-import { readVideoProperties } from '../media/readVideoProperties';
 import { getVersionKey } from '../storage/storageIndex';
 
 const MIN_VIDEO_BYTES = 100 * MB;
 const MIN_SAVED_FRACTION = 0.3;
 const PROBE_CONCURRENCY = 4;
+/** The containers whose tracks can be validated after compression. */
+const COMPRESSIBLE_EXTENSIONS = ['mp4', 'm4v', 'mov', '3gp', '3gpp', '3g2'];
 
 export interface VideoSavingsOptions {
   mediaCodec: Pick<MediaCodecPort, 'probeVideo'>;
@@ -23,12 +26,16 @@ export async function estimateVideoSavings(
   { mediaCodec, savingsCache, signal }: VideoSavingsOptions,
 ): Promise<Map<StorageEntry, number>> {
   async function estimateSavedBytes({ path, sizeBytes }: StorageEntry): Promise<number> {
-    const properties = await readVideoProperties(mediaCodec, path);
+    const properties = await mediaCodec.probeVideo(path).catch(createErrorHandler('probeVideo'));
     return properties ? sizeBytes - estimateVideoBytes({ ...properties, sizeBytes }, 'medium') : 0;
   }
 
   const savings = new Map<StorageEntry, number>();
-  const candidates = files.filter((file) => file.sizeBytes >= MIN_VIDEO_BYTES);
+  const candidates = files.filter(
+    ({ path, sizeBytes }) =>
+      sizeBytes >= MIN_VIDEO_BYTES &&
+      COMPRESSIBLE_EXTENSIONS.includes(getExtension(getBaseName(path))),
+  );
   await forEachConcurrently(
     candidates,
     { concurrency: PROBE_CONCURRENCY, signal },

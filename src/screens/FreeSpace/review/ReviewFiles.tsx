@@ -6,10 +6,11 @@ import type { ReviewAction } from './reviewState';
 import { EmptyState } from '../../../components/EmptyState';
 import { type FileGrid, FileList } from '../../../components/storage/list/FileList';
 import { SelectableRow } from '../../../components/storage/list/SelectableRow';
+import { VirtualList } from '../../../components/VirtualList';
 import { isSelected, type Selection } from '../../../domain/storage/selection';
 import type { SuggestedFile } from '../../../domain/suggestions/suggestion';
 import { formatDate } from '../../../utils/formatDate';
-import { SetList } from '../sets/SetList';
+import { SetCard } from '../sets/SetCard';
 
 export type ReviewLayout = 'list' | 'grid' | 'sets';
 
@@ -42,7 +43,13 @@ export function ReviewFiles(props: Props) {
     ),
   };
   if (layout === 'sets') {
-    return <SetList sets={list.sets} onKeep={onKeep} {...controls} {...listParts} />;
+    return (
+      <VirtualList
+        data={list.sets}
+        renderItem={({ item }) => <SetCard files={item} onKeep={onKeep} {...controls} />}
+        {...listParts}
+      />
+    );
   }
 
   const grid: FileGrid<SuggestedFile> = {

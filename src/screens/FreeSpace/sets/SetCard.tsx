@@ -21,7 +21,8 @@ import { formatBytes } from '../../../utils/formatNumber';
 const INITIAL_FILE_COUNT = 6;
 const FILES_PER_EXPANSION = 30;
 
-export interface SetControls extends MemberActions {
+interface Props extends MemberActions {
+  files: SuggestedFile[];
   /** It has no kept copy, so no control can select a whole set. */
   selection: Selection<SuggestedFile>;
 }
@@ -34,11 +35,7 @@ function describeSet(files: SuggestedFile[]): string {
 }
 
 /** Similar photos or identical files. `files[0]` is the one that stays. */
-export function SetCard({
-  files,
-  selection,
-  ...actions
-}: SetControls & { files: SuggestedFile[] }) {
+export function SetCard({ files, selection, ...actions }: Props) {
   const styles = useThemedStyles(createStyles);
   const [keptFile, ...extraFiles] = files;
   // The path ties the expansion to this set, because the list recycles the card.

@@ -47,8 +47,11 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
     moveCachedFiles(database, moves).catch(createErrorHandler('moveCachedFiles'));
   }
   // A file that the user has moved, or restores from the trash, is no longer marked as discarded.
-  const vacatedPaths = removedPaths.concat(moves.map((move) => move.sourcePath));
-  removeDecisions(database, vacatedPaths).catch(createErrorHandler('removeSwipeDecisions'));
+  // Neither is an identical file at the target of a move, which is now the only copy.
+  const movedPaths = moves.flatMap((move) => [move.sourcePath, move.target.path]);
+  removeDecisions(database, removedPaths.concat(movedPaths)).catch(
+    createErrorHandler('removeSwipeDecisions'),
+  );
 }
 
 /** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */

@@ -14,6 +14,7 @@ import { launchStore } from '../../test/support/launchStore';
 import { findDuplicates } from '../domain/duplicates/findDuplicates';
 import { readJournalEntries } from '../domain/journal/journal';
 import { readKeptCopyRows, saveKeptCopies } from '../domain/keptCopies/keptCopyTable';
+import { loadDecisions, saveDecisions } from '../domain/swipeReview/decisionTable';
 import { MB } from '../utils/units';
 
 const trip = createDirectoryEntry({ path: 'Pictures/Trip' });
@@ -73,6 +74,18 @@ describe('runCardMove', () => {
     await moveToCard();
 
     expect(getState().settings.excludedPaths).toEqual([expectedPath]);
+  });
+
+  it('undoes the discard of a backup that becomes the only copy', async () => {
+    const { database, fileSystem, moveToCard } = await launchWithCard();
+    const backup = { ...photo, contentId: 'a', path: CARD_PHOTO_PATH };
+    fileSystem.writeEntry({ ...backup, path: photo.path });
+    fileSystem.writeEntry(backup);
+    await saveDecisions(database, [backup], 'discard');
+
+    await moveToCard();
+
+    expect((await loadDecisions(database)).size).toBe(0);
   });
 
   it('keeps the identity of unaffected exclusions, on which the searches depend', async () => {

@@ -89,7 +89,7 @@ export function useFileSuggestions(index: StorageIndex | null) {
   const isSearching = statuses.includes('loading') || duplicateSearch.status === 'running';
   const hasFailed = statuses.includes('failed');
   // Otherwise `fileSuggestions` are the previous ones, which may be shown but not acted on.
-  const isCurrent = candidatesResult.status === 'loaded' && status === 'loaded';
+  const isCurrent = status === 'loaded';
   return {
     fileSuggestions,
     isCurrent,

@@ -9,7 +9,7 @@ import { advanceTime, readStoredSessions, skipTests, startTest } from '../suppor
 import {
   openTool,
   pressButton,
-  pressRadio,
+  pressTab,
   readStoredField,
   renderApp,
   user,
@@ -72,7 +72,7 @@ describe('Double tap confirms nothing', () => {
     await openTool('Notifications');
     await pressButton('Mute Shop');
     await pressButton('Mute app');
-    await pressRadio(/^Muted/);
+    await pressTab(/^Muted/);
 
     await doubleTap('Unmute', 'Unmute');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTool, pressButton, pressRadio, renderApp, user } from '../support/renderApp';
+import { openTool, pressButton, pressRadio, pressTab, renderApp, user } from '../support/renderApp';
 
 const SHOP = { packageName: 'com.example.shop', appLabel: 'Shop' };
 
@@ -26,7 +26,7 @@ describe('Mute with exceptions', () => {
     expect([...activeNotifications.values()]).toEqual(deliveries);
     await renderApp(services);
     await openTool('Notifications');
-    await pressRadio('History');
+    await pressTab('History');
     const [latestDismissedRow] = await screen.findAllByRole('button', { name: /Dismissed$/ });
     expect(latestDismissedRow).toHaveTextContent(/^20% off/);
   });

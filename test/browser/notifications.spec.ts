@@ -17,7 +17,7 @@ test('grants access, dismisses by swipe and finds the notification in History', 
   await page.mouse.up();
   await expect(title).toHaveCount(0);
 
-  await tapElement(page.getByRole('radio', { name: 'History' }));
+  await tapElement(page.getByRole('tab', { name: 'History' }));
   await page.getByLabel('Search history').fill('bakery');
   await expect(page.getByText(/^Harbor Bank · .* · Dismissed$/)).toBeVisible();
 });

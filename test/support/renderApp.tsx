@@ -37,6 +37,10 @@ export async function pressRadio(name) {
   await user.press(await screen.findByRole('radio', { name }));
 }
 
+export async function pressTab(name) {
+  await user.press(await screen.findByRole('tab', { name }));
+}
+
 /** Presses the tile on Home whose title is `title`. */
 export async function openTool(title) {
   await pressButton(new RegExp(`^${title},`));

@@ -16,7 +16,7 @@ export function AppSummary({ app, detail }: { app: AppIdentity; detail: string }
         <AppText variant="bodyStrong" numberOfLines={2}>
           {app.appLabel}
         </AppText>
-        <AppText variant="detail" color="secondaryText">
+        <AppText variant="caption" color="secondaryText">
           {detail}
         </AppText>
       </View>

@@ -70,14 +70,14 @@ export function MuteDialog({ app, onClose }: { app: AppIdentity; onClose: () => 
         />
       )}
       {hasValidKeywords && <MutePreview rule={rule} />}
-      <AppText variant="detail" color="secondaryText">
-        {t`Calls, alarms and ongoing notifications stay in the shade. The rest may still make a sound: turn it off with Sound settings in a notification's menu.`}
-      </AppText>
       <Banner
         icon="alert-outline"
         accent="orange"
         message={t`You could miss its other alerts, such as health or security warnings.`}
       />
+      <AppText variant="detail" color="secondaryText">
+        {t`Calls, alarms and ongoing notifications stay in the shade. The rest may still make a sound: turn it off with Sound settings in a notification's menu.`}
+      </AppText>
     </AppDialog>
   );
 }

@@ -11,6 +11,7 @@ import { PersistenceFaultBanner } from '../../components/PersistenceFaultBanner'
 import { PillButton } from '../../components/PillButton';
 import { RowSurface } from '../../components/RowSurface';
 import { VirtualList } from '../../components/VirtualList';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatList } from '../../i18n/formatText';
 import { useAppDispatch } from '../../store/hooks';
@@ -32,6 +33,7 @@ function describeRule({ mode, keywords }: MutedApp): string {
 
 export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const dispatch = useAppDispatch();
   const [appToEdit, setAppToEdit] = useState<MutedApp | null>(null);
 
@@ -43,7 +45,7 @@ export function MutedAppList({ mutedApps }: { mutedApps: MutedApp[] }) {
           <AppSummary app={app} detail={t`Since ${date}`} />
           <MuteButton appLabel={app.appLabel} isMuted onPress={() => setAppToEdit(app)} />
         </View>
-        <View style={styles.line}>
+        <View style={!isFontLarge && styles.line}>
           <AppText variant="detail" style={styles.rule}>
             {describeRule(app)}
           </AppText>
@@ -86,5 +88,5 @@ const createStyles = ({ spacing }: Theme) =>
       paddingBottom: spacing.xxs,
     },
     line: { flexDirection: 'row', alignItems: 'center' },
-    rule: { flex: 1, paddingVertical: spacing.xs },
+    rule: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
@@ -16,6 +17,7 @@ interface Props {
 /** The text of a notification row. A press shows it in full. */
 export function NotificationContent({ title, text, caption }: Props) {
   const styles = useThemedStyles(createStyles);
+  const titleLineCount = useIsFontLarge() ? 2 : 1;
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [title, text]);
   return (
     <Touchable
@@ -24,12 +26,12 @@ export function NotificationContent({ title, text, caption }: Props) {
       style={styles.content}
     >
       {title ? (
-        <AppText variant="bodyStrong" numberOfLines={isExpanded ? undefined : 1}>
+        <AppText variant="bodyStrong" numberOfLines={isExpanded ? undefined : titleLineCount}>
           {title}
         </AppText>
       ) : null}
       {text || !title ? (
-        <AppText variant="detail" numberOfLines={isExpanded ? undefined : 2}>
+        <AppText variant="detail" numberOfLines={isExpanded ? undefined : titleLineCount * 2}>
           {text || t`This notification has no text.`}
         </AppText>
       ) : null}

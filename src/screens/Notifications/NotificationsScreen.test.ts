@@ -6,6 +6,7 @@ import {
   pressButton,
   pressMenuItem,
   pressRadio,
+  pressTab,
   renderApp,
   user,
 } from '../../../test/support/renderApp';
@@ -109,9 +110,9 @@ describe('listener access', () => {
     notifications.setStatus('noAccess');
     await screen.findByText('Notification access needed');
 
-    await pressRadio('History');
+    await pressTab('History');
     expect(await screen.findByText('Parcel')).toBeOnTheScreen();
-    await pressRadio('Muted');
+    await pressTab('Muted');
     expect(await screen.findByText('No muted apps')).toBeOnTheScreen();
   });
 
@@ -130,7 +131,7 @@ describe('History', () => {
     await openNotifications([ONGOING, { title: 'Message' }]);
 
     await pressButton('Clear all');
-    await pressRadio('History');
+    await pressTab('History');
 
     expect(await screen.findByRole('button', { name: /Dismissed$/ })).toHaveTextContent(/^Message/);
     expect(screen.getByText('Uploading')).toBeOnTheScreen();
@@ -138,7 +139,7 @@ describe('History', () => {
 
   it('lists only the notifications of the selected app', async () => {
     await openNotifications([{ appLabel: 'Shop', title: 'Parcel' }, { title: 'Dinner' }]);
-    await pressRadio('History');
+    await pressTab('History');
 
     await pressRadio('Shop');
 
@@ -153,7 +154,7 @@ describe('History', () => {
   ])('offers %s for a record', async (label, portName, methodName, expectedArguments) => {
     const services = await openNotifications([{}]);
     const method = jest.spyOn(services[portName], methodName).mockResolvedValue(undefined);
-    await pressRadio('History');
+    await pressTab('History');
 
     await pressButton('Options for Book club');
     await pressMenuItem(label);
@@ -163,7 +164,7 @@ describe('History', () => {
 
   it('lists only the notifications that match the search', async () => {
     await openNotifications([{ title: 'Parcel' }, { title: 'Dinner' }]);
-    await pressRadio('History');
+    await pressTab('History');
 
     await user.paste(await screen.findByLabelText('Search history'), 'parcel');
 
@@ -184,7 +185,7 @@ describe('muting', () => {
 
   it('keeps a muted notification in History', async () => {
     const { notifications } = await openNotifications([{}]);
-    await pressRadio('History');
+    await pressTab('History');
     await pressButton('Options for Book club');
     await pressMenuItem('Mute app');
     await pressButton('Mute app');
@@ -219,7 +220,7 @@ describe('muting', () => {
     await pressRadio('Only when it contains…');
     await user.paste(screen.getByLabelText(/^Words/), 'joined');
     await pressButton('Mute app');
-    await pressRadio('Muted · 1');
+    await pressTab('Muted · 1');
 
     await pressButton('Edit mute for Chat');
     await user.paste(screen.getByDisplayValue('joined'), 'joined, left');
@@ -246,7 +247,7 @@ describe('muting', () => {
     const { notifications } = await openNotifications([{}]);
     await pressButton('Mute Chat');
     await pressButton('Mute app');
-    await pressRadio('Muted · 1');
+    await pressTab('Muted · 1');
 
     await pressButton('Unmute');
 

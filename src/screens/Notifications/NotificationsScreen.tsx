@@ -1,23 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AccessExplainer } from './AccessExplainer';
 import { groupByApp } from './appGroups';
 import { CurrentList } from './CurrentList';
 import { HistoryList } from './HistoryList';
 import { MutedAppList } from './MutedAppList';
+import { TopTabs } from './TopTabs';
 import { useListenerState } from './useListenerState';
 import { useSystemPages } from './useSystemPages';
 import { EmptyState } from '../../components/EmptyState';
-import { FilterBar, type FilterOption } from '../../components/FilterBar';
+import type { FilterOption } from '../../components/FilterBar';
 import { LoadingState } from '../../components/LoadingState';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useAppSelector } from '../../store/hooks';
-import type { Theme } from '../../theme/themes';
 
 function ListenerDisconnected() {
   const { openAccessSettings } = useSystemPages();
@@ -37,7 +35,6 @@ function ListenerDisconnected() {
 type TabName = 'current' | 'history' | 'muted';
 
 export function NotificationsScreen() {
-  const styles = useThemedStyles(createStyles);
   const listenerState = useListenerState();
   const { openAccessSettings } = useSystemPages();
   const mutedApps = useAppSelector((state) => state.mutedApps.apps);
@@ -60,13 +57,13 @@ export function NotificationsScreen() {
     {
       value: 'current',
       label: t({ message: 'Current', context: 'notifications' }),
-      count: currentCount || undefined,
+      count: currentCount,
     },
     { value: 'history', label: t`History` },
     {
       value: 'muted',
       label: t({ message: 'Muted', context: 'apps' }),
-      count: mutedApps.length || undefined,
+      count: mutedApps.length,
     },
   ];
 
@@ -80,15 +77,7 @@ export function NotificationsScreen() {
         )
       }
     >
-      <View style={styles.tabs}>
-        <FilterBar
-          label={t`Show`}
-          isWrapping
-          options={tabs}
-          selectedValue={tabName}
-          onSelect={setTabName}
-        />
-      </View>
+      <TopTabs tabs={tabs} selectedValue={tabName} onSelect={setTabName} />
       {tabName === 'current' && isConnected && (
         <CurrentList groups={groups} activeNotifications={activeNotifications} />
       )}
@@ -99,8 +88,3 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
-
-const createStyles = ({ spacing }: Theme) =>
-  StyleSheet.create({
-    tabs: { paddingHorizontal: spacing.lg },
-  });

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { pickMedia, runBatch } from '../../../test/support/compressorFlow';
 import { createMediaDevice } from '../../../test/support/mediaDevice';
@@ -9,6 +11,7 @@ import {
   openTool,
   pressButton,
   pressRadio,
+  pressTab,
   renderApp,
   user,
 } from '../../../test/support/renderApp';
@@ -103,12 +106,38 @@ describe('JobResults', () => {
     expect(device.isOriginalIntact('a.mp4')).toBe(true);
   });
 
+  it('keeps the dialog above the footer after a photo comparison', async () => {
+    await showResult({ 'a.jpg': await createPhoto() });
+    fireEvent(screen.getByText('Done'), 'layout', { nativeEvent: { layout: { height: 76 } } });
+    await pressButton('Compare a.jpg');
+    fireEvent(screen.getByText('Before and after'), 'requestClose');
+
+    await requestReplace();
+
+    expect(StyleSheet.flatten(screen.UNSAFE_getByType(Dialog).props.style).marginBottom).toBe(76);
+  });
+
+  it('names no kept copy in the history of an undone replacement', async () => {
+    await showResult();
+    await requestReplace();
+    await pressButton('Move to Trash');
+    await pressButton('Undo');
+    await screen.findByText('1 copy saved');
+    await pressButton('Back');
+
+    await pressTab('Settings');
+    await pressButton(/^Cleanup history/);
+    await pressButton(/to Trash/);
+
+    expect(await screen.findByText(/^Restored ·/)).not.toHaveTextContent(/Kept instead/);
+  });
+
   it('only preselects Replace when keepOriginalDefault is off', async () => {
     const device = createMediaDevice({ 'a.mp4': createVideo() });
     await renderApp(device.services);
-    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await pressTab('Settings');
     await user.press(screen.getByRole('switch', { name: /^Keep originals/ }));
-    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await pressTab('Home');
 
     await openTool('Compressor');
     await pressButton('Choose photos and videos');

@@ -102,7 +102,11 @@ export function JobResults({ title, subtitle, jobs: liveJobs, isReplaceDefault, 
           hasOutput(job) ? (
             <CopyRow job={job} replacement={replacement} />
           ) : (
-            <StatusRow file={job.source} status={describeJob(job)} />
+            <StatusRow
+              file={job.source}
+              status={describeJob(job)}
+              hasFailed={job.state === 'failed'}
+            />
           )
         }
       />

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { FooterHeightProvider } from '../../context/FooterHeightContext';
 import { useServices } from '../../context/ServicesContext';
 import type { DoneJob } from '../../domain/compressionQueue/job';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -49,31 +50,34 @@ export function PhotoComparison({ job, onClose }: { job: DoneJob; onClose: () =>
     <Modal animationType="fade" onRequestClose={onClose}>
       {/* A modal is a separate window, with insets of its own. */}
       <SafeAreaProvider style={styles.background}>
-        <Screen
-          title={t`Before and after`}
-          subtitle={getBaseName(job.output.path)}
-          headerActions={zoomButton}
-          footer={versionPicker}
-          onBack={onClose}
-        >
-          <View style={styles.frame}>
-            {versions.map(({ file, value: path, label }) => (
-              <View
-                key={path}
-                accessible
-                role="img"
-                aria-label={label}
-                aria-hidden={path !== visiblePath}
-                style={[
-                  isZoomed ? styles.zoomed : StyleSheet.absoluteFill,
-                  path !== visiblePath && styles.hidden,
-                ]}
-              >
-                <mediaPreview.MediaImage file={file} contentFit="contain" isZoomed={isZoomed} />
-              </View>
-            ))}
-          </View>
-        </Screen>
+        {/* This footer must not overwrite the height of the one below the modal. */}
+        <FooterHeightProvider>
+          <Screen
+            title={t`Before and after`}
+            subtitle={getBaseName(job.output.path)}
+            headerActions={zoomButton}
+            footer={versionPicker}
+            onBack={onClose}
+          >
+            <View style={styles.frame}>
+              {versions.map(({ file, value: path, label }) => (
+                <View
+                  key={path}
+                  accessible
+                  role="img"
+                  aria-label={label}
+                  aria-hidden={path !== visiblePath}
+                  style={[
+                    isZoomed ? styles.zoomed : StyleSheet.absoluteFill,
+                    path !== visiblePath && styles.hidden,
+                  ]}
+                >
+                  <mediaPreview.MediaImage file={file} contentFit="contain" isZoomed={isZoomed} />
+                </View>
+              ))}
+            </View>
+          </Screen>
+        </FooterHeightProvider>
       </SafeAreaProvider>
     </Modal>
   );

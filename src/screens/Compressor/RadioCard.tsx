@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +10,6 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
 interface Props<Value> {
-  /** Names the group for TalkBack. */
   label: string;
   options: { value: Value; title: string; description: string }[];
   selectedValue: Value;
@@ -21,6 +21,9 @@ export function RadioCard<Value>({ label, options, selectedValue, onSelect }: Pr
   const { colors } = useTheme();
   return (
     <Card>
+      <AppText role="heading" variant="label" color="secondaryText">
+        {label}
+      </AppText>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map(({ value, title, description }) => {
           const isSelected = value === selectedValue;

@@ -22,10 +22,10 @@ export function ReplaceDialog({ jobs, ...dialogProps }: Props) {
   const count = jobs.length;
   const lossList = formatLosses([...new Set(jobs.flatMap((job) => job.losses))]);
   const note = joinSentences(
+    lossList !== '' && t`You will lose: ${lossList}.`,
     isInPlace
       ? t`Each smaller copy takes its original's folder, name and date.`
       : t`The smaller copies stay in the Compressed album.`,
-    lossList !== '' && t`You will lose: ${lossList}.`,
     isInPlace && hasPendingJobs && t`Only “Delete now” makes room for the remaining items.`,
   );
 

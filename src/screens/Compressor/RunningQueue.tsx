@@ -73,7 +73,7 @@ export function RunningQueue({ jobs }: { jobs: CompressionJob[] }) {
       ? describeRequiredSpace(job.source)
       : describeJob(job, jobFraction);
     return (
-      <StatusRow file={job.source} status={status}>
+      <StatusRow file={job.source} status={status} hasFailed={job.state === 'failed'}>
         {job === runningJob && (
           <ProgressBar label={t`This item`} fraction={jobFraction} height={4} />
         )}

@@ -13,10 +13,11 @@ import { getBaseName } from '../../utils/paths';
 interface Props extends PropsWithChildren {
   file: StorageEntry;
   status: string;
+  hasFailed?: boolean;
 }
 
 /** Unlike `EntryRow`, it has no action and its second line wraps. */
-export function StatusRow({ file, status, children }: Props) {
+export function StatusRow({ file, status, hasFailed, children }: Props) {
   const styles = useThemedStyles(createStyles);
   const maxLineCount = useIsFontLarge() ? undefined : 1;
   return (
@@ -26,7 +27,7 @@ export function StatusRow({ file, status, children }: Props) {
         <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
           {getBaseName(file.path)}
         </AppText>
-        <AppText variant="detail" color="secondaryText">
+        <AppText variant="detail" color={hasFailed ? 'danger' : 'secondaryText'}>
           {status}
         </AppText>
         {children}

@@ -61,7 +61,7 @@ export function CleanupFileRow({ file }: { file: CleanupFile }) {
     file.sizeBytes ? `${t(label)} · ${formatBytes(file.sizeBytes)}` : t(label),
     formatDirectory(getParentPath(file.path)),
   ];
-  if (file.keptCopyPath) {
+  if (file.keptCopyPath && status !== 'restored') {
     const name = getBaseName(file.keptCopyPath);
     const directory = formatDirectory(getParentPath(file.keptCopyPath));
     lines.push(

@@ -1,4 +1,11 @@
-import { formatDate, formatDateTime, formatMonth, formatTime, formatWeekday } from './formatDate';
+import {
+  formatCalendarDate,
+  formatDate,
+  formatDateTime,
+  formatMonth,
+  formatTime,
+  formatWeekday,
+} from './formatDate';
 import { setFormatLocale } from './formatLocale';
 
 describe('date formatters', () => {
@@ -23,5 +30,14 @@ describe('date formatters', () => {
     setFormatLocale({ languageTag, uses24HourClock });
 
     expect(formatTime(`2026-03-14T${time}:00`)).toMatch(pattern);
+  });
+
+  it.each([
+    ['2026-11-05', '5 Nov 2026'],
+    ['unknown', 'unknown'],
+  ])('formats the calendar date %s as %s', (isoDate, expectedText) => {
+    setFormatLocale({ languageTag: 'en-GB', uses24HourClock: true });
+
+    expect(formatCalendarDate(isoDate)).toBe(expectedText);
   });
 });

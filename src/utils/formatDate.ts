@@ -17,6 +17,12 @@ export function formatDate(time: Time): string {
   return getDateFormat(DATE_OPTIONS).format(new Date(time));
 }
 
+/** "14 Mar 2026" for "2026-03-14" in every time zone. Returns an invalid `isoDate` unchanged. */
+export function formatCalendarDate(isoDate: string): string {
+  const timeMs = new Date(`${isoDate}T00:00:00`).getTime();
+  return Number.isNaN(timeMs) ? isoDate : formatDate(timeMs);
+}
+
 /** "14 Mar 2026, 09:30". */
 export function formatDateTime(time: Time): string {
   return getDateFormat({ ...DATE_OPTIONS, ...getClockOptions() }).format(new Date(time));

@@ -10,7 +10,7 @@ Board: fjord
 
 System
 Android version: 15
-Security patch: 2026-11-05
+Security patch: 5 Nov 2026
 Build: NV3A.261105.007
 
 Display

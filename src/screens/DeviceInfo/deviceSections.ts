@@ -11,6 +11,7 @@ import type {
   MemoryStatus,
 } from '../../ports/deviceInfo';
 import type { DiskSpace } from '../../ports/fileSystem';
+import { formatCalendarDate } from '../../utils/formatDate';
 import {
   formatBytes,
   formatDecimal,
@@ -89,7 +90,10 @@ export function buildDeviceSections(
       title: t`System`,
       fields: [
         createField(t`Android version`, details.androidVersion),
-        createField(t`Security patch`, details.securityPatch),
+        createField(
+          t`Security patch`,
+          details.securityPatch && formatCalendarDate(details.securityPatch),
+        ),
         createField(t({ message: 'Build', context: 'system build number' }), details.buildId),
       ],
     },

@@ -8,6 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { PhoneFacts } from '../../domain/phoneTests/phoneFacts';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { describeReading } from '../../i18n/describeReading';
+import { formatCalendarDate } from '../../utils/formatDate';
 import { formatBytes, UNAVAILABLE_TEXT } from '../../utils/formatNumber';
 
 function formatModelName(phone: Pick<PhoneFacts, 'manufacturer' | 'model'> | undefined): string {
@@ -41,7 +42,10 @@ function FactRows({ facts }: { facts: PhoneFacts }) {
       />
       <FieldRow label={t`Usable storage`} value={storageBytes ? formatBytes(storageBytes) : null} />
       <FieldRow label={t`Usable RAM`} value={memoryBytes ? formatBytes(memoryBytes) : null} />
-      <FieldRow label={t`Security patch`} value={facts.securityPatch} />
+      <FieldRow
+        label={t`Security patch`}
+        value={facts.securityPatch && formatCalendarDate(facts.securityPatch)}
+      />
       <ListRow
         icon="battery-heart-outline"
         accent={facts.battery.health === 'good' ? 'green' : 'orange'}

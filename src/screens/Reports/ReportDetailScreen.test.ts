@@ -63,7 +63,7 @@ describe('ReportDetailScreen', () => {
     expect(await screen.findByText('Android 15')).toBeOnTheScreen();
     expect(screen.getByLabelText('Usable storage: 64 GB')).toBeOnTheScreen();
     expect(screen.getByLabelText('Usable RAM: 8 GB')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Security patch: 2026-11-05')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Security patch: 5 Nov 2026')).toBeOnTheScreen();
     expect(screen.getByText(/^412 charge cycles/)).toBeOnTheScreen();
   });
 

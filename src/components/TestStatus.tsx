@@ -25,6 +25,15 @@ export const STATUS_APPEARANCE: Record<TestStatus, StatusAppearance> = {
 
 export const TEST_STATUSES = Object.keys(STATUS_APPEARANCE) as TestStatus[];
 
+/** Captions below a count, which some languages put in the plural. */
+const COUNT_LABELS: Record<TestStatus, MessageDescriptor> = {
+  pass: msg({ message: 'Passed', context: 'number of tests' }),
+  fail: msg({ message: 'Failed', context: 'number of tests' }),
+  skipped: msg({ message: 'Skipped', context: 'number of tests' }),
+  // "Not supported" would wrap the row at 360 dp.
+  unsupported: msg`N/A`,
+};
+
 function describeResultCount(status: TestStatus, count: number): string {
   switch (status) {
     case 'pass':
@@ -56,11 +65,9 @@ export function TestStatusLabel({ status, count }: { status: TestStatus; count?:
 
 export function TestStatusCounts({ session }: { session: TestSession }) {
   const statistics = TEST_STATUSES.map((status) => {
-    const { label, color } = STATUS_APPEARANCE[status];
     const count = countResults(session, status);
-    // The full label of the fourth card would wrap the row at 360 dp.
-    const shortLabel = status === 'unsupported' ? t`N/A` : t(label);
-    return { label: shortLabel, value: String(count), color: count > 0 ? color : undefined };
+    const color = count > 0 ? STATUS_APPEARANCE[status].color : undefined;
+    return { label: t(COUNT_LABELS[status]), value: String(count), color };
   });
   return <StatCards statistics={statistics} />;
 }

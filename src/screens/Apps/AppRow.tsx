@@ -38,7 +38,7 @@ export function AppRow({ app, isSizePending }: Props) {
           <AppIcon packageName={packageName} label={label} />
           <View style={styles.fill}>
             <View style={!isFontLarge && styles.titleLine}>
-              <AppText variant="bodyStrong" numberOfLines={2} style={styles.label}>
+              <AppText variant="bodyStrong" numberOfLines={2} style={!isFontLarge && styles.fill}>
                 {label}
               </AppText>
               <TotalSize app={app} isSizePending={isSizePending} />
@@ -102,7 +102,6 @@ const createStyles = ({ spacing }: Theme) =>
       justifyContent: 'space-between',
       gap: spacing.xs,
     },
-    label: { flexShrink: 1 },
-    sizeParts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
-    sizePart: { minWidth: '31%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+    sizeParts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+    sizePart: { minWidth: '28%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   });

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/FieldRow';
 import { IconBadge } from '../../components/IconBadge';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
@@ -21,11 +22,12 @@ const SECTION_BADGES = {
 
 export function SectionCard({ section: { id, title, fields } }: { section: DeviceSection }) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   return (
     <Card>
       <View style={styles.heading}>
         <IconBadge {...SECTION_BADGES[id]} />
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={isFontLarge ? 'bodyStrong' : 'heading'}>
           {title}
         </AppText>
       </View>
@@ -39,5 +41,5 @@ export function SectionCard({ section: { id, title, fields } }: { section: Devic
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   });

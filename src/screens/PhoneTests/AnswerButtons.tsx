@@ -5,6 +5,7 @@ import type { AttemptState } from './useTestAttempt';
 import { AppText } from '../../components/AppText';
 import { PillButton, type PillButtonProps } from '../../components/PillButton';
 import type { TestStatus } from '../../domain/phoneTests/testSession';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 
@@ -86,10 +87,11 @@ export function AnswerButtons({
 
 function ButtonRow({ buttons }: { buttons: PillButtonProps[] }) {
   const styles = useThemedStyles(createStyles);
+  const widthStyle = useIsFontLarge() ? styles.labelWidth : styles.equalWidth;
   return (
     <View style={styles.row}>
       {buttons.map((button) => (
-        <PillButton key={button.label} {...button} style={styles.button} />
+        <PillButton key={button.label} {...button} style={[styles.button, widthStyle]} />
       ))}
     </View>
   );
@@ -97,6 +99,8 @@ function ButtonRow({ buttons }: { buttons: PillButtonProps[] }) {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.xs },
-    button: { flex: 1, paddingHorizontal: spacing.xxs },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+    button: { paddingHorizontal: spacing.xs },
+    equalWidth: { flex: 1 },
+    labelWidth: { flexGrow: 1 },
   });

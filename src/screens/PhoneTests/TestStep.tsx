@@ -103,6 +103,9 @@ export function TestStep(props: Props) {
     return () => clearTimeout(timer);
   }, [automaticStatus, isAutoAdvancing]);
 
+  // It leads once the test has stopped, because long instructions would push it out of view.
+  const outcomeBanner = <OutcomeBanner state={state} recordedStatus={recordedResult?.status} />;
+
   return (
     <Screen
       title={t(TEST_TITLES[testId])}
@@ -138,11 +141,12 @@ export function TestStep(props: Props) {
             description={t`This phone doesn't have the hardware for this test.`}
           />
         )}
+        {!isActive && outcomeBanner}
         {state.status !== 'idle' && state.status !== 'unsupported' && (
           <AppText color="secondaryText">{t(instructions)}</AppText>
         )}
         {isActive && <Component key={attemptCount} onOutcome={reportOutcome} />}
-        <OutcomeBanner state={state} recordedStatus={recordedResult?.status} />
+        {isActive && outcomeBanner}
         {isSupported && (
           <NoteField note={note} isUnsaved={note.trim() !== recordedNote} onChange={setNote} />
         )}

@@ -31,7 +31,9 @@ export function SessionRow({ session, onPress }: Props) {
           accent={hasFailure ? 'red' : 'blue'}
           title={formatDateTime(session.startedAt)}
           description={describeSessionProgress(session)}
-          trailing={<Icon name="chevron-right" color={colors.secondaryText} size={20} />}
+          trailing={
+            !isFontLarge && <Icon name="chevron-right" color={colors.secondaryText} size={20} />
+          }
         />
         <View style={!isFontLarge && styles.countGrid}>
           {TEST_STATUSES.map((status) => (

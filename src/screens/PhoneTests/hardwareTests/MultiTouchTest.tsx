@@ -4,7 +4,7 @@ import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, View } f
 
 import { FullScreenOverlay } from './FullScreenOverlay';
 import { CELL_COUNT, getCellIndex, type GridSize, TouchGrid } from './TouchGrid';
-import { AppText } from '../../../components/AppText';
+import { ClampedText } from '../../../components/ClampedText';
 import { PillButton } from '../../../components/PillButton';
 import type { Reading } from '../../../domain/phoneTests/reading';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -65,15 +65,15 @@ export function MultiTouchTest({ onOutcome }: TestProps) {
         style={styles.touchArea}
       >
         <TouchGrid touchedCells={touchedCells} />
-        <AppText variant="title" align="center">
+        <ClampedText variant="title" align="center">
           {isGridComplete
             ? t`Touch with several fingers, then let go`
             : t`Wipe away every square with several fingers`}
-        </AppText>
-        <AppText align="center">{t`A square that stays is a dead area.`}</AppText>
-        <AppText variant="bodyStrong" align="center" aria-live="polite">
+        </ClampedText>
+        <ClampedText align="center">{t`A square that stays is a dead area.`}</ClampedText>
+        <ClampedText variant="bodyStrong" align="center" aria-live="polite">
           {t`Most fingers at once: ${maxTouchCount}`}
-        </AppText>
+        </ClampedText>
         <PillButton label={t`Done`} onPress={finishTest} />
         {touches.map(({ identifier, pageX, pageY }) => (
           <View

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatList, joinSentences } from './formatText';
 import type { DeletionResult } from '../domain/operations/deleteEntries';
+import { countPermanentDeletions } from '../domain/operations/deletionResults';
 import type { RestoreResult } from '../domain/operations/restoreItems';
 import { sumSizes, type Totals } from '../domain/storage/storageIndex';
 import type { StorageEntry } from '../ports/fileSystem';
@@ -59,7 +60,7 @@ export function describeTrashed({ count, sizeBytes }: Totals): string {
 
 export function describeDeletion(result: DeletionResult): string {
   const { deletedPaths, trashedItems, cancelledCount } = result;
-  const deletedCount = deletedPaths.length - trashedItems.length;
+  const deletedCount = countPermanentDeletions(result);
   const failedCount = result.failures.length;
   const size = formatBytes(result.freedBytes);
   return joinSentences(

@@ -8,6 +8,7 @@ import { FailureRow } from './FailureRow';
 import { RestoreDialog } from './RestoreDialog';
 import { useDiskSpace } from '../../context/VolumeContext';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
+import { countPermanentDeletions } from '../../domain/operations/deletionResults';
 import type { RestoreResult } from '../../domain/operations/restoreItems';
 import { sumSizes } from '../../domain/storage/storageIndex';
 import { useRestore } from '../../hooks/useRestore';
@@ -77,8 +78,8 @@ export function CleanupResult({ title, result, headline, onDone, children }: Pro
   const diskSpace = useDiskSpace();
   const [undoResult, setUndoResult] = useState<RestoreResult | null>(null);
   const restore = useRestore(setUndoResult);
-  const { deletedPaths, trashedItems, failures } = result;
-  const deletedCount = deletedPaths.length - trashedItems.length;
+  const { trashedItems, failures } = result;
+  const deletedCount = countPermanentDeletions(result);
   const trashedCount = trashedItems.length - (undoResult?.restoredCount ?? 0);
 
   const summary = (

@@ -3,7 +3,7 @@ import type { OperationContext } from './operationContext';
 import { diagnoseFailure, type TransferFailureReason } from './transferFailures';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { joinPath } from '../../utils/paths';
-import { isInTrash } from '../trash/trashLayout';
+import { isTrashPath } from '../storage/volumes';
 
 export type CreationFailureReason = TransferFailureReason | 'invalidName';
 
@@ -20,8 +20,7 @@ export async function createSubdirectory(
     return 'invalidName';
   }
   try {
-    const isTrashPath = volumes.some(({ rootPath }) => isInTrash(rootPath, path));
-    if (isTrashPath || (await fileSystem.getEntryInfo(path))) {
+    if (isTrashPath(volumes, path) || (await fileSystem.getEntryInfo(path))) {
       return 'nameInUse';
     }
     await fileSystem.createDirectory(path);

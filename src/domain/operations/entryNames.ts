@@ -1,4 +1,5 @@
 import type { StorageEntry } from '../../ports/fileSystem';
+import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
 import { countUtf8Bytes } from '../../utils/utf8';
 
 export const MAX_NAME_BYTES = 255;
@@ -62,4 +63,12 @@ export function createNumberedName(
   return shortenedStem === ''
     ? createNumberedName(name, 'other', sequenceNumber)
     : shortenedStem + suffix;
+}
+
+export function createNumberedPath(
+  path: string,
+  type: StorageEntry['type'],
+  sequenceNumber: number,
+): string {
+  return joinPath(getParentPath(path), createNumberedName(getBaseName(path), type, sequenceNumber));
 }

@@ -1,4 +1,4 @@
-import { createNumberedName } from './entryNames';
+import { createNumberedPath } from './entryNames';
 import type { OperationContext } from './operationContext';
 import type { DirectoryListing, FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { forEachConcurrently } from '../../utils/concurrency';
@@ -6,8 +6,7 @@ import { getErrorCode, reportError } from '../../utils/errors';
 import { getBaseName, getParentPath, isDescendantPath, joinPath } from '../../utils/paths';
 import { throttleProgress } from '../../utils/throttleProgress';
 import type { EntryMove } from '../storage/storageChange';
-import { isReservedPath } from '../storage/volumes';
-import { isInTrash } from '../trash/trashLayout';
+import { isReservedPath, isTrashPath } from '../storage/volumes';
 
 export type MoveFailureReason =
   'missing' | 'nameInUse' | 'ownDescendant' | 'reserved' | 'locked' | 'readOnly';
@@ -89,8 +88,7 @@ export async function moveToNumberedPath(
   firstNumber = 1,
 ): Promise<{ path: string; sequenceNumber: number }> {
   for (let sequenceNumber = firstNumber; ; sequenceNumber += 1) {
-    const name = createNumberedName(getBaseName(targetPath), entry.type, sequenceNumber);
-    const path = joinPath(getParentPath(targetPath), name);
+    const path = createNumberedPath(targetPath, entry.type, sequenceNumber);
     // A shortened name can equal the source name, and that move would do nothing.
     if (path.toLowerCase() === entry.path.toLowerCase()) {
       continue;
@@ -135,7 +133,7 @@ export async function moveEntries(
     const targetPath = joinPath(targetDirectoryPath, getBaseName(entry.path));
     if (isReservedPath(volumes, entry.path)) {
       failures.push({ path: entry.path, reason: 'reserved' });
-    } else if (volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath))) {
+    } else if (isTrashPath(volumes, targetPath)) {
       failures.push({ path: entry.path, reason: 'nameInUse' });
     } else if (isMoveIntoItself(entry, targetDirectoryPath)) {
       failures.push({ path: entry.path, reason: 'ownDescendant' });

@@ -4,8 +4,7 @@ import type { OperationContext } from './operationContext';
 import type { FileSystemPort, StorageEntry } from '../../ports/fileSystem';
 import { createErrorHandler, reportError } from '../../utils/errors';
 import { foldCase, getBaseName, getParentPath, joinPath } from '../../utils/paths';
-import { isReservedPath } from '../storage/volumes';
-import { isInTrash } from '../trash/trashLayout';
+import { isReservedPath, isTrashPath } from '../storage/volumes';
 
 export interface RenameResult {
   /** Where the entry is now, also after a failure. */
@@ -48,12 +47,11 @@ async function renameThroughTemporaryName(
     : { path: entry.path, failureReason: 'ignored' };
 }
 
-async function moveToName(
+async function renameToPath(
   fileSystem: FileSystemPort,
   entry: StorageEntry,
-  name: string,
+  targetPath: string,
 ): Promise<RenameResult> {
-  const targetPath = joinPath(getParentPath(entry.path), name);
   try {
     if (foldCase(targetPath) === foldCase(entry.path)) {
       return await renameThroughTemporaryName(fileSystem, entry, targetPath);
@@ -78,13 +76,13 @@ export async function renameEntry(
     return { path: entry.path, failureReason: 'invalidName' };
   }
   const targetPath = joinPath(getParentPath(entry.path), name);
-  if (volumes.some(({ rootPath }) => isInTrash(rootPath, targetPath))) {
+  if (isTrashPath(volumes, targetPath)) {
     return { path: entry.path, failureReason: 'nameInUse' };
   }
   if (name === getBaseName(entry.path)) {
     return { path: entry.path, failureReason: null };
   }
-  const result = await moveToName(fileSystem, entry, name);
+  const result = await renameToPath(fileSystem, entry, targetPath);
   if (result.path !== entry.path) {
     recordChange({
       type: 'moved',

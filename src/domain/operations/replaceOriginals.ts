@@ -1,5 +1,6 @@
 import { deleteEntries, type DeletionOptions, type DeletionResult } from './deleteEntries';
 import { checkEntry, type DeletionFailureReason } from './deletionChecks';
+import { createEmptyResult } from './deletionResults';
 import {
   planReplacement,
   type ReplacementContext,
@@ -12,10 +13,6 @@ import { throttleProgress } from '../../utils/throttleProgress';
 import type { DoneJob } from '../compressionQueue/job';
 import type { StorageChange } from '../storage/storageChange';
 import { createDeletionId } from '../trash/trashLayout';
-
-function createEmptyResult(): DeletionResult {
-  return { deletedPaths: [], trashedItems: [], failures: [], freedBytes: 0, cancelledCount: 0 };
-}
 
 function createFailureResult({ source }: DoneJob, reason: DeletionFailureReason): DeletionResult {
   return { ...createEmptyResult(), failures: [{ path: source.path, reason }] };

@@ -1,4 +1,4 @@
-import { changeExtension, createNumberedName } from './entryNames';
+import { changeExtension, createNumberedPath } from './entryNames';
 import type { OperationContext } from './operationContext';
 import { deletePartialFiles } from './partialFiles';
 import { getVolume, transferFile } from './transferFile';
@@ -18,8 +18,7 @@ export interface ReplacementContext extends OperationContext {
 export async function findUnusedPath(fileSystem: FileSystemPort, path: string): Promise<string> {
   let unusedPath = path;
   for (let sequenceNumber = 1; await fileSystem.getEntryInfo(unusedPath); sequenceNumber += 1) {
-    const name = createNumberedName(getBaseName(path), 'file', sequenceNumber);
-    unusedPath = joinPath(getParentPath(path), name);
+    unusedPath = createNumberedPath(path, 'file', sequenceNumber);
   }
   return unusedPath;
 }

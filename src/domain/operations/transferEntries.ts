@@ -1,4 +1,4 @@
-import { createNumberedName } from './entryNames';
+import { createNumberedPath } from './entryNames';
 import type { MoveResult } from './moveEntries';
 import type { OperationContext } from './operationContext';
 import { deletePartialFiles } from './partialFiles';
@@ -15,7 +15,7 @@ import { createProgressTracker, type TransferProgress } from './transferProgress
 import type { StorageEntry } from '../../ports/fileSystem';
 import { AbortError, createErrorHandler, getErrorCode, reportError } from '../../utils/errors';
 import { getFileCategory, isVisualCategory } from '../../utils/fileCategories';
-import { getBaseName, getParentPath, joinPath } from '../../utils/paths';
+import { getBaseName, getParentPath } from '../../utils/paths';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 import { type EntryMove, getFreedBytes } from '../storage/storageChange';
 import { findVolume, hasSameModifiedTime, isReservedPath } from '../storage/volumes';
@@ -92,8 +92,7 @@ async function mergeFile(
       await commitTransfer(context, source, { ...info, path }, options.mode);
       return { ...source, path };
     }
-    const name = createNumberedName(getBaseName(targetPath), 'file', sequenceNumber);
-    path = joinPath(getParentPath(targetPath), name);
+    path = createNumberedPath(targetPath, 'file', sequenceNumber);
   }
 }
 

@@ -10,16 +10,16 @@ import { findVolume } from '../storage/volumes';
 
 /** A cancellation takes effect between two ranges. The slowest cards write one in about 2 s. */
 export const TRANSFER_RANGE_BYTES = 8_388_608;
-export const COMPARISON_CONCURRENCY = 2;
+const COMPARISON_CONCURRENCY = 2;
 const FAT_MAX_FILE_BYTES = 2 ** 32 - 1;
-/** Writing takes about this share of a file's time, and comparing takes the rest. */
-const WRITE_SHARE = 0.8;
+/** Writing takes about this fraction of a file's time, and comparing takes the rest. */
+const WRITE_FRACTION = 0.8;
 
 export type TransferMode = 'move' | 'copy';
 
 interface RangeOptions {
   signal?: AbortSignal;
-  /** Called with the finished share of the file, from 0 to 1. */
+  /** Called with the finished fraction of the file, from 0 to 1. */
   onFraction?: (fraction: number) => void;
 }
 
@@ -112,9 +112,9 @@ async function createVerifiedCopy(
   const { fileSystem } = context;
   const volume = getVolume(context, targetPath);
   const partialPath = createPartialPath(volume);
-  const reportWriting = (fraction: number) => onFraction?.(fraction * WRITE_SHARE);
+  const reportWriting = (fraction: number) => onFraction?.(fraction * WRITE_FRACTION);
   const reportComparing = (fraction: number) =>
-    onFraction?.(WRITE_SHARE + fraction * (1 - WRITE_SHARE));
+    onFraction?.(WRITE_FRACTION + fraction * (1 - WRITE_FRACTION));
 
   await prepareVolume(fileSystem, volume, source.sizeBytes);
   try {

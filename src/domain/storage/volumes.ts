@@ -38,6 +38,11 @@ export function findTrashVolume(volumes: readonly Volume[], path: string): Volum
     : volumes.find(({ rootPath }) => isDescendantPath(getTrashRootPath(rootPath), path));
 }
 
+/** True for the trash directory of any of `volumes` and everything below it. */
+export function isTrashPath(volumes: readonly Volume[], path: string): boolean {
+  return volumes.some(({ rootPath }) => isInTrash(rootPath, path));
+}
+
 /** True for a volume's root, its standard directories, its trash, and anything outside `volumes`. */
 export function isReservedPath(volumes: readonly Volume[], path: string): boolean {
   const volume = findVolume(volumes, path);

@@ -1,6 +1,7 @@
 import type { StorageEntry } from '../../ports/fileSystem';
 import type { DeletionResult } from '../operations/deleteEntries';
 import { isTrashFailure } from '../operations/deletionChecks';
+import { mergeDeletionResults } from '../operations/deletionResults';
 
 export function hasTrashFailure({ failures }: DeletionResult): boolean {
   return failures.some(({ reason }) => isTrashFailure(reason));
@@ -28,17 +29,4 @@ export function mergeRetryResult(
   const retriedPaths = new Set(retriedEntries.map((entry) => entry.path));
   const otherFailures = result.failures.filter(({ path }) => !retriedPaths.has(path));
   return mergeDeletionResults({ ...result, failures: otherFailures }, retryResult);
-}
-
-export function mergeDeletionResults(
-  first: DeletionResult,
-  second: DeletionResult,
-): DeletionResult {
-  return {
-    deletedPaths: first.deletedPaths.concat(second.deletedPaths),
-    trashedItems: first.trashedItems.concat(second.trashedItems),
-    failures: first.failures.concat(second.failures),
-    freedBytes: first.freedBytes + second.freedBytes,
-    cancelledCount: first.cancelledCount + second.cancelledCount,
-  };
 }

@@ -10,21 +10,18 @@ import { describeMoveFailure } from '../../../components/storage/failureMessages
 import { FailureSummary } from '../../../components/storage/FailureSummary';
 import { TrashFailureDialog } from '../../../components/storage/TrashFailureDialog';
 import type { DeletionResult } from '../../../domain/operations/deleteEntries';
+import {
+  countPermanentDeletions,
+  createEmptyResult,
+  mergeDeletionResults,
+} from '../../../domain/operations/deletionResults';
 import { listStepFiles, type PlanStep } from '../../../domain/plan/planSteps';
-import { hasTrashFailure, mergeDeletionResults } from '../../../domain/trash/untrashedEntries';
+import { hasTrashFailure } from '../../../domain/trash/untrashedEntries';
 import { describeDeletion } from '../../../i18n/describeDeletion';
 import { describeTransfer } from '../../../i18n/describeTransfer';
 import { joinSentences } from '../../../i18n/formatText';
 import { type PlanResult, removeSuggestedFiles } from '../../../store/runPlan';
 import { formatBytes } from '../../../utils/formatNumber';
-
-const NO_DELETION: DeletionResult = {
-  deletedPaths: [],
-  trashedItems: [],
-  failures: [],
-  freedBytes: 0,
-  cancelledCount: 0,
-};
 
 /** The paths that leave the plan after a run. What a cancel left untouched stays, except in Trash. */
 export function listProcessedPaths(steps: PlanStep[], { removal, move }: PlanResult): Set<string> {
@@ -39,7 +36,7 @@ export function listProcessedPaths(steps: PlanStep[], { removal, move }: PlanRes
 function getOutcome(result: PlanResult, deletion: DeletionResult): Omit<Headline, 'description'> {
   const freedBytes = deletion.freedBytes + (result.move?.freedBytes ?? 0);
   const size = formatBytes(freedBytes);
-  if (freedBytes > 0 || deletion.deletedPaths.length > deletion.trashedItems.length) {
+  if (freedBytes > 0 || countPermanentDeletions(deletion) > 0) {
     return { icon: 'check-bold', accent: 'green', title: t`${size} freed` };
   }
   if (result.uninstall?.uninstalled.length) {
@@ -61,7 +58,10 @@ export function PlanResultScreen({ steps, result, onDone }: Props) {
   // Set once the user has decided about the files that the trash did not take.
   const [finalRemoval, setFinalRemoval] = useState<DeletionResult | null>(null);
   const removal = finalRemoval ?? result.removal;
-  const deletion = mergeDeletionResults(purge ?? NO_DELETION, removal ?? NO_DELETION);
+  const deletion = mergeDeletionResults(
+    purge ?? createEmptyResult(),
+    removal ?? createEmptyResult(),
+  );
   const reports = [
     (purge ?? removal) && { title: t`Cleanup`, description: describeDeletion(deletion) },
     move && { title: t`Card or drive`, description: describeTransfer('move', move) },

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressRadio } from '../support/phoneTests';
-import { openTool, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/phoneTests';
+import { openTool, pressButton, pressRadio, renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,3 +1,4 @@
+import { waitUntil } from './waitUntil';
 import { createMediaFixture } from '../../dev/fixture/media';
 import { enqueueJobs } from '../../src/domain/compressionQueue/queueCommands';
 import { findReadyJobs } from '../../src/domain/compressionQueue/readyJobs';
@@ -13,7 +14,6 @@ import { refreshStorageAccess, refreshVolumes } from '../../src/store/storageSta
 import { getRelativePath } from '../../src/utils/paths';
 import { MB } from '../../src/utils/units';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { delay } from '../fakes/delay';
 import { createFakeFileSystem } from '../fakes/fakeFileSystem';
 import { createFakePermissions } from '../fakes/fakePermissions';
 import { createFileEntry } from '../fakes/fileTree';
@@ -21,7 +21,6 @@ import { createFileEntry } from '../fakes/fileTree';
 export const VIDEO_BYTES = 210 * MB;
 /** What the Medium preset makes of `VIDEO_BYTES`. */
 export const COPY_BYTES = 31_104_000;
-export const TO_TRASH = { shouldTrash: () => true };
 
 export function createVideoEntry(path, sizeBytes = VIDEO_BYTES) {
   return createFileEntry({ path, sizeBytes, ageDays: 400 });
@@ -69,9 +68,7 @@ export async function listFileSizes({ fileSystem }, rootPath = fileSystem.intern
 export async function launchQueue(services) {
   const { store, persistor, database, indexStores, jobStore } = createAppStore(services);
   const { dispatch, getState } = store;
-  while (!persistor.getState().bootstrapped) {
-    await delay(0);
-  }
+  await waitUntil(() => persistor.getState().bootstrapped);
   await dispatch(refreshStorageAccess());
   await dispatch(refreshVolumes());
   await dispatch(recoverReplacements());

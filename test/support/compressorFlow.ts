@@ -17,11 +17,11 @@ export async function runBatch() {
   await screen.findByText(/^\d+ of \d+ compressed$/);
 }
 
-/** Renders the app, and sends all files in the storage root from Files to the Compressor. */
-export async function chooseAllInFiles(serviceOverrides, firstName = /^a\.mp4/) {
+/** Renders the app, and sends all files of the root, which has a.mp4, to the Compressor. */
+export async function chooseAllInFiles(serviceOverrides) {
   const services = await renderApp(serviceOverrides);
   await openTool('Files');
-  await selectEntries(firstName);
+  await selectEntries(/^a\.mp4/);
   if (screen.queryByRole('checkbox', { name: 'Select all', checked: false })) {
     await pressCheckbox('Select all');
   }

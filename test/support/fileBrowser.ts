@@ -19,7 +19,7 @@ export async function openFiles(entries, access = 'all') {
   return services;
 }
 
-/** Enters multi-select with a long press on the first name, then checks the others. */
+/** Enters multi-select with a long press on the first name, then selects the others. */
 export async function selectEntries(firstName, ...otherNames) {
   fireEvent(await screen.findByRole('button', { name: firstName }), 'longPress');
   for (const name of otherNames) {

@@ -1,8 +1,8 @@
+import { waitUntil } from './waitUntil';
 import { createAppStore } from '../../src/store/createAppStore';
 import { syncMutedApps } from '../../src/store/mutedAppsSlice';
 import { syncNotificationHistory } from '../../src/store/notificationHistorySlice';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { delay } from '../fakes/delay';
 
 /** Runs the app's launch sequence without rendering. A second call with the same services is a restart. */
 export async function launchStore(serviceOverrides = {}) {
@@ -15,9 +15,7 @@ export async function launchStore(serviceOverrides = {}) {
     await persistor.flush();
   }
 
-  while (!persistor.getState().bootstrapped) {
-    await delay(0);
-  }
+  await waitUntil(() => persistor.getState().bootstrapped);
   await dispatchAndFlush(syncMutedApps());
   await dispatchAndFlush(syncNotificationHistory());
   return { services, database, indexStores, getState: store.getState, dispatchAndFlush };

@@ -11,10 +11,6 @@ export async function emitEvents(fakeEvent, ...payloads) {
   await act(async () => payloads.forEach((payload) => fakeEvent.emit(payload)));
 }
 
-export async function pressRadio(name) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
 /** Renders the app and opens the single test whose title is `title`. */
 export async function openTest(title, services) {
   await renderApp(services);

@@ -1,6 +1,6 @@
 import { delay } from '../fakes/delay';
 
-const POLL_INTERVAL_MS = 10;
+const POLL_INTERVAL_MS = 1;
 const TIMEOUT_MS = 20_000;
 
 /** Polls `isMet`, for a test that renders nothing and so has no `waitFor`. */

@@ -6,9 +6,9 @@ import {
   createVideoEntry,
   launchQueue,
   listFileSizes,
-  TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
+import { TRASH_ALL } from '../../../test/support/trash';
 import { runRestore } from '../../store/storageOperations';
 
 // A timer takes a millisecond, and these tests make thousands of calls.
@@ -147,7 +147,7 @@ const cardVideo = createCardEntry({ path: 'DCIM/a.mp4', sizeBytes: VIDEO_BYTES }
 
 describe.each([
   ['deleting the original', 'DCIM/a.mp4', createVideoEntry('DCIM/a.mp4'), {}],
-  ['trashing the original', 'DCIM/a.mp4', createVideoEntry('DCIM/a.mp4'), TO_TRASH],
+  ['trashing the original', 'DCIM/a.mp4', createVideoEntry('DCIM/a.mp4'), TRASH_ALL],
   ['changing the extension', 'DCIM/a.mov', createVideoEntry('DCIM/a.mov'), {}],
   ['copying to a card', 'DCIM/a.mp4', cardVideo, {}],
 ])('replacing by %s', (_, originalPath, original, options) => {
@@ -186,7 +186,7 @@ describe('undoing a replacement', () => {
     original: createVideoEntry('DCIM/a.mp4'),
     async prepare(queue, original) {
       await queue.compressFiles([original]);
-      ({ trashedItems } = await queue.replaceAll(TO_TRASH));
+      ({ trashedItems } = await queue.replaceAll(TRASH_ALL));
     },
     run: (queue) => queue.dispatch(runRestore(trashedItems)),
   };

@@ -7,8 +7,8 @@ import {
   createMediaPhone,
   createVideoEntry,
   launchQueue,
-  TO_TRASH,
 } from '../../../test/support/compressionQueue';
+import { TRASH_ALL } from '../../../test/support/trash';
 
 const video = createVideoEntry('DCIM/a.mp4');
 const copyPath = toAbsolutePath('Pictures/Compressed/a.mp4');
@@ -38,7 +38,7 @@ describe('findCompressedPaths', () => {
   });
 
   it('finds a copy that has replaced its original', async () => {
-    await queue.replaceAll(TO_TRASH);
+    await queue.replaceAll(TRASH_ALL);
 
     expect(await listCompressedPaths()).toEqual([video.path]);
   });

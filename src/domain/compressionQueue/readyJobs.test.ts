@@ -7,8 +7,8 @@ import {
   createVideoEntry,
   launchQueue,
   listFileSizes,
-  TO_TRASH,
 } from '../../../test/support/compressionQueue';
+import { TRASH_ALL } from '../../../test/support/trash';
 import { runCleanup, runRename, runRestore } from '../../store/storageOperations';
 import { runCardMove } from '../../store/transferOperations';
 
@@ -23,7 +23,7 @@ const getFile = (field) => queue.getJobs()[0][field];
 const moveToCard = (file) => queue.dispatch(runCardMove('files', [file], { card: CARD_VOLUME }));
 
 async function moveToTrash(file) {
-  return (await queue.dispatch(runCleanup('files', [file], TO_TRASH))).trashedItems;
+  return (await queue.dispatch(runCleanup('files', [file], TRASH_ALL))).trashedItems;
 }
 
 function editFile(file) {

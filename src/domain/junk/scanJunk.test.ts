@@ -1,15 +1,29 @@
 import * as fc from 'fast-check';
 
+import { scanJunk } from './scanJunk';
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
+import { createFakeInstalledApps } from '../../../test/fakes/fakeInstalledApps';
 import {
   createDirectoryEntry,
   createFileEntry,
   toAbsolutePath,
 } from '../../../test/fakes/fileTree';
-import { findJunkItems } from '../../../test/support/findJunkItems';
+import { createStorageIndexStore } from '../storage/storageIndexStore';
 
 async function findJunkPaths(fileSystem, options) {
   return (await findJunkItems(fileSystem, options)).map((item) => item.path);
+}
+
+async function findJunkItems(
+  fileSystem,
+  { packages = createFakeInstalledApps(), ...scanOptions } = {},
+) {
+  const result = await scanJunk(
+    createStorageIndexStore(fileSystem, fileSystem.internalVolume),
+    packages,
+    scanOptions,
+  );
+  return Object.values(result.itemsByGroup).flat();
 }
 
 describe('scanJunk', () => {

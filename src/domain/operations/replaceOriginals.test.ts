@@ -10,9 +10,9 @@ import {
   createVideoEntry,
   launchQueue,
   listFileSizes,
-  TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
+import { TRASH_ALL } from '../../../test/support/trash';
 import { runReplacement } from '../../store/compressionQueue';
 import { runPurge } from '../../store/storageOperations';
 import { readJournalEntries } from '../journal/journal';
@@ -93,7 +93,7 @@ describe('replacing an original', () => {
   it('leaves the freed total unchanged while the original is in the trash', async () => {
     const { queue } = await compressFirstEntry();
 
-    await queue.replaceAll(TO_TRASH);
+    await queue.replaceAll(TRASH_ALL);
 
     expect(queue.getState().cleanupLog.totalFreedBytes).toBe(0);
   });
@@ -148,7 +148,7 @@ describe('replacing an original', () => {
 
 describe.each([
   ['deleted', {}],
-  ['trashed', TO_TRASH],
+  ['trashed', TRASH_ALL],
 ])('the records of a %s original', (_, options) => {
   it('have the copy at its final path as a kept copy', async () => {
     const { queue } = await compressFirstEntry();

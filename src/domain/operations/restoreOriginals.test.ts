@@ -5,9 +5,9 @@ import {
   createVideoEntry,
   launchQueue,
   listFileSizes,
-  TO_TRASH,
   VIDEO_BYTES,
 } from '../../../test/support/compressionQueue';
+import { TRASH_ALL } from '../../../test/support/trash';
 import { excludePath } from '../../store/settingsSlice';
 import { runCleanup, runPurge, runRestore } from '../../store/storageOperations';
 
@@ -19,7 +19,7 @@ async function replaceToTrash(original = video) {
   services.fileSystem.mountCard();
   const queue = await launchQueue(services);
   await queue.compressFiles([original]);
-  const { trashedItems } = await queue.replaceAll(TO_TRASH);
+  const { trashedItems } = await queue.replaceAll(TRASH_ALL);
   return { services, queue, trashedItems };
 }
 
@@ -67,7 +67,7 @@ describe('restoring a replaced original', () => {
     const queue = await launchQueue(createMediaPhone([video]));
     queue.dispatch(excludePath(video.path));
     await queue.compressFiles([video]);
-    const { trashedItems } = await queue.replaceAll(TO_TRASH);
+    const { trashedItems } = await queue.replaceAll(TRASH_ALL);
 
     await queue.dispatch(runRestore(trashedItems));
 
@@ -101,7 +101,7 @@ describe('restoring a replaced original', () => {
   it('tells it from its trashed copy, which had the same path', async () => {
     const { services, queue, trashedItems } = await replaceToTrash();
     const deletion = await queue.dispatch(
-      runCleanup('files', [queue.getJobs()[0].output], TO_TRASH),
+      runCleanup('files', [queue.getJobs()[0].output], TRASH_ALL),
     );
 
     await queue.dispatch(runRestore([...deletion.trashedItems, ...trashedItems]));
@@ -112,7 +112,7 @@ describe('restoring a replaced original', () => {
   it('keeps all three versions of a file that was replaced twice', async () => {
     const { services, queue, trashedItems } = await replaceToTrash();
     await queue.compressFiles([video], 'high');
-    const secondReplacement = await queue.replaceAll(TO_TRASH);
+    const secondReplacement = await queue.replaceAll(TRASH_ALL);
 
     await queue.dispatch(runRestore([...secondReplacement.trashedItems, ...trashedItems]));
 

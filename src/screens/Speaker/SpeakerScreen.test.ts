@@ -2,8 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeKeyValueStorage } from '../../../test/fakes/fakeKeyValueStorage';
 import { createFakeSpeaker } from '../../../test/fakes/fakeSpeaker';
-import { advanceTime, pressRadio, restartApp } from '../../../test/support/phoneTests';
-import { openTool, pressButton, renderApp, user } from '../../../test/support/renderApp';
+import { advanceTime, restartApp } from '../../../test/support/phoneTests';
+import {
+  openTool,
+  pressButton,
+  pressRadio,
+  renderApp,
+  user,
+} from '../../../test/support/renderApp';
 import { encodeWav } from '../../domain/audio/audioClip';
 import { synthesizePattern } from '../../domain/audio/synthesis';
 

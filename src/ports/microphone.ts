@@ -6,7 +6,7 @@ export interface AudioClip {
   sampleRateHz: number;
 }
 
-export interface RecordingListener {
+interface RecordingListener {
   onChunk(chunk: AudioClip): void;
   onError(error: unknown): void;
 }

@@ -58,8 +58,7 @@ export function runCleanup(
         .map(({ path }) => ({ path, reason: 'unrecordedCopy' }));
     }
 
-    const needsSystemConsent =
-      options.needsSystemConsent || getState().storageStatus.access !== 'all';
+    const needsSystemConsent = getState().storageStatus.access !== 'all';
     return dispatch(
       runLoggedOperation(tool, async (context) => {
         const deletionOptions = { ...options, needsSystemConsent };

@@ -38,17 +38,6 @@ export function listPathChain(rootPath: string, path: string): string[] {
     : [rootPath];
 }
 
-/** Maps each parent path to the base names that `paths` has in it. */
-export function groupNamesByParent(paths: readonly string[]): Map<string, Set<string>> {
-  const namesByParentPath = new Map<string, Set<string>>();
-  for (const path of paths) {
-    const parentPath = getParentPath(path);
-    const names = namesByParentPath.get(parentPath) ?? new Set();
-    namesByParentPath.set(parentPath, names.add(getBaseName(path)));
-  }
-  return namesByParentPath;
-}
-
 /** Returns a function that gives a path after a move of it or of an ancestor, in any letter case. */
 export function createMoveResolver(
   moves: readonly { sourcePath: string; target: { path: string } }[],

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { CameraPort, CameraPreviewProps } from '../../src/ports/camera';
 
-export interface FakeCamera extends CameraPort {
+interface FakeCamera extends CameraPort {
   /** A `busy` camera reports neither readiness nor an error. */
   condition: 'available' | 'busy' | 'failing';
   activePreview: Pick<CameraPreviewProps, 'facing' | 'isTorchEnabled'> | null;

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { DatabasePort, SqlRow } from '../../src/ports/database';
 
-export interface FakeDatabase extends DatabasePort {
+interface FakeDatabase extends DatabasePort {
   /** Makes each statement fail with SQLite's `message`, such as "database is locked", until null. */
   setFailure(message: string | null): void;
   /** Returns the database file. */

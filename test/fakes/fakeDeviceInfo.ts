@@ -7,7 +7,7 @@ import type {
 import { GB } from '../../src/utils/units';
 
 /** A test changes what the phone reports by assigning to these fields. */
-export interface FakeDeviceInfo extends DeviceInfoPort {
+interface FakeDeviceInfo extends DeviceInfoPort {
   details: DeviceDetails;
   memory: MemoryStatus;
   battery: BatteryStatus;

@@ -24,7 +24,7 @@ interface FakePackages {
   apkFiles?: Record<string, ApkIdentity>;
 }
 
-export interface FakeInstalledApps extends InstalledAppsPort {
+interface FakeInstalledApps extends InstalledAppsPort {
   apps: FakeApp[];
   isUsageAccessGranted: boolean;
 }

@@ -4,7 +4,7 @@ import { MB } from '../../src/utils/units';
 const MAX_ROW_BYTES = 2 * MB;
 const MAX_TOTAL_BYTES = 6 * MB;
 
-export interface FakeKeyValueStorage extends KeyValueStoragePort {
+interface FakeKeyValueStorage extends KeyValueStoragePort {
   rows: Map<string, string>;
   unreadableKeys: Set<string>;
   isDiskFull: boolean;

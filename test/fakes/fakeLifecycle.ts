@@ -1,7 +1,7 @@
 import { createFakeEvent } from './fakeEvent';
 import type { LifecyclePort } from '../../src/ports/lifecycle';
 
-export interface FakeLifecycle extends LifecyclePort {
+interface FakeLifecycle extends LifecyclePort {
   setForeground(isForeground: boolean): void;
   isScreenKeptAwake(): boolean;
 }

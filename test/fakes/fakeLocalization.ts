@@ -6,7 +6,7 @@ interface PhoneSettings {
   uses24HourClock: boolean;
 }
 
-export interface FakeLocalization extends LocalizationPort {
+interface FakeLocalization extends LocalizationPort {
   updateSettings(changes: Partial<PhoneSettings>): void;
 }
 

@@ -1,7 +1,7 @@
 import { startInterval } from './startInterval';
 import type { MicrophonePort } from '../../src/ports/microphone';
 
-export interface FakeMicrophone extends MicrophonePort {
+interface FakeMicrophone extends MicrophonePort {
   isRecording: boolean;
   /** The value of every sample. Android delivers 0 while its microphone switch is off. */
   sampleValue: number;

@@ -11,7 +11,7 @@ import { normalizeSearchText } from '../../src/utils/searchText';
 
 type ListenerStatus = ListenerState['status'];
 
-export interface FakeNotifications extends NotificationPort {
+interface FakeNotifications extends NotificationPort {
   /** The content of the notification shade, by key. */
   activeNotifications: Map<string, PostedNotification>;
   queuedEvents: NotificationEvent[];

@@ -1,6 +1,6 @@
 import type { PermissionsPort, StorageAccess } from '../../src/ports/permissions';
 
-export interface FakePermissions extends PermissionsPort {
+interface FakePermissions extends PermissionsPort {
   access: StorageAccess;
   /** How the user answers the next request. */
   isRequestGranted: boolean;

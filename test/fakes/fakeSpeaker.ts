@@ -2,7 +2,7 @@ import { createFakeEvent } from './fakeEvent';
 import { startInterval } from './startInterval';
 import type { SpeakerPort } from '../../src/ports/speaker';
 
-export interface FakeSpeaker extends SpeakerPort {
+interface FakeSpeaker extends SpeakerPort {
   isPlaying: boolean;
   hasActiveCall: boolean;
   /** Where earpiece playback is routed, or null if the system does not report it. */

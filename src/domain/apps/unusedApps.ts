@@ -5,7 +5,7 @@ import { DAY_MS } from '../../utils/units';
 
 export const UNUSED_AFTER_DAYS = 90;
 
-export type UnusedAppsResult =
+type UnusedAppsResult =
   { status: 'usageAccessMissing' } | { status: 'loaded'; apps: AppEntry[]; totalBytes: number };
 
 /** An app whose last use is unknown is not unused. */

@@ -5,7 +5,7 @@ import { waitForResult } from '../../utils/waitForResult';
 
 const TIMEOUT_MARGIN_MS = 5000;
 
-export type AudioConflict = 'externalOutput' | 'call';
+type AudioConflict = 'externalOutput' | 'call';
 export type PlaybackEndReason = 'finished' | 'interrupted' | AudioConflict;
 
 interface PlaybackOptions {

@@ -10,7 +10,7 @@ export interface PlannedItem {
   hasEnoughSpace: boolean;
 }
 
-export interface BatchPlan {
+interface BatchPlan {
   plannedItems: PlannedItem[];
   sourceBytes: number;
   estimatedBytes: number;

@@ -15,7 +15,7 @@ import { hasSameAttributes } from '../storage/storageIndex';
 /** A file that crashes the encoder would otherwise crash the app at every resume. */
 const MAX_ATTEMPT_COUNT = 3;
 
-export interface QueueContext {
+interface QueueContext {
   services: MediaServices;
   jobStore: JobStore;
   recordChange(change: StorageChange): void;

@@ -23,7 +23,7 @@ export interface Duplicates {
   uncomparedGroups: StorageEntry[][];
 }
 
-export interface DuplicateSearchResult extends Duplicates {
+interface DuplicateSearchResult extends Duplicates {
   hashedBytes: number;
   hasReadFailure: boolean;
 }

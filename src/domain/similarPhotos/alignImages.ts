@@ -7,7 +7,7 @@ const DAMPING_RATIO = 0.02;
 const ABSENT_PIXEL = -1;
 
 /** Shift in x and y as fractions of the frame, zoom minus 1, and rotation in radians. */
-export type CameraMotion = readonly number[];
+type CameraMotion = readonly number[];
 
 export const NO_MOTION: CameraMotion = [0, 0, 0, 0];
 

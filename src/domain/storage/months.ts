@@ -4,7 +4,7 @@ import { sortInSlices } from '../../utils/sortInSlices';
 import type { TimeSlicer } from '../../utils/timeSlicer';
 
 /** A calendar month in local time. `endMs` is exclusive. */
-export interface Month {
+interface Month {
   startMs: number;
   endMs: number;
 }

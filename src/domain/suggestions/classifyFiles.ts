@@ -10,7 +10,7 @@ import { forEachFileOutside, isSuggestableName } from '../junk/suggestableFiles'
 import type { IndexedFile } from '../storage/indexQueries';
 import type { IndexedDirectory, StorageIndex } from '../storage/storageIndex';
 
-export interface ClassificationOptions {
+interface ClassificationOptions {
   excludedPaths: readonly string[];
   /** True for a file that no rule may offer. */
   isClaimed: (path: string) => boolean;

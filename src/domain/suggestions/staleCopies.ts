@@ -7,7 +7,7 @@ import { hasSameAttributes } from '../storage/storageIndex';
 
 const CHECK_CONCURRENCY = 4;
 
-export interface StaleCopies {
+interface StaleCopies {
   missingPaths: string[];
   /** With their current size and modification time. */
   changedFiles: StorageEntry[];

@@ -10,7 +10,7 @@ const TRASH_DIRECTORY_NAME = 'Sparebyte Trash';
 export const NO_MEDIA_NAME = '.nomedia';
 const DELETION_ID_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)-\w+$/;
 
-export interface TrashOrigin {
+interface TrashOrigin {
   originalPath: string;
   /** Null for an entry that another app put into the trash directory. */
   deletedMs: number | null;

@@ -17,7 +17,7 @@ export interface Candidate extends StorageEntry {
   job: DoneJob;
 }
 
-export interface ReplaceSelection {
+interface ReplaceSelection {
   jobs: readonly CompressionJob[];
   candidatesByJobId: ReadonlyMap<string, Candidate>;
   selection: Selection<Candidate>;

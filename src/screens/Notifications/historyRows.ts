@@ -4,7 +4,7 @@ import type { NotificationRecord } from '../../domain/notifications/notification
 import { normalizeSearchText } from '../../utils/searchText';
 import { createTimeSlicer } from '../../utils/timeSlicer';
 
-export interface HistoryDay {
+interface HistoryDay {
   startedAt: string;
   recordCount: number;
 }

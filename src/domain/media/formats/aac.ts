@@ -17,7 +17,7 @@ const SAMPLE_RATES_HZ = [
   96_000, 88_200, 64_000, 48_000, 44_100, 32_000, 24_000, 22_050, 16_000, 12_000, 11_025, 8000,
 ];
 
-export interface AacLcFormat {
+interface AacLcFormat {
   sampleRateHz: number;
   /** 1 to 6 are channel counts, 7 is 7.1, and 0 is a custom layout. */
   channelConfiguration: number;

@@ -17,7 +17,7 @@ import type { KeepReason, SuggestedFile } from '../../../domain/suggestions/sugg
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { appendToGroup } from '../../../utils/grouping';
 
-export interface ReviewState {
+interface ReviewState {
   files: SuggestedFile[];
   filter: ReviewFilter;
   /** Built from `files` and `filter` asynchronously, so it lags behind them until `setList`. */

@@ -88,7 +88,7 @@ async function runScanCommand(): Promise<void> {
     const limit =
       scan.outcome === 'depthLimit'
         ? `${MAX_DEPTH} folder levels`
-        : `${MAX_ENTRY_COUNT.toLocaleString('en-US')} files and folders`;
+        : `${formatInteger(MAX_ENTRY_COUNT)} files and folders`;
     console.error(`The scan stopped at its limit of ${limit}.`);
   }
 }

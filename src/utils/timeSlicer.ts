@@ -12,7 +12,7 @@ const IDLE_TIMEOUT_MS = 50;
  */
 function scheduleTask(task: () => void): void {
   if (globalThis.requestIdleCallback === undefined) {
-    (globalThis.setImmediate ?? setTimeout)(task);
+    setImmediate(task);
   } else {
     requestIdleCallback(task, { timeout: IDLE_TIMEOUT_MS });
   }

@@ -3,7 +3,7 @@ import type { DeviceInfoPort } from '../../ports/deviceInfo';
 import type { Services } from '../../ports/services';
 import { createErrorHandler } from '../../utils/errors';
 
-/** What an advert states about a phone. None of these fields identifies an individual phone. */
+/** The specifications in a test report. None of them identifies an individual phone. */
 export interface PhoneFacts {
   manufacturer: string | null;
   model: string | null;

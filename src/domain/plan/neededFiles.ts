@@ -22,7 +22,7 @@ function omitPlannedApps(packages: PackageSource, steps: readonly PlanStep[]): P
 }
 
 /**
- * An installer is waste only while its app is installed, and a chat backup only beside newer ones.
+ * An installer is obsolete only while its app is installed, and a chat backup only beside newer ones.
  * Checks both again, and returns the files of `steps` that must stay. It never rejects.
  */
 export async function findNeededFiles(
@@ -36,10 +36,10 @@ export async function findNeededFiles(
   async function checkFiles(
     files: StorageEntry[],
     reason: DeletionFailureReason,
-    isWaste: (path: string) => Promise<boolean>,
+    isObsolete: (path: string) => Promise<boolean>,
   ): Promise<void> {
     for (const file of files) {
-      if (!(await isWaste(file.path).catch(createErrorHandler('findNeededFiles', false)))) {
+      if (!(await isObsolete(file.path).catch(createErrorHandler('findNeededFiles', false)))) {
         const changeReason = await checkUnchanged(fileSystem, file);
         failures.push({ path: file.path, reason: changeReason ?? reason });
       }

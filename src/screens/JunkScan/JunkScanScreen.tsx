@@ -29,7 +29,7 @@ export function JunkScanScreen() {
 
 function JunkScanContent() {
   const navigation = useNavigation();
-  const { state, startScan, cancelScan, showDeletionResult } = useJunkScan();
+  const { state, startScan, cancelScan, finishCleanup } = useJunkScan();
 
   switch (state.status) {
     case 'idle':
@@ -38,11 +38,7 @@ function JunkScanContent() {
       return <RunningScan progress={state.progress} onCancel={cancelScan} />;
     case 'reviewing':
       return (
-        <JunkReview
-          scanResult={state.scanResult}
-          onRescan={startScan}
-          onCleaned={showDeletionResult}
-        />
+        <JunkReview scanResult={state.scanResult} onRescan={startScan} onCleaned={finishCleanup} />
       );
     case 'cleaned':
       return (

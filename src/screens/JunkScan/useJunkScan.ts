@@ -42,9 +42,9 @@ export function useJunkScan() {
     });
   }
 
-  function showDeletionResult(deletionResult: DeletionResult): void {
+  function finishCleanup(deletionResult: DeletionResult): void {
     setState({ status: 'cleaned', deletionResult });
   }
 
-  return { state, startScan, cancelScan: abortTask, showDeletionResult };
+  return { state, startScan, cancelScan: abortTask, finishCleanup };
 }

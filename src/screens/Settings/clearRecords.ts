@@ -15,7 +15,7 @@ import { getSliceKey } from '../../store/persistence/slicePersistence';
 import { getBackupKey } from '../../store/persistence/storedRow';
 import { clearTestSessions } from '../../store/testSessionsSlice';
 
-/** Removes the notification history, the cleanup log, its journal, the diagnostics and the hashes. */
+/** Removes every history, log and cache. Kept copies, test reports and muted apps stay. */
 export function clearHistory(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database, jobStore, diagnosticsLog }) => {
     try {

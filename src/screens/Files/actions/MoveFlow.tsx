@@ -74,7 +74,7 @@ export function MoveFlow({ mode, entries, showsHidden, onCancel, onFinished }: P
     return mode === 'move' && findVolume([volume], directoryPath) !== undefined;
   }
 
-  function runOperation(
+  function runMoveOrCopy(
     directoryPath: string,
     conflictPolicy: TransferConflictPolicy,
     signal: AbortSignal,
@@ -95,7 +95,7 @@ export function MoveFlow({ mode, entries, showsHidden, onCancel, onFinished }: P
 
   function startOperation(directoryPath: string, conflictPolicy: TransferConflictPolicy): void {
     runTask(async (signal) =>
-      onFinished(mode, await runOperation(directoryPath, conflictPolicy, signal)),
+      onFinished(mode, await runMoveOrCopy(directoryPath, conflictPolicy, signal)),
     );
   }
 

@@ -59,6 +59,7 @@ describe('Free up space', () => {
     await pressButton(/^Old downloads/);
 
     await pressRadio('Over 1 year');
+    await screen.findByText('600 MB · 1 file');
     await pressCheckbox('Select all');
     await deleteOneFile();
 
@@ -137,8 +138,13 @@ describe('Free up space', () => {
     await openFreeSpace(paths.map((path) => createFileEntry({ path })));
     await pressButton(/^Chat media/);
 
-    for (const appName of ['Viber', 'LINE']) {
+    for (const [appName, fileName] of [
+      ['Viber', 'a.mp4'],
+      ['LINE', 'b.mp4'],
+    ]) {
       await pressRadio(appName);
+      await screen.findByLabelText(`Preview ${fileName}`);
+      await screen.findByText('1 KB · 1 file');
       await pressCheckbox('Select all');
     }
     await pressButton('Back');

@@ -17,8 +17,9 @@ export function useTargetCard(): Volume | undefined {
   return useVolume().kind === 'internal' ? findDefaultCard(volumes) : undefined;
 }
 
-/** The figures of the volume of `useVolume`, or null until they have been read. */
-export function useDiskSpace(): DiskSpace | null {
-  const { rootPath } = useVolume();
+/** The figures of `volume`, by default that of `useVolume`. Null until they have been read. */
+export function useDiskSpace(volume?: Volume): DiskSpace | null {
+  const defaultVolume = useVolume();
+  const { rootPath } = volume ?? defaultVolume;
   return useAppSelector((state) => state.storageStatus.diskSpaceByRootPath[rootPath] ?? null);
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { type CleanupAction, type CleanupCallbacks, CleanupDialog } from './CleanupDialog';
 import { describeKindsAndSize } from './deletionMessages';
 import { VolumePicker } from './VolumeSwitch';
-import { useVolumes } from '../../context/VolumeContext';
+import { useDiskSpace, useVolumes } from '../../context/VolumeContext';
 import { startMovePhase } from '../../domain/operations/cleanupProgress';
 import type { TransferResult } from '../../domain/operations/transferEntries';
 import { sumSizes } from '../../domain/storage/storageIndex';
@@ -13,7 +13,6 @@ import { joinSentences } from '../../i18n/formatText';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import type { StorageEntry, Volume } from '../../ports/fileSystem';
 import type { CleanupTool } from '../../store/cleanupLogSlice';
-import { useAppSelector } from '../../store/hooks';
 import { runCardMove } from '../../store/transferOperations';
 import { formatBytes } from '../../utils/formatNumber';
 import { AppText } from '../AppText';
@@ -30,9 +29,7 @@ interface Props extends CleanupCallbacks<TransferResult> {
 export function CardMoveDialog({ tool, entries, defaultCard, note, ...callbacks }: Props) {
   const cards = useVolumes().slice(1);
   const [card, setCard] = useState(defaultCard);
-  const freeBytes = useAppSelector(
-    (state) => state.storageStatus.diskSpaceByRootPath[card.rootPath]?.freeBytes,
-  );
+  const freeBytes = useDiskSpace(card)?.freeBytes;
 
   const moveAction: CleanupAction<TransferResult> = {
     label: t`Move`,

@@ -1,12 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useVolume, useVolumes } from '../../context/VolumeContext';
-import { findVolume } from '../../domain/storage/volumes';
 import type { TrashContent } from '../../domain/trash/listTrash';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTrash } from '../../hooks/useTrash';
+import { useOpenTrash } from '../../hooks/useVolumeNavigation';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
 import { ListRow } from '../ListRow';
@@ -25,15 +23,6 @@ function describeTrash(trash: TrashContent | undefined): string {
         other: '# items are over 30 days old',
       })
     : plural(count, { one: '# item', other: '# items' });
-}
-
-/** Returns a function that opens the trash of the volume of `path`, or else of the tool's own. */
-export function useOpenTrash(): (path?: string) => void {
-  const navigation = useNavigation();
-  const volumes = useVolumes();
-  const { rootPath } = useVolume();
-  return (path = rootPath) =>
-    navigation.navigate('Trash', { rootPath: findVolume(volumes, path)?.rootPath });
 }
 
 /** The link to Trash inside a `Card`. `trash` is undefined until it has been read. */

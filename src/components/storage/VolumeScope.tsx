@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
-import { useShowVolume } from './VolumeSwitch';
 import { useVolumes, VolumeProvider } from '../../context/VolumeContext';
 import { findVolume } from '../../domain/storage/volumes';
+import { useShowVolume } from '../../hooks/useVolumeNavigation';
 import type { StackRoutes } from '../../routes';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { useVolume, useVolumes } from '../../context/VolumeContext';
+import { useShowVolume } from '../../hooks/useVolumeNavigation';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import type { Volume } from '../../ports/fileSystem';
 import { FilterBar } from '../FilterBar';
@@ -12,12 +12,6 @@ interface PickerProps {
   volumes: readonly Volume[];
   selectedVolume: Volume;
   onSelect: (volume: Volume) => void;
-}
-
-/** Returns a function that restarts the tool of the surrounding `VolumeScope` on a volume. */
-export function useShowVolume(): (volume: Volume) => void {
-  const navigation = useNavigation();
-  return ({ rootPath }) => navigation.replaceParams({ rootPath });
 }
 
 /** Renders nothing unless there is a choice. */

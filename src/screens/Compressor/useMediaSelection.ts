@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useIndexStores } from '../../context/StorageIndexContext';
+import { useVolumes } from '../../context/VolumeContext';
 import type { ChosenFile, PreparedBatch } from '../../domain/compressionQueue/prepareBatch';
 import { resolvePickedFile } from '../../domain/compressionQueue/resolvePickedFile';
 import { MAX_PICKED_ITEM_COUNT } from '../../domain/media/presets';
@@ -9,7 +10,7 @@ import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { deleteUnusedPickedCopies, prepareChosenFiles } from '../../store/compressionQueue';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { createErrorHandler } from '../../utils/errors';
 
@@ -23,7 +24,7 @@ type MediaSelection =
 export function useMediaSelection(initialFiles: readonly StorageEntry[]) {
   const services = useServices();
   const indexStores = useIndexStores();
-  const volumes = useAppSelector((state) => state.storageStatus.volumes);
+  const volumes = useVolumes();
   const dispatch = useAppDispatch();
   const { runTask } = useExclusiveTask();
   const [selection, setSelection] = useState<MediaSelection>({

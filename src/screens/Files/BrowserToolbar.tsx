@@ -20,10 +20,11 @@ import { SearchField } from '../../components/SearchField';
 import { SortMenu } from '../../components/SortMenu';
 import { getCategoryTitle } from '../../components/storage/categoryAppearance';
 import { LayoutButton } from '../../components/storage/list/LayoutButton';
-import { useShowVolume, VolumePicker } from '../../components/storage/VolumeSwitch';
+import { VolumePicker } from '../../components/storage/VolumeSwitch';
 import { useVolume, useVolumes } from '../../context/VolumeContext';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useShowVolume } from '../../hooks/useVolumeNavigation';
 import type { Theme } from '../../theme/themes';
 import { FILE_CATEGORIES } from '../../utils/fileCategories';
 

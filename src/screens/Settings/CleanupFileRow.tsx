@@ -4,11 +4,11 @@ import { useCallback } from 'react';
 
 import { RecordRow } from './RecordRow';
 import type { IconName } from '../../components/Icon';
-import { useOpenTrash } from '../../components/storage/TrashRow';
 import { useServices } from '../../context/ServicesContext';
 import type { JournalEntry } from '../../domain/journal/journal';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { useOpenTrash } from '../../hooks/useVolumeNavigation';
 import { useAppSelector } from '../../store/hooks';
 import type { AccentName } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 
 import { Banner } from '../../components/Banner';
-import { useShowVolume } from '../../components/storage/VolumeSwitch';
 import { useVolume, useVolumes } from '../../context/VolumeContext';
 import { useTrash } from '../../hooks/useTrash';
+import { useShowVolume } from '../../hooks/useVolumeNavigation';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import type { Volume } from '../../ports/fileSystem';
 import { formatBytes } from '../../utils/formatNumber';

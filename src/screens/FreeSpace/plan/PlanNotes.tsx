@@ -6,7 +6,6 @@ import { filterSteps, type PlanSteps, sumFreedBytes } from '../../../domain/plan
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { Volume } from '../../../ports/fileSystem';
-import { useAppSelector } from '../../../store/hooks';
 import { formatBytes } from '../../../utils/formatNumber';
 import { getBaseName } from '../../../utils/paths';
 import { useSpaceTarget } from '../target/useSpaceTarget';
@@ -73,9 +72,7 @@ function TargetNote({ steps, onDeleteNow }: Pick<Props, 'steps' | 'onDeleteNow'>
 }
 
 function CardSpaceNote({ card, movedBytes }: { card: Volume; movedBytes: number }) {
-  const freeBytes = useAppSelector(
-    (state) => state.storageStatus.diskSpaceByRootPath[card.rootPath]?.freeBytes,
-  );
+  const freeBytes = useDiskSpace(card)?.freeBytes;
   if (freeBytes === undefined || freeBytes >= movedBytes) {
     return null;
   }

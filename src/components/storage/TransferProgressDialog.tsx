@@ -1,22 +1,16 @@
 import { t } from '@lingui/core/macro';
 
 import type { TransferProgress } from '../../domain/operations/transferProgress';
-import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { describeEstimate } from '../../i18n/describeTransfer';
 import { formatBytes, formatInteger } from '../../utils/formatNumber';
-import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 import { LoadingState } from '../LoadingState';
-import type { PillButtonProps } from '../PillButton';
 import { ProgressBar } from '../ProgressBar';
+import { OperationDialog, type OperationProps } from './ProgressDialog';
 
-interface Props {
-  title: string;
+interface Props extends OperationProps {
   /** Null while the files are being counted. */
   progress: TransferProgress | null;
-  /** Those of the confirmation. They stay, disabled, so that a repeated tap cannot hit Cancel. */
-  actions?: PillButtonProps[];
-  onCancel: () => void;
 }
 
 function TransferFigures({ title, progress }: { title: string; progress: TransferProgress }) {
@@ -37,21 +31,15 @@ function TransferFigures({ title, progress }: { title: string; progress: Transfe
   );
 }
 
-/** A running copy or move with its bytes, speed and time left. Only its Cancel button stops it. */
-export function TransferProgressDialog({ title, progress, actions = [], onCancel }: Props) {
-  useScreenAwake();
+/** A running copy or move with its bytes, speed and time left. */
+export function TransferProgressDialog({ progress, ...dialogProps }: Props) {
   return (
-    <AppDialog
-      title={title}
-      actions={actions.map((action) => ({ ...action, disabled: true }))}
-      onCancel={onCancel}
-      isDismissable={false}
-    >
+    <OperationDialog {...dialogProps}>
       {progress ? (
-        <TransferFigures title={title} progress={progress} />
+        <TransferFigures title={dialogProps.title} progress={progress} />
       ) : (
         <LoadingState label={t`Counting files…`} />
       )}
-    </AppDialog>
+    </OperationDialog>
   );
 }

@@ -12,6 +12,13 @@ import { parseScenario } from './scenario';
 import { App } from '../src/App';
 import { createFakeLocalization } from '../test/fakes/fakeLocalization';
 
+// React Native's press events have a `timestamp`, which react-native-web leaves out.
+Object.defineProperty(Event.prototype, 'timestamp', {
+  get(this: Event) {
+    return this.timeStamp;
+  },
+});
+
 const languageTags = new URLSearchParams(window.location.search).get('language')?.split(',');
 const services = {
   ...createDevServices(parseScenario(window.location.search)),

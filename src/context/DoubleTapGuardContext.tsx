@@ -45,7 +45,7 @@ function createDoubleTapGuard(): GuardPress {
         return;
       }
       // The event's own time is monotonic, and a slow render between two taps does not change it.
-      const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
+      const { pageX, pageY, timestamp } = event.nativeEvent;
       const tap = {
         pageX,
         pageY,

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { ClampedText } from '../../../components/ClampedText';
 
 interface Props extends PropsWithChildren {
   value: string;
@@ -11,9 +12,9 @@ interface Props extends PropsWithChildren {
 export function LiveReading({ value, caption, children }: Props) {
   return (
     <Card>
-      <AppText variant="display" align="center">
+      <ClampedText variant="display" align="center">
         {value}
-      </AppText>
+      </ClampedText>
       <AppText variant="detail" color="secondaryText" align="center">
         {caption}
       </AppText>

@@ -1,11 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type PropsWithChildren, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppDialog } from '../../components/AppDialog';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { PillButton, type PillButtonProps } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useJobStore } from '../../context/JobStoreContext';
@@ -24,11 +24,8 @@ interface Props {
 }
 
 export function ActiveQueueCard({ summary, fraction }: Props) {
-  const navigation = useNavigation();
   const jobStore = useJobStore();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   useScreenAwake();
-  usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
 
   const position = formatInteger(summary.totalCount - summary.pendingCount + 1);
   const totalCount = formatInteger(summary.totalCount);
@@ -40,15 +37,11 @@ export function ActiveQueueCard({ summary, fraction }: Props) {
         fraction={fraction}
         action={{ label: t`Pause`, variant: 'secondary', onPress: () => pauseQueue(jobStore) }}
       />
-      {leaveAction && (
-        <AppDialog
-          title={t`Pause and leave?`}
-          message={t`Finished copies stay. The rest continues when you open Compressor again.`}
-          cancelLabel={t`Stay`}
-          actions={[{ label: t`Leave`, onPress: () => navigation.dispatch(leaveAction) }]}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <LeaveDialog
+        title={t`Pause and leave?`}
+        message={t`Finished copies stay. The rest continues when you open Compressor again.`}
+        leaveAction={{ label: t`Leave` }}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import type { SuggestionState } from './useSuggestions';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -113,6 +114,12 @@ export function SuggestionsScreen({
         )}
       </ScrollContent>
       <DuplicateSearchStatus search={duplicateSearch} />
+      <LeaveDialog
+        isEnabled={planState.hasUserChoices}
+        title={t`Leave without finishing your plan?`}
+        message={t`Your files stay as they are, but you will have to choose them again.`}
+        leaveAction={{ label: t`Leave` }}
+      />
     </Screen>
   );
 }

@@ -1,9 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { AppDialog } from '../../components/AppDialog';
 import { AppText } from '../../components/AppText';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../domain/phoneTests/testSession';
 
@@ -15,10 +13,7 @@ interface Props {
 
 /** Asks before the user leaves the screen with an unsaved note. */
 export function NoteField({ note, isUnsaved, onChange }: Props) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const characterCount = note.length;
-  usePreventRemove(isUnsaved, ({ data }) => setBlockedAction(data.action));
 
   return (
     <>
@@ -37,20 +32,15 @@ export function NoteField({ note, isUnsaved, onChange }: Props) {
           {t`${characterCount} of ${MAX_NOTE_LENGTH} characters`}
         </AppText>
       )}
-      {blockedAction && (
-        <AppDialog
-          title={t`Discard your note?`}
-          message={t`A note is saved when you finish or skip the test.`}
-          actions={[
-            {
-              label: t({ message: 'Discard', context: 'unsaved note' }),
-              variant: 'danger',
-              onPress: () => navigation.dispatch(blockedAction),
-            },
-          ]}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <LeaveDialog
+        isEnabled={isUnsaved}
+        title={t`Discard your note?`}
+        message={t`A note is saved when you finish or skip the test.`}
+        leaveAction={{
+          label: t({ message: 'Discard', context: 'unsaved note' }),
+          variant: 'danger',
+        }}
+      />
     </>
   );
 }

@@ -39,6 +39,17 @@ describe('plan review', () => {
     expect(await screen.findByText('1 file left your plan')).toBeOnTheScreen();
   });
 
+  it('asks before Back discards the plan', async () => {
+    await openFreeSpace([download]);
+    await pressCheckbox('Old downloads');
+    await screen.findByText('Review plan · 30 MB');
+
+    await pressButton('Back');
+    await pressButton('Stay');
+
+    expect(screen.getByText('Review plan · 30 MB')).toBeOnTheScreen();
+  });
+
   it('empties in a second plan what the first moved to the trash', async () => {
     await openFreeSpace([download]);
     await pressCheckbox('Old downloads');

@@ -53,9 +53,14 @@ export function usePlan(suggestions: Suggestion[] | null) {
   }
 
   const isCurrent = status === 'loaded';
+  const junkCount = suggestions?.find(({ kind }) => kind === 'junk')?.itemCount;
   return {
     plan,
     isCurrent,
+    /** False for an empty plan and for the initial one, which is all of the junk. */
+    hasUserChoices: plan.parts.some(
+      ({ kind, itemCount }) => kind !== 'junk' || itemCount !== junkCount,
+    ),
     setItems,
     addSuggestions,
     removeSuggestions,

@@ -1,6 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { type Cleanup, type CleanupTool, extendCleanupLog } from './cleanupLogSlice';
+import {
+  addRestoredTotals,
+  type Cleanup,
+  type CleanupTool,
+  extendCleanupLog,
+} from './cleanupLogSlice';
 import type { AppThunk } from './createAppStore';
 import { updateExcludedPaths } from './settingsSlice';
 import { refreshDiskSpace } from './storageStatusSlice';
@@ -12,12 +17,14 @@ import {
   amendJournal,
   appendToJournal,
   pruneJournal,
+  readRestoredTotals,
   toJournalEntries,
 } from '../domain/journal/journal';
 import { moveKeptCopies, removeKeptCopies } from '../domain/keptCopies/keptCopyTable';
 import type { OperationContext } from '../domain/operations/operationContext';
 import { scanChangedMedia } from '../domain/storage/scanChangedMedia';
 import { getTrashedBytes, type StorageChange } from '../domain/storage/storageChange';
+import { findVolume } from '../domain/storage/volumes';
 import { removeDecisions } from '../domain/swipeReview/decisionTable';
 import { createBatcher } from '../utils/batcher';
 import { createErrorHandler } from '../utils/errors';
@@ -54,6 +61,30 @@ async function updateFileRows(database: Database, changes: StorageChange[]): Pro
   );
 }
 
+/** Updates the cleanup log and the journal. The database runs the calls in this order. */
+function updateHistory(changes: StorageChange[], cleanup?: Cleanup): AppThunk<void> {
+  return (dispatch, getState, { database }) => {
+    const journalEntries = toJournalEntries(changes);
+    if (cleanup && journalEntries.length > 0) {
+      const cards = getState().storageStatus.volumes.filter(({ kind }) => kind !== 'internal');
+      const cardEntries = journalEntries.filter(({ path }) => findVolume(cards, path));
+      dispatch(extendCleanupLog({ cleanup, journalEntries, cardEntries }));
+      appendToJournal(database, cleanup.id, journalEntries).catch(
+        createErrorHandler('writeJournal'),
+      );
+    }
+    const restoredPaths = changes
+      .filter((change) => change.type === 'restored')
+      .map((change) => change.sourcePath);
+    if (restoredPaths.length > 0) {
+      readRestoredTotals(database, restoredPaths)
+        .then((totals) => dispatch(addRestoredTotals(totals)))
+        .catch(createErrorHandler('readJournal'));
+    }
+    amendJournal(database, changes).catch(createErrorHandler('amendJournal'));
+  };
+}
+
 /** Updates what outlasts the process: exclusions, kept copies, caches, journal, log and MediaStore. */
 function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, database, jobStore }) => {
@@ -66,14 +97,7 @@ function updateRecords(changes: StorageChange[], cleanup?: Cleanup): AppThunk<Pr
     }
 
     // Not awaited, so that neither a failing database nor MediaStore delays a deletion.
-    const journalEntries = toJournalEntries(changes);
-    if (cleanup && journalEntries.length > 0) {
-      dispatch(extendCleanupLog({ cleanup, journalEntries }));
-      appendToJournal(database, cleanup.id, journalEntries).catch(
-        createErrorHandler('writeJournal'),
-      );
-    }
-    amendJournal(database, changes).catch(createErrorHandler('amendJournal'));
+    dispatch(updateHistory(changes, cleanup));
     scanChangedMedia(services.fileSystem, changes).catch(createErrorHandler('scanMedia'));
 
     await updateFileRows(database, changes);

@@ -100,6 +100,24 @@ export async function amendJournal(
   }
 }
 
+/** The bytes that a restore took back from one cleanup. */
+export interface RestoredTotal {
+  cleanupId: string;
+  sizeBytes: number;
+}
+
+/** Must precede `amendJournal` of the restore, which clears the entries' `trashPath`. */
+export function readRestoredTotals(
+  database: Database,
+  trashPaths: readonly string[],
+): Promise<RestoredTotal[]> {
+  return database.queryRows(
+    `SELECT cleanup_id AS cleanupId, sum(size_bytes) AS sizeBytes FROM journal
+     WHERE trash_path IN (SELECT value FROM json_each(?)) GROUP BY cleanup_id`,
+    [JSON.stringify(trashPaths)],
+  );
+}
+
 const SELECT_PAGE_SQL = `
   SELECT id, action, path, size_bytes AS sizeBytes, freed_bytes AS freedBytes,
     kept_copy_path AS keptCopyPath, trash_path AS trashPath

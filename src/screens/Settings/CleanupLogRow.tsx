@@ -19,20 +19,27 @@ export function getCleanupTitle({ tool }: CleanupLog): string {
   return tool ? t(TOOL_TITLES[tool]) : t`Cleanup`;
 }
 
-function describeSizes({ freedBytes, trashedBytes }: CleanupLog): string {
+function describeSizes({ freedBytes, trashedBytes, restoredBytes }: CleanupLog): string {
   const size = formatBytes(freedBytes);
   if (trashedBytes === undefined) {
     return t`${size} freed`;
   }
-  const trashedSize = formatBytes(trashedBytes);
+  if (restoredBytes === trashedBytes) {
+    return freedBytes > 0 ? t`${size} freed` : t`Restored from Trash`;
+  }
+  const trashedSize = formatBytes(trashedBytes - (restoredBytes ?? 0));
   return freedBytes > 0 ? t`${size} freed, ${trashedSize} to Trash` : t`${trashedSize} to Trash`;
 }
 
-function describeCounts({ itemCount, failedCount }: CleanupLog): string {
-  const items = plural(itemCount, { one: '# item', other: '# items' });
-  return failedCount > 0
-    ? `${items} · ${plural(failedCount, { one: '# not deleted', other: '# not deleted' })}`
-    : items;
+function describeCounts({ itemCount, failedCount, restoredBytes = 0 }: CleanupLog): string {
+  const size = formatBytes(restoredBytes);
+  return [
+    plural(itemCount, { one: '# item', other: '# items' }),
+    failedCount > 0 && plural(failedCount, { one: '# not deleted', other: '# not deleted' }),
+    restoredBytes > 0 && t`${size} restored`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function CleanupLogRow({ log }: { log: CleanupLog }) {

@@ -34,6 +34,12 @@ async function requestPhotoDeletion(...otherNames) {
   await pressButton('Delete selected');
 }
 
+async function openCleanupHistory() {
+  await pressButton('Back');
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/^Cleanup history/);
+}
+
 describe('Move to Trash', () => {
   it('is undone from the snackbar', async () => {
     await launchApp([photo]);
@@ -90,14 +96,25 @@ describe('Move to Trash', () => {
     await requestPhotoDeletion();
     await pressButton('Move to Trash');
     await screen.findByText('This folder is empty');
-    await pressButton('Back');
-    await user.press(screen.getByRole('tab', { name: 'Settings' }));
-    await pressButton(/^Cleanup history/);
+    await openCleanupHistory();
 
     await pressButton(/^3 MB to Trash/);
 
     expect(await findRowText(/^a.jpg/, /^In Trash · 3 MB/)).toBeOnTheScreen();
     await waitForReload();
+  });
+
+  it('is listed as restored in Cleanup history after Undo', async () => {
+    await launchApp([photo]);
+    await requestPhotoDeletion();
+    await pressButton('Move to Trash');
+    await screen.findByText('This folder is empty');
+
+    await pressButton('Undo');
+    await screen.findByText('a.jpg');
+    await openCleanupHistory();
+
+    expect(await screen.findByRole('button', { name: /^Restored from Trash/ })).toBeOnTheScreen();
   });
 });
 

@@ -32,7 +32,9 @@ const cleanupLogSchema = z.object({
   tool: z.enum(CLEANUP_TOOLS).optional(),
   itemCount: z.number(),
   freedBytes: z.number(),
+  cardFreedBytes: z.number().optional(),
   trashedBytes: z.number().optional(),
+  restoredBytes: z.number().optional(),
   failedCount: z.number(),
   failedPaths: z.array(z.string()),
 }) satisfies z.ZodType<CleanupLog>;

@@ -1,10 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFileEntry } from '../../../../test/fakes/fileTree';
+import { createFakeFileSystem } from '../../../../test/fakes/fakeFileSystem';
+import { CARD_ROOT_PATH, createFileEntry } from '../../../../test/fakes/fileTree';
+import { selectEntries } from '../../../../test/support/fileBrowser';
 import { confirmPlan, openFreeSpace } from '../../../../test/support/freeSpace';
 import {
+  openTool,
   pressButton,
   pressCheckbox,
+  pressRadio,
   readStoredField,
   user,
 } from '../../../../test/support/renderApp';
@@ -50,6 +54,27 @@ describe('free space target', () => {
 
     expect(await screen.findByText('Target reached: 74 GB is free.')).toBeOnTheScreen();
     expect(screen.getByText(/^Sparebyte has freed 1 GB/)).toBeOnTheScreen();
+  });
+
+  it('does not count a deletion on a card as freed', async () => {
+    const cardFile = { ...createFileEntry({ path: 'a.zip' }), path: `${CARD_ROOT_PATH}/a.zip` };
+    const fileSystem = createFakeFileSystem([junk, cardFile]);
+    fileSystem.mountCard();
+    await openFreeSpace([], { fileSystem });
+    await enterTarget('70');
+    await pressButton('Back');
+
+    await openTool('Files');
+    await pressRadio('SD card');
+    await selectEntries('a.zip');
+    await pressButton('Delete selected');
+    await pressButton('Delete now');
+    await screen.findByText(/^Deleted 1 item/);
+    await pressButton('Back');
+    await pressButton(/^Free up space/);
+
+    await screen.findByText('I need 70 GB free');
+    expect(screen.queryByText(/^Sparebyte has freed/)).toBeNull();
   });
 
   it('does not propose a suggestion that the user took out', async () => {

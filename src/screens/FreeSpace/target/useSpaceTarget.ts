@@ -4,7 +4,7 @@ import { updateSettings } from '../../../store/settingsSlice';
 interface SpaceTarget {
   /** The free space that the user needs. */
   targetBytes: number | undefined;
-  /** What Sparebyte's own cleanups have freed since the target was set. */
+  /** What Sparebyte's own cleanups have freed on internal storage since the target was set. */
   freedBytes: number;
   setTarget: (targetBytes: number | undefined) => void;
 }
@@ -17,7 +17,10 @@ export function useSpaceTarget(): SpaceTarget {
     targetBytes: target?.freeBytes,
     freedBytes: cleanups
       .filter((cleanup) => target && cleanup.at >= target.setAt)
-      .reduce((totalBytes, cleanup) => totalBytes + cleanup.freedBytes, 0),
+      .reduce(
+        (total, { freedBytes, cardFreedBytes = 0 }) => total + freedBytes - cardFreedBytes,
+        0,
+      ),
     setTarget(freeBytes) {
       const setAt = new Date().toISOString();
       dispatch(updateSettings({ spaceTarget: freeBytes ? { freeBytes, setAt } : undefined }));

@@ -21,6 +21,6 @@ describe('describeDeletion', () => {
       cancelledCount: 0,
     });
 
-    expect(text).toBe('Deleted 2 items and freed 300 B. Moved 1 item (5 KB) to Trash.');
+    expect(text).toBe('Deleted 2 items and freed 300\u00A0B. Moved 1 item (5\u00A0KB) to Trash.');
   });
 });

@@ -3,13 +3,13 @@ import { formatBytes, formatDecimal, formatInteger, formatPercent } from './form
 
 describe('formatBytes', () => {
   it.each([
-    [0, '0 B'],
-    [999, '999 B'],
-    [1000, '1 KB'],
-    [999_600, '1 MB'],
-    [5_242_880, '5.2 MB'],
-    [58_960_000, '59 MB'],
-    [119_040_000_000, '119 GB'],
+    [0, '0\u00A0B'],
+    [999, '999\u00A0B'],
+    [1000, '1\u00A0KB'],
+    [999_600, '1\u00A0MB'],
+    [5_242_880, '5.2\u00A0MB'],
+    [58_960_000, '59\u00A0MB'],
+    [119_040_000_000, '119\u00A0GB'],
   ])('formats %i bytes in decimal units as %s', (sizeBytes, expectedText) => {
     expect(formatBytes(sizeBytes)).toBe(expectedText);
   });
@@ -17,7 +17,7 @@ describe('formatBytes', () => {
 
 describe('number formatters', () => {
   it.each([
-    ['pt-BR', '5,2 MB', () => formatBytes(5_242_880)],
+    ['pt-BR', '5,2\u00A0MB', () => formatBytes(5_242_880)],
     ['hi-IN', '2,00,000', () => formatInteger(200_000)],
     ['id-ID', '31,0', () => formatDecimal(31, 1)],
     ['en-GB', '93%', () => formatPercent(0.926)],

@@ -3,6 +3,8 @@ import { getNumberFormat } from './formatLocale';
 /** Stands for a value that the system does not supply. */
 export const UNAVAILABLE_TEXT = '—';
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 
 /** Formats in decimal units, with one fraction digit below 100: "5.2 MB", "119 GB". */
@@ -14,7 +16,7 @@ export function formatBytes(sizeBytes: number): string {
     unitIndex += 1;
   }
   const numberFormat = getNumberFormat({ maximumFractionDigits: value < 100 ? 1 : 0 });
-  return `${numberFormat.format(value)} ${SIZE_UNITS[unitIndex]}`;
+  return `${numberFormat.format(value)}${NO_BREAK_SPACE}${SIZE_UNITS[unitIndex]}`;
 }
 
 export function formatInteger(value: number): string {

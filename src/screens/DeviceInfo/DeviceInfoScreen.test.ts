@@ -19,13 +19,13 @@ Density: 420 dpi
 Refresh rate: 120 Hz
 
 Memory
-Total RAM: 8 GB
-Available RAM: 3.1 GB
+Total RAM: 8\u00A0GB
+Available RAM: 3.1\u00A0GB
 
 Storage
-Total: 64 GB
-Used: 54 GB
-Free: 10 GB
+Total: 64\u00A0GB
+Used: 54\u00A0GB
+Free: 10\u00A0GB
 
 Battery
 Level: 76%

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { FilterPill } from './FilterPill';
+import { ScrollRow } from './ScrollRow';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
 import { formatInteger } from '../utils/formatNumber';
@@ -13,14 +13,21 @@ export interface FilterOption<Value> {
   count?: number;
 }
 
-interface Props<Value> {
-  /** Names the group for TalkBack. */
+export interface FilterProps<Value> {
+  /** Names the filter for TalkBack. */
   label: string;
   options: readonly FilterOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
+}
+
+interface Props<Value> extends FilterProps<Value> {
   /** Continues on further lines instead of scrolling, so that every pill is visible. */
   isWrapping?: boolean;
+}
+
+export function formatOption({ label, count }: FilterOption<unknown>): string {
+  return count === undefined ? label : `${label} · ${formatInteger(count)}`;
 }
 
 /** A row of pills of which one is chosen. It scrolls sideways when the pills do not fit. */
@@ -42,21 +49,16 @@ export function FilterBar<Value>({
   const pills = options.map((option) => {
     const isSelected = option.value === selectedValue;
     return (
-      <Touchable
+      <FilterPill
         key={option.label}
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect(option.value)}
         onLayout={isSelected ? scrollToPill : undefined}
-        style={styles.touchArea}
-      >
-        <View style={[styles.pill, isSelected && styles.selectedPill]}>
-          <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
-            {option.label}
-            {option.count !== undefined && ` · ${formatInteger(option.count)}`}
-          </AppText>
-        </View>
-      </Touchable>
+        text={formatOption(option)}
+        isSelected={isSelected}
+        isClamped={!isWrapping}
+      />
     );
   });
 
@@ -65,30 +67,13 @@ export function FilterBar<Value>({
       {isWrapping ? (
         <View style={styles.wrappingOptions}>{pills}</View>
       ) : (
-        <ScrollView
-          ref={scrollViewRef}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.options}
-        >
-          {pills}
-        </ScrollView>
+        <ScrollRow ref={scrollViewRef}>{pills}</ScrollRow>
       )}
     </View>
   );
 }
 
-const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    options: { gap: spacing.xs },
     wrappingOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-    touchArea: { minHeight: minTouchSize, justifyContent: 'center', paddingVertical: spacing.xxs },
-    pill: {
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.xs,
-      borderRadius: radii.xl,
-      backgroundColor: colors.raisedSurface,
-    },
-    selectedPill: { backgroundColor: colors.primary },
   });

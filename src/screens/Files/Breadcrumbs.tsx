@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { Fragment, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { AppText } from '../../components/AppText';
+import { ClampedText } from '../../components/ClampedText';
 import { Icon } from '../../components/Icon';
+import { ScrollRow } from '../../components/ScrollRow';
 import { Touchable } from '../../components/Touchable';
 import { useVolume } from '../../context/VolumeContext';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
@@ -24,42 +25,37 @@ export function Breadcrumbs({ directoryPath, onSelect }: Props) {
   const { rootPath } = useVolume();
   const scrollViewRef = useRef<ScrollView>(null);
   return (
-    <View>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-      >
-        {listPathChain(rootPath, directoryPath).map((path) => {
-          const name = getBaseName(formatDirectory(path));
-          return (
-            <Fragment key={path}>
-              {path !== rootPath && (
-                <Icon name="chevron-right" color={colors.secondaryText} size={18} />
-              )}
-              <Touchable
-                aria-label={t`Go to ${name}`}
-                onPress={() => onSelect(path)}
-                style={styles.segment}
-              >
-                <AppText variant="label" color={path === directoryPath ? 'text' : 'primary'}>
-                  {name}
-                </AppText>
-              </Touchable>
-            </Fragment>
-          );
-        })}
-      </ScrollView>
-    </View>
+    <ScrollRow
+      ref={scrollViewRef}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+    >
+      {listPathChain(rootPath, directoryPath).map((path) => {
+        const name = getBaseName(formatDirectory(path));
+        return (
+          <Fragment key={path}>
+            {path !== rootPath && (
+              <Icon name="chevron-right" color={colors.secondaryText} size={18} />
+            )}
+            <Touchable
+              aria-label={t`Go to ${name}`}
+              onPress={() => onSelect(path)}
+              style={styles.segment}
+            >
+              <ClampedText variant="label" color={path === directoryPath ? 'text' : 'primary'}>
+                {name}
+              </ClampedText>
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </ScrollRow>
   );
 }
 
 const createStyles = ({ spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
-    content: { alignItems: 'center' },
+    content: { gap: 0 },
     segment: {
       minWidth: minTouchSize,
       minHeight: minTouchSize,

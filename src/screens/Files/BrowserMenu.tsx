@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 
 import { type BrowserView, isFilteredView } from './listing/browserView';
-import { type MenuOption, OptionsMenu } from '../../components/OptionsMenu';
+import type { MenuOption } from '../../components/AnchoredMenu';
+import { OptionsMenu } from '../../components/OptionsMenu';
 
 interface Props {
   view: BrowserView;

@@ -9,7 +9,7 @@ import {
 } from '../../../test/fakes/fakeInstalledApps';
 import { createFileEntry, ROOT_PATH } from '../../../test/fakes/fileTree';
 import { confirmPlan, openFreeSpace } from '../../../test/support/freeSpace';
-import { pressButton, pressCheckbox, pressRadio } from '../../../test/support/renderApp';
+import { pressButton, pressCheckbox, pressMenuItem } from '../../../test/support/renderApp';
 import { MB } from '../../utils/units';
 
 const original = createFileEntry({
@@ -58,7 +58,8 @@ describe('Free up space', () => {
     const { fileSystem } = await openFreeSpace([oldArchive, oldDocument]);
     await pressButton(/^Old downloads/);
 
-    await pressRadio('Over 1 year');
+    await pressButton('Age: Any age');
+    await pressMenuItem('Over 1 year');
     await screen.findByText('600 MB · 1 file');
     await pressCheckbox('Select all');
     await deleteOneFile();
@@ -142,7 +143,8 @@ describe('Free up space', () => {
       ['Viber', 'a.mp4'],
       ['LINE', 'b.mp4'],
     ]) {
-      await pressRadio(appName);
+      await pressButton(/^Chat app:/);
+      await pressMenuItem(appName);
       await screen.findByLabelText(`Preview ${fileName}`);
       await screen.findByText('1 KB · 1 file');
       await pressCheckbox('Select all');

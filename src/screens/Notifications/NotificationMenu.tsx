@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
-import { type MenuOption, OptionsMenu } from '../../components/OptionsMenu';
+import type { MenuOption } from '../../components/AnchoredMenu';
+import { OptionsMenu } from '../../components/OptionsMenu';
 import { useServices } from '../../context/ServicesContext';
 import type { NotificationRecord } from '../../domain/notifications/notificationRecord';
 import type { PostedNotification } from '../../ports/notifications';

@@ -1,11 +1,11 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import type { Dispatch } from 'react';
-import { View } from 'react-native';
 
 import type { ChatFilter, ReviewFilter, ReviewList } from './reviewList';
 import type { ReviewAction } from './reviewState';
-import { FilterBar } from '../../../components/FilterBar';
+import { FilterMenu } from '../../../components/FilterMenu';
+import { ScrollRow } from '../../../components/ScrollRow';
 import { getCategoryTitle } from '../../../components/storage/categoryAppearance';
 import { CHAT_APPS } from '../../../domain/suggestions/chatMedia';
 import { FILE_CATEGORIES } from '../../../utils/fileCategories';
@@ -48,9 +48,9 @@ export function ReviewFilters({ filter, countsByCategory, chatSources, dispatch 
   }
 
   return (
-    <View>
+    <ScrollRow>
       {(chatOptions.length > 1 || filter.chatSource !== null) && (
-        <FilterBar
+        <FilterMenu
           label={t`Chat app`}
           options={[{ value: null, label: t`All chats` }, ...chatOptions]}
           selectedValue={filter.chatSource}
@@ -58,19 +58,19 @@ export function ReviewFilters({ filter, countsByCategory, chatSources, dispatch 
         />
       )}
       {(categoryOptions.length > 1 || filter.category !== null) && (
-        <FilterBar
+        <FilterMenu
           label={t({ message: 'Type', context: 'of a file' })}
           options={[{ value: null, label: t`All types` }, ...categoryOptions]}
           selectedValue={filter.category}
           onSelect={(category) => updateFilter({ category })}
         />
       )}
-      <FilterBar
+      <FilterMenu
         label={t({ message: 'Age', context: 'of a file' })}
         options={AGE_OPTIONS.map(({ value, label }) => ({ value, label: t(label) }))}
         selectedValue={filter.minAgeDays}
         onSelect={(minAgeDays) => updateFilter({ minAgeDays })}
       />
-    </View>
+    </ScrollRow>
   );
 }

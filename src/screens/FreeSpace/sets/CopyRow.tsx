@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
+import { KeepButton } from './KeepButton';
 import type { MemberProps } from './PhotoTile';
 import { AppText } from '../../../components/AppText';
 import { CheckboxMark } from '../../../components/CheckboxMark';
-import { IconButton } from '../../../components/IconButton';
 import { EntryThumbnail } from '../../../components/storage/EntryThumbnail';
 import { Touchable } from '../../../components/Touchable';
 import { isKeptCopy, isSelectedByAll } from '../../../domain/suggestions/duplicatePolicy';
@@ -51,12 +51,7 @@ export function CopyRow({ file, isSelected, onOpen, onToggle, onKeep }: MemberPr
       </Touchable>
       {isSelected !== undefined && (
         <>
-          <IconButton
-            icon="star-outline"
-            variant="plain"
-            label={t`Keep ${name} instead`}
-            onPress={() => onKeep(file)}
-          />
+          <KeepButton name={name} onPress={() => onKeep(file)} />
           <Touchable
             role="checkbox"
             aria-label={formatList([name, directory])}

@@ -8,6 +8,7 @@ import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
 
@@ -33,12 +34,15 @@ export function AppDialog({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const guardPress = useDoubleTapGuard();
   const { footerHeight } = useFooterHeight();
   // Over the footer, a destructive action could take a repeated tap on the footer's button.
   const isDestructive = actions.some(
     ({ variant }) => variant === 'danger' || variant === 'dangerText',
   );
+  const isStacked = actions.length > 1;
+  const actionStyle = !isStacked && styles.rowAction;
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
@@ -47,26 +51,39 @@ export function AppDialog({
           dismissable={isDismissable}
           dismissableBackButton={isDismissable}
           onDismiss={guardPress(onCancel)}
-          style={[styles.dialog, isDestructive && { marginBottom: footerHeight }]}
+          style={[
+            styles.dialog,
+            isFontLarge && styles.wideDialog,
+            isDestructive && { marginBottom: footerHeight },
+          ]}
         >
           <ScrollView
             persistentScrollbar
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
+            style={[styles.scrollView, isFontLarge && styles.dividedScrollView]}
+            contentContainerStyle={[styles.content, isFontLarge && styles.dividedContent]}
             keyboardShouldPersistTaps="handled"
           >
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant={isFontLarge ? 'heading' : 'title'}>
               {title}
             </AppText>
             {message ? <AppText color="secondaryText">{message}</AppText> : null}
             {children}
           </ScrollView>
           <View
-            style={[styles.actions, actions.length > 1 ? styles.actionColumn : styles.actionRow]}
+            style={[
+              styles.actions,
+              isFontLarge && styles.compactActions,
+              isStacked ? styles.actionColumn : styles.actionRow,
+            ]}
           >
-            <PillButton label={cancelLabel ?? t`Cancel`} variant="text" onPress={onCancel} />
+            <PillButton
+              label={cancelLabel ?? t`Cancel`}
+              variant="text"
+              onPress={onCancel}
+              style={actionStyle}
+            />
             {actions.map((action) => (
-              <PillButton key={action.label} {...action} />
+              <PillButton key={action.label} {...action} style={actionStyle} />
             ))}
           </View>
         </Dialog>
@@ -75,18 +92,19 @@ export function AppDialog({
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ accents, radii, spacing }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     dialog: { flexShrink: 1, maxHeight: '90%', marginVertical: spacing.xs, borderRadius: radii.xl },
+    wideDialog: { marginHorizontal: spacing.xs },
     scrollView: { flexGrow: 0 },
+    // In a large font the content usually overflows, and the divider shows that it scrolls.
+    dividedScrollView: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: accents.gray },
     content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+    dividedContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     actions: { gap: spacing.xs, padding: spacing.lg },
+    compactActions: { padding: spacing.sm },
     actionColumn: { flexDirection: 'column-reverse' },
-    actionRow: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-    },
+    actionRow: { flexDirection: 'row', flexWrap: 'wrap' },
+    rowAction: { flexGrow: 1 },
   });

@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useTheme } from 'styled-components/native';
 
+import { ClampedText } from './ClampedText';
 import { useDoubleTapGuard } from '../context/DoubleTapGuardContext';
 import { useFooterHeight } from '../context/FooterHeightContext';
 import type { TrashItem } from '../domain/trash/trashLayout';
@@ -19,6 +21,7 @@ const UNDO_DURATION_MS = 10_000;
 /** Shows the text of `showMessage` above the footer of the focused screen. */
 export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => void }) {
   const styles = useThemedStyles(createStyles);
+  const { clampedFontScale } = useTheme();
   const dispatch = useAppDispatch();
   const { sequenceNumber, content } = useAppSelector((state) => state.message);
   const guardPress = useDoubleTapGuard();
@@ -38,6 +41,7 @@ export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => vo
       ? {
           label: t`Undo`,
           contentStyle: styles.action,
+          maxFontSizeMultiplier: clampedFontScale,
           onPress: guardPress(() => onUndo(trashedItems)),
         }
       : undefined;
@@ -53,7 +57,9 @@ export function MessageSnackbar({ onUndo }: { onUndo: (items: TrashItem[]) => vo
       wrapperStyle={{ bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }}
       style={styles.snackbar}
     >
-      {typeof content === 'string' ? content : describeNotice(content)}
+      <ClampedText variant="detail" color="background">
+        {typeof content === 'string' ? content : describeNotice(content)}
+      </ClampedText>
     </Snackbar>
   );
 }

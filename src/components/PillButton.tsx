@@ -1,9 +1,11 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { ClampedText } from './ClampedText';
 import { Touchable } from './Touchable';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createTint, type Theme } from '../theme/themes';
+import { NO_BREAK_SPACE } from '../utils/formatNumber';
 
 export interface ButtonAction {
   label: string;
@@ -16,6 +18,8 @@ export interface PillButtonProps extends ButtonAction {
   variant?: 'primary' | 'danger' | 'secondary' | 'text' | 'dangerText';
   disabled?: boolean;
   isRepeatable?: boolean;
+  /** Limits the font scale of `label`, for a button that shares a fixed row with text. */
+  isClamped?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,11 +38,13 @@ export function PillButton({
   variant = 'primary',
   disabled,
   isRepeatable,
+  isClamped,
   style,
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
 
   const textColor = disabled ? 'placeholderText' : TEXT_COLORS[variant];
+  const Label = isClamped ? ClampedText : AppText;
   return (
     <Touchable
       onPress={() => onPress()}
@@ -46,10 +52,10 @@ export function PillButton({
       isRepeatable={isRepeatable}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
     >
-      <AppText variant="bodyStrong" color={textColor} align="center">
+      <Label variant="bodyStrong" color={textColor} align="center">
         {label}
-        {detail ? <AppText color={textColor}> · {detail}</AppText> : null}
-      </AppText>
+        {detail ? <AppText color={textColor}>{`${NO_BREAK_SPACE}· ${detail}`}</AppText> : null}
+      </Label>
     </Touchable>
   );
 }
@@ -57,6 +63,7 @@ export function PillButton({
 const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
   StyleSheet.create({
     button: {
+      maxWidth: '100%',
       minHeight: 52,
       justifyContent: 'center',
       paddingHorizontal: spacing.lg,

@@ -38,7 +38,8 @@ export function EntryRow({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const maxLineCount = useIsFontLarge() ? undefined : 1;
+  const isFontLarge = useIsFontLarge();
+  const maxLineCount = isFontLarge ? undefined : 1;
   const sizeText = sizeLabel ?? (entry.type === 'file' ? formatBytes(entry.sizeBytes) : null);
   return (
     <RowSurface isSelected={isSelected}>
@@ -52,7 +53,11 @@ export function EntryRow({
         }
         style={styles.content}
       >
-        <EntryThumbnail entry={entry} isSelected={isSelected} />
+        <EntryThumbnail
+          entry={entry}
+          isSelected={isSelected}
+          style={isFontLarge && styles.compactThumbnail}
+        />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
             {getDisplayName(entry)}
@@ -73,7 +78,7 @@ export function EntryRow({
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     content: {
       flex: 1,
@@ -82,5 +87,6 @@ const createStyles = ({ spacing }: Theme) =>
       gap: spacing.sm,
       padding: spacing.xs,
     },
+    compactThumbnail: { width: 36, borderRadius: radii.sm },
     text: { flex: 1, gap: 2 },
   });

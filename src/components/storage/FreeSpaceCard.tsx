@@ -4,6 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
 import { AppText } from '../AppText';
@@ -13,6 +14,7 @@ import { Touchable } from '../Touchable';
 /** The link to Free up space. */
 export function FreeSpaceCard() {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
@@ -23,7 +25,7 @@ export function FreeSpaceCard() {
         end={[1, 1]}
         style={styles.card}
       >
-        <Icon name="creation" color={colors.onFill} size={28} />
+        {!isFontLarge && <Icon name="creation" color={colors.onFill} size={28} />}
         <View style={styles.text}>
           <AppText variant="heading" color="onFill">
             {t`Free up space`}
@@ -32,7 +34,7 @@ export function FreeSpaceCard() {
             {t`Duplicates, chat media, old files and unused apps`}
           </AppText>
         </View>
-        <Icon name="chevron-right" color={colors.onFill} />
+        {!isFontLarge && <Icon name="chevron-right" color={colors.onFill} />}
       </LinearGradient>
     </Touchable>
   );

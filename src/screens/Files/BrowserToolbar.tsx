@@ -59,7 +59,7 @@ export function BrowserToolbar({ view, list, index, disabled, onViewChange }: Pr
       <View style={styles.row}>
         <View style={styles.search}>
           <SearchField
-            label={view.directoryPath === rootPath ? t`Search by name` : t`Search this folder`}
+            label={view.directoryPath === rootPath ? t`Search by name` : t`Search here`}
             value={view.query}
             onChangeText={(query) => onViewChange({ ...view, query })}
           />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { ClampedText } from '../../components/ClampedText';
 import { type ButtonAction, PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -18,12 +18,12 @@ export function SearchStatusBar({ message, progress, action }: Props) {
   return (
     <View style={styles.bar}>
       <View style={styles.progress}>
-        <AppText variant="detail" color="secondaryText">
+        <ClampedText variant="detail" color="secondaryText">
           {message}
-        </AppText>
+        </ClampedText>
         {progress && <ProgressBar {...progress} />}
       </View>
-      <PillButton {...action} variant="text" />
+      <PillButton {...action} variant="text" isClamped />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import { useDiskSpace, useVolume, useVolumes, VolumeProvider } from '../../context/VolumeContext';
 import { getUsedBytes, getUsedFraction } from '../../domain/storage/storageSnapshot';
+import { useIsFontLarge } from '../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import type { DiskSpace } from '../../ports/fileSystem';
@@ -24,6 +25,7 @@ function describeUsage(diskSpace: DiskSpace): string {
 
 function VolumeBar() {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const volume = useVolume();
   const diskSpace = useDiskSpace();
   const isInternal = volume.kind === 'internal';
@@ -31,7 +33,7 @@ function VolumeBar() {
   return (
     <>
       <View style={styles.figures}>
-        <View style={styles.text}>
+        <View style={isFontLarge ? styles.fullWidth : styles.text}>
           <AppText variant={isInternal ? 'heading' : 'bodyStrong'}>{getVolumeName(volume)}</AppText>
           <AppText variant="detail" color="secondaryText">
             {diskSpace ? describeUsage(diskSpace) : UNAVAILABLE_TEXT}
@@ -77,12 +79,8 @@ export function DiskSpaceCard() {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    figures: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-    },
-    text: { flexShrink: 1 },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    text: { flex: 1 },
+    fullWidth: { width: '100%' },
     removableVolume: { gap: spacing.xs, paddingTop: spacing.xs },
   });

@@ -55,7 +55,7 @@ export function SwipeDeck({ title, controller, onFinish }: Props) {
       subtitle={t`${position} of ${total}`}
       headerActions={
         discardedFiles.length > 0 && (
-          <PillButton label={t`Finish`} variant="text" onPress={onFinish} />
+          <PillButton label={t`Finish`} variant="text" isClamped onPress={onFinish} />
         )
       }
       footer={
@@ -159,8 +159,10 @@ const createStyles = ({ colors, radii, spacing, cardShadow }: Theme) =>
     fill: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     button: {
-      flex: 1,
+      flexGrow: 1,
+      minWidth: '27%',
       alignItems: 'center',
+      paddingHorizontal: spacing.xxs,
       paddingVertical: spacing.xs,
       borderRadius: radii.lg,
       backgroundColor: colors.surface,

@@ -9,6 +9,7 @@ import {
   getSelectionTotals,
   type Selection,
 } from '../../../domain/storage/selection';
+import { useIsFontLarge } from '../../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { Theme } from '../../../theme/themes';
 import { formatBytes } from '../../../utils/formatNumber';
@@ -36,6 +37,7 @@ interface Props {
 
 export function SectionRow({ section, selection, onToggle, onToggleExpansion }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isFontLarge = useIsFontLarge();
   const { colors } = useTheme();
   const { group, items, sizeBytes, isExpanded } = section;
   const { title, icon, accent } = getGroupAppearance(group);
@@ -51,7 +53,7 @@ export function SectionRow({ section, selection, onToggle, onToggleExpansion }: 
         onPress={onToggleExpansion}
         style={styles.summary}
       >
-        <IconBadge icon={icon} accent={accent} />
+        {!isFontLarge && <IconBadge icon={icon} accent={accent} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="detail" color="secondaryText">

@@ -164,5 +164,13 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
       borderRadius: radii.xl,
       backgroundColor: colors.surface,
     },
-    action: { flex: 1, alignItems: 'center', gap: 2, padding: spacing.xs },
+    // Equal widths would break a long word. With `maxWidth`, only a label of several words wraps.
+    action: {
+      flexGrow: 1,
+      maxWidth: '35%',
+      alignItems: 'center',
+      gap: 2,
+      paddingHorizontal: spacing.xxs,
+      paddingVertical: spacing.xs,
+    },
   });

@@ -1,10 +1,9 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeEntries } from './actionMessages';
 import { NewDirectoryDialog } from './NewDirectoryDialog';
-import { AppText } from '../../../components/AppText';
+import { ClampedText } from '../../../components/ClampedText';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
@@ -121,12 +120,13 @@ export function DestinationPicker({ mode, entries, showsHidden, onChoose, onCanc
     );
   }
 
+  const count = entries.length;
   const footer = (
     <>
       {invalidMessage ? (
-        <AppText variant="detail" color="secondaryText" align="center" aria-live="polite">
+        <ClampedText variant="detail" color="secondaryText" align="center" aria-live="polite">
           {invalidMessage}
-        </AppText>
+        </ClampedText>
       ) : null}
       <PillButton
         label={mode === 'copy' ? t`Copy here` : t`Move here`}
@@ -139,7 +139,7 @@ export function DestinationPicker({ mode, entries, showsHidden, onChoose, onCanc
   return (
     <Screen
       title={mode === 'copy' ? t`Copy to…` : t`Move to…`}
-      subtitle={describeEntries(entries)}
+      subtitle={plural(count, { one: '# item', other: '# items' })}
       headerActions={
         <>
           <IconButton

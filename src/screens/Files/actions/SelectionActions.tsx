@@ -20,9 +20,9 @@ interface ActionButton {
   spokenLabel: string;
 }
 
-/** With `card`, the two actions that free space get a row of their own. */
-function listButtonRows(card: Volume | undefined): ActionButton[][] {
-  const buttons: ActionButton[] = [
+/** The second group frees space. It wraps as a whole if both do not fit in one row. */
+function listButtonGroups(card: Volume | undefined): ActionButton[][] {
+  const fileButtons: ActionButton[] = [
     {
       action: 'share',
       icon: 'share-variant-outline',
@@ -32,13 +32,13 @@ function listButtonRows(card: Volume | undefined): ActionButton[][] {
     { action: 'move', icon: 'folder-move-outline', label: t`Move`, spokenLabel: t`Move selected` },
     { action: 'copy', icon: 'content-copy', label: t`Copy`, spokenLabel: t`Copy selected` },
     { action: 'rename', icon: 'pencil-outline', label: t`Rename`, spokenLabel: t`Rename selected` },
-    {
-      action: 'compress',
-      icon: 'arrow-collapse',
-      label: t`Compress`,
-      spokenLabel: t`Compress selected`,
-    },
   ];
+  const compressButton: ActionButton = {
+    action: 'compress',
+    icon: 'arrow-collapse',
+    label: t`Compress`,
+    spokenLabel: t`Compress selected`,
+  };
   const deleteButton: ActionButton = {
     action: 'delete',
     icon: 'trash-can-outline',
@@ -46,11 +46,12 @@ function listButtonRows(card: Volume | undefined): ActionButton[][] {
     spokenLabel: t`Delete selected`,
   };
   if (!card) {
-    return [[...buttons, deleteButton]];
+    return [fileButtons, [compressButton, deleteButton]];
   }
   const label = getCardMoveLabel(card);
   const icon = card.kind === 'usbDrive' ? 'usb-flash-drive-outline' : 'micro-sd';
-  return [buttons, [{ action: 'moveToCard', icon, label, spokenLabel: label }, deleteButton]];
+  const cardButton: ActionButton = { action: 'moveToCard', icon, label, spokenLabel: label };
+  return [fileButtons, [compressButton, cardButton, deleteButton]];
 }
 
 interface Props {
@@ -86,8 +87,8 @@ export function SelectionActions({ selection, onAction }: Props) {
 
   return (
     <View style={styles.bar}>
-      {listButtonRows(card).map((buttons) => (
-        <View key={buttons[0].action} style={styles.row}>
+      {listButtonGroups(card).map((buttons) => (
+        <View key={buttons[0].action} style={[styles.group, { flexGrow: buttons.length }]}>
           {buttons.map(renderButton)}
         </View>
       ))}
@@ -105,6 +106,9 @@ const createStyles = ({
 }: Theme) =>
   StyleSheet.create({
     bar: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.xxs,
       // Six labels need more than the width of the footer at 360 dp.
       marginHorizontal: -spacing.xs,
       paddingHorizontal: spacing.xxs,
@@ -112,9 +116,14 @@ const createStyles = ({
       backgroundColor: colors.surface,
       boxShadow: cardShadow,
     },
-    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
+    group: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-around',
+      columnGap: spacing.xxs,
+    },
     button: {
-      flexGrow: 1,
       minWidth: minTouchSize,
       alignItems: 'center',
       gap: 2,

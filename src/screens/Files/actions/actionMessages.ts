@@ -5,13 +5,6 @@ import { joinSentences } from '../../../i18n/formatText';
 import type { StorageEntry } from '../../../ports/fileSystem';
 import { getBaseName } from '../../../utils/paths';
 
-/** The quoted name of a single entry, or a count. */
-export function describeEntries(entries: readonly StorageEntry[]): string {
-  const count = entries.length;
-  const name = getBaseName(entries[0].path);
-  return count === 1 ? t`“${name}”` : plural(count, { one: '# item', other: '# items' });
-}
-
 export function describeConflicts(conflicts: readonly StorageEntry[], canMerge: boolean): string {
   const count = conflicts.length;
   const name = getBaseName(conflicts[0].path);

@@ -47,7 +47,7 @@ describe('Rename', () => {
 
   it('updates the search results', async () => {
     await openTrip();
-    await enterText('Search this folder', 'jpg');
+    await enterText('Search here', 'jpg');
     await screen.findByText('1 match');
     await enterNewName('beach.jpg');
 

@@ -75,6 +75,6 @@ export function ReviewFooter({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    actions: { flexDirection: 'row', gap: spacing.xs },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     mainAction: { flex: 1, paddingHorizontal: spacing.xs },
   });

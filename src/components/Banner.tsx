@@ -8,6 +8,9 @@ import { useIsFontLarge } from '../hooks/useIsFontLarge';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { type AccentName, createTint, type Theme } from '../theme/themes';
 
+/** The action moves below a message with more characters. */
+const MAX_INLINE_MESSAGE_LENGTH = 100;
+
 interface Props {
   icon?: IconName;
   accent?: AccentName;
@@ -29,13 +32,14 @@ export function Banner({
   const styles = useThemedStyles(createStyles);
   const isFontLarge = useIsFontLarge();
   const color = useTheme().accents[accent];
+  const isFullWidth = !action || isFontLarge || message.length > MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View
       collapsable={false}
       aria-live={isLiveRegion ? 'polite' : undefined}
       style={[styles.banner, { backgroundColor: createTint(color) }]}
     >
-      <View style={[styles.content, (isFontLarge || !action) && styles.fullWidth]}>
+      <View style={[styles.content, isFullWidth && styles.fullWidth]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>
           {title ? <AppText variant="bodyStrong">{title}</AppText> : null}

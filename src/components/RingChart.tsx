@@ -14,7 +14,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
 /** Larger text would not fit inside the ring. */
-const MAX_VALUE_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.15;
 
 export interface RingSegment {
   /** From 0 to 1. */
@@ -56,10 +56,10 @@ export function RingChart({ segments, value, caption }: Props) {
           />
         ))}
       </Svg>
-      <ClampedText variant="display" maxFontScale={MAX_VALUE_FONT_SCALE}>
+      <ClampedText variant="display" maxFontScale={MAX_FONT_SCALE}>
         {value}
       </ClampedText>
-      <ClampedText variant="detail" color="secondaryText">
+      <ClampedText variant="detail" color="secondaryText" maxFontScale={MAX_FONT_SCALE}>
         {caption}
       </ClampedText>
     </View>

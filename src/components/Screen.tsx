@@ -7,8 +7,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ClampedText } from './ClampedText';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
+import { useIsFontLarge } from '../hooks/useIsFontLarge';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Theme } from '../theme/themes';
+
+/** Above this scale, a long word would not fit between the header's buttons. */
+const MAX_TITLE_FONT_SCALE = 1.15;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -24,17 +28,23 @@ interface Props extends PropsWithChildren {
 export function Screen({ title, subtitle, headerActions, footer, onBack, children }: Props) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
+  const isFontLarge = useIsFontLarge();
   const isTab = navigation.getState()?.type === 'tab';
 
   return (
     <SafeAreaView style={styles.fill} edges={isTab ? ['top', 'left', 'right'] : undefined}>
       <KeyboardAvoidingView style={styles.fill} behavior="padding">
-        <View style={styles.header}>
+        <View style={[styles.header, isFontLarge && styles.compactHeader]}>
           {!isTab && (
             <IconButton icon="chevron-left" label={t`Back`} onPress={onBack ?? navigation.goBack} />
           )}
           <View style={styles.fill}>
-            <ClampedText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={3}>
+            <ClampedText
+              role="heading"
+              variant={isTab ? 'headline' : 'title'}
+              maxFontScale={MAX_TITLE_FONT_SCALE}
+              numberOfLines={3}
+            >
               {title}
             </ClampedText>
             {subtitle ? (
@@ -62,4 +72,5 @@ const createStyles = ({ spacing }: Theme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
+    compactHeader: { gap: spacing.xs },
   });

@@ -43,7 +43,7 @@ const createStyles = ({ colors, radii, spacing, minTouchSize }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xxs,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.sm,
       borderRadius: radii.xl,
       backgroundColor: colors.raisedSurface,
     },

@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { ClampedText } from '../components/ClampedText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import type { TabRoutes } from '../routes';
@@ -24,6 +25,15 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
+    tabBarLabel: ({ focused }) => (
+      <ClampedText
+        variant="caption"
+        color={focused ? 'primary' : 'secondaryText'}
+        numberOfLines={1}
+      >
+        {title}
+      </ClampedText>
+    ),
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? focusedIcon : icon} color={color} />,
   };
 }
@@ -34,8 +44,8 @@ function renderTabButton({ href, android_ripple, ...buttonProps }: BottomTabBarB
 }
 
 export function TabNavigator() {
-  const { colors, typography, spacing, minTouchSize } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors, typography, spacing, minTouchSize, clampedFontScale } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, clampedFontScale);
   const insets = useSafeAreaInsets();
   const height = minTouchSize + typography.caption.lineHeight * fontScale + insets.bottom;
 
@@ -45,7 +55,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarButton: renderTabButton,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: { ...typography.caption, fontWeight: 'normal' },
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height, paddingTop: spacing.xxs },
       }}
     >

@@ -34,7 +34,9 @@ function VolumeBar() {
     <>
       <View style={styles.figures}>
         <View style={isFontLarge ? styles.fullWidth : styles.text}>
-          <AppText variant={isInternal ? 'heading' : 'bodyStrong'}>{getVolumeName(volume)}</AppText>
+          <AppText variant={isInternal && !isFontLarge ? 'heading' : 'bodyStrong'}>
+            {getVolumeName(volume)}
+          </AppText>
           <AppText variant="detail" color="secondaryText">
             {diskSpace ? describeUsage(diskSpace) : UNAVAILABLE_TEXT}
           </AppText>

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { formatList, joinSentences } from './formatText';
+import { formatFileCount, formatList, joinSentences } from './formatText';
 import type { DeletionResult } from '../domain/operations/deleteEntries';
 import { countPermanentDeletions } from '../domain/operations/deletionResults';
 import type { RestoreResult } from '../domain/operations/restoreItems';
@@ -27,7 +27,7 @@ function formatKindCount(kind: EntryKind, count: number, isFirst: boolean): stri
       return plural(count, { one: '# archive', other: '# archives' });
     case 'other':
       return isFirst
-        ? plural(count, { one: '# file', other: '# files' })
+        ? formatFileCount(count)
         : plural(count, { one: '# other file', other: '# other files' });
     case 'directory':
       return plural(count, { one: '# folder', other: '# folders' });

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 /** "45 s", "3 min 5 s", "3 min", "1 h 5 min". Seconds are omitted from one hour on. */
 export function formatDuration(durationMs: number): string {
@@ -13,6 +13,14 @@ export function formatDuration(durationMs: number): string {
     return seconds > 0 ? t`${minutes} min ${seconds} s` : t`${minutes} min`;
   }
   return t`${seconds} s`;
+}
+
+export function formatItemCount(count: number): string {
+  return plural(count, { one: '# item', other: '# items' });
+}
+
+export function formatFileCount(count: number): string {
+  return plural(count, { one: '# file', other: '# files' });
 }
 
 /** "12 photos, 3 documents". */

@@ -5,6 +5,7 @@ import type { TrashContent } from '../../domain/trash/listTrash';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTrash } from '../../hooks/useTrash';
 import { useOpenTrash } from '../../hooks/useVolumeNavigation';
+import { formatItemCount } from '../../i18n/formatText';
 import type { Theme } from '../../theme/themes';
 import { formatBytes } from '../../utils/formatNumber';
 import { ListRow } from '../ListRow';
@@ -22,7 +23,7 @@ function describeTrash(trash: TrashContent | undefined): string {
         one: '# item is over 30 days old',
         other: '# items are over 30 days old',
       })
-    : plural(count, { one: '# item', other: '# items' });
+    : formatItemCount(count);
 }
 
 /** The link to Trash inside a `Card`. `trash` is undefined until it has been read. */

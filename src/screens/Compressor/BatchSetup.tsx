@@ -20,6 +20,7 @@ import { planBatch, type PlannedItem } from '../../domain/compressionQueue/planB
 import type { PreparedBatch, SkippedFile } from '../../domain/compressionQueue/prepareBatch';
 import { predictLosses } from '../../domain/media/losses';
 import { PRESET_NAMES, type PresetName, PRESETS } from '../../domain/media/presets';
+import { formatItemCount } from '../../i18n/formatText';
 import { formatBytes } from '../../utils/formatNumber';
 
 const PRESET_TEXTS: Record<PresetName, { title: MessageDescriptor; videoHeight: number }> = {
@@ -58,7 +59,7 @@ export function BatchSetup({ batch, presetName, onSelectPreset, onPickMedia, onS
   const runnableItems = plannedItems.filter((item) => item.hasEnoughSpace);
   const itemCount = items.length;
   const skippedCount = skippedFiles.length;
-  const itemCountText = plural(itemCount, { one: '# item', other: '# items' });
+  const itemCountText = formatItemCount(itemCount);
   const skippedCountText = plural(skippedCount, { one: '# skipped', other: '# skipped' });
 
   const header = (

@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { EntryRow } from '../../components/storage/EntryRow';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { useDirectoryFormatter } from '../../hooks/useDirectoryFormatter';
+import { formatFileCount } from '../../i18n/formatText';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatDate } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
@@ -34,10 +35,6 @@ function getDirectoryTotals(index: StorageIndex | null, path: string) {
   return { totalBytes, totalFileCount, parentFraction };
 }
 
-function describeFileCount(count: number): string {
-  return plural(count, { one: '# file', other: '# files' });
-}
-
 export const BrowserRow = memo(function BrowserRow({
   entry,
   view,
@@ -55,7 +52,7 @@ export const BrowserRow = memo(function BrowserRow({
       sizeLabel={totals ? formatBytes(totals.totalBytes) : undefined}
       detail={
         totals && view.order.key !== 'date'
-          ? describeFileCount(totals.totalFileCount)
+          ? formatFileCount(totals.totalFileCount)
           : formatDate(entry.modifiedMs)
       }
       isSelected={isSelected}

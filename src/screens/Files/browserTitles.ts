@@ -12,6 +12,7 @@ import {
 } from '../../domain/storage/selection';
 import type { StorageIndex } from '../../domain/storage/storageIndex';
 import { isWalking, type StorageIndexState } from '../../domain/storage/storageIndexStore';
+import { formatFileCount, formatItemCount } from '../../i18n/formatText';
 import { formatBytes } from '../../utils/formatNumber';
 import { getBaseName } from '../../utils/paths';
 
@@ -46,9 +47,7 @@ export function describeList(
     return { title, subtitle: plural(matchCount, { one: '# match', other: '# matches' }) };
   }
   const count = list.entries.length;
-  const countText = isFilesOnlyView(view)
-    ? plural(count, { one: '# file', other: '# files' })
-    : plural(count, { one: '# item', other: '# items' });
+  const countText = isFilesOnlyView(view) ? formatFileCount(count) : formatItemCount(count);
   if (indexState.status !== 'ready') {
     return {
       title,

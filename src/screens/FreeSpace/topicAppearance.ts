@@ -5,6 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { useTargetCard } from '../../context/VolumeContext';
 import type { Suggestion, SuggestionKind } from '../../domain/suggestions/suggestion';
 import { getCardMoveLabel } from '../../i18n/describeTransfer';
+import { formatFileCount } from '../../i18n/formatText';
 import type { AccentName } from '../../theme/themes';
 
 /** `keeping` has the ways that keep the files. The `minorLeftovers` share one card. */
@@ -165,7 +166,5 @@ export function describeItemCount({
   itemCount: count,
   apps,
 }: Pick<Suggestion, 'itemCount' | 'apps'>): string {
-  return apps
-    ? plural(count, { one: '# app', other: '# apps' })
-    : plural(count, { one: '# file', other: '# files' });
+  return apps ? plural(count, { one: '# app', other: '# apps' }) : formatFileCount(count);
 }

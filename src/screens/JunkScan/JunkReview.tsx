@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { AppCacheBanner } from './AppCacheBanner';
+import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SelectionButton } from '../../components/SelectionButton';
 import { DeletionDialog } from '../../components/storage/DeletionDialog';
 import { FreeSpaceCard } from '../../components/storage/FreeSpaceCard';
-import { formatItemCount } from '../../components/storage/junk/groupAppearance';
 import { JunkList } from '../../components/storage/junk/JunkList';
 import { useJunkList } from '../../components/storage/junk/useJunkList';
 import { PartialResultsBanner } from '../../components/storage/PartialResultsBanner';
@@ -18,6 +17,8 @@ import { JUNK_GROUPS } from '../../domain/junk/junkItem';
 import type { JunkScanResult } from '../../domain/junk/scanJunk';
 import type { DeletionResult } from '../../domain/operations/deleteEntries';
 import { getSelectedEntries, getSelectionTotals } from '../../domain/storage/selection';
+import { useCacheClear } from '../../hooks/useCacheClear';
+import { formatItemCount } from '../../i18n/formatText';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import type { StorageEntry } from '../../ports/fileSystem';
 import { formatBytes } from '../../utils/formatNumber';
@@ -88,5 +89,15 @@ export function JunkReview({ scanResult, onRescan, onCleaned }: Props) {
         />
       )}
     </Screen>
+  );
+}
+
+function AppCacheBanner() {
+  const requestCacheClear = useCacheClear();
+  return (
+    <Banner
+      message={t`Apps also keep caches that only Android can clear.`}
+      action={{ label: t`Clear app caches`, onPress: requestCacheClear }}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { msg, plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { RecordRow } from './RecordRow';
+import { formatItemCount } from '../../i18n/formatText';
 import type { CleanupLog, CleanupTool } from '../../store/cleanupLogSlice';
 import { formatDateTime } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
@@ -34,7 +35,7 @@ function describeSizes({ freedBytes, trashedBytes, restoredBytes }: CleanupLog):
 function describeCounts({ itemCount, failedCount, restoredBytes = 0 }: CleanupLog): string {
   const size = formatBytes(restoredBytes);
   return [
-    plural(itemCount, { one: '# item', other: '# items' }),
+    formatItemCount(itemCount),
     failedCount > 0 && plural(failedCount, { one: '# not deleted', other: '# not deleted' }),
     restoredBytes > 0 && t`${size} restored`,
   ]

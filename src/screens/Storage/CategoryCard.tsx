@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { SystemRow } from './SystemRow';
@@ -11,6 +11,7 @@ import { useVolume } from '../../context/VolumeContext';
 import { type StorageIndex, sumSizes } from '../../domain/storage/storageIndex';
 import { getUsedBytes, type StorageSnapshot } from '../../domain/storage/storageSnapshot';
 import type { TrashContent } from '../../domain/trash/listTrash';
+import { formatFileCount } from '../../i18n/formatText';
 import { FILE_CATEGORIES } from '../../utils/fileCategories';
 import { formatBytes } from '../../utils/formatNumber';
 
@@ -19,10 +20,6 @@ interface Props {
   snapshot: StorageSnapshot;
   trash: TrashContent | undefined;
   isComplete: boolean;
-}
-
-function describeFileCount(count: number): string {
-  return plural(count, { one: '# file', other: '# files' });
 }
 
 export function CategoryCard({ index, snapshot, trash, isComplete }: Props) {
@@ -55,7 +52,7 @@ export function CategoryCard({ index, snapshot, trash, isComplete }: Props) {
           key={category}
           {...CATEGORY_APPEARANCE[category]}
           title={getCategoryTitle(category)}
-          description={describeFileCount(snapshot.fileCounts[category])}
+          description={formatFileCount(snapshot.fileCounts[category])}
           valueText={formatBytes(byCategory[category])}
           onPress={() => navigation.navigate('Files', { category, rootPath })}
         />

@@ -13,6 +13,7 @@ import { useVolume } from '../../context/VolumeContext';
 import { type DirectoryGrowth, findDirectoryGrowth } from '../../domain/growth/directoryGrowth';
 import { type StorageIndex, sumSizes } from '../../domain/storage/storageIndex';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { formatFileCount } from '../../i18n/formatText';
 import { getVolumeName } from '../../i18n/getVolumeName';
 import { formatBytes } from '../../utils/formatNumber';
 import { getRelativePath } from '../../utils/paths';
@@ -90,7 +91,7 @@ function GrowthRow({ growth: { filter, count, sizeBytes } }: { growth: Directory
   const volume = useVolume();
   const { rootPath } = volume;
   const [name, parentName] = getRelativePath(rootPath, filter.directoryPath).split('/').reverse();
-  const fileCount = plural(count, { one: '# file', other: '# files' });
+  const fileCount = formatFileCount(count);
   return (
     <ListRow
       title={name || getVolumeName(volume)}

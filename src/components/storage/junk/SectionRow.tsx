@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { formatItemCount, getGroupAppearance } from './groupAppearance';
+import { getGroupAppearance } from './groupAppearance';
 import type { JunkGroup, JunkItem } from '../../../domain/junk/junkItem';
 import {
   getSelectionState,
@@ -11,6 +11,7 @@ import {
 } from '../../../domain/storage/selection';
 import { useIsFontLarge } from '../../../hooks/useIsFontLarge';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { formatItemCount } from '../../../i18n/formatText';
 import type { Theme } from '../../../theme/themes';
 import { formatBytes } from '../../../utils/formatNumber';
 import { AppText } from '../../AppText';

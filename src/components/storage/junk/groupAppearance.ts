@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import type { JunkGroup } from '../../../domain/junk/junkItem';
 import type { Appearance } from '../categoryAppearance';
@@ -39,8 +39,4 @@ export function getGroupAppearance(group: JunkGroup): GroupAppearance {
     },
   };
   return appearances[group];
-}
-
-export function formatItemCount(count: number): string {
-  return plural(count, { one: '# item', other: '# items' });
 }

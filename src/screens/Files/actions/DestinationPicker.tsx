@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { findVolume } from '../../../domain/storage/volumes';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useBackAction } from '../../../hooks/useBackAction';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { formatItemCount } from '../../../i18n/formatText';
 import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { DirectoryListing, StorageEntry, Volume } from '../../../ports/fileSystem';
 import type { Theme } from '../../../theme/themes';
@@ -139,7 +140,7 @@ export function DestinationPicker({ mode, entries, showsHidden, onChoose, onCanc
   return (
     <Screen
       title={mode === 'copy' ? t`Copy to…` : t`Move to…`}
-      subtitle={plural(count, { one: '# item', other: '# items' })}
+      subtitle={formatItemCount(count)}
       headerActions={
         <>
           <IconButton

@@ -11,7 +11,7 @@ import {
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { countItems } from '../../../domain/suggestions/suggestion';
 import { describeKinds } from '../../../i18n/describeDeletion';
-import { joinSentences } from '../../../i18n/formatText';
+import { formatItemCount, joinSentences } from '../../../i18n/formatText';
 import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { Volume } from '../../../ports/fileSystem';
 import type { UninstallResult } from '../../../store/runPlan';
@@ -23,7 +23,7 @@ export function describePlanAction(steps: PlanStep[]): { label: string; detail: 
   const size = formatBytes(sumFreedBytes(steps));
   return {
     label: steps.every(({ action }) => action === 'trash') ? t`Move to Trash` : t`Free up ${size}`,
-    detail: plural(count, { one: '# item', other: '# items' }),
+    detail: formatItemCount(count),
   };
 }
 

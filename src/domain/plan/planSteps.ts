@@ -109,9 +109,10 @@ export function isIrreversible({ action }: PlanStep): boolean {
   return action === 'delete' || action === 'uninstall';
 }
 
-/** A file in the trash has freed nothing. */
-export function sumFreedBytes(steps: readonly PlanStep[]): number {
-  return sumSizes(filterSteps(steps, 'delete', 'move', 'uninstall'));
+/** A file in the trash frees nothing, and the moves free at most `cardFreeBytes`. */
+export function sumFreedBytes(steps: readonly PlanStep[], cardFreeBytes: number): number {
+  const movedBytes = Math.min(sumSizes(filterSteps(steps, 'move')), cardFreeBytes);
+  return sumSizes(filterSteps(steps, 'delete', 'uninstall')) + movedBytes;
 }
 
 export function listStepFiles(steps: readonly PlanStep[]): SuggestedFile[] {

@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { Banner } from '../../../components/Banner';
 import { useDiskSpace } from '../../../context/VolumeContext';
-import { filterSteps, type PlanSteps, sumFreedBytes } from '../../../domain/plan/planSteps';
+import { filterSteps, type PlanSteps } from '../../../domain/plan/planSteps';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { getVolumeName } from '../../../i18n/getVolumeName';
 import type { Volume } from '../../../ports/fileSystem';
@@ -11,15 +11,16 @@ import { getBaseName } from '../../../utils/paths';
 import { useSpaceTarget } from '../target/useSpaceTarget';
 
 interface Props extends PlanSteps {
+  freedBytes: number;
   card?: Volume;
   onDeleteNow: () => void;
 }
 
 /** What the user should know before confirming the steps. */
-export function PlanNotes({ steps, withheldCount, card, onDeleteNow }: Props) {
+export function PlanNotes({ steps, withheldCount, freedBytes, card, onDeleteNow }: Props) {
   return (
     <>
-      <TargetNote steps={steps} onDeleteNow={onDeleteNow} />
+      <TargetNote steps={steps} freedBytes={freedBytes} onDeleteNow={onDeleteNow} />
       {card && <CardSpaceNote card={card} movedBytes={sumSizes(filterSteps(steps, 'move'))} />}
       {withheldCount > 0 && (
         <Banner
@@ -34,13 +35,17 @@ export function PlanNotes({ steps, withheldCount, card, onDeleteNow }: Props) {
   );
 }
 
-function TargetNote({ steps, onDeleteNow }: Pick<Props, 'steps' | 'onDeleteNow'>) {
+function TargetNote({
+  steps,
+  freedBytes,
+  onDeleteNow,
+}: Pick<Props, 'steps' | 'freedBytes' | 'onDeleteNow'>) {
   const { targetBytes } = useSpaceTarget();
   const freeBytes = useDiskSpace()?.freeBytes;
   if (targetBytes === undefined || freeBytes === undefined || freeBytes >= targetBytes) {
     return null;
   }
-  const missingBytes = targetBytes - freeBytes - sumFreedBytes(steps);
+  const missingBytes = targetBytes - freeBytes - freedBytes;
   const trashedBytes = sumSizes(filterSteps(steps, 'trash'));
   const targetSize = formatBytes(targetBytes);
   if (missingBytes <= 0) {

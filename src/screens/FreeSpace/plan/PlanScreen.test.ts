@@ -50,6 +50,18 @@ describe('plan review', () => {
     expect(screen.getByText('Review plan · 30 MB')).toBeOnTheScreen();
   });
 
+  it('counts a move as freed only up to the free space of the card', async () => {
+    const fileSystem = createFakeFileSystem([download]);
+    fileSystem.card.diskSpace.freeBytes = 10 * MB;
+    fileSystem.mountCard();
+    await openFreeSpace([], { fileSystem });
+    await pressCheckbox('Move to SD card');
+
+    await pressButton(/^Review plan/);
+
+    expect(await screen.findByRole('button', { name: /^Free up 10\sMB/ })).toBeEnabled();
+  });
+
   it('empties in a second plan what the first moved to the trash', async () => {
     await openFreeSpace([download]);
     await pressCheckbox('Old downloads');

@@ -12,7 +12,7 @@ import { PillButton } from '../../../components/PillButton';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { CleanupDialog } from '../../../components/storage/CleanupDialog';
-import { useTargetCard, useVolume } from '../../../context/VolumeContext';
+import { useDiskSpace, useTargetCard, useVolume } from '../../../context/VolumeContext';
 import type { Plan } from '../../../domain/plan/plan';
 import {
   type Disposal,
@@ -21,6 +21,7 @@ import {
   listPlanSteps,
   PLAN_ACTIONS,
   type PlanStep,
+  sumFreedBytes,
 } from '../../../domain/plan/planSteps';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import type { Volume } from '../../../ports/fileSystem';
@@ -41,6 +42,7 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
   const navigation = useNavigation();
   const { rootPath } = useVolume();
   const card = useTargetCard();
+  const cardFreeBytes = useDiskSpace(card)?.freeBytes ?? Infinity;
   const [chosenDisposal, setDisposal] = useState(DEFAULT_DISPOSAL);
   // Files that were to move must not be deleted instead because the card was taken out.
   const disposal = chosenDisposal.movesToCard && !card ? DEFAULT_DISPOSAL : chosenDisposal;
@@ -59,6 +61,8 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
     return <PlanResultScreen steps={request.steps} result={result} onDone={navigation.goBack} />;
   }
 
+  const freedBytes = sumFreedBytes(planSteps?.steps ?? [], cardFreeBytes);
+
   function renderSteps() {
     if (!planSteps) {
       return <LoadingState label={t`Adding it up…`} />;
@@ -75,12 +79,13 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
     }
     return (
       <>
-        <PlanForecast steps={steps} />
+        <PlanForecast freedBytes={freedBytes} />
         {plan.parts.some(({ kind }) => isPersonalKind(kind)) && (
           <DisposalPicker disposal={disposal} card={card} onChange={setDisposal} />
         )}
         <PlanNotes
           {...planSteps}
+          freedBytes={freedBytes}
           card={card}
           onDeleteNow={() => setDisposal({ ...disposal, removal: 'delete' })}
         />
@@ -98,7 +103,7 @@ export function PlanScreen({ plan, isPlanCurrent, onProcessed }: Props) {
       footer={
         !!planSteps?.steps.length && (
           <PillButton
-            {...describePlanAction(planSteps.steps)}
+            {...describePlanAction(planSteps.steps, freedBytes)}
             disabled={!isPlanCurrent || status !== 'loaded'}
             onPress={() => setRequest({ steps: planSteps.steps, card })}
           />

@@ -13,7 +13,6 @@ import {
   filterSteps,
   type PlanAction,
   type PlanStep,
-  sumFreedBytes,
 } from '../../../domain/plan/planSteps';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { describeKinds } from '../../../i18n/describeDeletion';
@@ -23,8 +22,8 @@ import type { Volume } from '../../../ports/fileSystem';
 import { formatBytes } from '../../../utils/formatNumber';
 import { describeItemCount, getTopicAppearance, useTopicAppearance } from '../topicAppearance';
 
-/** The free space before and after `steps`. */
-export function PlanForecast({ steps }: { steps: PlanStep[] }) {
+/** The free space before and after a plan that frees `freedBytes`. */
+export function PlanForecast({ freedBytes }: { freedBytes: number }) {
   const diskSpace = useDiskSpace();
   return (
     diskSpace && (
@@ -33,7 +32,7 @@ export function PlanForecast({ steps }: { steps: PlanStep[] }) {
           { label: t`Free space now`, value: formatBytes(diskSpace.freeBytes) },
           {
             label: t`After this plan`,
-            value: formatBytes(diskSpace.freeBytes + sumFreedBytes(steps)),
+            value: formatBytes(diskSpace.freeBytes + freedBytes),
             color: 'success',
           },
         ]}

@@ -6,7 +6,6 @@ import {
   listStepFiles,
   type PlanAction,
   type PlanStep,
-  sumFreedBytes,
 } from '../../../domain/plan/planSteps';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import { countItems } from '../../../domain/suggestions/suggestion';
@@ -18,9 +17,12 @@ import type { UninstallResult } from '../../../store/runPlan';
 import { formatBytes } from '../../../utils/formatNumber';
 
 /** The label of the review's main button. It never calls trashed bytes freed. */
-export function describePlanAction(steps: PlanStep[]): { label: string; detail: string } {
+export function describePlanAction(
+  steps: PlanStep[],
+  freedBytes: number,
+): { label: string; detail: string } {
   const count = countItems(steps);
-  const size = formatBytes(sumFreedBytes(steps));
+  const size = formatBytes(freedBytes);
   return {
     label: steps.every(({ action }) => action === 'trash') ? t`Move to Trash` : t`Free up ${size}`,
     detail: formatItemCount(count),

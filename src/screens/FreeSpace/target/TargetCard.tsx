@@ -11,6 +11,8 @@ import { FilterBar } from '../../../components/FilterBar';
 import { IconButton } from '../../../components/IconButton';
 import { PillButton } from '../../../components/PillButton';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useDiskSpace, useTargetCard } from '../../../context/VolumeContext';
+import { findPart } from '../../../domain/plan/plan';
 import { sumSizes } from '../../../domain/storage/storageIndex';
 import type { DiskSpace } from '../../../ports/fileSystem';
 import { formatBytes } from '../../../utils/formatNumber';
@@ -102,7 +104,11 @@ function TargetProgress({
   planState: { plan, addSuggestions, findAdditions },
   targetBytes,
 }: Props & { targetBytes: number }) {
-  const missingBytes = targetBytes - freeBytes - plan.sizeBytes;
+  const cardFreeBytes = useDiskSpace(useTargetCard())?.freeBytes ?? Infinity;
+  const movedBytes = findPart(plan, 'movableFiles')?.sizeBytes ?? 0;
+  // What does not fit on the card stays on the phone.
+  const plannedBytes = plan.sizeBytes - Math.max(0, movedBytes - cardFreeBytes);
+  const missingBytes = targetBytes - freeBytes - plannedBytes;
   const additions = findAdditions(missingBytes);
   return (
     <>
@@ -110,14 +116,14 @@ function TargetProgress({
         label={t`Free space toward your target`}
         height={12}
         fraction={Math.min(1, freeBytes / targetBytes)}
-        plannedFraction={Math.min(1, (freeBytes + plan.sizeBytes) / targetBytes)}
+        plannedFraction={Math.min(1, (freeBytes + plannedBytes) / targetBytes)}
       />
       <AppText
         variant="detail"
         color={missingBytes > 0 ? 'secondaryText' : 'success'}
         aria-live="polite"
       >
-        {describeProgress(freeBytes, plan.sizeBytes, targetBytes)}
+        {describeProgress(freeBytes, plannedBytes, targetBytes)}
       </AppText>
       {additions.length > 0 && (
         <PillButton

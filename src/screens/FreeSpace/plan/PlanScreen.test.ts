@@ -39,6 +39,21 @@ describe('plan review', () => {
     expect(await screen.findByText('1 file left your plan')).toBeOnTheScreen();
   });
 
+  it('stops reporting such a file once the plan has run', async () => {
+    const otherDownload = createFileEntry({ path: 'Download/b.zip', ageDays: 400 });
+    const { fileSystem } = await openFreeSpace([download, otherDownload]);
+    await pressCheckbox('Old downloads');
+    fileSystem.removeEntry(otherDownload.path);
+    await pressButton('Rescan');
+    await screen.findByText('1 file left your plan');
+
+    await confirmPlan();
+    await pressButton('Done');
+
+    await screen.findByRole('checkbox', { name: 'Trash' });
+    expect(screen.queryByText('1 file left your plan')).toBeNull();
+  });
+
   it('asks before Back discards the plan', async () => {
     await openFreeSpace([download]);
     await pressCheckbox('Old downloads');

@@ -48,8 +48,10 @@ export function usePlan(suggestions: Suggestion[] | null) {
     return findSuggestionsToAdd(plan, candidates ?? [], missingBytes);
   }
 
+  /** Also forgets the dropped files, which would otherwise rejoin a later plan if they return. */
   function removeFiles(paths: ReadonlySet<string>): void {
-    setChoices((current) => removeChosenFiles(current, paths));
+    const droppedPaths = new Set(plan.droppedPaths);
+    setChoices((current) => removeChosenFiles(removeChosenFiles(current, paths), droppedPaths));
   }
 
   const isCurrent = status === 'loaded';

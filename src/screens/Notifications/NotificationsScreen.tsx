@@ -57,13 +57,13 @@ export function NotificationsScreen() {
     {
       value: 'current',
       label: t({ message: 'Current', context: 'notifications' }),
-      count: currentCount,
+      count: currentCount || undefined,
     },
     { value: 'history', label: t`History` },
     {
       value: 'muted',
       label: t({ message: 'Muted', context: 'apps' }),
-      count: mutedApps.length,
+      count: mutedApps.length || undefined,
     },
   ];
 

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ClampedText } from '../../components/ClampedText';
-import type { FilterOption } from '../../components/FilterBar';
+import { type FilterOption, formatOption } from '../../components/FilterBar';
 import { Touchable } from '../../components/Touchable';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Theme } from '../../theme/themes';
-import { formatInteger } from '../../utils/formatNumber';
 
 /** Three Spanish labels with their counts fill 360 dp at this scale. */
 const MAX_FONT_SCALE = 1.15;
@@ -21,14 +20,14 @@ export function TopTabs<Value>({ tabs, selectedValue, onSelect }: Props<Value>) 
   const styles = useThemedStyles(createStyles);
   return (
     <View role="tablist" style={styles.row}>
-      {tabs.map(({ value, label, count }) => {
-        const isSelected = value === selectedValue;
+      {tabs.map((tab) => {
+        const isSelected = tab.value === selectedValue;
         return (
           <Touchable
-            key={label}
+            key={tab.label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onSelect(value)}
+            onPress={() => onSelect(tab.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <ClampedText
@@ -37,7 +36,7 @@ export function TopTabs<Value>({ tabs, selectedValue, onSelect }: Props<Value>) 
               align="center"
               maxFontScale={MAX_FONT_SCALE}
             >
-              {count ? `${label} · ${formatInteger(count)}` : label}
+              {formatOption(tab)}
             </ClampedText>
           </Touchable>
         );

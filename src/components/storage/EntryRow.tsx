@@ -38,8 +38,7 @@ export function EntryRow({
   children,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const isFontLarge = useIsFontLarge();
-  const maxLineCount = isFontLarge ? undefined : 1;
+  const maxLineCount = useIsFontLarge() ? undefined : 1;
   const sizeText = sizeLabel ?? (entry.type === 'file' ? formatBytes(entry.sizeBytes) : null);
   return (
     <RowSurface isSelected={isSelected}>
@@ -53,11 +52,7 @@ export function EntryRow({
         }
         style={styles.content}
       >
-        <EntryThumbnail
-          entry={entry}
-          isSelected={isSelected}
-          style={isFontLarge && styles.compactThumbnail}
-        />
+        <EntryThumbnail entry={entry} isSelected={isSelected} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={maxLineCount} ellipsizeMode="middle">
             {getDisplayName(entry)}
@@ -78,7 +73,7 @@ export function EntryRow({
   );
 }
 
-const createStyles = ({ radii, spacing }: Theme) =>
+const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     content: {
       flex: 1,
@@ -87,6 +82,5 @@ const createStyles = ({ radii, spacing }: Theme) =>
       gap: spacing.sm,
       padding: spacing.xs,
     },
-    compactThumbnail: { width: 36, borderRadius: radii.sm },
     text: { flex: 1, gap: 2 },
   });

@@ -127,7 +127,7 @@ describe('JobResults', () => {
 
     await pressTab('Settings');
     await pressButton(/^Cleanup history/);
-    await pressButton(/to Trash/);
+    await pressButton(/^Restored from Trash/);
 
     expect(await screen.findByText(/^Restored ·/)).not.toHaveTextContent(/Kept instead/);
   });

@@ -8,6 +8,8 @@ let previousTapX = 0;
  */
 export async function tapElement(locator, options = {}) {
   await locator.waitFor();
+  // This also waits for stable bounds: a menu grows from a width of 0.
+  await locator.scrollIntoViewIfNeeded();
   const { x, width, height } = await locator.boundingBox();
   const offsetX = previousTapX > x + width / 2 ? EDGE_INSET_PX : width - EDGE_INSET_PX;
   previousTapX = x + offsetX;

@@ -1,6 +1,6 @@
 import { isJunkDirectoryName } from './directoryScope';
 import { memoize } from '../../utils/memoize';
-import { filterEntryNames } from '../storage/indexQueries';
+import { listEntryNames } from '../storage/indexQueries';
 import type { IndexedDirectory } from '../storage/storageIndex';
 
 /** Returns a pattern that matches what any of `patterns` does, in any letter case. */
@@ -20,9 +20,6 @@ const PROTECTED_DIRECTORY_PATTERN = joinPatterns([
   BACKUP_OR_VAULT_PATTERN,
 ]);
 const APP_PRIVATE_PATH_PATTERN = /\/android\/(data|obb)$/i;
-const PROJECT_MARKER = /^\.(git|obsidian)$/i;
-const LEVEL_DB_MARKERS = [/^current$/i, /^manifest-/i];
-const MARKER_PATTERN = joinPatterns([PROJECT_MARKER, ...LEVEL_DB_MARKERS]);
 
 /** Markers, the system trash, and files that MediaStore is still writing. */
 const SYSTEM_NAME_PATTERN = /^\.(nomedia$|database_uuid$|trashed-|pending-)/i;
@@ -63,10 +60,11 @@ function isAppPrivateDirectory({ depth, path }: IndexedDirectory): boolean {
 
 /** True for a project or a LevelDB database. In a Git submodule or work tree, `.git` is a file. */
 function hasProtectingMarker(directory: IndexedDirectory): boolean {
-  const markerNames = filterEntryNames(directory, MARKER_PATTERN);
-  const hasMarker = (pattern: RegExp) => markerNames.some((name) => pattern.test(name));
-  const isProject = directory.depth > 0 && hasMarker(PROJECT_MARKER);
-  return isProject || LEVEL_DB_MARKERS.every(hasMarker);
+  // No name contains a slash.
+  const names = `/${listEntryNames(directory).join('/')}/`.toLowerCase();
+  const isProject = names.includes('/.git/') || names.includes('/.obsidian/');
+  const isLevelDb = names.includes('/current/') && names.includes('/manifest-');
+  return (isProject && directory.depth > 0) || isLevelDb;
 }
 
 /** What no cleaner may offer, whatever its rules say. */

@@ -109,10 +109,8 @@ export async function forEachListedEntry(
   });
 }
 
-/** Returns the names of the files and subdirectories of `directory` that match `pattern`. */
-export function filterEntryNames(directory: IndexedDirectory, pattern: RegExp): string[] {
-  const directoryNames = directory.subdirectories.map(({ name }) => name);
-  return directory.fileNames.concat(directoryNames).filter((name) => pattern.test(name));
+export function listEntryNames({ fileNames, subdirectories }: IndexedDirectory): string[] {
+  return fileNames.concat(subdirectories.map(({ name }) => name));
 }
 
 /** Both bounds are inclusive. */

@@ -9,10 +9,12 @@ import { createStorageFixture } from './fixture/storage';
 import type { Scenario } from './scenario';
 import type { Services } from '../src/ports/services';
 import { createFakeServices } from '../test/fakes/createFakeServices';
+import { delay } from '../test/fakes/delay';
 
 export function createDevServices(scenario: Scenario): Services {
   const fakeServices = createFakeServices();
   const { fileSystem, permissions } = createStorageFixture(scenario);
+  const database = scenario === 'empty' ? fakeServices.database : createDatabaseFixture(fileSystem);
   document.addEventListener('visibilitychange', () => {
     fakeServices.lifecycle.setForeground(!document.hidden);
   });
@@ -26,7 +28,10 @@ export function createDevServices(scenario: Scenario): Services {
     fileSystem,
     permissions,
     photoPixels: createPhotoPixelsFixture(),
-    database: scenario === 'empty' ? fakeServices.database : createDatabaseFixture(fileSystem),
+    database: {
+      // Each statement runs in its own task, because on Android it runs on another thread.
+      executeSql: (sql, parameters) => delay(0).then(() => database.executeSql(sql, parameters)),
+    },
     mediaPreview: { ...fakeServices.mediaPreview, MediaImage: DrawnPhoto },
     keyValueStorage: {
       getItem: async (key) => localStorage.getItem(`${scenario}/${key}`),

@@ -111,7 +111,8 @@ export async function launchBundle(script, services) {
     openTool: (title) => pressByRole('button', new RegExp(`^${title},`)),
     /** Lists uncaught exceptions, `console.error` messages, and the errors that the app handled. */
     async listErrors() {
-      await delay(SAVE_DELAY_MS + FRAME_MS);
+      // The margin covers the native calls that a screen makes after it first appears.
+      await delay(2 * SAVE_DELAY_MS);
       return [...errors, ...JSON.parse(services.keyValueStorage.rows.get(DIAGNOSTICS_KEY) ?? '[]')];
     },
   };

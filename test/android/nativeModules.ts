@@ -205,6 +205,7 @@ export function createExpoModules(
     FileSystem: createFileSystemModule(BundleUint8Array),
     SparebyteApps: {
       ...installedApps,
+      getIconUri: async (packageName) => `file:///cache/${packageName}.png`,
       getUsageAccessState: async () => ({ appOpMode: 0, hasPermission: true }),
       listUsageRecords: async () => [],
     },
